@@ -1,0 +1,53 @@
+import { z } from 'zod';
+import { CERT_STATUSES } from '../ecf';
+import { SHOP_TAXES } from '../totals';
+import * as field from './fields';
+
+export const PAPERS = ['letter', '80mm', '58mm'] as const;
+export type Paper = (typeof PAPERS)[number];
+
+export const businessInput = z
+  .strictObject({
+    rnc: field.taxId,
+    /** Set by an administrator whose real RNC fails the check digit. */
+    rncConfirmed: z.boolean().default(false),
+    legalName: field.text(150),
+    tradeName: field.optional(field.text(150)),
+    address: field.text(100),
+    phone: field.optional(field.phone),
+    pricesIncludeTax: z.boolean().default(false),
+    defaultTax: z.enum(SHOP_TAXES).default('18'),
+    allowNegativeStock: z.boolean().default(true),
+    receiptPaper: z.enum(PAPERS).default('80mm'),
+  })
+  .superRefine((value, context) => field.refineTaxId(context, 'rnc', value.rnc, value.rncConfirmed));
+
+export const issuer = z.object({
+  rnc: z.string(),
+  legalName: z.string(),
+  tradeName: z.string().nullable(),
+  address: z.string(),
+  phone: z.string().nullable(),
+});
+export type Issuer = z.output<typeof issuer>;
+
+export const business = issuer.extend({
+  id: z.string(),
+  rncConfirmed: z.boolean(),
+  pricesIncludeTax: z.boolean(),
+  defaultTax: z.enum(SHOP_TAXES),
+  allowNegativeStock: z.boolean(),
+  receiptPaper: z.enum(PAPERS),
+  certStatus: z.enum(CERT_STATUSES),
+  certificateExpiresAt: z.string().nullable(),
+  authorizedAt: z.string().nullable(),
+  /** The server talks to the simulator in DGII's place, so its receipts have no fiscal value. */
+  simulated: z.boolean(),
+});
+export type Business = z.output<typeof business>;
+
+export const warehouse = z.object({ id: z.string(), name: z.string(), active: z.boolean() });
+export type Warehouse = z.output<typeof warehouse>;
+
+export const register = z.object({ id: z.string(), name: z.string(), warehouseId: z.string() });
+export type Register = z.output<typeof register>;

@@ -1,0 +1,48 @@
+import { z } from 'zod';
+import * as field from './fields';
+
+const MAX_AGREED_PRICES = 5000;
+
+const contact = {
+  id: field.id,
+  name: field.text(150),
+  taxId: field.optional(field.taxId),
+  phone: field.optional(field.phone),
+  email: field.optional(field.email),
+};
+
+/** What a cashier enters. Such a customer starts with a credit limit of 0. */
+export const quickCustomerInput = z
+  .strictObject(contact)
+  .superRefine((value, context) => field.refineTaxId(context, 'taxId', value.taxId, false));
+
+export const customerInput = z
+  .strictObject({
+    ...contact,
+    /** Set, by someone who may, for a real id that fails the check digit. */
+    taxIdConfirmed: z.boolean().default(false),
+    /** Null means unlimited. */
+    creditLimit: field.optional(field.amount),
+    agreedPrices: z
+      .array(z.strictObject({ productId: field.id, price: field.amount }))
+      .max(MAX_AGREED_PRICES)
+      .refine((prices) => new Set(prices.map((price) => price.productId)).size === prices.length, 'duplicate')
+      .default([]),
+    active: z.boolean().default(true),
+  })
+  .superRefine((value, context) => field.refineTaxId(context, 'taxId', value.taxId, value.taxIdConfirmed));
+
+export const customer = z.object({
+  id: z.string(),
+  name: z.string(),
+  taxId: z.string().nullable(),
+  taxIdConfirmed: z.boolean(),
+  phone: z.string().nullable(),
+  email: z.string().nullable(),
+  creditLimit: z.string().nullable(),
+  /** What the customer owes. */
+  balance: z.string(),
+  agreedPrices: z.array(z.object({ productId: z.string(), price: z.string() })),
+  active: z.boolean(),
+});
+export type Customer = z.output<typeof customer>;

@@ -1,0 +1,83 @@
+import { z } from 'zod';
+import { ROLES } from '../permissions';
+import type { Problem } from '../refusals';
+import { business, register, warehouse } from './business';
+import { customer } from './customers';
+import * as field from './fields';
+import { sequence } from './fiscal';
+import { category, product, stockLevel } from './products';
+import { shift } from './shifts';
+
+export const MAX_PUSH_COMMANDS = 100;
+export const MAX_BODY_BYTES = 2 * 1024 * 1024;
+
+const envelope = z.strictObject({
+  /** For a command that creates a record once, that record's id. */
+  id: field.id,
+  name: z.string().max(60),
+  input: z.record(z.string(), z.unknown()),
+  /** Present once the device has shown the command as done: when, by the device's clock. Not part of the content. */
+  completedOfflineAt: field.instant.optional(),
+});
+export type CommandEnvelope = z.output<typeof envelope>;
+
+export const pushInput = z.strictObject({ commands: z.array(envelope).min(1).max(MAX_PUSH_COMMANDS) });
+
+const problem = z.looseObject({
+  code: z.string(),
+  status: z.number(),
+  detail: z.string(),
+}) as unknown as z.ZodType<Problem>;
+
+const pushResult = z.discriminatedUnion('outcome', [
+  /** A pull that reaches `version` includes the command's effects. */
+  z.object({ id: z.string(), outcome: z.literal('done'), version: z.number(), result: z.unknown() }),
+  /** Nothing changed and nothing is remembered. */
+  z.object({ id: z.string(), outcome: z.literal('refused'), problem }),
+  /** Completed offline but impossible to apply: the server keeps it whole for the administrator. */
+  z.object({ id: z.string(), outcome: z.literal('parked'), problem }),
+  /** The server failed on it: send it again later. */
+  z.object({ id: z.string(), outcome: z.literal('failed') }),
+]);
+export type PushResult = z.output<typeof pushResult>;
+
+/** One result for each command, in order. */
+export const pushOutput = z.object({ results: z.array(pushResult) });
+
+export const pullInput = z.strictObject({
+  /** Both as the last pull returned them; left out on the first. */
+  scope: z.string().max(100).optional(),
+  since: z.coerce.number<number>().int().min(0).default(0),
+});
+
+/** Whole records that replace the cached ones. Nothing is deleted: records are deactivated, and shifts closed. */
+export const changes = z.object({
+  business: z.array(business),
+  warehouses: z.array(warehouse),
+  registers: z.array(register),
+  sequences: z.array(sequence),
+  categories: z.array(category),
+  products: z.array(product),
+  stock: z.array(stockLevel),
+  customers: z.array(customer),
+  /** The person's own. A first pull brings only the open one. */
+  shifts: z.array(shift),
+});
+export type Changes = z.output<typeof changes>;
+
+export const pullOutput = z.object({
+  scope: z.string(),
+  version: z.number(),
+  /** The cache is of another role or another history: empty it, but never the queue, before applying this. */
+  reset: z.boolean(),
+  /** Pull again at once. */
+  more: z.boolean(),
+  role: z.enum(ROLES),
+  serverTime: z.string(),
+  changes,
+});
+export type Pull = z.output<typeof pullOutput>;
+
+/** The WebSocket sends `{"version": n}` on connecting and after each write. It closes with this code when access ends. */
+export const SOCKET_ACCESS_ENDED = 4401;
+export const socketPath = (businessId: string): string => `/api/businesses/${businessId}/sync/socket`;

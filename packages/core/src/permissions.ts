@@ -1,0 +1,40 @@
+export const ROLES = ['admin', 'seller', 'cashier', 'accountant'] as const;
+export type Role = (typeof ROLES)[number];
+
+/** Who may do what, besides the administrator, who may do everything. Screens, routes and the database all read this. */
+const GRANTS = {
+  /** Belonging to the business: read its data and sync. */
+  member: ['seller', 'cashier', 'accountant'],
+  'business.manage': [],
+  'fiscal.manage': [],
+  /** Run one's own shifts. */
+  'till.use': ['cashier'],
+  'shifts.readAll': ['accountant'],
+  'products.read': ['seller', 'cashier', 'accountant'],
+  'products.write': [],
+  'costs.read': ['accountant'],
+  'customers.read': ['seller', 'cashier', 'accountant'],
+  'customers.create': ['seller', 'cashier'],
+  /** Edit customers, and give them credit and agreed prices. */
+  'customers.write': ['seller'],
+  'taxIds.confirm': ['accountant'],
+  'invoices.issue': ['seller', 'cashier'],
+  /** Invoice away from the till: without a shift, with free-text lines, at any price. */
+  'invoices.compose': ['seller'],
+  /** One's own documents. */
+  'documents.read': ['seller', 'cashier', 'accountant'],
+  /** Search one's documents beyond those of the open shift. */
+  'documents.browse': ['seller', 'accountant'],
+  'documents.readAll': ['accountant'],
+  'reports.read': ['accountant'],
+  'sales.review': [],
+} as const satisfies Record<string, readonly Role[]>;
+
+export type Permission = keyof typeof GRANTS;
+export const PERMISSIONS = Object.keys(GRANTS) as Permission[];
+
+export function can(role: Role, permission: Permission): boolean {
+  return role === 'admin' || (GRANTS[permission] as readonly Role[]).includes(role);
+}
+
+export const permissionsOf = (role: Role): Permission[] => PERMISSIONS.filter((permission) => can(role, permission));

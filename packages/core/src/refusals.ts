@@ -1,0 +1,127 @@
+import { type FieldError, fieldErrorMessages } from './api/field-errors';
+import type { Day } from './calendar';
+import type { EcfType } from './ecf';
+import type { Permission } from './permissions';
+
+type NoFacts = Record<never, never>;
+
+/** Every reason for which the server says no, with the facts that explain it. Amounts are decimal strings. */
+export interface RefusalFacts {
+  invalid_input: { errors: FieldError[] };
+  malformed_request: { reason: string };
+  too_large: NoFacts;
+  rate_limited: NoFacts;
+  not_found: NoFacts;
+  internal_error: NoFacts;
+  unauthenticated: NoFacts;
+  cross_site_request: NoFacts;
+  forbidden: { permission: Permission };
+  unknown_email: NoFacts;
+  wrong_password: NoFacts;
+  setup_link_invalid: NoFacts;
+  id_reused: NoFacts;
+  pin_not_set: NoFacts;
+  wrong_pin: { triesLeft: number };
+  pin_locked: { minutes: number };
+  shift_required: NoFacts;
+  shift_closed: NoFacts;
+  shift_already_open: NoFacts;
+  register_in_use: { cashierName: string };
+  unknown_product: { line: number };
+  product_inactive: { line: number; description: string };
+  price_changed: { line: number; description: string; unitPrice: string };
+  price_mode_changed: NoFacts;
+  discount_too_large: { line: number; description: string };
+  insufficient_stock: { line: number; description: string; available: string };
+  total_too_large: NoFacts;
+  unknown_customer: NoFacts;
+  buyer_required: { ecfType: EcfType };
+  underpaid: { missing: string };
+  only_cash_may_overpay: { excess: string };
+  credit_needs_customer: NoFacts;
+  credit_limit_exceeded: { available: string };
+  not_fiscal: NoFacts;
+  certificate_missing: NoFacts;
+  certificate_expired: { expiresOn: Day };
+  sequence_missing: { ecfType: EcfType };
+  sequence_exhausted: { ecfType: EcfType };
+  sequence_expired: { ecfType: EcfType };
+  dgii_sign_in_refused: { reason: string };
+  dgii_unreachable: { reason: string };
+}
+
+export type RefusalCode = keyof RefusalFacts;
+export type Refusal = { [Code in RefusalCode]: { code: Code } & RefusalFacts[Code] }[RefusalCode];
+
+const onLine = (facts: { line: number }, text: string): string => `lines.${facts.line}: ${text}`;
+
+const DESCRIPTIONS: {
+  [Code in RefusalCode]: [status: number, detail: string | ((facts: RefusalFacts[Code]) => string)];
+} = {
+  invalid_input: [422, ({ errors }) => errors.map((e) => `${e.field}: ${fieldErrorMessages[e.code]}`).join('; ')],
+  malformed_request: [400, ({ reason }) => reason],
+  too_large: [413, 'The request is larger than the stated limit'],
+  rate_limited: [429, 'Too many attempts. Wait a minute and try again'],
+  not_found: [404, 'There is no such record or route'],
+  internal_error: [500, 'The server failed. Send the same request again'],
+  unauthenticated: [401, 'Sign in again'],
+  cross_site_request: [403, 'The session cookie works only on pages of this server'],
+  forbidden: [403, ({ permission }) => `You lack the permission ${permission} in this business`],
+  unknown_email: [401, 'No business account for this e-mail'],
+  wrong_password: [401, 'password: wrong password'],
+  setup_link_invalid: [403, 'The set-up link is wrong or was already used'],
+  id_reused: [409, 'This id was already used with other content'],
+  pin_not_set: [422, 'pin: choose a PIN before opening a shift'],
+  wrong_pin: [422, ({ triesLeft }) => `pin: wrong PIN; ${triesLeft} tries left`],
+  pin_locked: [429, ({ minutes }) => `pin: locked after repeated misses; try again in ${minutes} minutes`],
+  shift_required: [422, 'shiftId: till sales and cash payments need an open shift'],
+  shift_closed: [409, 'shiftId: the shift is closed'],
+  shift_already_open: [409, 'You already have an open shift. Close it first'],
+  register_in_use: [409, ({ cashierName }) => `registerId: ${cashierName} has an open shift on this register`],
+  unknown_product: [422, (facts) => onLine(facts, 'there is no such product')],
+  product_inactive: [422, (facts) => onLine(facts, `${facts.description} is no longer sold`)],
+  price_changed: [422, (facts) => onLine(facts, `the price or tax differs; the price is now ${facts.unitPrice}`)],
+  price_mode_changed: [422, "pricesIncludeTax: differs from the way the business's prices are kept"],
+  discount_too_large: [422, (facts) => onLine(facts, 'the discount exceeds the amount of the line')],
+  insufficient_stock: [422, (facts) => onLine(facts, `only ${facts.available} of ${facts.description} in stock`)],
+  total_too_large: [422, 'lines: the total exceeds 9999999999.99'],
+  unknown_customer: [422, 'customerId: there is no such customer'],
+  buyer_required: [422, 'buyer: an E31, and an E32 from 250000.00, need a name and a valid RNC or cédula'],
+  underpaid: [422, ({ missing }) => `payments: ${missing} is still to pay`],
+  only_cash_may_overpay: [422, ({ excess }) => `payments: ${excess} over the total; only cash may overpay`],
+  credit_needs_customer: [422, 'customerId: a sale on credit needs a customer'],
+  credit_limit_exceeded: [422, ({ available }) => `payments: over the credit limit; ${available} is available`],
+  not_fiscal: [404, 'The document has no e-CF'],
+  certificate_missing: [422, 'Upload the digital certificate first'],
+  certificate_expired: [422, ({ expiresOn }) => `The digital certificate expired on ${expiresOn}. Upload a new one`],
+  sequence_missing: [422, ({ ecfType }) => `ecfType: no ${ecfType} range has been entered`],
+  sequence_exhausted: [422, ({ ecfType }) => `ecfType: the ${ecfType} range is used up. Enter a new one`],
+  sequence_expired: [422, ({ ecfType }) => `ecfType: the ${ecfType} range has expired. Enter a new one`],
+  dgii_sign_in_refused: [422, ({ reason }) => `DGII refused to sign in with the certificate: ${reason}`],
+  dgii_unreachable: [424, ({ reason }) => `DGII could not be reached: ${reason}`],
+};
+
+/** The body of an `application/problem+json` reply. */
+export type Problem = Refusal & { status: number; detail: string };
+
+export function toProblem(refusal: Refusal): Problem {
+  const [status, detail] = DESCRIPTIONS[refusal.code] as [number, string | ((facts: Refusal) => string)];
+  return { ...refusal, status, detail: typeof detail === 'string' ? detail : detail(refusal) };
+}
+
+/** Carries a refusal out of a transaction, undoing it, or out of an API call. */
+export class Refused extends Error {
+  readonly problem: Problem;
+
+  constructor(refusal: Refusal) {
+    const problem = toProblem(refusal);
+    super(problem.detail);
+    this.name = 'Refused';
+    this.problem = problem;
+  }
+}
+
+export const fieldRefusal = (field: string, code: FieldError['code']): Refusal => ({
+  code: 'invalid_input',
+  errors: [{ field, code }],
+});

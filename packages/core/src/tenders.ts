@@ -1,0 +1,40 @@
+import { type Cents, sumOf } from './money';
+
+export const PAYMENT_METHODS = ['cash', 'card', 'transfer', 'credit'] as const;
+export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
+
+export interface Tender {
+  method: PaymentMethod;
+  /** What the customer handed over. */
+  amount: Cents;
+}
+
+export interface Settlement {
+  missing: Cents;
+  change: Cents;
+  /** What cards, transfers and credit together exceed the total by. Only cash may overpay. */
+  nonCashExcess: Cents;
+  /** The part of the change that comes out of each tender, in the order given. */
+  changes: Cents[];
+}
+
+export const tenderedBy = (tenders: readonly Tender[], method: PaymentMethod): Cents =>
+  sumOf(tenders, (tender) => (tender.method === method ? tender.amount : 0));
+
+export function settleTenders(total: Cents, tenders: readonly Tender[]): Settlement {
+  const paid = sumOf(tenders, (tender) => tender.amount);
+  const nonCashExcess = Math.max(0, paid - tenderedBy(tenders, 'cash') - total);
+  const change = Math.max(0, paid - total) - nonCashExcess;
+  let left = change;
+  const changes = [...tenders].reverse().map((tender) => {
+    const share = tender.method === 'cash' ? Math.min(left, tender.amount) : 0;
+    left -= share;
+    return share;
+  });
+  return { missing: Math.max(0, total - paid), change, nonCashExcess, changes: changes.reverse() };
+}
+
+/** Null when the customer has no limit. */
+export function availableCredit(creditLimit: Cents | null, balance: Cents): Cents | null {
+  return creditLimit === null ? null : Math.max(0, creditLimit - balance);
+}
