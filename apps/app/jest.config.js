@@ -1,0 +1,17 @@
+const { transformIgnorePatterns: expoIgnorePatterns } = require('jest-expo/jest-preset');
+
+// The @pos/* workspaces resolve outside node_modules, so Babel sees them without being listed.
+const esModulePackages = ['@shopify/flash-list', '@noble', '@point-of-sale', 'uqr'];
+
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
+  setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  transformIgnorePatterns: expoIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', `(?!(${esModulePackages.join('|')}|`),
+  ),
+});
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000 };

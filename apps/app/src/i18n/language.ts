@@ -1,0 +1,23 @@
+import { create } from 'zustand';
+import { preferences } from '@/platform/preferences';
+
+export type Language = 'es' | 'en';
+
+const PREFERENCE_KEY = 'language';
+
+const useLanguageStore = create<{ language: Language }>(() => ({
+  language: preferences.get(PREFERENCE_KEY) === 'en' ? 'en' : 'es',
+}));
+
+export function useLanguage(): Language {
+  return useLanguageStore((state) => state.language);
+}
+
+export function currentLanguage(): Language {
+  return useLanguageStore.getState().language;
+}
+
+export function setLanguage(language: Language): void {
+  useLanguageStore.setState({ language });
+  preferences.set(PREFERENCE_KEY, language);
+}

@@ -1,0 +1,134 @@
+import { useState } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Switch } from 'react-native-paper';
+import { commonText, useText } from '@/i18n';
+import { type ChoiceProps, Segmented } from '../choices';
+import { Icon } from '../icon';
+import { ListRow } from '../list-row';
+import { Sheet } from '../sheet';
+import { EmptyState } from '../states';
+import { Text } from '../text';
+import { sizes, spacing, useAppTheme } from '../theme';
+import { Touchable } from '../touchable';
+import { FieldFrame, type FieldProps, useFieldBox } from './field-frame';
+import { SearchField } from './text-input';
+
+const SEARCHABLE_FROM_OPTIONS = 13;
+
+export type ChoiceInputProps<Value> = FieldProps & ChoiceProps<Value>;
+export type SelectInputProps<Value> = ChoiceInputProps<Value> & { placeholder?: string };
+
+const withoutAccents = (text: string) =>
+  text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+
+function OptionSheet<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  onClose,
+}: ChoiceProps<Value> & { onClose: () => void }) {
+  const t = useText(commonText);
+  const [query, setQuery] = useState('');
+  const matches = options.filter((option) => withoutAccents(option.label).includes(withoutAccents(query.trim())));
+  return (
+    <Sheet visible title={label} onClose={onClose} padded={false}>
+      {options.length >= SEARCHABLE_FROM_OPTIONS && (
+        <View style={styles.search}>
+          <SearchField value={query} onChange={setQuery} />
+        </View>
+      )}
+      <View role="radiogroup">
+        {matches.map((option) => (
+          <ListRow
+            key={String(option.value)}
+            title={option.label}
+            subtitle={option.description}
+            icon={option.icon}
+            disabled={option.disabled}
+            checked={option.value === value}
+            onPress={() => {
+              onClose();
+              onChange(option.value);
+            }}
+          />
+        ))}
+      </View>
+      {matches.length === 0 && <EmptyState icon="magnify" title={t.noMatches} />}
+    </Sheet>
+  );
+}
+
+export function SelectInput<Value>(props: SelectInputProps<Value>) {
+  const t = useText(commonText);
+  const [isOpen, setIsOpen] = useState(false);
+  const box = useFieldBox(props);
+  const chosen = props.options.find((option) => option.value === props.value);
+  return (
+    <View>
+      <FieldFrame {...props}>
+        <Touchable
+          role="combobox"
+          aria-label={props.label}
+          aria-expanded={isOpen}
+          accessibilityValue={{ text: chosen?.label }}
+          disabled={props.disabled}
+          onPress={() => setIsOpen(true)}
+          style={[box, styles.select]}
+        >
+          <Text color={chosen ? 'onSurface' : 'onSurfaceVariant'} numberOfLines={2} style={styles.fill}>
+            {chosen?.label ?? props.placeholder ?? t.choose}
+          </Text>
+          <Icon name="chevron-down" />
+        </Touchable>
+      </FieldFrame>
+      {isOpen && <OptionSheet {...props} onClose={() => setIsOpen(false)} />}
+    </View>
+  );
+}
+
+export function SegmentedInput<Value>(props: ChoiceInputProps<Value>) {
+  return (
+    <FieldFrame {...props}>
+      <Segmented {...props} />
+    </FieldFrame>
+  );
+}
+
+export interface SwitchInputProps extends FieldProps {
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+export function SwitchInput({ label, helper, error, disabled, value, onChange }: SwitchInputProps) {
+  const { colors } = useAppTheme();
+  return (
+    <FieldFrame label={label} error={error} hideLabel>
+      <View style={styles.switchRow}>
+        {/* Widens the target; the switch itself is the one control that keyboards and screen readers meet. */}
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          disabled={disabled}
+          onPress={() => onChange(!value)}
+          style={styles.switchWords}
+        >
+          <Text variant="strong">{label}</Text>
+          {helper ? <Text variant="secondary">{helper}</Text> : null}
+        </Pressable>
+        <Switch aria-label={label} color={colors.primary} value={value} disabled={disabled} onValueChange={onChange} />
+      </View>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  search: { padding: spacing.lg },
+  select: { paddingRight: spacing.md },
+  switchRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  switchWords: { flex: 1, justifyContent: 'center', minHeight: sizes.target },
+});

@@ -1,0 +1,48 @@
+import { lazy, Suspense, useState } from 'react';
+import { View } from 'react-native';
+import { commonText, useText } from '@/i18n';
+import { IconButton } from '../button';
+import { TextInput, type TextInputProps } from './text-input';
+import { shownDate, typedDate, withSlashes } from './typed-date';
+
+// The calendar is heavy and seldom opened, so the web build loads it on demand.
+const Calendar = lazy(() => import('./calendar'));
+
+export type DateInputProps = Omit<TextInputProps, 'kind' | 'trailing'>;
+
+export function DateInput({ value, onChange, ...input }: DateInputProps) {
+  const t = useText(commonText);
+  const [isPicking, setIsPicking] = useState(false);
+  // Kept as typed, so that correcting a digit does not rewrite the text under the cursor.
+  const [draft, setDraft] = useState('');
+  const type = (text: string) => {
+    const slashed = withSlashes(text);
+    setDraft(slashed);
+    onChange(typedDate(slashed));
+  };
+  return (
+    <View>
+      <TextInput
+        kind="digits"
+        placeholder={t.datePattern}
+        {...input}
+        value={typedDate(draft) === value ? draft : shownDate(value)}
+        onChange={type}
+        trailing={
+          <IconButton
+            icon="calendar-outline"
+            label={t.openCalendar}
+            color="primary"
+            disabled={input.disabled}
+            onPress={() => setIsPicking(true)}
+          />
+        }
+      />
+      {isPicking && (
+        <Suspense>
+          <Calendar label={input.label} value={value} onPick={onChange} onClose={() => setIsPicking(false)} />
+        </Suspense>
+      )}
+    </View>
+  );
+}

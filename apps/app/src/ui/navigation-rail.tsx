@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { commonText, useText } from '@/i18n';
+import { Icon, type IconName } from './icon';
+import { Logo } from './logo';
+import { Text } from './text';
+import { sizes, spacing, useAppTheme } from './theme';
+import { Touchable } from './touchable';
+
+export interface RailItem {
+  label: string;
+  icon: IconName;
+  onPress: () => void;
+  active?: boolean;
+}
+
+interface NavigationRailProps {
+  items: readonly RailItem[];
+  /** Kept at the foot of the rail: the account, signing out. */
+  footerItems?: readonly RailItem[];
+  footer?: ReactNode;
+}
+
+function Destination({ label, icon, onPress, active }: RailItem) {
+  const { colors } = useAppTheme();
+  const ink = active ? 'onPrimaryContainer' : 'onChrome';
+  return (
+    <Touchable
+      aria-current={active ? 'page' : undefined}
+      accessibilityState={{ selected: active }}
+      onPress={() => onPress()}
+      ink={ink}
+      style={[styles.item, active && { backgroundColor: colors.primaryContainer }]}
+    >
+      <Icon name={icon} color={ink} />
+      <Text variant="tableHead" color={ink} align="center" numberOfLines={2}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function NavigationRail({ items, footerItems = [], footer }: NavigationRailProps) {
+  const t = useText(commonText);
+  const { colors } = useAppTheme();
+  const insets = useSafeAreaInsets();
+  const destination = (item: RailItem) => <Destination key={item.label} {...item} />;
+  return (
+    <View
+      role="navigation"
+      aria-label={t.mainMenu}
+      style={[styles.rail, { backgroundColor: colors.chrome, paddingTop: insets.top, paddingBottom: insets.bottom }]}
+    >
+      <ScrollView contentContainerStyle={styles.content} showsVerticalScrollIndicator={false}>
+        <View style={styles.logo}>
+          <Logo />
+        </View>
+        {items.map(destination)}
+        <View style={styles.spacer} />
+        {footer}
+        {footerItems.map(destination)}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  rail: { width: 104 },
+  content: { flexGrow: 1, padding: spacing.sm, gap: spacing.xs },
+  logo: { alignItems: 'center', paddingTop: spacing.sm, paddingBottom: spacing.lg },
+  item: { alignItems: 'center', gap: 2, paddingVertical: spacing.sm, borderRadius: sizes.radius },
+  spacer: { flex: 1 },
+});
