@@ -1,0 +1,166 @@
+import {
+  amountsByTax,
+  type Cents,
+  type Document,
+  type DocumentLine,
+  dayOf,
+  formatDay,
+  formatDocumentNumber,
+  formatMoney,
+  fromCents,
+  fromHundredths,
+  groupThousands,
+  lineValue,
+  type PaymentMethod,
+  sumOf,
+  timeOf,
+  toCents,
+  toHundredths,
+  UNITS,
+} from '@pos/core';
+import { type Standing, standingOf } from './standing';
+
+export interface Entry {
+  label: string;
+  value: string;
+}
+
+export interface LineContent {
+  quantity: string;
+  exempt: boolean;
+  description: string;
+  unit: string;
+  price: string;
+  discount: string | null;
+  itbis: string;
+  value: string;
+}
+
+export interface PaymentContent extends Entry {
+  reference: string | null;
+}
+
+export interface Totals {
+  parts: Entry[];
+  total: Entry;
+}
+
+/** Everything that a document says, already worded, and nothing about where it goes on paper. */
+export interface Content extends Standing {
+  issuer: { name: string; details: string[] };
+  issued: Entry;
+  /** The time, the shop's own number and the seller. */
+  sale: Entry[];
+  buyer: { name: Entry; taxId: Entry | null } | null;
+  lines: LineContent[];
+  totals: Totals;
+  /** Of the lines from `start` up to `end`, for a page that is not the last. */
+  pageTotals(start: number, end: number): Totals;
+  payments: PaymentContent[];
+  /** Change, balance and due date. */
+  settlement: Entry[];
+  notes: string[];
+}
+
+export const EXEMPT_MARK = 'E';
+export const HEADINGS = {
+  quantity: 'Cant.',
+  description: 'Descripción',
+  unit: 'Unidad',
+  price: 'Precio',
+  discount: 'Descuento',
+  itbis: 'ITBIS',
+  value: 'Valor',
+} as const;
+
+const PAYMENT_NAMES: Record<PaymentMethod, string> = {
+  cash: 'Efectivo',
+  card: 'Tarjeta',
+  transfer: 'Transferencia',
+  credit: 'A crédito',
+};
+
+export const pageLabel = (number: number, count: number): string => `Página ${number} de ${count}`;
+
+const figure = (cents: Cents): string => groupThousands(fromCents(cents));
+const amount = (decimal: string): string => figure(toCents(decimal));
+const unlessZero = (decimal: string): string | null => (toCents(decimal) === 0 ? null : amount(decimal));
+
+/** The entries that have a value. */
+const present = (values: Record<string, string | null>): Entry[] =>
+  Object.entries(values).flatMap(([label, value]) => (value ? [{ label, value }] : []));
+
+export function describeDocument(document: Document): Content {
+  const { issuer, buyer, lines } = document;
+  const name = issuer.tradeName ?? issuer.legalName;
+  return {
+    ...standingOf(document),
+    issuer: {
+      name,
+      details: [
+        ...(name === issuer.legalName ? [] : [issuer.legalName]),
+        `RNC: ${issuer.rnc}`,
+        issuer.address,
+        ...(issuer.phone ? [`Tel.: ${issuer.phone}`] : []),
+      ],
+    },
+    issued: { label: 'Fecha de emisión', value: formatDay(dayOf(document.issuedAt), '-') },
+    sale: present({
+      Hora: timeOf(document.issuedAt),
+      'No. interno': document.number === null ? null : formatDocumentNumber(document.number),
+      Vendedor: document.sellerName,
+    }),
+    buyer: buyer && {
+      name: { label: 'Cliente', value: buyer.name },
+      taxId: buyer.taxId ? { label: buyer.taxId.length === 11 ? 'Cédula' : 'RNC', value: buyer.taxId } : null,
+    },
+    lines: lines.map((line) => describeLine(line, document.pricesIncludeTax)),
+    totals: totalsOf(lines, ''),
+    pageTotals: (start, end) => totalsOf(lines.slice(start, end), ' página'),
+    payments: document.payments.map(({ method, tendered, reference }) => ({
+      label: PAYMENT_NAMES[method],
+      value: amount(tendered),
+      reference: reference && `Ref.: ${reference}`,
+    })),
+    settlement: present({
+      Cambio: unlessZero(document.change),
+      'Saldo pendiente': document.dueOn ? amount(document.balance) : unlessZero(document.balance),
+      'Fecha límite de pago': document.dueOn && formatDay(document.dueOn, '-'),
+    }),
+    notes: [
+      ...(document.pricesIncludeTax ? ['Los precios incluyen ITBIS.'] : []),
+      ...(lines.some((line) => line.tax === 'exempt') ? [`${EXEMPT_MARK} = exento de ITBIS.`] : []),
+    ],
+  };
+}
+
+function describeLine(line: DocumentLine, pricesIncludeTax: boolean): LineContent {
+  return {
+    quantity: groupThousands(fromHundredths(toHundredths(line.qty))),
+    exempt: line.tax === 'exempt',
+    description: line.description,
+    unit: UNITS[line.unit].name,
+    price: amount(line.unitPrice),
+    discount: unlessZero(line.discount),
+    itbis: amount(line.taxAmount),
+    value: amount(lineValue(line, pricesIncludeTax)),
+  };
+}
+
+function totalsOf(lines: readonly DocumentLine[], suffix: string): Totals {
+  const groups = amountsByTax(lines);
+  const taxed = groups.filter(({ tax }) => tax !== 'exempt');
+  const exempt = groups.filter(({ tax }) => tax === 'exempt');
+  const sum = (some: typeof groups, key: 'subtotal' | 'taxAmount'): string | null =>
+    some.length === 0 ? null : figure(sumOf(some, (group) => group[key]));
+  const rates = taxed.length > 1 && !suffix ? taxed : [];
+  return {
+    parts: present({
+      [`Subtotal Gravado${suffix}`]: sum(taxed, 'subtotal'),
+      [`Subtotal Exento${suffix}`]: sum(exempt, 'subtotal'),
+      ...Object.fromEntries(rates.map(({ tax, taxAmount }) => [`ITBIS ${tax}%`, figure(taxAmount)])),
+      [`Total ITBIS${suffix}`]: sum(taxed, 'taxAmount'),
+    }),
+    total: { label: `Total${suffix}`, value: formatMoney(sumOf(groups, (group) => group.total)) },
+  };
+}

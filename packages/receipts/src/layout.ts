@@ -1,0 +1,11 @@
+import type { Document, Paper } from '@pos/core';
+import { describeDocument } from './content';
+import { layOutLetter } from './letter';
+import type { Page } from './page';
+import { layOutRoll } from './roll';
+
+/** A document's printed form as plain data, which the screen and the PDF both draw. */
+export function layOutDocument(document: Document, paper: Paper): Page[] {
+  const content = describeDocument(document);
+  return paper === 'letter' ? layOutLetter(content) : layOutRoll(content, paper);
+}

@@ -1,0 +1,73 @@
+import {
+  type Block,
+  beside,
+  bold,
+  filled,
+  gap,
+  inset,
+  labelled,
+  oneLine,
+  padded,
+  pair,
+  paragraph,
+  stack,
+} from './blocks';
+import { type Content, type Entry, pageLabel, type Totals } from './content';
+import { letterHeader } from './letter-header';
+import { BODY, LETTER, MAHOGANY, QUIET, SAND, SMALL, STRONG, TEXT } from './letter-style';
+import { CELL_PADDING, letterTable } from './letter-table';
+import type { Page } from './page';
+import { paginate } from './pagination';
+import { qrBlock } from './qr';
+
+const ASIDE = inset(BODY, 0, 240);
+const SUMMARY = inset(BODY, 278, 0);
+const FIGURES = inset(SUMMARY, CELL_PADDING);
+const LABEL = { ...TEXT, color: QUIET };
+/** Enough for a page's subtotals, which stand to the right of the QR. */
+const LEAST_FOOTER_HEIGHT = 70;
+
+export function layOutLetter(content: Content): Page[] {
+  const header = stack([gap(LETTER.top), letterHeader(content)]);
+  const table = letterTable(content.lines);
+  const stamp = stampBlock(content);
+  const footerTop = LETTER.height - LETTER.bottom - stamp.height;
+  const sheets = paginate(table.rows, closing(content), footerTop - header.height - table.head.height);
+
+  return sheets.map(({ rows, start, closing }, index) => {
+    const ending = closing.length > 0 ? closing : [pageTotals(content.pageTotals(start, start + rows.length))];
+    const body = stack([header, ...(rows.length > 0 ? [table.head] : []), ...rows, ...ending]);
+    const number = oneLine(pageLabel(index + 1, sheets.length), FIGURES, { ...SMALL, anchor: 'end' });
+    const { shapes } = beside([
+      body,
+      padded(stamp, footerTop, 0),
+      padded(number, LETTER.height - LETTER.bottom - number.height, 0),
+    ]);
+    return { width: LETTER.width, height: LETTER.height, shapes };
+  });
+}
+
+function stampBlock({ stamp }: Content): Block {
+  if (!stamp) return gap(LEAST_FOOTER_HEIGHT);
+  const details = stamp.details.map((entry) => labelled(entry, ASIDE, { ...TEXT, size: 8 }));
+  return stack([qrBlock(stamp.url, ASIDE, 'start'), ...details]);
+}
+
+const figureRow = (entry: Entry, style = TEXT): Block =>
+  padded(pair(entry, FIGURES, style === TEXT ? LABEL : style, style), 1);
+
+const pageTotals = ({ parts, total }: Totals): Block =>
+  stack([gap(3), ...parts.map((part) => figureRow(part)), figureRow(total, STRONG)]);
+
+function closing({ totals, notes, payments, settlement }: Content): Block[] {
+  const total = filled(padded(pair(totals.total, FIGURES, bold(12, { color: MAHOGANY })), 5), SUMMARY, SAND);
+  const summary = stack([...totals.parts.map((part) => figureRow(part)), padded(total, 4, 6)]);
+  const remarks = stack(notes.map((note) => paragraph(note, inset(ASIDE, CELL_PADDING), SMALL)));
+  return [
+    padded(beside([padded(remarks, 2), summary]), 8, 0),
+    ...payments.map((payment) =>
+      stack([figureRow(payment), paragraph(payment.reference, inset(FIGURES, 8, 0), SMALL)]),
+    ),
+    ...settlement.map((entry) => figureRow(entry, STRONG)),
+  ];
+}

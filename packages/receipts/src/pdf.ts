@@ -1,0 +1,85 @@
+import {
+  beginText,
+  endText,
+  fill,
+  moveText,
+  PDFDocument,
+  type PDFFont,
+  type PDFName,
+  type PDFPage,
+  PrintScaling,
+  type RGB,
+  rectangle,
+  rgb,
+  StandardFonts,
+  setFillingColor,
+  setFontAndSize,
+  showText,
+} from '@cantoo/pdf-lib';
+import type { Document, Paper } from '@pos/core';
+import { pdfFileName } from './file-name';
+import { layOutDocument } from './layout';
+import { type BoxShape, leftEdge, type Page, type Weight } from './page';
+
+type Fonts = Record<Weight, PDFFont>;
+
+/** The same document gives the same bytes, wherever and whenever it is rendered. */
+export async function renderPdf(document: Document, paper: Paper): Promise<Uint8Array> {
+  const pdf = await PDFDocument.create({ updateMetadata: false });
+  pdf.setTitle(pdfFileName(document).replace(/\.pdf$/, ''));
+  pdf.setLanguage('es-DO');
+  // A viewer that shrinks the page to fit its margins would take the QR under DGII's least size.
+  pdf.catalog.getOrCreateViewerPreferences().setPrintScaling(PrintScaling.None);
+  const fonts = {
+    regular: pdf.embedStandardFont(StandardFonts.Helvetica),
+    bold: pdf.embedStandardFont(StandardFonts.HelveticaBold),
+  };
+  for (const page of layOutDocument(document, paper)) drawPage(pdf.addPage([page.width, page.height]), page, fonts);
+  return pdf.save();
+}
+
+function colorOf(hex: string): RGB {
+  const channel = (start: number): number => rounded(Number.parseInt(hex.slice(start, start + 2), 16) / 255);
+  return rgb(channel(1), channel(3), channel(5));
+}
+
+const rounded = (value: number): number => Math.round(value * 1000) / 1000;
+
+/** Uses PDF's own operators, since `drawText` lists its font in the page again at every change of weight. */
+function drawPage(target: PDFPage, page: Page, fonts: Fonts): void {
+  const names: Record<Weight, PDFName> = {
+    regular: target.node.newFontDictionary('Regular', fonts.regular.ref),
+    bold: target.node.newFontDictionary('Bold', fonts.bold.ref),
+  };
+  const fromBottom = (y: number): number => rounded(page.height - y);
+  const fillBox = ({ x, y, width, height, color }: Omit<BoxShape, 'kind'>): void =>
+    target.pushOperators(
+      setFillingColor(colorOf(color)),
+      rectangle(rounded(x), fromBottom(y + height), rounded(width), rounded(height)),
+      fill(),
+    );
+
+  for (const shape of page.shapes) {
+    switch (shape.kind) {
+      case 'text':
+        target.pushOperators(
+          beginText(),
+          setFillingColor(colorOf(shape.color)),
+          setFontAndSize(names[shape.weight], rounded(shape.size)),
+          moveText(rounded(leftEdge(shape)), fromBottom(shape.y)),
+          showText(fonts[shape.weight].encodeText(shape.text)),
+          endText(),
+        );
+        break;
+      case 'rule':
+        fillBox({ ...shape, y: shape.y - shape.thickness / 2, height: shape.thickness });
+        break;
+      case 'box':
+        fillBox(shape);
+        break;
+      case 'qr':
+        target.drawSvgPath(shape.path, { x: rounded(shape.x), y: fromBottom(shape.y), color: colorOf(shape.color) });
+        break;
+    }
+  }
+}
