@@ -3,3 +3,5 @@
 export function usePageTitle(_title: string, _language: string): void {}
 
 export function useUnloadWarning(_isActive: boolean): void {}
+
+export function useBrowserBackGuard(_isActive: boolean, _mayLeave: () => Promise<boolean>): void {}

@@ -19,3 +19,20 @@ export function useUnloadWarning(isActive: boolean): void {
     return () => window.removeEventListener('beforeunload', warn);
   }, [isActive]);
 }
+
+/** The router cannot hold back the browser's own back button; the Navigation API can, where the browser has it. */
+export function useBrowserBackGuard(isActive: boolean, mayLeave: () => Promise<boolean>): void {
+  useFocusEffect(
+    useCallback(() => {
+      if (!isActive) return;
+      const ask = async (event: NavigateEvent) => {
+        if (event.navigationType !== 'traverse' || !event.userInitiated || !event.cancelable) return;
+        event.preventDefault();
+        const { key } = event.destination;
+        if (await mayLeave()) window.navigation.traverseTo(key);
+      };
+      window.navigation?.addEventListener('navigate', ask);
+      return () => window.navigation?.removeEventListener('navigate', ask);
+    }, [isActive, mayLeave]),
+  );
+}

@@ -1,8 +1,8 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { commonText, textOf } from '@/i18n';
-import { useUnloadWarning } from '@/platform/page';
+import { useBrowserBackGuard, useUnloadWarning } from '@/platform/page';
 import { ConfirmDialog, confirm, type Question } from './confirm-dialog';
 import { Sheet, type SheetProps } from './sheet';
 
@@ -20,14 +20,16 @@ function discardQuestion(): Question {
 /** Asks before a screen with unsaved text is left. After saving, call `allowLeaving` and then navigate. */
 export function useLeaveGuard(isDirty: boolean): { allowLeaving: () => void } {
   const navigation = useNavigation();
-  const mayLeave = useRef(false);
+  const isAllowed = useRef(false);
+  const mayLeave = useCallback(async () => isAllowed.current || confirm(discardQuestion()), []);
   useUnloadWarning(isDirty);
+  useBrowserBackGuard(isDirty, mayLeave);
   usePreventRemove(isDirty, async ({ data }) => {
-    if (mayLeave.current || (await confirm(discardQuestion()))) navigation.dispatch(data.action);
+    if (await mayLeave()) navigation.dispatch(data.action);
   });
   return {
     allowLeaving: () => {
-      mayLeave.current = true;
+      isAllowed.current = true;
     },
   };
 }

@@ -89,7 +89,7 @@ export function Screen({
         </View>
         <View role="main" style={[styles.fill, !hasFooter && { paddingBottom: insets.bottom }]}>
           {toolbar && (
-            <Column gap="md" style={[measure, { paddingHorizontal: gutter, paddingTop: spacing.md }]}>
+            <Column gap="md" style={[measure, { paddingHorizontal: gutter, paddingTop: gutter }]}>
               {toolbar}
             </Column>
           )}

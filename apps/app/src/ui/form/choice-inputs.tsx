@@ -1,3 +1,4 @@
+import { matchesTerms, searchKey, searchTerms } from '@pos/core';
 import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
@@ -18,12 +19,6 @@ const SEARCHABLE_FROM_OPTIONS = 13;
 export type ChoiceInputProps<Value> = FieldProps & ChoiceProps<Value>;
 export type SelectInputProps<Value> = ChoiceInputProps<Value> & { placeholder?: string };
 
-const withoutAccents = (text: string) =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-
 function OptionSheet<Value>({
   label,
   options,
@@ -33,7 +28,8 @@ function OptionSheet<Value>({
 }: ChoiceProps<Value> & { onClose: () => void }) {
   const t = useText(commonText);
   const [query, setQuery] = useState('');
-  const matches = options.filter((option) => withoutAccents(option.label).includes(withoutAccents(query.trim())));
+  const terms = searchTerms(query);
+  const matches = options.filter((option) => matchesTerms(searchKey(option.label), terms));
   return (
     <Sheet visible title={label} onClose={onClose} padded={false}>
       {options.length >= SEARCHABLE_FROM_OPTIONS && (

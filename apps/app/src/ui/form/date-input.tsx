@@ -1,12 +1,11 @@
-import { lazy, Suspense, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { commonText, useText } from '@/i18n';
 import { IconButton } from '../button';
+import { Sheet } from '../sheet';
+import { Calendar } from './calendar';
 import { TextInput, type TextInputProps } from './text-input';
 import { shownDate, typedDate, withSlashes } from './typed-date';
-
-// The calendar is heavy and seldom opened, so the web build loads it on demand.
-const Calendar = lazy(() => import('./calendar'));
 
 export type DateInputProps = Omit<TextInputProps, 'kind' | 'trailing'>;
 
@@ -38,11 +37,15 @@ export function DateInput({ value, onChange, ...input }: DateInputProps) {
           />
         }
       />
-      {isPicking && (
-        <Suspense>
-          <Calendar label={input.label} value={value} onPick={onChange} onClose={() => setIsPicking(false)} />
-        </Suspense>
-      )}
+      <Sheet visible={isPicking} title={input.label} onClose={() => setIsPicking(false)}>
+        <Calendar
+          value={value}
+          onPick={(day) => {
+            setIsPicking(false);
+            onChange(day);
+          }}
+        />
+      </Sheet>
     </View>
   );
 }
