@@ -1,0 +1,5 @@
+export { DGII_HOSTS, type DgiiHosts, serviceUrl } from './hosts';
+export type { Numbering } from './invoice-fields';
+export { qrUrl } from './qr';
+export { type SignedInvoice, signInvoice, signSummary } from './sign-invoice';
+export { type Signer, signCanonicalXml } from './signature';

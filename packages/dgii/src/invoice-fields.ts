@@ -1,0 +1,119 @@
+import {
+  amountsByTax,
+  type Day,
+  type DocumentLine,
+  dayOf,
+  formatDay,
+  formatFiscalTime,
+  fromCents,
+  type InvoiceBody,
+  type ItemKind,
+  lineValue,
+  PAYMENT_METHODS,
+  type PaymentMethod,
+  sequenceExpires,
+  sumOf,
+  type Tax,
+  tenderedBy,
+  toCents,
+  UNITS,
+} from '@pos/core';
+import type { Fields } from './xml';
+
+export interface Numbering {
+  encf: string;
+  sequenceExpiresOn: Day | null;
+  signedAt: Date;
+}
+
+const TAX_CODES: Record<Tax, string> = { '18': '1', '16': '2', '0': '3', exempt: '4' };
+const KIND_CODES: Record<ItemKind, string> = { goods: '1', service: '2' };
+const PAYMENT_CODES: Record<PaymentMethod, string> = { cash: '1', transfer: '2', card: '3', credit: '4' };
+const TERMS_CODES = { paid: '1', credit: '2', free: '3' };
+const INCOME_FROM_OPERATIONS = '01';
+/** The schemas require a buyer element even on an anonymous sale, and DGII refuses an empty one. */
+const ANONYMOUS_BUYER = 'CONSUMIDOR FINAL';
+
+const fiscalDate = (day: Day): string => formatDay(day, '-');
+export const issueDate = (body: InvoiceBody): string => fiscalDate(dayOf(body.issuedAt));
+
+function paymentFields({ payments, dueOn, total }: InvoiceBody): Fields {
+  const netOfChange = payments.map(({ method, amount }) => ({ method, amount: toCents(amount) }));
+  return {
+    TipoPago: TERMS_CODES[dueOn ? 'credit' : toCents(total) === 0 ? 'free' : 'paid'],
+    FechaLimitePago: dueOn && fiscalDate(dueOn),
+    FormaDePago: PAYMENT_METHODS.flatMap((method) => {
+      const paid = tenderedBy(netOfChange, method);
+      return paid > 0 ? { FormaPago: PAYMENT_CODES[method], MontoPago: fromCents(paid) } : [];
+    }),
+  };
+}
+
+/** Sums of the lines' cents, so that the XML agrees with the till, the receipt and the reports. */
+function totalFields({ lines, pricesIncludeTax, total }: InvoiceBody): Fields {
+  const fields: Record<string, string> = { MontoTotal: total };
+  const groups = amountsByTax(lines);
+  for (const { tax, subtotal, taxAmount } of groups) {
+    if (tax === 'exempt') {
+      fields.MontoExento = fromCents(subtotal);
+      continue;
+    }
+    fields[`MontoGravadoI${TAX_CODES[tax]}`] = fromCents(subtotal);
+    fields[`ITBIS${TAX_CODES[tax]}`] = tax;
+    fields[`TotalITBIS${TAX_CODES[tax]}`] = fromCents(taxAmount);
+  }
+  const taxed = groups.filter(({ tax }) => tax !== 'exempt');
+  if (taxed.length > 0) {
+    fields.IndicadorMontoGravado = pricesIncludeTax ? '1' : '0';
+    fields.MontoGravadoTotal = fromCents(sumOf(taxed, (group) => group.subtotal));
+    fields.TotalITBIS = fromCents(sumOf(taxed, (group) => group.taxAmount));
+  }
+  return fields;
+}
+
+function itemFields(line: DocumentLine, index: number, pricesIncludeTax: boolean): Fields {
+  const discount = toCents(line.discount) > 0 ? line.discount : null;
+  return {
+    NumeroLinea: String(index + 1),
+    IndicadorFacturacion: TAX_CODES[line.tax],
+    NombreItem: line.description,
+    IndicadorBienoServicio: KIND_CODES[line.kind],
+    CantidadItem: line.qty,
+    UnidadMedida: String(UNITS[line.unit].code),
+    PrecioUnitarioItem: line.unitPrice,
+    DescuentoMonto: discount,
+    SubDescuento: discount ? [{ TipoSubDescuento: '$', MontoSubDescuento: discount }] : [],
+    MontoItem: lineValue(line, pricesIncludeTax),
+  };
+}
+
+/** What an invoice and its summary have in common. */
+export function headerFields(body: InvoiceBody, encf: string): Fields {
+  const { issuer, buyer } = body;
+  return {
+    Version: '1.0',
+    TipoeCF: body.ecfType.slice(1),
+    eNCF: encf,
+    TipoIngresos: INCOME_FROM_OPERATIONS,
+    RNCEmisor: issuer.rnc,
+    RazonSocialEmisor: issuer.legalName,
+    NombreComercial: issuer.tradeName,
+    DireccionEmisor: issuer.address,
+    TelefonoEmisor: issuer.phone,
+    FechaEmision: issueDate(body),
+    RNCComprador: buyer?.taxId ?? null,
+    RazonSocialComprador: buyer?.name ?? ANONYMOUS_BUYER,
+    ...paymentFields(body),
+    ...totalFields(body),
+  };
+}
+
+export function invoiceFields(body: InvoiceBody, { encf, sequenceExpiresOn, signedAt }: Numbering): Fields {
+  return {
+    ...headerFields(body, encf),
+    FechaVencimientoSecuencia:
+      sequenceExpiresOn && sequenceExpires(body.ecfType) ? fiscalDate(sequenceExpiresOn) : null,
+    Item: body.lines.map((line, index) => itemFields(line, index, body.pricesIncludeTax)),
+    FechaHoraFirma: formatFiscalTime(signedAt),
+  };
+}
