@@ -1,0 +1,76 @@
+import type { DgiiEnvironment } from '@pos/core';
+import { type Signer, serviceUrl, signCanonicalXml } from '@pos/dgii';
+import { readXml } from './foreign-xml';
+import { dataOf, failureOf, textOf } from './reply';
+import type { Transport } from './transport';
+
+/** A token is renewed this long before it expires. */
+const RENEWAL_MARGIN_MS = 60_000;
+const REFUSALS = [400, 401, 403];
+
+export interface DgiiIssuer {
+  /** Tells one business's tokens from another's. */
+  key: string;
+  rnc: string;
+  environment: DgiiEnvironment;
+  signer: Signer;
+}
+
+interface Session {
+  token: string;
+  expiresAtMs: number;
+}
+
+/** With the certificate, so that a new one never rides on the old one's token. */
+const keyOf = ({ key, environment, signer }: DgiiIssuer): string => `${environment} ${signer.certificate} ${key}`;
+
+/** DGII's tokens. Callers that need the same one share a single sign-in. */
+export class Sessions {
+  private readonly sessions = new Map<string, Session>();
+  private readonly signIns = new Map<string, Promise<string>>();
+
+  constructor(
+    private readonly transport: Transport,
+    private readonly host: string,
+    private readonly now: () => Date,
+  ) {}
+
+  /** A live token other than the one that DGII has just refused, if any. */
+  async token(issuer: DgiiIssuer, refused?: string): Promise<string> {
+    const session = this.sessions.get(keyOf(issuer));
+    const isLive = session && this.now().getTime() < session.expiresAtMs - RENEWAL_MARGIN_MS;
+    return isLive && session.token !== refused ? session.token : this.renew(issuer);
+  }
+
+  renew(issuer: DgiiIssuer): Promise<string> {
+    const key = keyOf(issuer);
+    const underWay = this.signIns.get(key);
+    if (underWay) return underWay;
+    this.sessions.delete(key);
+    const signIn = this.signIn(issuer)
+      .then((session) => {
+        this.sessions.set(key, session);
+        return session.token;
+      })
+      .finally(() => this.signIns.delete(key));
+    this.signIns.set(key, signIn);
+    return signIn;
+  }
+
+  private async signIn({ environment, signer }: DgiiIssuer): Promise<Session> {
+    const url = serviceUrl(this.host, environment, 'autenticacion/api/autenticacion');
+    const seedReply = await this.transport.send({ url: `${url}/semilla`, accept: '*/*' });
+    // The key signs nothing but a seed here, whatever the reply holds.
+    const seed = readXml(seedReply.text, (root) => (root.name === 'SemillaModel' ? root.canonicalizeToString() : null));
+    if (!seed) throw failureOf(seedReply);
+
+    const file = { name: 'semilla.xml', xml: await signCanonicalXml(seed, signer) };
+    const reply = await this.transport.send({ url: `${url}/validarsemilla`, file });
+    const data = dataOf(reply);
+    const token = textOf(data, 'token');
+    if (!token || /[^!-~]/.test(token)) {
+      throw failureOf(reply, REFUSALS.includes(reply.status) ? 'sign_in_refused' : 'unexpected');
+    }
+    return { token, expiresAtMs: Date.parse(textOf(data, 'expira') ?? '') };
+  }
+}
