@@ -1,0 +1,83 @@
+import { setMaxListeners } from 'node:events';
+import multipart from '@fastify/multipart';
+import Fastify from 'fastify';
+import { BoundedMap } from './bounded-map';
+import { FaultPlan, type Faults } from './faults';
+import { HOST_PATHS, mount } from './http/endpoint';
+import { Ledger, type ReceivedDocument } from './ledger';
+import { findSummary, trackIds, validity, verdict } from './services/look-ups';
+import { fullQrPage, summaryQrPage } from './services/qr-pages';
+import { reception, summary } from './services/reception';
+import { seed, token } from './services/sign-in';
+import type { State } from './state';
+import { Schemas } from './xml/schemas';
+
+export interface SimulatorOptions {
+  /** A free port by default. */
+  port?: number;
+  /** A folder with DGII's schemas, named `ecf-31.xsd` to `ecf-47.xsd`, `rfce-32.xsd` and `semilla.xsd`. */
+  schemaDir?: string;
+  now?: () => Date;
+  /** Accepts notes against invoices that it never saw: for a demo whose data outlives the simulator's memory. */
+  trustUnknownOriginals?: boolean;
+}
+
+export interface Simulator {
+  url: string;
+  /** DGII's two hosts. The environment is the next segment of the path. */
+  hosts: { ecf: string; fc: string };
+  /** One entry for each submission, in order of arrival. */
+  received(): ReceivedDocument[];
+  /** Replaces the faults in force; `{}` clears them. A list combines faults of different scopes. */
+  setFaults(faults: Faults | Faults[]): void;
+  close(): Promise<void>;
+}
+
+const ENDPOINTS = [
+  seed,
+  token,
+  reception,
+  verdict,
+  summary,
+  findSummary,
+  trackIds,
+  validity,
+  fullQrPage,
+  summaryQrPage,
+];
+const MAX_UPLOAD_BYTES = 16 * 1024 * 1024;
+const MAX_SIGN_INS = 10_000;
+
+export async function startSimulator(options: SimulatorOptions = {}): Promise<Simulator> {
+  const closing = new AbortController();
+  setMaxListeners(0, closing.signal);
+  const state: State = {
+    now: options.now ?? (() => new Date()),
+    schemas: options.schemaDir === undefined ? undefined : new Schemas(options.schemaDir),
+    trustUnknownOriginals: options.trustUnknownOriginals ?? false,
+    ledger: new Ledger(),
+    seeds: new BoundedMap(MAX_SIGN_INS),
+    tokens: new BoundedMap(MAX_SIGN_INS),
+    closing: closing.signal,
+    faults: new FaultPlan({}),
+  };
+
+  const app = Fastify({ forceCloseConnections: true, routerOptions: { caseSensitive: false } });
+  await app.register(multipart, { limits: { fileSize: MAX_UPLOAD_BYTES, parts: 4 } });
+  for (const endpoint of ENDPOINTS) mount(app, state, endpoint);
+  const url = await app.listen({ host: '127.0.0.1', port: options.port ?? 0 });
+
+  return {
+    url,
+    hosts: { ecf: url + HOST_PATHS.ecf, fc: url + HOST_PATHS.fc },
+    received: () => state.ledger.received(),
+    setFaults(faults) {
+      state.faults = new FaultPlan(faults);
+    },
+    async close() {
+      await app.close();
+      closing.abort();
+      state.schemas?.dispose();
+    },
+  };
+}
