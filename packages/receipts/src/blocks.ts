@@ -1,7 +1,7 @@
 import { sumOf } from '@pos/core';
 import type { Entry } from './content';
 import { ANCHOR_SHARE, type Anchor, BLACK, type Shape } from './page';
-import { type Font, printable, textWidth, wrap } from './typesetting';
+import { type Font, printable, textWidth, wrap, wrapEvenly } from './typesetting';
 
 /** A strip of the page that is never split. Its shapes have their final `x`, and a `y` from the strip's top. */
 export interface Block {
@@ -77,8 +77,11 @@ export function oneLine(given: string, column: Column, style: Style): Block {
   };
 }
 
-export const paragraph = (text: string | null, column: Column, style: Style): Block =>
-  stack(wrap(text ?? '', style, column.width).map((line) => oneLine(line, column, style)));
+export function paragraph(text: string | null, column: Column, style: Style): Block {
+  if (!text) return gap(0);
+  const lines = (style.anchor === 'middle' ? wrapEvenly : wrap)(text, style, column.width);
+  return stack(lines.map((line) => oneLine(line, column, style)));
+}
 
 /** A label on the left and its figure on the right, or under it when the figure takes most of the line. */
 export function pair({ label, value }: Entry, column: Column, style: Style, valueStyle = style): Block {
@@ -90,6 +93,9 @@ export function pair({ label, value }: Entry, column: Column, style: Style, valu
     : stack([paragraph(label, column, style), figure]);
 }
 
-/** "Label: value" as running text. */
-export const labelled = ({ label, value }: Entry, column: Column, style: Style): Block =>
-  paragraph(`${label}: ${value}`, column, style);
+/** "Label: value". The value starts a line of its own rather than be cut in two beside its label. */
+export function labelled({ label, value }: Entry, column: Column, style: Style): Block {
+  const inline = printable(`${label}: ${value}`);
+  if (textWidth(inline, style) <= column.width) return oneLine(inline, column, style);
+  return stack([oneLine(`${label}:`, column, style), paragraph(value, column, style)]);
+}

@@ -106,7 +106,7 @@ export function describeDocument(document: Document): Content {
     },
     issued: { label: 'Fecha de emisión', value: formatDay(dayOf(document.issuedAt), '-') },
     sale: present({
-      Hora: timeOf(document.issuedAt),
+      'Hora de emisión': timeOf(document.issuedAt),
       'No. interno': document.number === null ? null : formatDocumentNumber(document.number),
       Vendedor: document.sellerName,
     }),

@@ -1,6 +1,6 @@
 import { bold, type Column, regular } from './blocks';
 
-export const LETTER = { width: 612, height: 792, top: 46, bottom: 38 };
+export const LETTER = { width: 612, height: 792, top: 44, bottom: 38 };
 /** The side margins put the QR just over the 2 cm that DGII wants from the sheet's edge. */
 export const BODY: Column = { x: 57, width: 498 };
 

@@ -53,21 +53,20 @@ function stampBlock({ stamp }: Content): Block {
   return stack([qrBlock(stamp.url, ASIDE, 'start'), ...details]);
 }
 
-const figureRow = (entry: Entry, style = TEXT): Block =>
-  padded(pair(entry, FIGURES, style === TEXT ? LABEL : style, style), 1);
+const figureRow = (entry: Entry): Block => padded(pair(entry, FIGURES, LABEL, TEXT), 1);
+const strongRow = (entry: Entry): Block => padded(pair(entry, FIGURES, STRONG), 1);
 
-const pageTotals = ({ parts, total }: Totals): Block =>
-  stack([gap(3), ...parts.map((part) => figureRow(part)), figureRow(total, STRONG)]);
+const pageTotals = ({ parts, total }: Totals): Block => stack([gap(3), ...parts.map(figureRow), strongRow(total)]);
 
 function closing({ totals, notes, payments, settlement }: Content): Block[] {
   const total = filled(padded(pair(totals.total, FIGURES, bold(12, { color: MAHOGANY })), 5), SUMMARY, SAND);
-  const summary = stack([...totals.parts.map((part) => figureRow(part)), padded(total, 4, 6)]);
+  const summary = stack([...totals.parts.map(figureRow), padded(total, 4, 6)]);
   const remarks = stack(notes.map((note) => paragraph(note, inset(ASIDE, CELL_PADDING), SMALL)));
   return [
     padded(beside([padded(remarks, 2), summary]), 8, 0),
     ...payments.map((payment) =>
       stack([figureRow(payment), paragraph(payment.reference, inset(FIGURES, 8, 0), SMALL)]),
     ),
-    ...settlement.map((entry) => figureRow(entry, STRONG)),
+    ...settlement.map(strongRow),
   ];
 }

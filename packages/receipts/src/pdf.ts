@@ -1,5 +1,7 @@
 import {
   beginText,
+  drawObject,
+  drawSvgPath,
   endText,
   fill,
   moveText,
@@ -7,7 +9,10 @@ import {
   type PDFFont,
   type PDFName,
   type PDFPage,
+  type PDFRef,
   PrintScaling,
+  popGraphicsState,
+  pushGraphicsState,
   type RGB,
   rectangle,
   rgb,
@@ -15,13 +20,18 @@ import {
   setFillingColor,
   setFontAndSize,
   showText,
+  translate,
 } from '@cantoo/pdf-lib';
 import type { Document, Paper } from '@pos/core';
 import { pdfFileName } from './file-name';
 import { layOutDocument } from './layout';
-import { type BoxShape, leftEdge, type Page, type Weight } from './page';
+import { type BoxShape, leftEdge, type Page, type QrShape, type Weight } from './page';
 
-type Fonts = Record<Weight, PDFFont>;
+interface Resources {
+  fonts: Record<Weight, PDFFont>;
+  /** By path, so that a QR repeated on every page is stored once. */
+  codes: Map<string, PDFRef>;
+}
 
 /** The same document gives the same bytes, wherever and whenever it is rendered. */
 export async function renderPdf(document: Document, paper: Paper): Promise<Uint8Array> {
@@ -34,7 +44,8 @@ export async function renderPdf(document: Document, paper: Paper): Promise<Uint8
     regular: pdf.embedStandardFont(StandardFonts.Helvetica),
     bold: pdf.embedStandardFont(StandardFonts.HelveticaBold),
   };
-  for (const page of layOutDocument(document, paper)) drawPage(pdf.addPage([page.width, page.height]), page, fonts);
+  const resources = { fonts, codes: new Map<string, PDFRef>() };
+  for (const page of layOutDocument(document, paper)) drawPage(pdf.addPage([page.width, page.height]), page, resources);
   return pdf.save();
 }
 
@@ -45,8 +56,14 @@ function colorOf(hex: string): RGB {
 
 const rounded = (value: number): number => Math.round(value * 1000) / 1000;
 
+function embedQr({ context }: PDFDocument, { path, size, color }: QrShape): PDFRef {
+  const style = { color: colorOf(color), borderColor: undefined, borderWidth: 0, scale: undefined };
+  const operators = drawSvgPath(path, { x: 0, y: 0, ...style });
+  return context.register(context.formXObject(operators, { BBox: [-1, -size - 1, size + 1, 1] }));
+}
+
 /** Uses PDF's own operators, since `drawText` lists its font in the page again at every change of weight. */
-function drawPage(target: PDFPage, page: Page, fonts: Fonts): void {
+function drawPage(target: PDFPage, page: Page, { fonts, codes }: Resources): void {
   const names: Record<Weight, PDFName> = {
     regular: target.node.newFontDictionary('Regular', fonts.regular.ref),
     bold: target.node.newFontDictionary('Bold', fonts.bold.ref),
@@ -77,9 +94,17 @@ function drawPage(target: PDFPage, page: Page, fonts: Fonts): void {
       case 'box':
         fillBox(shape);
         break;
-      case 'qr':
-        target.drawSvgPath(shape.path, { x: rounded(shape.x), y: fromBottom(shape.y), color: colorOf(shape.color) });
+      case 'qr': {
+        const code = codes.get(shape.path) ?? embedQr(target.doc, shape);
+        codes.set(shape.path, code);
+        target.pushOperators(
+          pushGraphicsState(),
+          translate(rounded(shape.x), fromBottom(shape.y)),
+          drawObject(target.node.newXObject('Qr', code)),
+          popGraphicsState(),
+        );
         break;
+      }
     }
   }
 }

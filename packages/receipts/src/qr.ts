@@ -4,9 +4,11 @@ import { ANCHOR_SHARE, type Anchor, BLACK, millimetres } from './page';
 
 /** DGII asks for version 8. It holds 192 bytes, and a longer address takes the next version that fits. */
 const VERSION = 8;
-/** Four dots of a 203 dpi thermal head, which makes version 8 24.5 mm wide against DGII's least of 22. */
-const MODULE = (4 * 72) / 203;
-export const QR_MARGIN = millimetres(3);
+/** One dot of a 203 dpi thermal head. */
+const DOT = 72 / 203;
+/** Makes version 8 24.5 mm wide, against DGII's least of 22. */
+const MODULE = 4 * DOT;
+const QR_MARGIN = millimetres(3);
 
 const points = (modules: number): number => Math.round(modules * MODULE * 1000) / 1000;
 

@@ -142,11 +142,6 @@ function closing({ totals, payments, settlement, notes }: Content, roll: Roll): 
 
 function stampBlock({ stamp }: Content, { column, text }: Roll): Block {
   if (!stamp) return gap(0);
-  // A label that cannot share its line goes above, so that the signing time is never cut in two.
-  const details = stamp.details.map((entry) => {
-    const inline = labelled(entry, column, centred(text));
-    if (inline.shapes.length === 1) return inline;
-    return stack([`${entry.label}:`, entry.value].map((part) => oneLine(part, column, centred(text))));
-  });
+  const details = stamp.details.map((entry) => labelled(entry, column, centred(text)));
   return stack([gap(2), qrBlock(stamp.url, column, 'middle'), ...details]);
 }

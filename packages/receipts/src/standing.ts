@@ -18,7 +18,7 @@ export interface Standing {
 
 const SIMULATED: Notice = { kind: 'warning', text: 'SIN VALOR FISCAL' };
 const PROVISIONAL: Notice = { kind: 'warning', text: 'Documento no válido para fines fiscales' };
-const REJECTED: Notice = { kind: 'warning', text: 'Rechazado por la DGII. No tiene validez fiscal.' };
+const REJECTED: Notice = { kind: 'warning', text: 'Rechazado por la DGII: sin validez fiscal' };
 /** DGII prescribes these words. */
 const CONTINGENCY: Notice = {
   kind: 'legend',

@@ -68,3 +68,16 @@ export function wrap(text: string, font: Font, width: number): string[] {
   }
   return line ? [...lines, line] : lines;
 }
+
+/** As few lines as `wrap` gives, but of like length, so that centred text leaves no word stranded. */
+export function wrapEvenly(text: string, font: Font, width: number): string[] {
+  const words = printable(text).split(' ');
+  const widestWord = Math.max(...words.map((word) => textWidth(word, font)));
+  let best = wrap(text, font, width);
+  for (let narrower = width - font.size; best.length > 1 && narrower >= widestWord; narrower -= font.size) {
+    const lines = wrap(text, font, narrower);
+    if (lines.length > best.length) break;
+    best = lines;
+  }
+  return best;
+}
