@@ -93,18 +93,23 @@ export class FaultPlan {
     };
   }
 
+  /** Starts hiding a document's verdict, if a fault asks for it and has not done so yet. */
+  withhold(submission: Submission, fault: TakeFault): void {
+    if (this.waits.has(submission)) return;
+    const wait = { notFound: fault('notFoundPolls') ?? 0, inProcess: fault('inProcessPolls') ?? 0 };
+    if (wait.notFound + wait.inProcess > 0) this.waits.set(submission, wait);
+  }
+
   /** Counts one look-up of a document, and returns the state that hides its verdict, if any. */
   poll(submission: Submission, fault: TakeFault): PendingState | undefined {
-    const wait = this.waits.get(submission) ?? {
-      notFound: fault('notFoundPolls') ?? 0,
-      inProcess: fault('inProcessPolls') ?? 0,
-    };
-    this.waits.set(submission, wait);
+    this.withhold(submission, fault);
+    const wait = this.waits.get(submission);
+    if (!wait) return undefined;
     if (wait.notFound-- > 0) return 'No encontrado';
     return wait.inProcess-- > 0 ? 'En Proceso' : undefined;
   }
 
-  /** True while the next look-up of a document that was already asked about would still hide its verdict. */
+  /** True while the next look-up of a document would still hide its verdict. */
   isWithheld(submission: Submission): boolean {
     const wait = this.waits.get(submission);
     return wait !== undefined && (wait.notFound > 0 || wait.inProcess > 0);

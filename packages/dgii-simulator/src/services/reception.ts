@@ -28,9 +28,12 @@ export const reception: Endpoint = {
   path: 'recepcion/api/facturaselectronicas',
   ...receiving('ecf', (submission, call) => {
     const { trackId } = submission;
-    if (!call.fault('verdictInReception')) return { data: { trackId, error: null, mensaje: null } };
-    const { estado, mensajes } = outcomeOf(submission, call);
-    return { data: { trackId, estado, mensajes } };
+    if (call.fault('verdictInReception')) {
+      const { estado, mensajes } = outcomeOf(submission, call);
+      return { data: { trackId, estado, mensajes } };
+    }
+    call.state.faults.withhold(submission, call.fault);
+    return { data: { trackId, error: null, mensaje: null } };
   }),
 };
 
