@@ -40,7 +40,6 @@ const FORMATS: [names: RegExp, format: RegExp | ((value: string) => boolean)][] 
   [/^CantidadItem$/, /^(?=.*[1-9])\d+(\.\d{1,2})?$/],
   [/^(PrecioUnitarioItem|TipoCambio)$/, /^\d+(\.\d{1,4})?$/],
   [/^(MontoNoFacturable|MontoPeriodo|ValorPagar)$/, /^-?\d+(\.\d{1,2})?$/],
-  [/^MontoItemOtraMoneda$/, /^\d+(\.\d{1,4})?$/],
   [AMOUNT_NAMES, /^\d+(\.\d{1,2})?$/],
   [/^(ITBIS[123]|TasaImpuestoAdicional)$/, /^\d+(\.\d{1,2})?$/],
   [/^IndicadorFacturacion$/, /^[0-4]$/],
