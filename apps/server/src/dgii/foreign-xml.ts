@@ -16,11 +16,16 @@ export function readXml<Result>(text: string, read: (root: XmlElement) => Result
   }
 }
 
-/** An element as the JSON that DGII would have sent: its text, a list, or an object of its children. */
+const childrenOf = (element: XmlElement): XmlElement[] =>
+  element.find('*').filter((node) => node instanceof XmlElement);
+const isNamedAsList = ({ name }: XmlElement): boolean => /^(mensajes$|ArrayOf)/i.test(name);
+const isRecord = (element: XmlElement): boolean => !isNamedAsList(element) && childrenOf(element).length > 0;
+
+/** An element as the JSON that DGII would have sent: a list, its text, or an object of its children. */
 export function xmlToData(element: XmlElement): unknown {
-  const children = element.find('*').filter((node) => node instanceof XmlElement);
-  if (children.length === 0) return element.content;
-  return /^(mensajes$|ArrayOf)/i.test(element.name)
+  const children = childrenOf(element);
+  if (children.length === 0) return isNamedAsList(element) && element.content === '' ? [] : element.content;
+  return isNamedAsList(element) || children.every(isRecord)
     ? children.map(xmlToData)
     : Object.fromEntries(children.map((child) => [child.name, xmlToData(child)]));
 }
