@@ -55,7 +55,7 @@ export const cost = decimal({ ...amountRule, places: COST_PLACES, format: 'cost_
 
 export const id = z.uuid().toLowerCase();
 export const day = z.iso
-  .date({ error: (issue) => (issue.input ? 'date_format' : 'required') })
+  .date({ abort: true, error: (issue) => (issue.input ? 'date_format' : 'required') })
   .refine((value) => value >= '2000' && value < '2100', 'date_format');
 export const instant = z.iso.datetime();
 

@@ -21,7 +21,7 @@ export const certificate = z.object({
 });
 export type Certificate = z.output<typeof certificate>;
 
-const sequenceNumber = z.int('whole_number').min(1).max(MAX_SEQUENCE_NUMBER);
+const sequenceNumber = z.int('whole_number').min(1, 'too_small').max(MAX_SEQUENCE_NUMBER, 'too_large');
 
 export const sequenceInput = z
   .strictObject({
