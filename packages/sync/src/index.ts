@@ -1,0 +1,20 @@
+export { type Api, type ApiOptions, type CallOptions, createApi, Unreachable } from './api';
+export { stockKey } from './cache';
+export { sellingWarehouseId, stockOf } from './drafts';
+export { unsentOnDevice } from './history';
+export {
+  type Clock,
+  type Fetch,
+  type FetchReply,
+  type OpenSocket,
+  type SocketListener,
+  type Store,
+  StoreFailed,
+  type StoreRecords,
+  systemClock,
+  type TabNotifier,
+} from './ports';
+export { findByBarcode, type SearchOptions, searchCustomers, searchProducts } from './search';
+export { type Outcome, openShop, type SaleInput, type Shop, type ShopOptions } from './shop';
+export type { InterruptedSale, ShopSnapshot, ShopStatus, TroubledCommand } from './snapshot';
+export type { Table } from './table';

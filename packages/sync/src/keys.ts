@@ -1,0 +1,21 @@
+export interface Owner {
+  businessId: string;
+  userId: string;
+}
+
+export const QUEUES = 'queue/';
+
+export type Keys = Record<'queue' | 'history' | 'expiry' | 'head' | 'blocks' | 'contact', string>;
+
+/** Where one person's records for one business are kept. Each ends in a slash, so none is a prefix of another's. */
+export function keysOf({ businessId, userId }: Owner): Keys {
+  const owner = `${businessId}/${userId}/`;
+  return {
+    queue: QUEUES + owner,
+    history: `history/${owner}`,
+    expiry: `expiry/${owner}`,
+    head: `cache/${owner}head/`,
+    blocks: `cache/${owner}blocks/`,
+    contact: `cache/${owner}contact/`,
+  };
+}

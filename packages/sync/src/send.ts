@@ -1,0 +1,77 @@
+import { type CommandEnvelope, type Document, type PushResult, push, queries, Refused } from '@pos/core';
+import { Unreachable } from './api';
+import { toBatches } from './batches';
+import { type Entry, envelopeOf, sameContent } from './entry';
+import type { Link } from './link';
+import type { Replica, Revise } from './replica';
+
+export interface Channel {
+  link: Link;
+  replica: Replica;
+}
+
+/**
+ * Pushes every unsent command in order, then `live` if given, and records the answers, except that to `live`.
+ * Overlapping calls are harmless: each request keeps the order, and the server runs a command once.
+ */
+export async function sendQueue({ link, replica }: Channel, live?: CommandEnvelope): Promise<Map<string, PushResult>> {
+  const unsent = replica.queue.filter(({ state }) => state === 'unsent').map(envelopeOf);
+  const answers = new Map<string, PushResult>();
+  for (const batch of toBatches(live ? [...unsent, live] : unsent)) {
+    const revisions: [string, Revise][] = [];
+    for (const [envelope, answer] of await pushBatch(link, batch)) {
+      answers.set(envelope.id, answer);
+      if (envelope === live) continue;
+      revisions.push([
+        envelope.id,
+        (entry) => (entry?.state === 'unsent' && sameContent(entry, envelope) ? answered(entry, answer) : entry),
+      ]);
+    }
+    await replica.revise(revisions);
+  }
+  return answers;
+}
+
+async function pushBatch(link: Link, commands: CommandEnvelope[]): Promise<[CommandEnvelope, PushResult][]> {
+  try {
+    const { results } = await link.call(push, { commands });
+    return commands.map((envelope, index) => {
+      const result = results[index];
+      if (result?.id !== envelope.id) throw new Unreachable('not_the_api');
+      return [envelope, result];
+    });
+  } catch (error) {
+    if (!(error instanceof Refused) || ![400, 413, 422].includes(error.problem.status)) throw error;
+    // The request as a whole was unacceptable: halve it until the command at fault is alone.
+    if (commands.length === 1) {
+      return commands.map((envelope) => [envelope, { id: envelope.id, outcome: 'refused', problem: error.problem }]);
+    }
+    const half = Math.ceil(commands.length / 2);
+    return [...(await pushBatch(link, commands.slice(0, half))), ...(await pushBatch(link, commands.slice(half)))];
+  }
+}
+
+/** A command after the server's answer. One that failed or was refused stays unsent. */
+export function answered(entry: Entry, answer: PushResult): Entry {
+  switch (answer.outcome) {
+    case 'done':
+      return { ...entry, state: 'done', version: answer.version, result: answer.result, problem: undefined };
+    case 'parked':
+      return { ...entry, state: 'parked', problem: answer.problem };
+    case 'refused':
+      if (answer.problem.code === 'id_reused') return { ...entry, state: 'conflict', problem: answer.problem };
+      return entry.problem?.detail === answer.problem.detail ? entry : { ...entry, problem: answer.problem };
+    case 'failed':
+      return entry;
+  }
+}
+
+/** The sale that the server has under this id, if the person may see one. */
+export async function fetchLanded(link: Link, id: string): Promise<Document | undefined> {
+  try {
+    return await link.call(queries.getDocument, { id });
+  } catch (error) {
+    if (error instanceof Refused && error.problem.code === 'not_found') return undefined;
+    throw error;
+  }
+}

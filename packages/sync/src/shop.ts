@@ -1,0 +1,171 @@
+import {
+  type AssessedSale,
+  assessSale,
+  type Command,
+  type Customer,
+  commands,
+  type Document,
+  fieldErrorsOf,
+  type InputOf,
+  type ParsedInputOf,
+  type Problem,
+  type Refusal,
+  Refused,
+  type SaleContext,
+  type Shift,
+} from '@pos/core';
+import type { Draft } from './counter';
+import { draftCloseShift, draftCustomer, draftOpenShift, draftSale, type Scene, saleContextOf } from './drafts';
+import { Engine, type EngineOptions } from './engine';
+import { chargedDocument, type Entry, landedDocument } from './entry';
+import { systemClock } from './ports';
+import { fetchLanded } from './send';
+import type { ShopSnapshot } from './snapshot';
+
+export interface ShopOptions
+  extends Omit<EngineOptions, 'clock' | 'random'>,
+    Partial<Pick<EngineOptions, 'clock' | 'random'>> {
+  user: { id: string; name: string };
+  /** Makes a UUID. */
+  newId: () => string;
+  /** Judges the PIN when a shift has to open without the server. Without it, such a shift opens unchecked. */
+  checkPinOffline?: (pin: string | undefined) => Promise<Refusal | null>;
+}
+
+export type Outcome<Made> =
+  ({ outcome: 'done' } & Made) | ({ outcome: 'completed_offline' } & Made) | { outcome: 'refused'; problem: Problem };
+
+export type SaleInput = InputOf<typeof commands.issueInvoice>;
+
+/** One person's view of one business on this device. Commands reject only with `StoreFailed`. */
+export interface Shop {
+  getSnapshot(): ShopSnapshot;
+  subscribe(listener: () => void): () => void;
+  /** Keep one id for a cart through every attempt: an id that was already charged gives that sale. */
+  sell(input: SaleInput): Promise<Outcome<{ document: Document }>>;
+  openShift(input: InputOf<typeof commands.openShift>): Promise<Outcome<{ shift: Shift }>>;
+  closeShift(input: InputOf<typeof commands.closeShift>): Promise<Outcome<{ shift: Shift }>>;
+  addCustomer(input: InputOf<typeof commands.addCustomer>): Promise<Outcome<{ customer: Customer }>>;
+  saleContext(sale?: { customerId?: string | null; shiftId?: string | null }): SaleContext;
+  /** Totals and objections from the cache. Throws `Refused` as `assessSale` does. */
+  assess(input: SaleInput): AssessedSale;
+  /** A sale made here in the last 30 days: provisional, then as the server acknowledged it. */
+  localDocument(id: string): Promise<Document | undefined>;
+  /** Oldest first. */
+  unsentSales(): Document[];
+  /** The customer paid for an interrupted sale, or the cashier has seen that it landed. */
+  keepInterrupted(id: string): Promise<void>;
+  /** Forgets an interrupted sale if the server confirms not having it. Throws `Unreachable` if it cannot be asked. */
+  discardInterrupted(id: string): Promise<'discarded' | 'landed'>;
+  /** Takes a parked or conflicting command off `troubled`. It stays in the device's history. */
+  dismissTroubled(id: string): Promise<void>;
+  /** Sends the queue and pulls. Never rejects: false means that it did not get through, and the status says why. */
+  pull(): Promise<boolean>;
+  /** The time by the server's clock, as far as the device knows it. */
+  now(): Date;
+  /** Ends timers and the socket. The queue and the cache stay in the store. */
+  stop(): void;
+}
+
+function parseInput<C extends Command>(command: C, input: InputOf<C>): ParsedInputOf<C> {
+  const parsed = command.input.safeParse(input);
+  if (!parsed.success) throw new Refused({ code: 'invalid_input', errors: fieldErrorsOf(parsed.error) });
+  return parsed.data as ParsedInputOf<C>;
+}
+
+async function outcomeOf<Made>(decide: () => Promise<[Entry, Made]>): Promise<Outcome<Made>> {
+  try {
+    const [{ result }, made] = await decide();
+    return result === undefined ? { outcome: 'completed_offline', ...made } : { outcome: 'done', ...made };
+  } catch (error) {
+    if (error instanceof Refused) return { outcome: 'refused', problem: error.problem };
+    throw error;
+  }
+}
+
+/** Missing only when the id belongs to a command of another kind. */
+function present<T>(record: T | undefined): T {
+  if (record === undefined) throw new Refused({ code: 'id_reused' });
+  return record;
+}
+
+const documentOf = (entry: Entry): Document | undefined => landedDocument(entry) ?? chargedDocument(entry);
+
+/** Reads the store and starts syncing in the background. Rejects with `StoreFailed` if the store cannot be read. */
+export async function openShop(options: ShopOptions): Promise<Shop> {
+  const { user, newId, checkPinOffline, clock = systemClock, random = Math.random } = options;
+  const engine = new Engine({ ...options, clock, random });
+  const { counter, link, replica, scheduler } = engine;
+  const now = (): Date => new Date(link.serverNow());
+  const scene = (): Scene => ({ shop: engine.snapshot, user, at: now() });
+  const shiftOf = ({ result }: Entry, id: string): Shift =>
+    present(commands.openShift.output.safeParse(result).data ?? engine.snapshot.shifts.get(id));
+  const reviseInterrupted = (id: string, revise: (entry: Entry) => Entry | undefined): Promise<void> =>
+    replica.revise([[id, (entry) => (entry?.state === 'interrupted' ? revise(entry) : entry)]]);
+  await engine.start();
+
+  return {
+    getSnapshot: () => engine.snapshot,
+    subscribe(listener) {
+      engine.listeners.add(listener);
+      return () => void engine.listeners.delete(listener);
+    },
+    sell: (given) =>
+      outcomeOf(async () => {
+        const input = parseInput(commands.issueInvoice, given);
+        const entry = await counter.submit(input.id, 'issueInvoice', () => draftSale(scene(), input, newId));
+        return [entry, { document: present(documentOf(entry)) }];
+      }),
+    openShift: (given) =>
+      outcomeOf(async () => {
+        const input = parseInput(commands.openShift, given);
+        const checkOffline = async (): Promise<void> => {
+          const refusal = await checkPinOffline?.(input.pin);
+          if (refusal) throw new Refused(refusal);
+        };
+        const draft = (): Draft => ({ ...draftOpenShift(scene(), input), checkOffline });
+        const entry = await counter.submit(input.id, 'openShift', draft);
+        return [entry, { shift: shiftOf(entry, input.id) }];
+      }),
+    closeShift: (given) =>
+      outcomeOf(async () => {
+        const input = parseInput(commands.closeShift, given);
+        const entry = await counter.submit(newId(), 'closeShift', () => draftCloseShift(scene(), input));
+        return [entry, { shift: shiftOf(entry, input.id) }];
+      }),
+    addCustomer: (given) =>
+      outcomeOf(async () => {
+        const input = parseInput(commands.addCustomer, given);
+        const entry = await counter.submit(input.id, 'addCustomer', () => draftCustomer(scene(), input));
+        const stored = commands.addCustomer.output.safeParse(entry.result).data;
+        return [entry, { customer: present(stored ?? engine.snapshot.customers.get(input.id)) }];
+      }),
+    saleContext: (sale = {}) => saleContextOf(scene(), sale),
+    assess(given) {
+      const input = parseInput(commands.issueInvoice, given);
+      return assessSale(input, saleContextOf(scene(), input));
+    },
+    async localDocument(id) {
+      const entry = await replica.find(id);
+      return entry && entry.state !== 'deciding' ? documentOf(entry) : undefined;
+    },
+    unsentSales: () => replica.queue.flatMap((entry) => (entry.state === 'unsent' && chargedDocument(entry)) || []),
+    async keepInterrupted(id) {
+      await reviseInterrupted(id, (entry) =>
+        entry.result
+          ? { ...entry, state: 'done' }
+          : { ...entry, state: 'unsent', completedOfflineAt: chargedDocument(entry)?.issuedAt ?? now().toISOString() },
+      );
+      scheduler.request();
+    },
+    async discardInterrupted(id) {
+      const result = await fetchLanded(link, id);
+      await reviseInterrupted(id, (entry) => result && { ...entry, result });
+      return result ? 'landed' : 'discarded';
+    },
+    dismissTroubled: (id) => replica.dismiss(id, link.serverNow()),
+    pull: () => scheduler.request(),
+    now,
+    stop: () => engine.stop(),
+  };
+}
