@@ -9,7 +9,14 @@ const serverTests = {
 export default defineConfig({
   test: {
     projects: [
-      { test: { name: 'packages', include: ['packages/**/*.test.ts'], testTimeout: 60_000, hookTimeout: 60_000 } },
+      {
+        test: {
+          name: 'packages',
+          include: ['packages/**/*.test.ts', 'apps/app/src/**/*.node.test.ts'],
+          testTimeout: 60_000,
+          hookTimeout: 60_000,
+        },
+      },
       { test: { ...serverTests, name: 'embedded', exclude: ['**/*.pg.test.ts'], env: { TEST_ENGINE: 'embedded' } } },
       { test: { ...serverTests, name: 'postgres', exclude: ['**/*.once.test.ts'], env: { TEST_ENGINE: 'postgres' } } },
     ],

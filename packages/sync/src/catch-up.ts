@@ -66,7 +66,9 @@ export class CatchUp {
     for (;;) {
       const cursor = pages[pages.length - 1] ?? base.head;
       const askedAt = this.clock.now();
-      const page = await link.call(queries.pull, { scope: cursor?.scope, since: cursor?.version }, PULL_TIMEOUT_MS);
+      const isEmpty = replica.unreadableCount === 0 && !replica.queue.some(mayHaveLanded);
+      const asked = { scope: cursor?.scope, since: cursor?.version, queue: isEmpty ? ('empty' as const) : undefined };
+      const page = await link.call(queries.pull, asked, PULL_TIMEOUT_MS);
       this.noteContact(page, askedAt);
       pages.push(page);
       if (!page.more) return { base, pages, version: page.version };

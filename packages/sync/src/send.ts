@@ -53,13 +53,15 @@ async function pushBatch(link: Link, commands: CommandEnvelope[]): Promise<[Comm
 
 /** A command after the server's answer. One that failed or was refused stays unsent. */
 export function answered(entry: Entry, answer: PushResult): Entry {
+  if ('problem' in answer && answer.problem.code === 'id_reused') {
+    return { ...entry, state: 'conflict', problem: answer.problem };
+  }
   switch (answer.outcome) {
     case 'done':
       return { ...entry, state: 'done', version: answer.version, result: answer.result, problem: undefined };
     case 'parked':
       return { ...entry, state: 'parked', problem: answer.problem };
     case 'refused':
-      if (answer.problem.code === 'id_reused') return { ...entry, state: 'conflict', problem: answer.problem };
       return entry.problem?.detail === answer.problem.detail ? entry : { ...entry, problem: answer.problem };
     case 'failed':
       return entry;
