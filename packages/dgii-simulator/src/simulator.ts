@@ -69,7 +69,7 @@ export async function startSimulator(options: SimulatorOptions = {}): Promise<Si
 
   return {
     url,
-    hosts: { ecf: url + HOST_PATHS.ecf, fc: url + HOST_PATHS.fc },
+    hosts: simulatorHosts(url),
     received: () => state.ledger.received(),
     setFaults(faults) {
       state.faults = new FaultPlan(faults);
@@ -80,4 +80,10 @@ export async function startSimulator(options: SimulatorOptions = {}): Promise<Si
       state.schemas?.dispose();
     },
   };
+}
+
+/** The two hosts of the simulator at this address. */
+export function simulatorHosts(url: string): Simulator['hosts'] {
+  const base = url.replace(/\/+$/, '');
+  return { ecf: base + HOST_PATHS.ecf, fc: base + HOST_PATHS.fc };
 }

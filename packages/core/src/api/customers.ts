@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { formatTaxId } from '../tax-id';
+import { searchKey } from '../text';
 import * as field from './fields';
 
 const MAX_AGREED_PRICES = 5000;
@@ -46,3 +48,8 @@ export const customer = z.object({
   active: z.boolean(),
 });
 export type Customer = z.output<typeof customer>;
+
+/** Ids and phones are found with or without their dashes. */
+export function customerSearchKey({ name, taxId, phone }: Pick<Customer, 'name' | 'taxId' | 'phone'>): string {
+  return searchKey(name, taxId, taxId && formatTaxId(taxId), phone, phone?.replace(/-/g, '') ?? null);
+}

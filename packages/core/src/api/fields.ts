@@ -91,7 +91,7 @@ export function refineTaxId(context: z.RefinementCtx, field: string, value: stri
 /** Absent, null and a blank form field all mean "none". */
 export function optional<Schema extends z.ZodType<unknown, string>>(
   schema: Schema,
-): z.ZodType<z.output<Schema> | null, z.input<Schema> | null | undefined> {
+): z.ZodDefault<z.ZodType<z.output<Schema> | null, z.input<Schema> | null>> {
   const blankAsNull = (value: unknown): unknown => (typeof value === 'string' && value.trim() === '' ? null : value);
   return z.preprocess(blankAsNull, schema.nullable()).default(null) as never;
 }

@@ -48,6 +48,8 @@ export const pullInput = z.strictObject({
   /** Both as the last pull returned them; left out on the first. */
   scope: z.string().max(100).optional(),
   since: z.coerce.number<number>().int().min(0).default(0),
+  /** The device holds nothing unsent, so no sale that it pushes later can be older than this pull. */
+  queue: z.literal('empty').optional(),
 });
 
 /** Whole records that replace the cached ones. Nothing is deleted: records are deactivated, and shifts closed. */

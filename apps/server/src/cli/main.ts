@@ -1,0 +1,79 @@
+#!/usr/bin/env node
+import { ROLES } from '@pos/core';
+import { Command, InvalidArgumentError, Option } from 'commander';
+import type { Tx } from '../db/database';
+import { acceptNewKey } from '../store/installation';
+import { OperatorError } from '../store/operator-error';
+import type { SecretKey } from '../store/secret-key';
+import { openStore } from '../store/store';
+import { addAccount, addBusiness, resetPassword } from './accounts';
+import { serve } from './serve';
+import { DEFAULT_DATA_DIR, logError, storeOptions } from './settings';
+
+const ENVIRONMENT_HELP = `
+Environment:
+  DATABASE_URL            a PostgreSQL server to use in place of the embedded database
+  POS_SECRET_KEY          64 hexadecimal digits to use in place of secret.key in the data folder
+  POS_DGII_SIMULATOR_URL  a simulator to use in place of DGII
+
+The embedded database serves one process: stop the server before any other command.`;
+
+function parsePort(text: string): number {
+  if (!/^\d{1,5}$/.test(text) || Number(text) > 65_535) throw new InvalidArgumentError('A port is 0 to 65535.');
+  return Number(text);
+}
+
+/** Runs a command in one transaction and prints what it says. */
+function onStore<Flags>(work: (tx: Tx, flags: Flags, key: SecretKey) => Promise<string>) {
+  return async (flags: Flags & { data?: string }): Promise<void> => {
+    const store = await openStore(storeOptions(flags), (error) => logError(error, 'a database connection'));
+    console.log(await store.db.transaction((tx) => work(tx, flags, store.key)).finally(store.close));
+  };
+}
+
+const program = new Command('invoicing-point-sale')
+  .description('Point of sale with electronic invoicing (e-CF) for Dominican shops')
+  .addHelpText('after', ENVIRONMENT_HELP);
+
+const command = (name: string, description: string): Command =>
+  program
+    .command(name)
+    .description(description)
+    .option('--data <folder>', `the data folder (default: ${DEFAULT_DATA_DIR})`);
+
+command('serve', 'serve the API and the web app')
+  .option('--demo', 'open a ready shop against a simulated DGII, in a data folder of its own')
+  .option('--port <number>', 'the port; 0 picks a free one', parsePort, 3000)
+  .option('--host <address>', 'the address to listen on; 0.0.0.0 opens it to the network', '127.0.0.1')
+  .action(serve);
+
+command('add-account', 'give a person a role in a business, making their account if it is new')
+  .requiredOption('--email <address>')
+  .addOption(new Option('--role <role>').choices(ROLES).makeOptionMandatory())
+  .option('--name <name>', 'needed for a new account')
+  .option('--business <id or RNC>', 'needed when there are several')
+  .action(onStore(addAccount));
+
+command('add-business', 'add a business to an existing account')
+  .requiredOption('--rnc <number>')
+  .requiredOption('--legal-name <name>')
+  .requiredOption('--address <address>')
+  .requiredOption('--admin <e-mail>')
+  .action(onStore(addBusiness));
+
+command('reset-password', 'give an account a new password')
+  .requiredOption('--email <address>')
+  .action(onStore(resetPassword));
+
+command('accept-new-key', 'go on after losing the secret key; certificates must be uploaded again').action(
+  onStore(async (tx, _flags, key) => {
+    await acceptNewKey(tx, key, new Date());
+    return 'The new key is in use. Everyone must sign in again, and each business must upload its certificate.';
+  }),
+);
+
+await program.parseAsync().catch((error: unknown) => {
+  if (error instanceof OperatorError) console.error(error.message);
+  else logError(error, 'starting');
+  process.exit(1);
+});

@@ -1,0 +1,27 @@
+import type { Database } from './database';
+
+const INTERVAL_MS = 60_000;
+const MAX_TABLES_PER_ROUND = 4;
+
+/** The embedded database has no checkpointer and no autovacuum; this does their work, one short statement at a time. */
+export async function maintainEmbedded({ engine }: Database): Promise<void> {
+  const run = async (statement: string, params: [] | null = null): Promise<Record<string, unknown>[]> => {
+    const connection = await engine.acquire('background');
+    return (await connection.run(statement, params).finally(connection.release)).rows;
+  };
+  await run('checkpoint');
+  await run('vacuum business_counters, sequences, outbox, outbox_leases, shifts, stock_levels');
+  const grown = await run(
+    `select oid::regclass::text as name from pg_class
+     where relkind = 'r' and relnamespace = 'public'::regnamespace
+       and pg_relation_size(oid) / 8192 > relpages * 1.1 + 8
+     limit ${MAX_TABLES_PER_ROUND}`,
+    [],
+  );
+  for (const { name } of grown) await run(`vacuum analyze ${name}`);
+}
+
+export function scheduleMaintenance(db: Database, onError: (error: unknown) => void): () => void {
+  const timer = setInterval(() => maintainEmbedded(db).catch(onError), INTERVAL_MS).unref();
+  return () => clearInterval(timer);
+}

@@ -1,0 +1,51 @@
+import pg from 'pg';
+import { type Engine, statementName, TYPE_PARSERS } from './engine';
+
+const RELISTEN_DELAY_MS = 1000;
+const CONNECT_TIMEOUT_MS = 30_000;
+
+export function openPostgresEngine(connectionString: string, onError: (error: Error) => void): Engine {
+  const types = new pg.TypeOverrides();
+  for (const [oid, parse] of Object.entries(TYPE_PARSERS)) types.setTypeParser(Number(oid), parse);
+  const pool = new pg.Pool({ connectionString, types, connectionTimeoutMillis: CONNECT_TIMEOUT_MS });
+  // A dropped connection fails its query; without a listener it would also end the process.
+  pool.on('connect', (client) => client.on('error', () => {}));
+  pool.on('error', onError);
+  const listeners = new Set<pg.Client>();
+  let closed = false;
+
+  async function listen(channel: string, onNotify: (payload: string) => void, onGap: () => void): Promise<void> {
+    const client = new pg.Client({ connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS });
+    client.on('notification', (message) => onNotify(message.payload ?? ''));
+    client.on('error', onError);
+    await client.connect();
+    await client.query(`listen ${client.escapeIdentifier(channel)}`);
+    if (closed) return client.end();
+    listeners.add(client);
+    const retry = (): void => {
+      if (!closed) setTimeout(() => listen(channel, onNotify, onGap).then(onGap, retry), RELISTEN_DELAY_MS).unref();
+    };
+    client.once('end', () => {
+      listeners.delete(client);
+      retry();
+    });
+  }
+
+  return {
+    async acquire() {
+      const client = await pool.connect();
+      return {
+        async run(text, values) {
+          const result = await client.query(values ? { text, values, name: statementName(text) } : text);
+          return { rows: result.rows ?? [], count: result.rowCount ?? 0 };
+        },
+        release: () => client.release(),
+      };
+    },
+    listen,
+    async close() {
+      closed = true;
+      await Promise.all([pool.end(), ...[...listeners].map((client) => client.end())]);
+    },
+  };
+}

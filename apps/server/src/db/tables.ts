@@ -1,0 +1,244 @@
+import type {
+  CountedMethod,
+  Day,
+  DgiiEnvironment,
+  DgiiMessage,
+  EcfType,
+  FiscalStatus,
+  Issuer,
+  ItemKind,
+  Paper,
+  PaymentMethod,
+  Problem,
+  Role,
+  SaleEcfType,
+  ShiftTotals,
+  ShopTax,
+  Tax,
+  Unit,
+} from '@pos/core';
+import type { ColumnType, Generated, Selectable } from 'kysely';
+
+interface Owned {
+  business_id: Generated<string>;
+}
+interface Versioned extends Owned {
+  version: Generated<number>;
+}
+interface Entity extends Versioned {
+  id: string;
+}
+/** Written as text, read as a value. */
+type JsonArray<Item> = ColumnType<Item[], string | undefined, string>;
+
+export type InstallationKind = 'live' | 'simulated' | 'demo';
+export type DeviceKind = 'browser' | 'phone' | 'program';
+export type StockReason = 'sale' | 'purchase' | 'adjust' | 'transfer' | 'credit_note';
+
+export interface Tables {
+  installation: {
+    kind: InstallationKind;
+    history_id: Generated<string>;
+    key_fingerprint: string;
+    demo_ready: Generated<boolean>;
+  };
+  users: { id: string; email: string; name: string; password_hash: string; created_at: Date };
+  devices: { user_id: string; id: string; name: string; kind: DeviceKind; enrolled_at: Date };
+  sessions: { id: string; user_id: string; device_id: string; created_at: Date; expires_at: Date };
+  failed_attempts: { key: string; misses: number; forgotten_at: Date };
+  businesses: {
+    id: string;
+    rnc: string;
+    rnc_confirmed: boolean;
+    legal_name: string;
+    trade_name: string | null;
+    address: string;
+    phone: string | null;
+    prices_include_tax: boolean;
+    default_tax: ShopTax;
+    allow_negative_stock: boolean;
+    receipt_paper: Paper;
+    certificate_id: string | null;
+    certificate_expires_at: Date | null;
+    authorized_at: Date | null;
+    dgii_unreachable: Generated<boolean>;
+    created_at: Date;
+    version: Generated<number>;
+  };
+  business_counters: { business_id: string; version: Generated<number>; last_invoice_number: Generated<number> };
+  memberships: Versioned & {
+    user_id: string;
+    role: Role;
+    status: 'invited' | 'active' | 'disabled';
+    pin_hash: string | null;
+  };
+  device_syncs: Owned & { user_id: Generated<string>; device_id: string; synced_at: Date };
+  command_receipts: Entity & {
+    author_id: Generated<string>;
+    content_hash: string;
+    result: ColumnType<unknown, string>;
+  };
+  warehouses: Entity & { name: string; active: Generated<boolean>; main: Generated<boolean> };
+  registers: Entity & { name: string; warehouse_id: string };
+  categories: Entity & { name: string; name_key: string; active: boolean };
+  products: Entity & {
+    name: string;
+    sku: string | null;
+    sku_key: string | null;
+    barcode: string | null;
+    barcode_key: string | null;
+    search_key: string;
+    category_id: string | null;
+    kind: ItemKind;
+    unit: Unit;
+    price_cents: number;
+    tax: ShopTax;
+    tracks_stock: boolean;
+    active: boolean;
+  };
+  /** Costs are in ten-thousandths of a peso. */
+  product_costs: Versioned & { product_id: string; cost_units: number | null };
+  stock_levels: Versioned & { product_id: string; warehouse_id: string; qty_hundredths: number };
+  stock_moves: Versioned & {
+    id: Generated<number>;
+    product_id: string;
+    warehouse_id: string;
+    qty_hundredths: number;
+    reason: StockReason;
+    document_id: string | null;
+    author_id: Generated<string>;
+    moved_at: Date;
+  };
+  parties: Entity & {
+    kind: 'customer' | 'supplier';
+    name: string;
+    tax_id: string | null;
+    tax_id_confirmed_by: string | null;
+    phone: string | null;
+    email: string | null;
+    search_key: string;
+    credit_limit_cents: number | null;
+    balance_cents: Generated<number>;
+    active: boolean;
+  };
+  agreed_prices: Versioned & { party_id: string; product_id: string; price_cents: number | null };
+  shifts: Entity & {
+    register_id: string;
+    cashier_id: Generated<string>;
+    cashier_name: string;
+    opened_at: Date;
+    closed_at: Date | null;
+    opening_cash_cents: number;
+    totals: ShiftTotals;
+    counted: Record<CountedMethod, string> | null;
+    note: string | null;
+    overlapping: boolean;
+  };
+  documents: Entity & {
+    type: 'invoice';
+    number: number;
+    ecf_type: SaleEcfType;
+    issued_at: Date;
+    day: Day;
+    due_on: Day | null;
+    issuer: Issuer;
+    party_id: string | null;
+    buyer_tax_id: string | null;
+    buyer_name: string | null;
+    seller_id: Generated<string>;
+    seller_name: string;
+    shift_id: string | null;
+    warehouse_id: string;
+    prices_include_tax: boolean;
+    subtotal_cents: number;
+    tax_cents: number;
+    total_cents: number;
+    balance_cents: number;
+    environment: DgiiEnvironment;
+    encf: string | null;
+    fiscal_status: FiscalStatus;
+    track_id: string | null;
+    fiscal_messages: JsonArray<DgiiMessage>;
+    contingency: boolean;
+    undelivered: Generated<boolean>;
+    search_key: string;
+  };
+  document_lines: Owned & {
+    document_id: string;
+    position: number;
+    id: string;
+    day: Day;
+    product_id: string | null;
+    description: string;
+    kind: ItemKind;
+    unit: Unit;
+    qty_hundredths: number;
+    unit_price_cents: number;
+    discount_cents: number;
+    tax: Tax;
+    subtotal_cents: number;
+    tax_cents: number;
+  };
+  payments: Owned & {
+    document_id: string;
+    position: number;
+    method: PaymentMethod;
+    tendered_cents: number;
+    change_cents: number;
+    reference: string | null;
+  };
+  review_flags: Versioned & {
+    command_id: string;
+    command_name: string;
+    author_id: Generated<string>;
+    problems: JsonArray<Problem>;
+    parked: boolean;
+    input: Record<string, unknown>;
+    completed_at: Date;
+    content_hash: string;
+    flagged_at: Date;
+  };
+  certificates: Entity & {
+    certificate: string;
+    sealed_private_key: string;
+    holder_name: string;
+    holder_id: string | null;
+    issuer_name: string;
+    expires_at: Date;
+    uploaded_by: Generated<string>;
+    uploaded_at: Date;
+  };
+  sequences: Entity & {
+    environment: DgiiEnvironment;
+    ecf_type: EcfType;
+    start_number: number;
+    next_number: number;
+    end_number: number;
+    last_used: number | null;
+    expires_on: Day | null;
+  };
+  ecfs: Versioned & {
+    environment: DgiiEnvironment;
+    encf: string;
+    document_id: string;
+    xml: string;
+    security_code: string;
+    signed_at: Date;
+    sequence_expires_on: Day | null;
+    summary_xml: string | null;
+  };
+  outbox: Owned & {
+    id: Generated<number>;
+    document_id: string;
+    environment: DgiiEnvironment;
+    task: 'number' | 'deliver';
+    due_at: Date;
+    maybe_sent: Generated<boolean>;
+    failures: Generated<number>;
+    polls: Generated<number>;
+    held_by_outage: Generated<boolean>;
+  };
+  outbox_leases: { business_id: string; holder: string; expires_at: Date };
+}
+
+export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;

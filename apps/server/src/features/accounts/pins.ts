@@ -1,0 +1,51 @@
+import { fieldRefusal, Refused } from '@pos/core';
+import type { Actor } from '../../requests/actor';
+import type { CommandHandler, RequestContext } from '../../requests/handlers';
+import { type AttemptLimit, attempt, forgetAttempts, hashSecret } from './attempts';
+
+const limitOf = (secret: 'pin' | 'password', actor: Actor): AttemptLimit => ({
+  key: `${secret} ${actor.businessId} ${actor.userId}`,
+  tries: 5,
+  minutes: 15,
+});
+
+function secretsOf({ services, actor }: RequestContext): Promise<{ pin_hash: string | null; password_hash: string }> {
+  return services.db.transaction((tx) =>
+    tx
+      .selectFrom('memberships')
+      .innerJoin('users', 'users.id', 'memberships.user_id')
+      .select(['pin_hash', 'password_hash'])
+      .where('business_id', '=', actor.businessId)
+      .where('user_id', '=', actor.userId)
+      .executeTakeFirstOrThrow(),
+  );
+}
+
+/** Call it outside the command's transaction: the hash is slow, and a miss must outlive the refusal. */
+export async function checkPin(context: RequestContext, pin: string | undefined): Promise<void> {
+  const { pin_hash } = await secretsOf(context);
+  if (!pin_hash) throw new Refused({ code: 'pin_not_set' });
+  if (!pin) throw new Refused(fieldRefusal('pin', 'required'));
+  const result = await attempt(context.services, limitOf('pin', context.actor), pin, pin_hash);
+  if (result.outcome === 'wrong') throw new Refused({ code: 'wrong_pin', triesLeft: result.triesLeft });
+  if (result.outcome === 'locked') throw new Refused({ code: 'pin_locked', minutes: result.minutes });
+}
+
+export const setPin: CommandHandler<'setPin', string> = {
+  async prepare({ pin, password }, context) {
+    const { services, actor } = context;
+    const { pin_hash, password_hash } = await secretsOf(context);
+    if (pin_hash) {
+      if (!password) throw new Refused(fieldRefusal('password', 'required'));
+      const { outcome } = await attempt(services, limitOf('password', actor), password, password_hash);
+      if (outcome === 'locked') throw new Refused({ code: 'rate_limited' });
+      if (outcome === 'wrong') throw new Refused(fieldRefusal('password', 'wrong_password'));
+      await forgetAttempts(services, limitOf('pin', actor).key);
+    }
+    return hashSecret(pin);
+  },
+  async handle(_input, { tx }, pinHash) {
+    await tx.updateTable('memberships').set({ pin_hash: pinHash }).execute();
+    return {};
+  },
+};

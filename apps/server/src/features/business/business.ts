@@ -1,0 +1,81 @@
+import { randomUUID } from 'node:crypto';
+import { type Business, type businessInput, fieldRefusal, Refused } from '@pos/core';
+import { sql } from 'kysely';
+import type { z } from 'zod';
+import { lockBusiness } from '../../db/business-lock';
+import type { Tx } from '../../db/database';
+import type { Row } from '../../db/tables';
+import type { CommandHandler, QueryHandler } from '../../requests/handlers';
+import type { Services } from '../../services';
+
+type BusinessInput = z.output<typeof businessInput>;
+type Profile = Omit<
+  Row<'businesses'>,
+  'id' | `certificate_${string}` | `${string}_at` | 'dgii_unreachable' | 'version'
+>;
+
+export function toBusiness(row: Row<'businesses'>, { simulated }: Services): Business {
+  return {
+    id: row.id,
+    rnc: row.rnc,
+    rncConfirmed: row.rnc_confirmed,
+    legalName: row.legal_name,
+    tradeName: row.trade_name,
+    address: row.address,
+    phone: row.phone,
+    pricesIncludeTax: row.prices_include_tax,
+    defaultTax: row.default_tax,
+    allowNegativeStock: row.allow_negative_stock,
+    receiptPaper: row.receipt_paper,
+    certStatus: row.authorized_at ? 'authorized' : row.certificate_id ? 'pending' : 'none',
+    certificateExpiresAt: row.certificate_expires_at?.toISOString() ?? null,
+    authorizedAt: row.authorized_at?.toISOString() ?? null,
+    simulated,
+  };
+}
+
+const profileOf = (input: BusinessInput): Profile => ({
+  rnc: input.rnc,
+  rnc_confirmed: input.rncConfirmed,
+  legal_name: input.legalName,
+  trade_name: input.tradeName,
+  address: input.address,
+  phone: input.phone,
+  prices_include_tax: input.pricesIncludeTax,
+  default_tax: input.defaultTax,
+  allow_negative_stock: input.allowNegativeStock,
+  receipt_paper: input.receiptPaper,
+});
+
+export async function loadBusiness(tx: Tx, id: string): Promise<Row<'businesses'>> {
+  const { rows } = await sql<Row<'businesses'>>`select * from businesses where id = ${id}`.execute(tx);
+  if (!rows[0]) throw new Error(`There is no business ${id}`);
+  return rows[0];
+}
+
+/** With one warehouse and one register, so that it can sell at once. Returns its id. */
+export async function createBusiness(tx: Tx, input: BusinessInput, now: Date): Promise<string> {
+  const id = randomUUID();
+  const warehouseId = randomUUID();
+  await tx.insertInto('business_counters').values({ business_id: id }).execute();
+  await lockBusiness(tx, id);
+  await tx
+    .insertInto('businesses')
+    .values({ id, ...profileOf(input), created_at: now })
+    .execute();
+  await tx.insertInto('warehouses').values({ id: warehouseId, name: 'Almacén principal', main: true }).execute();
+  await tx.insertInto('registers').values({ id: randomUUID(), name: 'Caja 1', warehouse_id: warehouseId }).execute();
+  return id;
+}
+
+export const saveBusiness: CommandHandler<'saveBusiness'> = {
+  async handle(input, { tx, actor, services }) {
+    const current = await loadBusiness(tx, actor.businessId);
+    if (current.authorized_at && current.rnc !== input.rnc) throw new Refused(fieldRefusal('rnc', 'rnc_locked'));
+    const row = await tx.updateTable('businesses').set(profileOf(input)).returningAll().executeTakeFirstOrThrow();
+    return toBusiness(row, services);
+  },
+};
+
+export const getBusiness: QueryHandler<'getBusiness'> = async (_input, { tx, actor, services }) =>
+  toBusiness(await loadBusiness(tx, actor.businessId), services);

@@ -1,0 +1,2 @@
+export { createBusiness, getBusiness, loadBusiness, saveBusiness, toBusiness } from './business';
+export { mainWarehouseId, toRegister, toWarehouse } from './places';

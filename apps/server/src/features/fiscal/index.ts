@@ -1,0 +1,10 @@
+export {
+  certificateBlock,
+  getCertificate,
+  issuerOf,
+  PRODUCTION,
+  recordAuthorization,
+  saveCertificate,
+} from './certificates';
+export { enqueue, numberAndSign, type SignedEcf } from './numbering';
+export { listSequences, saveSequence, toSequence } from './sequences';

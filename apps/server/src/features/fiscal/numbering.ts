@@ -1,0 +1,51 @@
+import { type Day, dayOf, formatEncf, type InvoiceBody, pickSequence, type Refusal, sequenceExpires } from '@pos/core';
+import { signInvoice } from '@pos/dgii';
+import { type RawBuilder, sql } from 'kysely';
+import type { Tx } from '../../db/database';
+import type { Row } from '../../db/tables';
+import type { Services } from '../../services';
+import { certificateBlock, issuerOf, PRODUCTION } from './certificates';
+import { loadSequences, toSequence } from './sequences';
+
+export interface SignedEcf {
+  encf: string;
+  securityCode: string;
+  signedAt: Date;
+  sequenceExpiresOn: Day | null;
+  /** They spend the number, keep the signed bytes and queue them for DGII. Run them in the same transaction. */
+  writes: RawBuilder<unknown>[];
+}
+
+/** Takes the next number and signs. The business's lock keeps anyone else from taking the same one. */
+export async function numberAndSign(
+  tx: Tx,
+  services: Services,
+  business: Row<'businesses'>,
+  body: InvoiceBody,
+): Promise<SignedEcf | { blocked: Refusal }> {
+  const signedAt = services.now();
+  const blocked = certificateBlock(business, signedAt);
+  if (blocked) return { blocked };
+  const picked = pickSequence((await loadSequences(tx, business.id)).map(toSequence), body.ecfType, dayOf(signedAt));
+  if ('blocked' in picked) return picked;
+
+  const { range } = picked;
+  const numbering = {
+    encf: formatEncf(body.ecfType, range.next),
+    sequenceExpiresOn: sequenceExpires(body.ecfType) ? range.expiresOn : null,
+    signedAt,
+  };
+  const { signer } = await issuerOf(tx, services, business, PRODUCTION);
+  const { xml, securityCode } = await signInvoice(body, numbering, signer);
+  const writes = [
+    sql`update sequences set last_used = next_number, next_number = next_number + 1
+        where business_id = ${business.id} and id = ${range.id}`,
+    sql`insert into ecfs (environment, encf, document_id, xml, security_code, signed_at, sequence_expires_on)
+        values (${PRODUCTION}, ${numbering.encf}, ${body.id}, ${xml}, ${securityCode}, ${signedAt}, ${numbering.sequenceExpiresOn})`,
+    enqueue('deliver', body.id, signedAt),
+  ];
+  return { ...numbering, securityCode, writes };
+}
+
+export const enqueue = (task: Row<'outbox'>['task'], documentId: string, now: Date): RawBuilder<unknown> =>
+  sql`insert into outbox (document_id, environment, task, due_at) values (${documentId}, ${PRODUCTION}, ${task}, ${now})`;

@@ -1,0 +1,75 @@
+import { dayOf, type FieldErrorCode, fieldRefusal, Refused, type Sequence } from '@pos/core';
+import { sql } from 'kysely';
+import type { Tx } from '../../db/database';
+import type { Row } from '../../db/tables';
+import type { CommandHandler, QueryHandler } from '../../requests/handlers';
+import { PRODUCTION } from './certificates';
+
+export const toSequence = (row: Row<'sequences'>): Sequence => ({
+  id: row.id,
+  ecfType: row.ecf_type,
+  start: row.start_number,
+  next: row.next_number,
+  end: row.end_number,
+  expiresOn: row.expires_on,
+});
+
+export async function loadSequences(tx: Tx, businessId: string): Promise<Row<'sequences'>[]> {
+  const { rows } = await sql<Row<'sequences'>>`
+    select * from sequences where business_id = ${businessId} and environment = ${PRODUCTION}
+    order by ecf_type, start_number`.execute(tx);
+  return rows;
+}
+
+function refuse(field: string, code: FieldErrorCode): never {
+  throw new Refused(fieldRefusal(field, code));
+}
+
+/** A range keeps every number that it has issued, and ranges never overlap, so no number can come round again. */
+export const saveSequence: CommandHandler<'saveSequence'> = {
+  async handle(input, { tx, actor, at }) {
+    const sequences = await loadSequences(tx, actor.businessId);
+    const current = sequences.find((range) => range.id === input.id);
+    const lastUsed = current?.last_used ?? null;
+    const next = input.next ?? current?.next_number ?? refuse('next', 'required');
+    if (lastUsed !== null && input.ecfType !== current?.ecf_type) refuse('ecfType', 'type_locked');
+    if (lastUsed !== null && next <= lastUsed) refuse('next', 'number_used');
+    // A used range may end at its last number, which closes it.
+    if (input.end < next - (lastUsed === null ? 0 : 1)) refuse('end', 'range_reversed');
+    if (input.expiresOn && input.expiresOn !== current?.expires_on && input.expiresOn < dayOf(at)) {
+      refuse('expiresOn', 'date_in_past');
+    }
+
+    const start = current && lastUsed !== null ? current.start_number : next;
+    const overlapped = sequences.find(
+      (other) =>
+        other !== current &&
+        other.ecf_type === input.ecfType &&
+        other.start_number <= input.end &&
+        other.end_number >= start,
+    );
+    if (overlapped) {
+      if (next < overlapped.start_number) refuse('end', 'range_overlaps');
+      refuse('next', next <= (overlapped.last_used ?? 0) ? 'number_used' : 'range_overlaps');
+    }
+
+    const values = {
+      ecf_type: input.ecfType,
+      start_number: start,
+      next_number: next,
+      end_number: input.end,
+      expires_on: input.expiresOn,
+    };
+    const save = current
+      ? tx.updateTable('sequences').set(values).where('id', '=', input.id).returningAll()
+      : tx
+          .insertInto('sequences')
+          .values({ id: input.id, environment: PRODUCTION, ...values })
+          .returningAll();
+    return toSequence(await save.executeTakeFirstOrThrow());
+  },
+};
+
+export const listSequences: QueryHandler<'listSequences'> = async (_input, { tx, actor }) => ({
+  items: (await loadSequences(tx, actor.businessId)).map(toSequence),
+});

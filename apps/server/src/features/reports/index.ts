@@ -1,0 +1,1 @@
+export { getSalesReport } from './sales-by-day';

@@ -1,0 +1,45 @@
+import { addDays, type Cents, type Day, fromCents, type SalesReport, sumOf } from '@pos/core';
+import { sql } from 'kysely';
+import type { Tx } from '../../db/database';
+import type { QueryHandler } from '../../requests/handlers';
+import { PRODUCTION } from '../fiscal';
+
+const DAYS_PER_SLICE = 31;
+
+interface DayRow {
+  day: Day;
+  count: number;
+  subtotal: Cents;
+  tax: Cents;
+}
+
+async function salesBetween(tx: Tx, from: Day, to: Day): Promise<DayRow[]> {
+  const { rows } = await sql<DayRow>`
+    select day, count(*), sum(subtotal_cents)::bigint as subtotal, sum(tax_cents)::bigint as tax
+    from documents where day between ${from} and ${to} and type = 'invoice' and environment = ${PRODUCTION}
+    group by day order by day`.execute(tx);
+  return rows;
+}
+
+function figuresOf(rows: DayRow[]): SalesReport['totals'] {
+  const subtotal = sumOf(rows, (row) => row.subtotal);
+  const tax = sumOf(rows, (row) => row.tax);
+  return {
+    count: sumOf(rows, (row) => row.count),
+    subtotal: fromCents(subtotal),
+    taxTotal: fromCents(tax),
+    total: fromCents(subtotal + tax),
+  };
+}
+
+/** Every sale counts, whatever its fiscal status: the money was taken. */
+export const getSalesReport: QueryHandler<'getSalesReport'> =
+  async ({ from, to }) =>
+  async (slice) => {
+    const rows: DayRow[] = [];
+    for (let start = from; start <= to; start = addDays(start, DAYS_PER_SLICE)) {
+      const end = addDays(start, DAYS_PER_SLICE - 1);
+      rows.push(...(await slice((tx) => salesBetween(tx, start, end < to ? end : to))));
+    }
+    return { from, to, days: rows.map((row) => ({ day: row.day, ...figuresOf([row]) })), totals: figuresOf(rows) };
+  };

@@ -1,0 +1,1 @@
+export { countStock, moveStock, toStockLevel } from './stock';

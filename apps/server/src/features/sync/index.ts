@@ -1,0 +1,3 @@
+export { pull } from './pull';
+export { pushCommands } from './push';
+export { createSocketHub } from './sockets';

@@ -1,0 +1,83 @@
+import {
+  type Command,
+  type CommandEnvelope,
+  type CommandName,
+  commands,
+  fieldRefusal,
+  type PushResult,
+  push,
+  Refused,
+  withoutSecrets,
+} from '@pos/core';
+import { lockBusiness } from '../../db/business-lock';
+import { type Caller, enterBusiness } from '../../requests/actor';
+import { type Handlers, parseInput } from '../../requests/handlers';
+import { clampedTime, flagForReview, isEnrolled } from '../../requests/offline';
+import { runCommand } from '../../requests/run-command';
+import type { Services } from '../../services';
+
+const isCommand = (name: string): name is CommandName => Object.hasOwn(commands, name);
+
+/** Keeps, for the administrator, a command that a till has shown as done but that cannot be applied. */
+function park(services: Services, caller: Caller, envelope: CommandEnvelope, refused: Refused): Promise<boolean> {
+  const { id, name, input, completedOfflineAt } = envelope;
+  const command: Command | undefined = isCommand(name) ? commands[name] : undefined;
+  if (!completedOfflineAt || !command?.worksOffline) return Promise.resolve(false);
+  const now = services.now();
+  return services.db.transaction(async (tx) => {
+    const actor = await enterBusiness(tx, caller, 'member', now);
+    if (!isEnrolled(actor)) return false;
+    await lockBusiness(tx, actor.businessId);
+    const completedAt = await clampedTime(tx, actor, new Date(completedOfflineAt), now);
+    const content = withoutSecrets(command, input);
+    await flagForReview(tx, { id, name, content, completedAt, objections: [refused.problem], parked: true }, now);
+    return true;
+  });
+}
+
+async function runEnvelope<Name extends CommandName>(
+  services: Services,
+  handlers: Handlers['commands'],
+  caller: Caller,
+  envelope: CommandEnvelope,
+): Promise<PushResult> {
+  const { id, input } = envelope;
+  try {
+    if (!isCommand(envelope.name)) throw new Refused(fieldRefusal('name', 'invalid'));
+    const name = envelope.name as Name;
+    const completedOfflineAt = envelope.completedOfflineAt ? new Date(envelope.completedOfflineAt) : undefined;
+    const outcome = await runCommand(services, caller, {
+      name,
+      handler: handlers[name],
+      input,
+      id,
+      completedOfflineAt,
+    });
+    return { id, outcome: 'done', ...outcome };
+  } catch (error) {
+    if (!(error instanceof Refused) || error.problem.code === 'unauthenticated') throw error;
+    const parked = await park(services, caller, envelope, error);
+    return { id, outcome: parked ? 'parked' : 'refused', problem: error.problem };
+  }
+}
+
+/** Runs a device's commands in order. One that fails never holds up the rest. */
+export async function pushCommands(
+  services: Services,
+  handlers: Handlers['commands'],
+  caller: Caller,
+  raw: unknown,
+): Promise<{ results: PushResult[] }> {
+  await services.db.transaction((tx) => enterBusiness(tx, caller, push.permission, services.now()));
+  const results: PushResult[] = [];
+  for (const envelope of parseInput(push, raw).commands) {
+    try {
+      results.push(await runEnvelope(services, handlers, caller, envelope));
+    } catch (error) {
+      if (error instanceof Refused) throw error;
+      services.logError(error, `pushed command ${envelope.id}`);
+      results.push({ id: envelope.id, outcome: 'failed' });
+    }
+  }
+  return { results };
+}

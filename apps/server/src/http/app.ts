@@ -1,0 +1,85 @@
+import cookie from '@fastify/cookie';
+import helmet from '@fastify/helmet';
+import staticFiles from '@fastify/static';
+import websocket from '@fastify/websocket';
+import { MAX_BODY_BYTES } from '@pos/core';
+import fastify, { type FastifyError, type FastifyInstance } from 'fastify';
+import { sql } from 'kysely';
+import type { ChangeFeed } from '../db/change-feed';
+import type { Services } from '../services';
+import { addAccountRoutes } from './account-routes';
+import { addBusinessRoutes } from './business-routes';
+import { createCredentials } from './credentials';
+import { describeApi } from './openapi';
+import { refusalOf, sendProblem } from './problems';
+
+const REQUEST_TIMEOUT_MS = 120_000;
+
+const CONTENT_SECURITY = {
+  defaultSrc: ["'self'"],
+  // react-native-web writes its style sheet from script.
+  styleSrc: ["'self'", "'unsafe-inline'"],
+  imgSrc: ["'self'", 'data:', 'blob:'],
+  objectSrc: ["'none'"],
+  baseUri: ["'none'"],
+  formAction: ["'self'"],
+  frameAncestors: ["'none'"],
+};
+
+/** Files with a hash in their name never change; the rest must be checked each time. */
+const cacheRule = (path: string): string =>
+  /[.-][0-9a-f]{32}\./.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache';
+
+/** `routes` lists every route but the web app's files, as "METHOD /path". */
+export async function createApp(
+  services: Services,
+  feed: ChangeFeed,
+  webRoot: string | undefined,
+): Promise<{ app: FastifyInstance; routes: string[] }> {
+  const app = fastify({
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: (error, _request, reply) =>
+      sendProblem(reply, { code: 'malformed_request', reason: error.message }),
+  });
+  app.removeContentTypeParser('text/plain');
+  await app.register(cookie);
+  // HSTS is left to whatever terminates TLS: a shop's own network is often plain HTTP.
+  await app.register(helmet, {
+    hsts: false,
+    contentSecurityPolicy: { useDefaults: false, directives: CONTENT_SECURITY },
+  });
+  await app.register(websocket, { options: { maxPayload: 1024 } });
+  if (webRoot) {
+    await app.register(staticFiles, {
+      root: webRoot,
+      preCompressed: true,
+      cacheControl: false,
+      setHeaders: (reply, path) => reply.header('cache-control', cacheRule(path)),
+    });
+  }
+  app.setErrorHandler((error: FastifyError, request, reply) =>
+    sendProblem(reply, refusalOf(error, services, `${request.method} ${request.routeOptions.url}`)),
+  );
+  app.setNotFoundHandler((request, reply) => {
+    const isPage =
+      request.method === 'GET' && !request.url.startsWith('/api/') && !/\.\w+$/.test(request.url.split('?')[0] ?? '');
+    return webRoot && isPage ? reply.sendFile('index.html') : sendProblem(reply, { code: 'not_found' });
+  });
+
+  const routes: string[] = [];
+  await app.register(async (api) => {
+    api.addHook('onRoute', ({ method, url }) => void (method !== 'HEAD' && routes.push(`${method} ${url}`)));
+    api.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));
+    api.get('/healthz', async () => {
+      await services.db.transaction((tx) => sql`select`.execute(tx));
+      return { status: 'ok' };
+    });
+    let description: object | undefined;
+    api.get('/api/openapi.json', async () => (description ??= describeApi()));
+    const credentials = await createCredentials(services.key);
+    addAccountRoutes(api, services, credentials);
+    addBusinessRoutes(api, services, credentials, feed);
+  });
+  return { app, routes };
+}

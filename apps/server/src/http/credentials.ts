@@ -1,0 +1,48 @@
+import { type Device, Refused } from '@pos/core';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import { jwtVerify, SignJWT } from 'jose';
+import type { SecretKey } from '../store/secret-key';
+
+const COOKIE = 'session';
+/** The longest that browsers allow. The session's own expiry is in the database. */
+const COOKIE_LIFE_S = 400 * 86_400;
+const COOKIE_SCOPE = { path: '/api', httpOnly: true, sameSite: 'strict', secure: 'auto' } as const;
+
+export interface Credentials {
+  /** The session that the request's token names. Whether it is still alive is for the database to say. */
+  sessionOf(request: FastifyRequest): Promise<string>;
+  /** A browser gets the token as a cookie that scripts cannot read; anyone else gets it in the body. */
+  grant(reply: FastifyReply, sessionId: string, device: Device | undefined): Promise<{ token: string | null }>;
+  clear(reply: FastifyReply): void;
+}
+
+/** SameSite does not tell ports or sibling subdomains apart, so the page's origin is checked too. */
+function isFromAnotherSite({ headers, host }: FastifyRequest): boolean {
+  const site = headers['sec-fetch-site'];
+  if (site) return site !== 'same-origin' && site !== 'none';
+  return headers.origin !== undefined && headers.origin.replace(/^https?:\/\//, '') !== host;
+}
+
+export async function createCredentials(secret: SecretKey): Promise<Credentials> {
+  const algorithm = { name: 'HMAC', hash: 'SHA-256' };
+  const key = await crypto.subtle.importKey('raw', secret.derive('sessions'), algorithm, false, ['sign', 'verify']);
+  return {
+    async sessionOf(request) {
+      const bearer = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+      const token = bearer ?? request.cookies[COOKIE];
+      if (!bearer && token && isFromAnotherSite(request)) throw new Refused({ code: 'cross_site_request' });
+      const verified = token
+        ? await jwtVerify(token, key, { algorithms: ['HS256'] }).catch(() => undefined)
+        : undefined;
+      if (!verified?.payload.jti) throw new Refused({ code: 'unauthenticated' });
+      return verified.payload.jti;
+    },
+    async grant(reply, sessionId, device) {
+      const token = await new SignJWT().setProtectedHeader({ alg: 'HS256' }).setJti(sessionId).sign(key);
+      if (device?.kind !== 'browser') return { token };
+      reply.setCookie(COOKIE, token, { ...COOKIE_SCOPE, maxAge: COOKIE_LIFE_S });
+      return { token: null };
+    },
+    clear: (reply) => void reply.clearCookie(COOKIE, COOKIE_SCOPE),
+  };
+}

@@ -1,0 +1,65 @@
+import { can, type Permission, permissionsOf, Refused, ROLES, type Role } from '@pos/core';
+import { sql } from 'kysely';
+import type { Tx } from '../db/database';
+import type { DeviceKind } from '../db/tables';
+
+/** Who is asking, of which business. Nothing here has been checked yet. */
+export interface Caller {
+  sessionId: string;
+  businessId: string;
+}
+
+export interface Actor {
+  businessId: string;
+  userId: string;
+  name: string;
+  role: Role;
+  device: { id: string; kind: DeviceKind; enrolledAt: Date };
+}
+
+const PERMISSIONS_BY_ROLE = JSON.stringify(
+  Object.fromEntries(ROLES.map((role) => [role, `,${permissionsOf(role).join(',')},`])),
+);
+
+interface Entry {
+  user_id: string;
+  name: string;
+  role: Role | null;
+  device_id: string;
+  kind: DeviceKind;
+  enrolled_at: Date;
+}
+
+export function demand(actor: Actor, permission: Permission): void {
+  if (!can(actor.role, permission)) throw new Refused({ code: 'forbidden', permission });
+}
+
+/**
+ * Checks the session and the membership, and drops the rest of the transaction to the unprivileged role, for which
+ * row-level security applies the member's permissions.
+ */
+export async function enterBusiness(tx: Tx, caller: Caller, permission: Permission, now: Date): Promise<Actor> {
+  const { rows } = await sql<Entry>`
+    select s.user_id, u.name, m.role, s.device_id, d.kind, d.enrolled_at,
+      set_config('app.user', s.user_id::text, true) as set_user,
+      set_config('app.business', coalesce(m.business_id::text, ''), true) as set_business,
+      set_config('app.permissions', coalesce(${PERMISSIONS_BY_ROLE}::json ->> m.role, ''), true) is null as set_grants,
+      set_config('role', 'pos_request', true) as set_role
+    from sessions s
+    join users u on u.id = s.user_id
+    join devices d on d.user_id = s.user_id and d.id = s.device_id
+    left join memberships m on m.business_id = ${caller.businessId} and m.user_id = s.user_id and m.status = 'active'
+    where s.id = ${caller.sessionId} and s.expires_at > ${now}`.execute(tx);
+  const [entry] = rows;
+  if (!entry) throw new Refused({ code: 'unauthenticated' });
+  if (!entry.role) throw new Refused({ code: 'forbidden', permission: 'member' });
+  const actor: Actor = {
+    businessId: caller.businessId,
+    userId: entry.user_id,
+    name: entry.name,
+    role: entry.role,
+    device: { id: entry.device_id, kind: entry.kind, enrolledAt: entry.enrolled_at },
+  };
+  demand(actor, permission);
+  return actor;
+}

@@ -1,0 +1,63 @@
+import { type Refusal, toProblem } from '@pos/core';
+import { sql } from 'kysely';
+import type { Tx } from '../db/database';
+import type { Actor } from './actor';
+import { contentHash } from './receipts';
+
+/** So that frequent pulls cost no write each; it only makes the recorded time a little earlier. */
+const SYNC_RECORD_INTERVAL_MS = 60_000;
+
+/** Only an installed app can complete a command offline. A program's mark is ignored. */
+export const isEnrolled = (actor: Actor): boolean => actor.device.kind !== 'program';
+
+async function lastSyncOf(tx: Tx, { device }: Actor): Promise<Date> {
+  const sync = await tx
+    .selectFrom('device_syncs')
+    .select('synced_at')
+    .where('device_id', '=', device.id)
+    .executeTakeFirst();
+  return sync?.synced_at ?? device.enrolledAt;
+}
+
+export async function isSyncRecordStale(tx: Tx, actor: Actor, now: Date): Promise<boolean> {
+  return isEnrolled(actor) && now.getTime() - (await lastSyncOf(tx, actor)).getTime() > SYNC_RECORD_INTERVAL_MS;
+}
+
+export async function recordSync(tx: Tx, actor: Actor, now: Date): Promise<void> {
+  await sql`
+    insert into device_syncs (device_id, synced_at) values (${actor.device.id}, ${now})
+    on conflict (business_id, user_id, device_id) do update set synced_at = excluded.synced_at`.execute(tx);
+}
+
+/** A device's clock is believed only between its last sync and the command's arrival. */
+export async function clampedTime(tx: Tx, actor: Actor, claimed: Date, now: Date): Promise<Date> {
+  const earliest = await lastSyncOf(tx, actor);
+  return new Date(Math.min(Math.max(claimed.getTime(), earliest.getTime()), now.getTime()));
+}
+
+export interface Flag {
+  id: string;
+  name: string;
+  content: Record<string, unknown>;
+  completedAt: Date;
+  objections: Refusal[];
+  /** The command could not be applied, so this flag is the server's only record of it. */
+  parked: boolean;
+}
+
+export async function flagForReview(tx: Tx, flag: Flag, now: Date): Promise<void> {
+  await tx
+    .insertInto('review_flags')
+    .values({
+      command_id: flag.id,
+      command_name: flag.name,
+      problems: JSON.stringify(flag.objections.map(toProblem)),
+      parked: flag.parked,
+      input: flag.content,
+      content_hash: contentHash(flag.name, flag.content),
+      completed_at: flag.completedAt,
+      flagged_at: now,
+    })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}

@@ -1,0 +1,85 @@
+import {
+  type Command,
+  type CommandName,
+  commands,
+  fieldRefusal,
+  type Refusal,
+  Refused,
+  withoutSecrets,
+} from '@pos/core';
+import { lockBusiness } from '../db/business-lock';
+import type { Tx } from '../db/database';
+import type { SqlFault } from '../db/engine';
+import type { Services } from '../services';
+import { type Caller, enterBusiness } from './actor';
+import { type CommandHandler, parseInput } from './handlers';
+import { clampedTime, flagForReview, isEnrolled } from './offline';
+import { contentHash, findReceipt, type Outcome, saveReceipt } from './receipts';
+
+export interface CommandRequest<Name extends CommandName> {
+  name: Name;
+  handler: CommandHandler<Name, unknown>;
+  input: unknown;
+  /** Makes the command safe to repeat. A command that creates a record once uses the record's id. */
+  id?: string | undefined;
+  completedOfflineAt?: Date | undefined;
+}
+
+/** Row-level security hides another person's record, so its id shows only when the insert fails. */
+function refuseTakenId(error: SqlFault): never {
+  const taken = error.code === '23505' && error.constraint?.endsWith('_pkey');
+  throw taken ? new Refused({ code: 'id_reused' }) : error;
+}
+
+/** The one way to write: one transaction, which a refusal undoes whole, and a repeat gets the first result. */
+export async function runCommand<Name extends CommandName>(
+  services: Services,
+  caller: Caller,
+  request: CommandRequest<Name>,
+): Promise<Outcome> {
+  const { name, handler, completedOfflineAt } = request;
+  const command: Command = commands[name];
+
+  async function admit(tx: Tx) {
+    const actor = await enterBusiness(tx, caller, command.permission, services.now());
+    const input = parseInput(commands[name], request.input);
+    const content = withoutSecrets(command, input);
+    const id = command.createsOnce ? String(content.id) : request.id;
+    if (request.id && request.id !== id) throw new Refused(fieldRefusal('id', 'invalid'));
+    const offline = Boolean(completedOfflineAt && command.worksOffline && isEnrolled(actor));
+    return { actor, input, content, id, hash: contentHash(name, content), offline };
+  }
+
+  let prepared: unknown;
+  if (handler.prepare) {
+    const { actor, input, offline, first } = await services.db.transaction(async (tx) => {
+      const admitted = await admit(tx);
+      return { ...admitted, first: admitted.id ? await findReceipt(tx, admitted.id, admitted.hash) : undefined };
+    });
+    if (first) return first;
+    prepared = await handler.prepare(input, { services, actor, offline });
+  }
+
+  async function write(tx: Tx): Promise<Outcome> {
+    const { actor, input, content, id, hash, offline } = await admit(tx);
+    const version = await lockBusiness(tx, actor.businessId);
+    const first = id ? await findReceipt(tx, id, hash) : undefined;
+    if (first) return first;
+
+    const now = services.now();
+    const at = offline && completedOfflineAt ? await clampedTime(tx, actor, completedOfflineAt, now) : now;
+    const objections: Refusal[] = [];
+    const object = (refusal: Refusal): void => {
+      if (!offline) throw new Refused(refusal);
+      objections.push(refusal);
+    };
+    const result = await handler.handle(input, { services, actor, tx, at, offline, object }, prepared);
+    if (id && objections.length > 0) {
+      await flagForReview(tx, { id, name, content, completedAt: at, objections, parked: false }, now);
+    }
+    if (id) await saveReceipt(tx, id, hash, result);
+    return { result, version };
+  }
+
+  return services.db.transaction(write).catch(refuseTakenId);
+}

@@ -1,0 +1,99 @@
+import type { AddressInfo } from 'node:net';
+import { DGII_HOSTS, type DgiiHosts } from '@pos/dgii';
+import { openChangeFeed } from './db/change-feed';
+import { scheduleMaintenance } from './db/maintenance';
+import { DgiiClient } from './dgii';
+import { isSetUpPending, setUpToken } from './features/accounts';
+import { createOutbox, type Outbox } from './features/delivery';
+import { prepareDemo } from './features/demo';
+import { createApp } from './http/app';
+import type { Services } from './services';
+import { checkKey, claimKind, loadInstallation } from './store/installation';
+import { OperatorError } from './store/operator-error';
+import { openStore, type StoreOptions } from './store/store';
+
+/** There is no default, so that nothing reaches DGII by omission. */
+export type DgiiTarget = 'dgii' | { simulator: DgiiHosts; demo?: boolean };
+
+export interface ServerOptions extends StoreOptions {
+  host: string;
+  port: number;
+  target: DgiiTarget;
+  /** The exported web app. */
+  webRoot?: string | undefined;
+  now?: (() => Date) | undefined;
+  /** Leaves sending to calls of `outbox.flush()`. */
+  manualOutbox?: boolean | undefined;
+  logError(error: unknown, during: string): void;
+}
+
+export interface RunningServer {
+  url: string;
+  /** Until the first account exists. */
+  setUpUrl: string | null;
+  services: Services;
+  outbox: Outbox;
+  routes: string[];
+  close(): Promise<void>;
+}
+
+function urlOf({ address, port }: AddressInfo): string {
+  const host =
+    address === '0.0.0.0' || address === '::' ? 'localhost' : address.includes(':') ? `[${address}]` : address;
+  return `http://${host}:${port}`;
+}
+
+export async function startServer(options: ServerOptions): Promise<RunningServer> {
+  const { target, logError, now = () => new Date() } = options;
+  const store = await openStore(options, (error) => logError(error, 'a database connection'));
+  const closers: (() => unknown)[] = [store.close];
+  const close = async (): Promise<void> => {
+    for (const closer of closers.splice(0).reverse()) await closer();
+  };
+  try {
+    const { db, key } = store;
+    const kind = target === 'dgii' ? 'live' : target.demo ? 'demo' : 'simulated';
+    const installation = await db.transaction(async (tx) => {
+      const stored = await loadInstallation(tx, kind, key);
+      await claimKind(tx, stored.kind, kind);
+      checkKey(stored, key);
+      return stored;
+    });
+    const dgiiHosts = target === 'dgii' ? DGII_HOSTS : target.simulator;
+    const dgii = new DgiiClient(dgiiHosts, { now });
+    const services: Services = {
+      db,
+      key,
+      now,
+      dgii,
+      dgiiHosts,
+      simulated: kind !== 'live',
+      historyId: installation.history_id,
+      logError,
+    };
+    const outbox = createOutbox(services, { soleProcess: store.embedded });
+    closers.push(outbox.stop);
+    if (kind === 'demo' && !installation.demo_ready) {
+      await prepareDemo(services);
+      await outbox.flush();
+    }
+    if (store.embedded) closers.push(scheduleMaintenance(db, (error) => logError(error, 'database maintenance')));
+
+    const feed = await openChangeFeed(db.engine);
+    const { app, routes } = await createApp(services, feed, options.webRoot);
+    closers.push(() => app.close());
+    await app.listen({ host: options.host, port: options.port }).catch((error: NodeJS.ErrnoException) => {
+      throw new OperatorError(
+        `Cannot listen on ${options.host}:${options.port} (${error.code}). Choose another --port or --host.`,
+      );
+    });
+    if (!options.manualOutbox) outbox.start(feed);
+
+    const url = urlOf(app.server.address() as AddressInfo);
+    const setUpUrl = (await db.transaction(isSetUpPending)) ? `${url}/setup?token=${setUpToken(services)}` : null;
+    return { url, setUpUrl, services, outbox, routes, close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}

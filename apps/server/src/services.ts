@@ -1,0 +1,18 @@
+import type { DgiiHosts } from '@pos/dgii';
+import type { Database } from './db/database';
+import type { DgiiClient } from './dgii';
+import type { SecretKey } from './store/secret-key';
+
+/** What handlers are given, so that tests and the demo can supply their own clock and DGII. */
+export interface Services {
+  db: Database;
+  key: SecretKey;
+  now(): Date;
+  dgii: DgiiClient;
+  dgiiHosts: DgiiHosts;
+  /** The hosts are the simulator's. */
+  simulated: boolean;
+  /** Names this store's line of versions. Devices with another one start their cache afresh. */
+  historyId: string;
+  logError(error: unknown, during: string): void;
+}

@@ -1,0 +1,42 @@
+import fs from 'node:fs';
+import { createServer } from 'node:net';
+import { join } from 'node:path';
+import { OperatorError } from './operator-error';
+
+type Unlock = () => void;
+
+/** macOS's O_EXLOCK, which Node passes through but does not name. */
+const EXCLUSIVE_LOCK = 0x20;
+
+function lockByFile(dir: string): Unlock {
+  const { O_CREAT, O_RDWR, O_NONBLOCK } = fs.constants;
+  const fd = fs.openSync(join(dir, 'lock'), O_CREAT | O_RDWR | O_NONBLOCK | EXCLUSIVE_LOCK);
+  return () => fs.closeSync(fd);
+}
+
+/** The name comes from the folder's inode, so every path to the folder gives the same one. */
+function lockByName(dir: string): Promise<Unlock> {
+  const { dev, ino } = fs.statSync(dir, { bigint: true });
+  const prefix = process.platform === 'win32' ? '\\\\.\\pipe\\' : '\0';
+  const holder = createServer((socket) => socket.destroy()).unref();
+  return new Promise((resolve, reject) => {
+    holder.once('error', reject);
+    holder.listen(`${prefix}invoicing-point-sale-${dev}-${ino}`, () => resolve(() => holder.close()));
+  });
+}
+
+/**
+ * Two processes on one embedded database would issue the same numbers. These locks are the kernel's, so a crash or
+ * a power cut leaves nothing stale behind.
+ */
+export async function lockFolder(dir: string): Promise<Unlock> {
+  try {
+    return process.platform === 'darwin' ? lockByFile(dir) : await lockByName(dir);
+  } catch (error) {
+    const { code } = error as NodeJS.ErrnoException;
+    if (code !== 'EADDRINUSE' && code !== 'EAGAIN') throw error;
+    throw new OperatorError(
+      `The data folder ${dir} is in use by another server. Stop that one, or choose another folder with --data.`,
+    );
+  }
+}

@@ -1,0 +1,47 @@
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { createDatabase, type Database } from '../db/database';
+import { openEmbeddedEngine } from '../db/embedded-engine';
+import type { Engine } from '../db/engine';
+import { migrate } from '../db/migrate';
+import { openPostgresEngine } from '../db/postgres-engine';
+import { lockFolder } from './folder-lock';
+import { SecretKey } from './secret-key';
+
+export interface StoreOptions {
+  dataDir: string;
+  /** Without it, the embedded database in `dataDir` is used. */
+  databaseUrl?: string | undefined;
+  /** Without it, the key is kept in `dataDir`. */
+  secretKey?: string | undefined;
+}
+
+/** Everything that outlives the process: the database, migrated, and the secret key. */
+export interface Store {
+  db: Database;
+  key: SecretKey;
+  embedded: boolean;
+  close(): Promise<void>;
+}
+
+export async function openStore(options: StoreOptions, onError: (error: Error) => void): Promise<Store> {
+  const { dataDir, databaseUrl, secretKey } = options;
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  const unlock = databaseUrl ? undefined : await lockFolder(dataDir);
+  let engine: Engine | undefined;
+  const close = async (): Promise<void> => {
+    await engine?.close();
+    unlock?.();
+  };
+  try {
+    const key = secretKey ? new SecretKey(secretKey) : SecretKey.inFolder(dataDir);
+    engine = databaseUrl
+      ? openPostgresEngine(databaseUrl, onError)
+      : await openEmbeddedEngine(join(dataDir, 'database'));
+    await migrate(engine);
+    return { db: createDatabase(engine), key, embedded: !databaseUrl, close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}

@@ -1,0 +1,4 @@
+export { createClient } from './client';
+export { startTestServer } from './test-server';
+export { CERTIFICATE_PASSWORD, createTestShop, freeTextSale, PASSWORD, PIN, testCertificate } from './test-shop';
+export { createTestStore } from './test-store';

@@ -1,0 +1,47 @@
+import { randomBytes } from 'node:crypto';
+import { cpSync, existsSync, mkdirSync, mkdtempSync, renameSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import pg from 'pg';
+import { openEmbeddedEngine } from '../db/embedded-engine';
+
+const CACHE = join(import.meta.dirname, '../../../../node_modules/.cache');
+
+/** Making an embedded database takes seconds, so tests copy an empty one. */
+async function emptyDatabase() {
+  const template = join(CACHE, 'empty-database');
+  if (existsSync(template)) return template;
+  mkdirSync(CACHE, { recursive: true });
+  const draft = mkdtempSync(`${template}-`);
+  await (await openEmbeddedEngine(join(draft, 'database'))).close();
+  try {
+    renameSync(join(draft, 'database'), template);
+  } catch (error) {
+    if (!existsSync(template)) throw error;
+  }
+  rmSync(draft, { recursive: true });
+  return template;
+}
+
+async function administer(statement) {
+  const client = new pg.Client(process.env.TEST_DATABASE_URL);
+  await client.connect();
+  await client.query(statement).finally(() => client.end());
+}
+
+/** A new, empty store on the engine under test. */
+export async function createTestStore(engine = process.env.TEST_ENGINE) {
+  const dataDir = mkdtempSync(join(tmpdir(), 'pos-test-'));
+  const removeFolder = async () => rmSync(dataDir, { recursive: true, force: true });
+  if (engine !== 'postgres') {
+    cpSync(await emptyDatabase(), join(dataDir, 'database'), { recursive: true });
+    return { options: { dataDir, databaseUrl: undefined }, remove: removeFolder };
+  }
+  if (!process.env.TEST_DATABASE_URL) throw new Error('Set TEST_DATABASE_URL, or run under .ci/postgres');
+  const name = `pos_test_${randomBytes(6).toString('hex')}`;
+  await administer(`create database ${name}`);
+  const url = new URL(process.env.TEST_DATABASE_URL);
+  url.pathname = name;
+  const remove = () => removeFolder().then(() => administer(`drop database ${name}`));
+  return { options: { dataDir, databaseUrl: url.href }, remove };
+}

@@ -1,0 +1,63 @@
+import { randomUUID } from 'node:crypto';
+import { join, resolve } from 'node:path';
+import { test as base, expect } from '@playwright/test';
+import { accountEndpoints, routeOf } from '@pos/core';
+import { createTestShop, PASSWORD, startTestServer } from '../../apps/server/src/testing';
+
+export const buildDir = resolve(import.meta.dirname, '../..', process.env.BUILD_DIR ?? 'dist');
+
+/** The real server on the embedded database, serving the built web app. */
+export const startWebServer = (options = {}) => startTestServer({ webRoot: join(buildDir, 'web'), ...options });
+
+export const test = base.extend({
+  /** Shared by a worker's tests. Has `simulator`, `sql`, `stop` and `start`. */
+  server: [
+    // biome-ignore lint/correctness/noEmptyPattern: Playwright reads a fixture's needs from this pattern
+    async ({}, use) => {
+      const server = await startWebServer();
+      await use(server);
+      await server.close();
+    },
+    { scope: 'worker', timeout: 120_000 },
+  ],
+  baseURL: ({ server }, use) => use(server.url),
+  /** A new, empty business with a person in each role. */
+  shop: async ({ server }, use) => {
+    await use(await createTestShop(server));
+    server.simulator.setFaults({});
+  },
+  /** Fails the test on an uncaught error in the page. */
+  page: async ({ page }, use) => {
+    const errors = [];
+    page.on('pageerror', (error) => errors.push(error.stack));
+    await use(page);
+    expect(errors).toEqual([]);
+  },
+  /** `await signIn(shop.cashier, '/till')`: gives the browser a session without the form, and opens the path. */
+  signIn: ({ page }, use) =>
+    use(async ({ email }, path = '/') => {
+      const device = { id: randomUUID(), name: 'Navegador', kind: 'browser' };
+      const reply = await page.request.post(routeOf(accountEndpoints.signIn), {
+        data: { email, password: PASSWORD, device },
+      });
+      expect(reply.ok()).toBe(true);
+      await page.goto(path);
+    }),
+  isPhone: ({ viewport }, use) => use(viewport.width < 900),
+  /** Saves a screenshot in SCREENSHOT_DIR, when that is set. */
+  shot: ({ page }, use, { project }) =>
+    use(async (name) => {
+      const dir = process.env.SCREENSHOT_DIR;
+      if (dir) await page.screenshot({ path: join(dir, `${name}-${project.name}.png`), animations: 'disabled' });
+    }),
+});
+
+export {
+  CERTIFICATE_PASSWORD,
+  createTestShop,
+  freeTextSale,
+  PASSWORD,
+  PIN,
+  testCertificate,
+} from '../../apps/server/src/testing';
+export { expect };

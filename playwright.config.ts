@@ -1,0 +1,22 @@
+import { defineConfig } from '@playwright/test';
+import { findProgram } from './testing/prerequisites';
+
+export default defineConfig({
+  testDir: 'e2e',
+  // Generous, because they only bound a failure: a passing test never waits for them.
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  workers: 2,
+  forbidOnly: true,
+  reporter: 'list',
+  use: {
+    locale: 'es-DO',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? findProgram('chromium') },
+  },
+  projects: [
+    { name: 'phone', use: { viewport: { width: 390, height: 844 }, hasTouch: true } },
+    { name: 'computer', use: { viewport: { width: 1440, height: 900 } } },
+  ],
+});

@@ -1,0 +1,62 @@
+// Builds the server and the web app into dist/ (or BUILD_DIR), each only if its sources have changed.
+import { mkdirSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { join, resolve } from 'node:path';
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+import { build } from 'esbuild';
+import { EXPO_ENV, root, runNode, whenChanged } from './run.mjs';
+
+const out = resolve(root, process.env.BUILD_DIR ?? 'dist');
+const web = join(out, 'web');
+const NOT_SOURCE = /^(node_modules|\.expo|android|ios|dist|testing)$|\.test\.tsx?$/;
+
+function filesIn(folder) {
+  return readdirSync(resolve(root, folder), { withFileTypes: true })
+    .filter((entry) => !NOT_SOURCE.test(entry.name))
+    .flatMap((entry) => (entry.isDirectory() ? filesIn(join(folder, entry.name)) : [join(folder, entry.name)]));
+}
+
+const sourcesOf = (...folders) => ['package-lock.json', 'scripts/build.mjs', ...folders.flatMap(filesIn)];
+
+async function buildServer() {
+  await build({
+    absWorkingDir: root,
+    entryPoints: { main: 'apps/server/src/cli/main.ts', 'embedded-worker': 'apps/server/src/db/embedded-worker.ts' },
+    outdir: out,
+    bundle: true,
+    platform: 'node',
+    format: 'esm',
+    sourcemap: true,
+    plugins: [
+      {
+        // Only our own TypeScript is bundled. Libraries stay in node_modules, with their WebAssembly and native files.
+        name: 'libraries-external',
+        setup: (bundler) =>
+          bundler.onResolve({ filter: /^[^./]/ }, ({ path, kind }) =>
+            kind === 'entry-point' || path.startsWith('@pos/') ? undefined : { external: true },
+          ),
+      },
+    ],
+  });
+  writeFileSync(join(out, 'package.json'), '{ "type": "module" }\n');
+}
+
+function buildWebApp() {
+  console.log('Building the web app…');
+  rmSync(web, { recursive: true, force: true });
+  const expo = join(root, 'node_modules/expo/bin/cli');
+  runNode(expo, ['export', '--platform', 'web', '--output-dir', web], { cwd: join(root, 'apps/app'), env: EXPO_ENV });
+  for (const name of readdirSync(web, { recursive: true })) {
+    const file = join(web, name);
+    if (!/\.(js|css|html|ttf|wasm)$/.test(name) || !statSync(file).isFile()) continue;
+    const bytes = readFileSync(file);
+    writeFileSync(`${file}.gz`, gzipSync(bytes));
+    writeFileSync(`${file}.br`, brotliCompressSync(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }));
+  }
+}
+
+mkdirSync(out, { recursive: true });
+await whenChanged(join(out, '.server-stamp'), sourcesOf('apps/server', 'packages'), buildServer);
+if (!process.argv.includes('--server-only')) {
+  const shared = ['core', 'dgii', 'receipts', 'sync'].map((name) => `packages/${name}`);
+  await whenChanged(join(out, '.web-stamp'), sourcesOf('apps/app', ...shared), buildWebApp);
+}
