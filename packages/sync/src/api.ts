@@ -2,6 +2,7 @@ import {
   type AccountEndpoint,
   type BusinessEndpoint,
   type Endpoint,
+  EXPECTED_USER_HEADER,
   type InputOf,
   type OutputOf,
   type Refusal,
@@ -36,6 +37,8 @@ export interface ApiOptions {
 
 export interface CallOptions {
   businessId?: string;
+  /** Refuses the call if the session is someone else's. */
+  userId?: string;
   idempotencyKey?: string;
   timeoutMs?: number;
 }
@@ -47,18 +50,17 @@ export interface Api {
     input: InputOf<E>,
     options?: CallOptions,
   ): Promise<OutputOf<E>>;
-  token(): string | null;
 }
 
 export function createApi({ baseUrl, fetch, token = () => null, clock = systemClock }: ApiOptions): Api {
   return {
-    token,
-    async call(endpoint, input, { businessId, idempotencyKey, timeoutMs = DEFAULT_TIMEOUT_MS } = {}) {
+    async call(endpoint, input, { businessId, userId, idempotencyKey, timeoutMs = DEFAULT_TIMEOUT_MS } = {}) {
       const { method, url, body } = toHttpRequest(endpoint, input, businessId);
       const bearer = token();
       const headers: Record<string, string> = {};
       if (body) headers['content-type'] = 'application/json';
       if (bearer) headers.authorization = `Bearer ${bearer}`;
+      if (userId) headers[EXPECTED_USER_HEADER] = userId;
       if (idempotencyKey) headers['idempotency-key'] = idempotencyKey;
 
       const abort = new AbortController();

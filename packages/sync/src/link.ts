@@ -1,4 +1,4 @@
-import { accountEndpoints, type BusinessEndpoint, type InputOf, type OutputOf, Refused } from '@pos/core';
+import { type BusinessEndpoint, type InputOf, type OutputOf, Refused } from '@pos/core';
 import { type Api, Unreachable } from './api';
 import type { Owner } from './keys';
 import type { Clock } from './ports';
@@ -19,7 +19,6 @@ export interface LinkStatus {
 /** One person's line to one business. What each call shows about the connection and the session goes into `status`. */
 export class Link {
   status: LinkStatus = { online: true, access: 'ok', lastContactAt: null, clockOffsetMs: 0, storeFailed: false };
-  private authorsToken: string | null = null;
 
   constructor(
     private readonly api: Api,
@@ -39,8 +38,7 @@ export class Link {
 
   async call<E extends BusinessEndpoint>(endpoint: E, input: InputOf<E>, timeoutMs?: number): Promise<OutputOf<E>> {
     try {
-      await this.confirmAuthor();
-      const output = await this.api.call(endpoint, input, { businessId: this.owner.businessId, timeoutMs });
+      const output = await this.api.call(endpoint, input, { ...this.owner, timeoutMs });
       this.report({ online: true, access: 'ok' });
       return output;
     } catch (error) {
@@ -48,15 +46,6 @@ export class Link {
       if (error instanceof Refused) this.report({ online: true, access: accessAfter(error) ?? this.status.access });
       throw error;
     }
-  }
-
-  /** Another tab can sign someone else in under the same cookie, so only a token is trusted from one call to the next. */
-  private async confirmAuthor(): Promise<void> {
-    const token = this.api.token();
-    if (token !== null && token === this.authorsToken) return;
-    const { user } = await this.api.call(accountEndpoints.getSession, {});
-    if (user.id !== this.owner.userId || token !== this.api.token()) throw new Refused({ code: 'unauthenticated' });
-    this.authorsToken = token;
   }
 }
 

@@ -1,5 +1,6 @@
 #!/usr/bin/env node
 import { ROLES } from '@pos/core';
+import { startSimulator } from '@pos/dgii-simulator';
 import { Command, InvalidArgumentError, Option } from 'commander';
 import type { Tx } from '../db/database';
 import { acceptNewKey } from '../store/installation';
@@ -71,6 +72,14 @@ command('accept-new-key', 'go on after losing the secret key; certificates must 
     return 'The new key is in use. Everyone must sign in again, and each business must upload its certificate.';
   }),
 );
+
+program
+  .command('simulator')
+  .description('run a stand-in for DGII, for POS_DGII_SIMULATOR_URL to point at')
+  .option('--port <number>', 'the port; 0 picks a free one', parsePort, 3001)
+  .action(async ({ port }: { port: number }) => {
+    console.log(`Listening on ${(await startSimulator({ port, trustUnknownOriginals: true })).url}`);
+  });
 
 await program.parseAsync().catch((error: unknown) => {
   if (error instanceof OperatorError) console.error(error.message);

@@ -1,6 +1,7 @@
-import { type Device, Refused } from '@pos/core';
+import { type Device, EXPECTED_USER_HEADER, Refused } from '@pos/core';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { jwtVerify, SignJWT } from 'jose';
+import type { NewSession } from '../features/accounts';
 import type { SecretKey } from '../store/secret-key';
 
 const COOKIE = 'session';
@@ -12,7 +13,7 @@ export interface Credentials {
   /** The session that the request's token names. Whether it is still alive is for the database to say. */
   sessionOf(request: FastifyRequest): Promise<string>;
   /** A browser gets the token as a cookie that scripts cannot read; anyone else gets it in the body. */
-  grant(reply: FastifyReply, sessionId: string, device: Device | undefined): Promise<{ token: string | null }>;
+  grant(reply: FastifyReply, session: NewSession, device: Device | undefined): Promise<{ token: string | null }>;
   clear(reply: FastifyReply): void;
 }
 
@@ -34,11 +35,17 @@ export async function createCredentials(secret: SecretKey): Promise<Credentials>
       const verified = token
         ? await jwtVerify(token, key, { algorithms: ['HS256'] }).catch(() => undefined)
         : undefined;
-      if (!verified?.payload.jti) throw new Refused({ code: 'unauthenticated' });
-      return verified.payload.jti;
+      const { jti: sessionId, sub: userId } = verified?.payload ?? {};
+      const expectedUser = request.headers[EXPECTED_USER_HEADER] ?? userId;
+      if (!sessionId || expectedUser !== userId) throw new Refused({ code: 'unauthenticated' });
+      return sessionId;
     },
-    async grant(reply, sessionId, device) {
-      const token = await new SignJWT().setProtectedHeader({ alg: 'HS256' }).setJti(sessionId).sign(key);
+    async grant(reply, { sessionId, userId }, device) {
+      const token = await new SignJWT()
+        .setProtectedHeader({ alg: 'HS256' })
+        .setJti(sessionId)
+        .setSubject(userId)
+        .sign(key);
       if (device?.kind !== 'browser') return { token };
       reply.setCookie(COOKIE, token, { ...COOKIE_SCOPE, maxAge: COOKIE_LIFE_S });
       return { token: null };

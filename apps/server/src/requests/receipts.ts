@@ -24,8 +24,9 @@ export function contentHash(name: string, content: object): string {
 
 /** The first outcome of a command that this person has already run. */
 export async function findReceipt(tx: Tx, id: string, content: string): Promise<Outcome | undefined> {
-  const { rows } = await sql<Outcome & { content_hash: string }>`
-    select content_hash, result, version from command_receipts where id = ${id}`.execute(tx);
+  const { rows } = await sql<Outcome & { content_hash: string | null }>`
+    select content_hash, result, version from (select where command_ran(${id})) as ran
+    left join command_receipts on id = ${id}`.execute(tx);
   const [receipt] = rows;
   if (receipt && receipt.content_hash !== content) throw new Refused({ code: 'id_reused' });
   return receipt && { result: receipt.result, version: receipt.version };

@@ -25,7 +25,7 @@ export interface CommandRequest<Name extends CommandName> {
   completedOfflineAt?: Date | undefined;
 }
 
-/** Row-level security hides another person's record, so its id shows only when the insert fails. */
+/** A command that creates a record once may be given the id of one that another command made. */
 function refuseTakenId(error: SqlFault): never {
   const taken = error.code === '23505' && error.constraint?.endsWith('_pkey');
   throw taken ? new Refused({ code: 'id_reused' }) : error;

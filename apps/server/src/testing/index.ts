@@ -1,4 +1,5 @@
 export { createClient } from './client';
+export { runProgram } from './program';
 export { startTestServer } from './test-server';
 export { CERTIFICATE_PASSWORD, createTestShop, freeTextSale, PASSWORD, PIN, testCertificate } from './test-shop';
 export { createTestStore } from './test-store';

@@ -28,3 +28,6 @@ export type Session = z.output<typeof session>;
 
 /** The first PIN needs no password; changing it does. */
 export const pinInput = z.strictObject({ pin: field.pin, password: field.password.optional() });
+
+/** A browser's tabs share one cookie. With this header, a request is refused if someone else has signed in since. */
+export const EXPECTED_USER_HEADER = 'x-expected-user';

@@ -58,7 +58,7 @@ export function toHttpRequest(
   input: object,
   businessId?: string,
 ): HttpRequest {
-  const rest: Record<string, unknown> = { businessId, ...input };
+  const rest: Record<string, unknown> = 'permission' in endpoint ? { businessId, ...input } : { ...input };
   const path = routeOf(endpoint).replace(/:(\w+)/g, (_, name: string) => {
     const value = encodeURIComponent(String(rest[name]));
     rest[name] = undefined;

@@ -72,8 +72,9 @@ export class FakeServer {
     return toHundredths(this.row('stock', stockKey({ productId, warehouseId: WAREHOUSE.id }))?.qty ?? '0');
   }
 
-  respond(url: string, body = ''): Response {
+  respond(url: string, body = '', expectedUser = this.signedIn): Response {
     try {
+      if (!this.signedIn || this.signedIn !== expectedUser) throw new Refused({ code: 'unauthenticated' });
       return Response.json(this.route(new URL(url), body));
     } catch (error) {
       if (!(error instanceof Refused)) throw error;
@@ -83,8 +84,6 @@ export class FakeServer {
   }
 
   private route({ pathname, searchParams }: URL, body: string) {
-    if (!this.signedIn) throw new Refused({ code: 'unauthenticated' });
-    if (pathname === '/api/session') return { user: { id: this.signedIn, name: '', email: '' }, businesses: [] };
     if (!this.isMember) throw new Refused({ code: 'forbidden', permission: 'member' });
     if (pathname.endsWith('/sync/changes')) return this.pull(searchParams.get('scope'), searchParams.get('since'));
     if (pathname.endsWith('/sync/commands')) {

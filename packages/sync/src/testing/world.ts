@@ -52,7 +52,8 @@ export class World {
       now: () => this.clock.now() + this.skewMs,
       after: (delayMs, run) => this.clock.after(delayMs, () => alive && run()),
     };
-    const fetch: Fetch = (url, { body }) => whileAlive(() => this.network(() => this.server.respond(url, body), url));
+    const fetch: Fetch = (url, { body, headers }) =>
+      whileAlive(() => this.network(() => this.server.respond(url, body, headers['x-expected-user']), url));
     const shop = await openShop({
       ...{ businessId: BUSINESS.id, user: ANA, newId, clock, random: () => 0.5 },
       api: createApi({ baseUrl: 'http://shop.test', fetch, clock }),

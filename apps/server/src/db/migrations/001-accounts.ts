@@ -134,6 +134,9 @@ create table command_receipts (
   primary key (business_id, id)
 );
 ${allow('command_receipts', { select: 'author_id = app_user()', insert: 'author_id = app_user()' })}
+-- A person cannot read other people's receipts, but must not reuse their ids.
+create function command_ran(command uuid) returns boolean language plpgsql stable security definer set search_path = public
+  as $$ begin return exists (select from command_receipts where business_id = app_business() and id = command); end $$;
 
 create table warehouses (
   ${OWNED} references businesses,

@@ -11,8 +11,13 @@ const PROGRAM = { id: '00000000-0000-0000-0000-000000000000', name: 'API', kind:
 
 const expiryFrom = (now: Date): Date => new Date(now.getTime() + SESSION_LIFE_MS);
 
-/** Enrols the device, if it is new, and returns the session's id. */
-export async function startSession(tx: Tx, userId: string, device: Device | undefined, now: Date): Promise<string> {
+export interface NewSession {
+  sessionId: string;
+  userId: string;
+}
+
+/** Enrols the device too, if it is new. */
+export async function startSession(tx: Tx, userId: string, device: Device | undefined, now: Date): Promise<NewSession> {
   const { id: deviceId, name, kind } = device ?? PROGRAM;
   await tx
     .insertInto('devices')
@@ -24,7 +29,7 @@ export async function startSession(tx: Tx, userId: string, device: Device | unde
     .insertInto('sessions')
     .values({ id, user_id: userId, device_id: deviceId, created_at: now, expires_at: expiryFrom(now) })
     .execute();
-  return id;
+  return { sessionId: id, userId };
 }
 
 /** Also extends the session. */

@@ -6,7 +6,7 @@ import type { Tx } from '../../db/database';
 import type { Services } from '../../services';
 import { createBusiness } from '../business';
 import { hashSecret } from './attempts';
-import { startSession } from './sessions';
+import { type NewSession, startSession } from './sessions';
 import { createUser, grantRole } from './users';
 
 /** The same in every process of an installation, and good only while it has no account. */
@@ -18,8 +18,8 @@ export async function isSetUpPending(tx: Tx): Promise<boolean> {
   return !(await tx.selectFrom('users').select('id').limit(1).executeTakeFirst());
 }
 
-/** Makes the first account and its business, and returns the new session's id. */
-export async function setUp(services: Services, input: z.output<typeof setUpInput>): Promise<string> {
+/** Makes the first account and its business. */
+export async function setUp(services: Services, input: z.output<typeof setUpInput>): Promise<NewSession> {
   const digest = (token: string): Buffer => hash('sha256', token, 'buffer');
   if (!timingSafeEqual(digest(input.token), digest(setUpToken(services)))) {
     throw new Refused({ code: 'setup_link_invalid' });

@@ -2,18 +2,17 @@ import { Refused, type signInInput } from '@pos/core';
 import type { z } from 'zod';
 import type { Services } from '../../services';
 import { attempt } from './attempts';
-import { startSession } from './sessions';
+import { type NewSession, startSession } from './sessions';
 import { findUser } from './users';
 
 /** Counted by address as well as account, so that a stranger's misses do not lock the owner out. */
 const LIMIT = { tries: 20, minutes: 1 };
 
-/** Returns the new session's id. */
 export async function signIn(
   services: Services,
   input: z.output<typeof signInInput>,
   address: string,
-): Promise<string> {
+): Promise<NewSession> {
   const user = await services.db.transaction((tx) => findUser(tx, input.email));
   const key = `password ${address} ${user?.id ?? 'unknown'}`;
   const { outcome } = await attempt(services, { key, ...LIMIT }, input.password, user?.password_hash);

@@ -1,4 +1,4 @@
-import { addDays, type Cents, type Day, fromCents, type SalesReport, sumOf } from '@pos/core';
+import { addDays, type Cents, type Day, daysBetween, fromCents, type SalesReport, sumOf } from '@pos/core';
 import { sql } from 'kysely';
 import type { Tx } from '../../db/database';
 import type { QueryHandler } from '../../requests/handlers';
@@ -38,8 +38,8 @@ export const getSalesReport: QueryHandler<'getSalesReport'> =
   async (slice) => {
     const rows: DayRow[] = [];
     for (let start = from; start <= to; start = addDays(start, DAYS_PER_SLICE)) {
-      const end = addDays(start, DAYS_PER_SLICE - 1);
-      rows.push(...(await slice((tx) => salesBetween(tx, start, end < to ? end : to))));
+      const end = addDays(start, Math.min(DAYS_PER_SLICE - 1, daysBetween(start, to)));
+      rows.push(...(await slice((tx) => salesBetween(tx, start, end))));
     }
     return { from, to, days: rows.map((row) => ({ day: row.day, ...figuresOf([row]) })), totals: figuresOf(rows) };
   };

@@ -1,0 +1,36 @@
+import { accountEndpoints, commands, ECF_TYPES, queries, ROLES } from '@pos/core';
+import { expect, onTestFinished, test } from 'vitest';
+import { startServer } from '../../server';
+import { createClient, freeTextSale, startTestServer } from '../../testing';
+
+test('the demo is an authorized shop with months of accepted trade, made once, and opens only as a demo', async () => {
+  const server = await startTestServer({ demo: true });
+  onTestFinished(() => server.close());
+  await server.stop();
+  await expect(startServer({ ...server.settings, target: { simulator: server.simulator.hosts } })).rejects.toThrow(
+    'is a demo',
+  );
+  await server.start();
+  expect(server.running.setUpUrl).toBeNull();
+
+  const people = {};
+  for (const role of ROLES) {
+    const { token } = await createClient(server.url).call(accountEndpoints.signIn, {
+      email: `${role}@demo.test`,
+      password: 'demo-password',
+    });
+    const { businesses } = await createClient(server.url, token).call(accountEndpoints.getSession);
+    expect(businesses).toMatchObject([{ role }]);
+    people[role] = createClient(server.url, token, businesses[0].id);
+  }
+  const { changes } = await people.admin.call(queries.pull);
+  expect(changes.business).toMatchObject([{ certStatus: 'authorized', simulated: true }]);
+  expect(changes.sequences.map(({ ecfType }) => ecfType).sort()).toEqual(ECF_TYPES);
+  expect(changes.stock.filter(({ qty }) => Number(qty) <= 0)).toEqual([]);
+  const history = () =>
+    server.sql('select fiscal_status, count(distinct day) > 60 as months from documents group by 1');
+  await expect.poll(history, { timeout: 60_000 }).toEqual([{ fiscal_status: 'accepted', months: true }]);
+  expect(await people.admin.call(commands.issueInvoice, freeTextSale())).toMatchObject({
+    encf: expect.stringMatching(/^E32/),
+  });
+});

@@ -1,0 +1,59 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { commands } from '@pos/core';
+import { afterAll, expect, test } from 'vitest';
+import { createTestShop, freeTextSale, startTestServer } from '../testing';
+
+const webRoot = mkdtempSync(join(tmpdir(), 'pos-web-'));
+const BUNDLE = `entry-${'a'.repeat(32)}.js`;
+writeFileSync(join(webRoot, 'index.html'), '<title>app</title>');
+writeFileSync(join(webRoot, BUNDLE), '');
+const server = await startTestServer({ webRoot });
+afterAll(() => server.close().finally(() => rmSync(webRoot, { recursive: true })));
+const shop = await createTestShop(server);
+
+test.each([
+  ['broken JSON', '{"lines": ', 'application/json', 'malformed_request'],
+  ['a form', 'a=1', 'text/plain', 'malformed_request'],
+  ['a list', '[]', 'application/json', 'invalid_input'],
+  ['deep nesting', `{"lines":${'['.repeat(50_000)}${']'.repeat(50_000)}}`, 'application/json', 'invalid_input'],
+  ['over 2 MiB', JSON.stringify({ note: 'x'.repeat(2 * 1024 * 1024) }), 'application/json', 'too_large'],
+])('a body of %s gets a problem with a stable code', async (_name, body, type, code) => {
+  const headers = { authorization: `Bearer ${shop.admin.token}`, 'content-type': type };
+  const reply = await fetch(`${server.url}/api/businesses/${shop.id}/invoices/${randomUUID()}`, {
+    method: 'PUT',
+    headers,
+    body,
+  });
+  expect(reply.headers.get('content-type')).toContain('application/problem+json');
+  expect(await reply.json()).toMatchObject({ code, status: reply.status });
+});
+
+test('an invoice takes 1,000 lines and no more', async () => {
+  const line = { description: 'Clavo', qty: '1', unitPrice: '1', tax: 'exempt' };
+  const of = (count) =>
+    freeTextSale({ lines: Array(count).fill(line), payments: [{ method: 'card', amount: String(count) }] });
+  expect((await shop.admin.call(commands.issueInvoice, of(1000))).lines).toHaveLength(1000);
+  expect(await shop.admin.refusal(commands.issueInvoice, of(1001))).toMatchObject({
+    errors: [{ field: 'lines', code: 'too_many' }],
+  });
+});
+
+test('any page of the app gets its shell, never cached; an unknown API route or file is a 404', async () => {
+  const get = (path) => fetch(server.url + path);
+  for (const path of ['/', '/documents/1?sold=1']) {
+    const page = await get(path);
+    expect([page.status, await page.text(), page.headers.get('cache-control')]).toEqual([
+      200,
+      '<title>app</title>',
+      'no-cache',
+    ]);
+    expect(page.headers.get('content-security-policy')).toContain("default-src 'self'");
+  }
+  expect((await get(`/${BUNDLE}`)).headers.get('cache-control')).toContain('immutable');
+  for (const path of ['/api/nothing', '/missing.js'])
+    expect(await (await get(path)).json()).toMatchObject({ code: 'not_found' });
+  expect(await (await get('/healthz')).json()).toEqual({ status: 'ok' });
+});

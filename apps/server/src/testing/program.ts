@@ -1,0 +1,32 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { join } from 'node:path';
+
+const MAIN = join(import.meta.dirname, '../cli/main.ts');
+
+/** The command line in a process of its own. Only `env` says where its database and DGII are. */
+export function runProgram(args, env = {}, main = MAIN) {
+  const child = spawn(process.execPath, [...(main.endsWith('.ts') ? ['--import', 'tsx'] : []), main, ...args], {
+    env: { PATH: process.env.PATH, ...env },
+  });
+  let output = '';
+  const ended = once(child, 'close').then(([code]) => ({ code, output }));
+  const listening = new Promise((resolve) => {
+    for (const stream of [child.stdout, child.stderr]) {
+      stream.on('data', (chunk) => {
+        output += chunk;
+        const url = /Listening on (\S+)\n/.exec(output)?.[1];
+        if (url) resolve({ url, output });
+      });
+    }
+  });
+  return {
+    ended,
+    /** Resolves with the address once `serve` listens; rejects if the process ends first. */
+    started: () => Promise.race([listening, ended.then(() => Promise.reject(new Error(output)))]),
+    stop(signal = 'SIGTERM') {
+      child.kill(signal);
+      return ended;
+    },
+  };
+}
