@@ -27,11 +27,16 @@ interface Batch {
 async function dueEntries(tx: Tx, businessId: string, now: Date): Promise<Entry[]> {
   const queued = sql`o.business_id = ${businessId} and o.environment = ${PRODUCTION} and task = 'deliver'`;
   const { rows } = await sql<Entry>`
-    select o.*, e.encf, e.security_code, e.xml, e.summary_xml
-    from outbox o join ecfs e on e.business_id = o.business_id and e.document_id = o.document_id
-    where ${queued} and (due_at <= ${now}
-      or held_by_outage and exists (select from outbox o where ${queued} and due_at <= ${now}))
-    order by o.id limit ${sql.lit(BATCH_SIZE)}`.execute(tx);
+    select o.*, e.* from (
+      select * from outbox o
+      where ${queued} and (due_at <= ${now}
+        or held_by_outage and exists (select from outbox o where ${queued} and due_at <= ${now}))
+      order by id limit ${sql.lit(BATCH_SIZE)}
+    ) as o, lateral (
+      select encf, security_code, xml, summary_xml from ecfs
+      where business_id = o.business_id and document_id = o.document_id limit 1
+    ) as e
+    order by o.id`.execute(tx);
   return rows;
 }
 

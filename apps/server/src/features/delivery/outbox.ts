@@ -6,7 +6,7 @@ import { withLease } from './lease';
 import { numberWaitingSales } from './number-waiting';
 
 /** Lets a run of sales gather into one batch, and the sale's own reply leave first. */
-const GATHER_MS = 50;
+const GATHER_MS = 150;
 /** Picks up what no write announced: retries, and the work of a process that died. */
 const SWEEP_MS = 5000;
 
