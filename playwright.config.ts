@@ -7,9 +7,12 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   workers: 2,
+  fullyParallel: true,
   forbidOnly: true,
   reporter: 'list',
   use: {
+    // The tests of an offline start turn it on.
+    serviceWorkers: 'block',
     locale: 'es-DO',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',

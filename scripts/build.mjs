@@ -1,8 +1,9 @@
 // Builds the server and the web app into dist/ (or BUILD_DIR), each only if its sources have changed.
-import { mkdirSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { copyFileSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { build } from 'esbuild';
+import { generateSW } from 'workbox-build';
 import { EXPO_ENV, root, runNode, whenChanged } from './run.mjs';
 
 const out = resolve(root, process.env.BUILD_DIR ?? 'dist');
@@ -40,11 +41,32 @@ async function buildServer() {
   writeFileSync(join(out, 'package.json'), '{ "type": "module" }\n');
 }
 
-function buildWebApp() {
+/** Keeps every file on the device, so that the app starts with no network. A new version waits until it is asked for. */
+async function addServiceWorker() {
+  const { warnings } = await generateSW({
+    globDirectory: web,
+    globPatterns: ['**/*.{js,css,html,wasm,ttf,png,ico,webmanifest}'],
+    // Fonts are exported under a folder named node_modules, which is ignored by default.
+    globIgnores: [],
+    swDest: join(web, 'sw.js'),
+    navigateFallback: '/index.html',
+    navigateFallbackDenylist: [/^\/(api|r)\//, /^\/healthz/],
+    maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
+    inlineWorkboxRuntime: true,
+    clientsClaim: true,
+    sourcemap: false,
+  });
+  if (warnings.length > 0) throw new Error(warnings.join('\n'));
+}
+
+async function buildWebApp() {
   console.log('Building the web app…');
   rmSync(web, { recursive: true, force: true });
   const expo = join(root, 'node_modules/expo/bin/cli');
   runNode(expo, ['export', '--platform', 'web', '--output-dir', web], { cwd: join(root, 'apps/app'), env: EXPO_ENV });
+  copyFileSync(join(root, 'node_modules/zxing-wasm/dist/reader/zxing_reader.wasm'), join(web, 'zxing_reader.wasm'));
+  copyFileSync(join(root, 'apps/app/assets/icon.png'), join(web, 'icon.png'));
+  await addServiceWorker();
   for (const name of readdirSync(web, { recursive: true })) {
     const file = join(web, name);
     if (!/\.(js|css|html|ttf|wasm)$/.test(name) || !statSync(file).isFile()) continue;

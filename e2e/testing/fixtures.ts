@@ -3,6 +3,7 @@ import { join, resolve } from 'node:path';
 import { test as base, expect } from '@playwright/test';
 import { accountEndpoints, routeOf } from '@pos/core';
 import { createTestShop, PASSWORD, startTestServer } from '../../apps/server/src/testing';
+import { tillOf } from './till';
 
 export const buildDir = resolve(import.meta.dirname, '../..', process.env.BUILD_DIR ?? 'dist');
 
@@ -35,8 +36,8 @@ export const test = base.extend({
   },
   /** `await signIn(shop.cashier, '/till')`: gives the browser a session without the form, and opens the path. */
   signIn: ({ page }, use) =>
-    use(async ({ email }, path = '/') => {
-      const device = { id: randomUUID(), name: 'Navegador', kind: 'browser' };
+    use(async ({ email }, path = '/', deviceId = randomUUID()) => {
+      const device = { id: deviceId, name: 'Navegador', kind: 'browser' };
       const reply = await page.request.post(routeOf(accountEndpoints.signIn), {
         data: { email, password: PASSWORD, device },
       });
@@ -44,11 +45,12 @@ export const test = base.extend({
       await page.goto(path);
     }),
   isPhone: ({ viewport }, use) => use(viewport.width < 900),
+  till: ({ page, isPhone }, use) => use(tillOf(page, isPhone)),
   /** Saves a screenshot in SCREENSHOT_DIR, when that is set. */
   shot: ({ page }, use, { project }) =>
-    use(async (name) => {
+    use(async (name, shown = page) => {
       const dir = process.env.SCREENSHOT_DIR;
-      if (dir) await page.screenshot({ path: join(dir, `${name}-${project.name}.png`), animations: 'disabled' });
+      if (dir) await shown.screenshot({ path: join(dir, `${name}-${project.name}.png`), animations: 'disabled' });
     }),
 });
 
@@ -60,4 +62,5 @@ export {
   PIN,
   testCertificate,
 } from '../../apps/server/src/testing';
+export { button, dialog, field, main, row } from './till';
 export { expect };

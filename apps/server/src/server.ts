@@ -1,4 +1,5 @@
 import type { AddressInfo } from 'node:net';
+import { join } from 'node:path';
 import { DGII_HOSTS, type DgiiHosts } from '@pos/dgii';
 import { openChangeFeed } from './db/change-feed';
 import { scheduleMaintenance } from './db/maintenance';
@@ -6,6 +7,7 @@ import { DgiiClient } from './dgii';
 import { isSetUpPending, setUpToken } from './features/accounts';
 import { createOutbox, type Outbox } from './features/delivery';
 import { prepareDemo } from './features/demo';
+import { folderMailer, smtpMailer, startPostman } from './features/mail';
 import { createApp } from './http/app';
 import type { Services } from './services';
 import { checkKey, claimKind, loadInstallation } from './store/installation';
@@ -21,6 +23,9 @@ export interface ServerOptions extends StoreOptions {
   target: DgiiTarget;
   /** The exported web app. */
   webRoot?: string | undefined;
+  publicUrl?: string | undefined;
+  /** Without it, messages are saved in the data folder's `outbox`. */
+  smtp?: { url: string; from: string } | undefined;
   now?: (() => Date) | undefined;
   /** Leaves sending to calls of `outbox.flush()`. */
   manualOutbox?: boolean | undefined;
@@ -68,6 +73,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
       dgii,
       dgiiHosts,
       simulated: kind !== 'live',
+      publicUrl: options.publicUrl ?? null,
       historyId: installation.history_id,
       logError,
     };
@@ -88,9 +94,14 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
       );
     });
     if (!options.manualOutbox) outbox.start(feed);
+    const { smtp, dataDir } = options;
+    const mailer = smtp && kind !== 'demo' ? smtpMailer(smtp.url, smtp.from) : folderMailer(join(dataDir, 'outbox'));
+    closers.push(startPostman(services, mailer, feed));
 
     const url = urlOf(app.server.address() as AddressInfo);
-    const setUpUrl = (await db.transaction(isSetUpPending)) ? `${url}/setup?token=${setUpToken(services)}` : null;
+    const setUpUrl = (await db.transaction(isSetUpPending))
+      ? `${options.publicUrl ?? url}/setup?token=${setUpToken(services)}`
+      : null;
     return { url, setUpUrl, services, outbox, routes, close };
   } catch (error) {
     await close();

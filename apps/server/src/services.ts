@@ -12,6 +12,8 @@ export interface Services {
   dgiiHosts: DgiiHosts;
   /** The hosts are the simulator's. */
   simulated: boolean;
+  /** The origin at which customers reach the server, if the operator has said. */
+  publicUrl: string | null;
   /** Names this store's line of versions. Devices with another one start their cache afresh. */
   historyId: string;
   logError(error: unknown, during: string): void;

@@ -8,16 +8,22 @@ export function isFiscalAt(business: Pick<Business, 'authorizedAt'>, issuedAt: s
   return business.authorizedAt !== null && Date.parse(issuedAt) >= Date.parse(business.authorizedAt);
 }
 
-/** A sale as it stands before the server numbers and signs it. */
+export const publicPathOf = (businessId: string, token: string): string => `/r/${businessId}/${token}`;
+
+/**
+ * A sale as it stands before the server numbers and signs it. A till's random id is also the token of its public
+ * link, so that a slip made offline can print it.
+ */
 export function unnumberedDocument(
   body: InvoiceBody,
-  business: Pick<Business, 'authorizedAt' | 'simulated'>,
+  business: Pick<Business, 'id' | 'authorizedAt' | 'simulated'>,
   newId: () => string,
 ): Document {
   return {
     ...body,
     type: 'invoice',
     number: null,
+    publicPath: publicPathOf(business.id, body.id),
     lines: body.lines.map((line) => ({ id: newId(), ...line })),
     fiscalStatus: isFiscalAt(business, body.issuedAt) ? 'queued' : 'not_fiscal',
     encf: null,

@@ -83,5 +83,19 @@ export const UNITS = {
 export type Unit = keyof typeof UNITS;
 export const UNIT_KEYS = Object.keys(UNITS) as [Unit, ...Unit[]];
 
+const COUNTED_UNITS: readonly Unit[] = [
+  'unit',
+  'piece',
+  'box',
+  'pack',
+  'bag',
+  'sack',
+  'dozen',
+  'pair',
+  'bottle',
+  'can',
+];
+export const isSoldByMeasure = (unit: Unit): boolean => !COUNTED_UNITS.includes(unit);
+
 export const ITEM_KINDS = ['goods', 'service'] as const;
 export type ItemKind = (typeof ITEM_KINDS)[number];

@@ -9,6 +9,9 @@ const GRANTS = {
   'fiscal.manage': [],
   /** Run one's own shifts. */
   'till.use': ['cashier'],
+  'shifts.closeAny': [],
+  /** Lift the discount cap for a sale, with one's PIN. */
+  'discounts.approve': [],
   'shifts.readAll': ['accountant'],
   'products.read': ['seller', 'cashier', 'accountant'],
   'products.write': [],
@@ -27,6 +30,7 @@ const GRANTS = {
   'documents.browse': ['seller', 'accountant'],
   'documents.readAll': ['accountant'],
   'reports.read': ['accountant'],
+  /** Work through flagged and parked commands, and send other people's queues. */
   'sales.review': [],
 } as const satisfies Record<string, readonly Role[]>;
 

@@ -33,6 +33,14 @@ export interface RefusalFacts {
   price_mode_changed: NoFacts;
   discount_too_large: { line: number; description: string };
   insufficient_stock: { line: number; description: string; available: string };
+  ticket_discount_too_large: NoFacts;
+  /** `cap` is a percentage; `discount` is what an administrator would have to approve. */
+  discount_over_cap: { cap: string; discount: string };
+  setting_off: { setting: 'legalTip' | 'roundChange' };
+  not_enough_cash: { available: string };
+  /** Only ever a flag: the time that a till gave for a command completed offline was impossible. */
+  wrong_clock: { claimedAt: string };
+  author_not_on_device: NoFacts;
   total_too_large: NoFacts;
   unknown_customer: NoFacts;
   buyer_required: { ecfType: EcfType };
@@ -41,6 +49,7 @@ export interface RefusalFacts {
   credit_needs_customer: NoFacts;
   credit_limit_exceeded: { available: string };
   not_fiscal: NoFacts;
+  too_many_emails: NoFacts;
   certificate_missing: NoFacts;
   certificate_expired: { expiresOn: Day };
   sequence_missing: { ecfType: EcfType };
@@ -84,6 +93,15 @@ const DESCRIPTIONS: {
   price_mode_changed: [422, "pricesIncludeTax: differs from the way the business's prices are kept"],
   discount_too_large: [422, (facts) => onLine(facts, 'the discount exceeds the amount of the line')],
   insufficient_stock: [422, (facts) => onLine(facts, `only ${facts.available} of ${facts.description} in stock`)],
+  ticket_discount_too_large: [422, 'discount: exceeds the amount of the lines'],
+  discount_over_cap: [
+    422,
+    ({ cap }) => `lines: a discount is over your cap of ${cap} %; an administrator can approve it`,
+  ],
+  setting_off: [422, ({ setting }) => `${setting}: is switched off in the business's settings`],
+  not_enough_cash: [422, ({ available }) => `amount: the drawer should hold only ${available}`],
+  wrong_clock: [422, ({ claimedAt }) => `The device gave the time ${claimedAt}, so its clock is wrong`],
+  author_not_on_device: [403, 'authorId: no member with that id has signed in on this device'],
   total_too_large: [422, 'lines: the total exceeds 9999999999.99'],
   unknown_customer: [422, 'customerId: there is no such customer'],
   buyer_required: [422, 'buyer: an E31, and an E32 from 250000.00, need a name and a valid RNC or cédula'],
@@ -91,6 +109,7 @@ const DESCRIPTIONS: {
   only_cash_may_overpay: [422, ({ excess }) => `payments: ${excess} over the total; only cash may overpay`],
   credit_needs_customer: [422, 'customerId: a sale on credit needs a customer'],
   credit_limit_exceeded: [422, ({ available }) => `payments: over the credit limit; ${available} is available`],
+  too_many_emails: [422, 'documentId: it has already been e-mailed 20 times'],
   not_fiscal: [404, 'The document has no e-CF'],
   certificate_missing: [422, 'Upload the digital certificate first'],
   certificate_expired: [422, ({ expiresOn }) => `The digital certificate expired on ${expiresOn}. Upload a new one`],

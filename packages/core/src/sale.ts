@@ -1,32 +1,17 @@
-import type { Business } from './api/business';
 import type { Customer } from './api/customers';
 import type { DocumentLine, InvoiceBody, InvoiceInput, Payment } from './api/documents';
-import type { Product } from './api/products';
 import { addDays, dayOf } from './calendar';
+import { amountsByTax } from './documents';
 import { needsBuyer } from './ecf';
-import { type Cents, fromCents, fromHundredths, type Hundredths, MAX_CENTS, toCents, toHundredths } from './money';
-import { can, type Role } from './permissions';
+import { type Cents, fromCents, MAX_CENTS, toCents } from './money';
 import { fieldRefusal, type Refusal, Refused } from './refusals';
+import type { SaleContext, SaleCustomer } from './sale-context';
+import { type Cart, priceLines, stockShortages } from './sale-lines';
 import { checkTaxId } from './tax-id';
-import { availableCredit, settleTenders, tenderedBy } from './tenders';
-import { type Amounts, lineAmounts, lineGross, sumAmounts } from './totals';
+import { availableCredit, roundToPeso, settleTenders, tenderedBy } from './tenders';
+import { type Amounts, legalTipOn, sumAmounts } from './totals';
 
 const DEFAULT_CREDIT_DAYS = 30;
-
-export type SaleProduct = Pick<Product, 'id' | 'name' | 'kind' | 'unit' | 'price' | 'tax' | 'tracksStock' | 'active'>;
-export type SaleCustomer = Omit<Customer, 'phone' | 'email' | 'active'>;
-
-/** What is known when a sale is made: from its cache on a device, from the database on the server. */
-export interface SaleContext {
-  business: Omit<Business, 'simulated'>;
-  role: Role;
-  sellerName: string;
-  issuedAt: Date;
-  customer: SaleCustomer | undefined;
-  product(id: string): SaleProduct | undefined;
-  /** In the warehouse that the sale takes from. */
-  stock(productId: string): Hundredths;
-}
 
 export interface AssessedSale {
   body: InvoiceBody;
@@ -34,30 +19,41 @@ export interface AssessedSale {
   objections: Refusal[];
 }
 
-/** The agreed price if there is one, else the product's. */
-export function priceFor(
-  product: Pick<Product, 'id' | 'price'>,
-  customer: Pick<Customer, 'agreedPrices'> | undefined,
-): string {
-  return customer?.agreedPrices.find((agreed) => agreed.productId === product.id)?.price ?? product.price;
+export interface PricedSale extends Amounts {
+  lines: DocumentLine[];
+  pricesIncludeTax: boolean;
+  /** Included in `total`. */
+  tip: Cents;
+  objections: Refusal[];
+}
+
+/** What a cart comes to, before its buyer and payments are looked at. Throws as `assessSale` does. */
+export function priceSale(input: Cart, context: SaleContext): PricedSale {
+  const { business } = context;
+  const objections: Refusal[] = [];
+  const pricesIncludeTax = input.pricesIncludeTax ?? business.pricesIncludeTax;
+  const lines = priceLines(input, context, pricesIncludeTax, objections);
+  const amounts = sumAmounts(amountsByTax(lines));
+  const tip = input.legalTip ? legalTipOn(amounts.subtotal) : 0;
+  const total = amounts.total + tip;
+  if (total > MAX_CENTS) throw new Refused({ code: 'total_too_large' });
+  for (const setting of ['legalTip', 'roundChange'] as const) {
+    if (input[setting] && !business[setting]) objections.push({ code: 'setting_off', setting });
+  }
+  if (!business.allowNegativeStock) objections.push(...stockShortages(lines, context));
+  return { ...amounts, lines, pricesIncludeTax, tip, total, objections };
 }
 
 /** Prices and checks a sale. Throws `Refused` for one that could not be stored even as an accomplished fact. */
 export function assessSale(input: InvoiceInput, context: SaleContext): AssessedSale {
   const { business, customer } = context;
-  const objections: Refusal[] = [];
-  const pricesIncludeTax = input.pricesIncludeTax ?? business.pricesIncludeTax;
-  const priced = priceLines(input, context, pricesIncludeTax, objections);
-  const totals = sumAmounts(priced.map(({ amounts }) => amounts));
-  if (totals.total > MAX_CENTS) throw new Refused({ code: 'total_too_large' });
-  const lines = priced.map(({ line }) => line);
-  if (!business.allowNegativeStock) objections.push(...stockShortages(lines, context));
-
+  const { lines, pricesIncludeTax, subtotal, taxAmount, tip, total, objections } = priceSale(input, context);
   if (input.customerId && !customer) objections.push({ code: 'unknown_customer' });
   const buyer = input.buyer ?? (customer ? { taxId: customer.taxId, name: customer.name } : null);
-  objections.push(...buyerObjections(input, buyer, totals.total, customer));
+  objections.push(...buyerObjections(input, buyer, total, customer));
 
-  const { payments, change, credit } = settle(input, totals.total);
+  const { payments, change: exactChange, credit } = settle(input, total);
+  const change = input.roundChange ? roundToPeso(exactChange) : exactChange;
   if (credit > 0) objections.push(...creditObjections(credit, customer));
   const today = dayOf(context.issuedAt);
   if (input.dueOn && input.dueOn < today) objections.push(fieldRefusal('dueOn', 'date_in_past'));
@@ -77,93 +73,19 @@ export function assessSale(input: InvoiceInput, context: SaleContext): AssessedS
     pricesIncludeTax,
     lines,
     payments,
-    subtotal: fromCents(totals.subtotal),
-    taxTotal: fromCents(totals.taxAmount),
-    total: fromCents(totals.total),
+    subtotal: fromCents(subtotal),
+    taxTotal: fromCents(taxAmount),
+    tip: fromCents(tip),
+    total: fromCents(total),
     change: fromCents(change),
+    rounding: fromCents(change - exactChange),
     balance: fromCents(credit),
   };
   return { body, objections };
 }
 
-function priceLines(
-  input: InvoiceInput,
-  context: SaleContext,
-  pricesIncludeTax: boolean,
-  objections: Refusal[],
-): { line: DocumentLine; amounts: Amounts }[] {
-  const composes = can(context.role, 'invoices.compose');
-  const usesOurPrices = input.lines.some((line) => !composes || line.unitPrice === undefined);
-  if (usesOurPrices && pricesIncludeTax !== context.business.pricesIncludeTax) {
-    objections.push({ code: 'price_mode_changed' });
-  }
-  return input.lines.map((given, index) => {
-    const product = given.productId ? context.product(given.productId) : undefined;
-    if (!product && !composes) {
-      throw new Refused(
-        given.productId
-          ? { code: 'unknown_product', line: index }
-          : { code: 'forbidden', permission: 'invoices.compose' },
-      );
-    }
-    const listPrice = product && priceFor(product, context.customer);
-    const description = (composes ? given.description : undefined) ?? product?.name;
-    const unitPrice = given.unitPrice ?? listPrice;
-    const tax = given.tax ?? product?.tax;
-    if (!description || !unitPrice || !tax) throw new Refused({ code: 'unknown_product', line: index });
-    const about = { line: index, description };
-    if (given.productId && !product) objections.push({ code: 'unknown_product', line: index });
-    if (product && !product.active) objections.push({ code: 'product_inactive', ...about });
-    if (listPrice && !composes && (unitPrice !== listPrice || tax !== product.tax)) {
-      objections.push({ code: 'price_changed', ...about, unitPrice: listPrice });
-    }
-
-    const terms = {
-      qty: toHundredths(given.qty),
-      unitPrice: toCents(unitPrice),
-      discount: toCents(given.discount),
-      tax,
-    };
-    const gross = lineGross(terms);
-    if (gross > MAX_CENTS) throw new Refused({ code: 'total_too_large' });
-    if (terms.discount > gross) throw new Refused({ code: 'discount_too_large', ...about });
-    const amounts = lineAmounts(terms, pricesIncludeTax);
-    const line: DocumentLine = {
-      productId: product?.id ?? null,
-      description,
-      kind: product?.kind ?? given.kind ?? 'goods',
-      unit: product?.unit ?? given.unit ?? 'unit',
-      qty: given.qty,
-      unitPrice,
-      discount: given.discount,
-      tax,
-      subtotal: fromCents(amounts.subtotal),
-      taxAmount: fromCents(amounts.taxAmount),
-      total: fromCents(amounts.total),
-    };
-    return { line, amounts };
-  });
-}
-
-/** The products of which a sale takes more than there is, each named once. */
-export function stockShortages(
-  lines: readonly Pick<DocumentLine, 'productId' | 'description' | 'qty'>[],
-  context: Pick<SaleContext, 'product' | 'stock'>,
-): Extract<Refusal, { code: 'insufficient_stock' }>[] {
-  const taken = new Map<string, Hundredths>();
-  return lines.flatMap(({ productId, description, qty }, line) => {
-    if (!productId || !context.product(productId)?.tracksStock) return [];
-    const before = taken.get(productId) ?? 0;
-    const after = before + toHundredths(qty);
-    taken.set(productId, after);
-    const available = Math.max(0, context.stock(productId));
-    if (after <= available || before > available) return [];
-    return [{ code: 'insufficient_stock' as const, line, description, available: fromHundredths(available) }];
-  });
-}
-
-function buyerObjections(
-  { ecfType }: InvoiceInput,
+export function buyerObjections(
+  { ecfType }: Pick<InvoiceInput, 'ecfType'>,
   buyer: InvoiceBody['buyer'],
   total: Cents,
   customer: SaleCustomer | undefined,

@@ -4,6 +4,7 @@ import { addSaleToShift, EMPTY_SHIFT_TOTALS, expectedInShift, reconcileShift } f
 const sale = (total, change, tenders) => ({
   total,
   change,
+  ...{ lines: [], tip: '0.00', rounding: '0.00' },
   payments: Object.entries(tenders).map(([method, tendered]) => ({ method, tendered })),
 });
 const shiftOf = (openingCash, ...sales) => ({ openingCash, totals: sales.reduce(addSaleToShift, EMPTY_SHIFT_TOTALS) });

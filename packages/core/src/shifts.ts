@@ -1,11 +1,14 @@
 import type { InvoiceBody } from './api/documents';
-import type { Shift, ShiftTotals } from './api/shifts';
+import type { Shift, ShiftEvent, ShiftTotals } from './api/shifts';
 import { type Cents, fromCents, sumOf, toCents } from './money';
+import type { Refusal } from './refusals';
 import type { PaymentMethod } from './tenders';
 
 /** Credit leaves nothing in the drawer to count. */
 export const COUNTED_METHODS = ['cash', 'card', 'transfer'] as const;
 export type CountedMethod = (typeof COUNTED_METHODS)[number];
+
+const NONE = { count: 0, amount: '0.00' };
 
 export const EMPTY_SHIFT_TOTALS: ShiftTotals = {
   salesCount: 0,
@@ -15,13 +18,34 @@ export const EMPTY_SHIFT_TOTALS: ShiftTotals = {
   card: '0.00',
   transfer: '0.00',
   credit: '0.00',
+  discounts: '0.00',
+  tips: '0.00',
+  rounding: '0.00',
+  events: { cashIn: NONE, cashOut: NONE, removedLine: NONE, abandonedTicket: NONE },
 };
+
+const plus = (amount: string, cents: Cents): string => fromCents(toCents(amount) + cents);
+
+export function addEventToShift(totals: ShiftTotals, event: Pick<ShiftEvent, 'kind' | 'amount'>): ShiftTotals {
+  const { count, amount } = totals.events[event.kind];
+  const tally = { count: count + 1, amount: plus(amount, toCents(event.amount)) };
+  return { ...totals, events: { ...totals.events, [event.kind]: tally } };
+}
+
+/** More cash cannot leave the drawer than it should hold. */
+export function eventObjections(
+  shift: Pick<Shift, 'openingCash' | 'totals'>,
+  event: Pick<ShiftEvent, 'kind' | 'amount'>,
+): Refusal[] {
+  const { cash } = expectedInShift(shift);
+  const isShort = event.kind === 'cashOut' && toCents(event.amount) > cash;
+  return isShort ? [{ code: 'not_enough_cash', available: fromCents(Math.max(0, cash)) }] : [];
+}
 
 export function addSaleToShift(
   totals: ShiftTotals,
-  sale: Pick<InvoiceBody, 'total' | 'change' | 'payments'>,
+  sale: Pick<InvoiceBody, 'total' | 'change' | 'rounding' | 'tip' | 'lines' | 'payments'>,
 ): ShiftTotals {
-  const plus = (amount: string, cents: Cents): string => fromCents(toCents(amount) + cents);
   const withTendered = (method: PaymentMethod): string =>
     plus(
       totals[method],
@@ -35,6 +59,13 @@ export function addSaleToShift(
     card: withTendered('card'),
     transfer: withTendered('transfer'),
     credit: withTendered('credit'),
+    discounts: plus(
+      totals.discounts,
+      sumOf(sale.lines, (line) => toCents(line.discount)),
+    ),
+    tips: plus(totals.tips, toCents(sale.tip)),
+    rounding: plus(totals.rounding, toCents(sale.rounding)),
+    events: totals.events,
   };
 }
 
@@ -42,8 +73,9 @@ export function expectedInShift({
   openingCash,
   totals,
 }: Pick<Shift, 'openingCash' | 'totals'>): Record<CountedMethod, Cents> {
+  const moved = toCents(totals.events.cashIn.amount) - toCents(totals.events.cashOut.amount);
   return {
-    cash: toCents(openingCash) + toCents(totals.cash) - toCents(totals.change),
+    cash: toCents(openingCash) + toCents(totals.cash) - toCents(totals.change) + moved,
     card: toCents(totals.card),
     transfer: toCents(totals.transfer),
   };

@@ -1,3 +1,4 @@
+import { multiplyDivide } from './decimal';
 import { type Cents, sumOf } from './money';
 
 export const PAYMENT_METHODS = ['cash', 'card', 'transfer', 'credit'] as const;
@@ -38,3 +39,8 @@ export function settleTenders(total: Cents, tenders: readonly Tender[]): Settlem
 export function availableCredit(creditLimit: Cents | null, balance: Cents): Cents | null {
   return creditLimit === null ? null : Math.max(0, creditLimit - balance);
 }
+
+export const roundToPeso = (cents: Cents): Cents => multiplyDivide(cents, 1, 100) * 100;
+
+/** The notes and coins in circulation, in pesos. */
+export const DENOMINATIONS = { notes: [2000, 1000, 500, 200, 100, 50], coins: [25, 10, 5, 1] } as const;

@@ -54,3 +54,8 @@ export function sumAmounts(lines: readonly Amounts[]): Amounts {
 /** The discount that takes a percentage, given in hundredths, off a line. */
 export const percentDiscount = (line: Pick<LineTerms, 'qty' | 'unitPrice'>, percent: Hundredths): Cents =>
   multiplyDivide(lineGross(line), percent, 10_000);
+
+export const LEGAL_TIP_PERCENT = 10;
+
+/** On the amounts before ITBIS, and itself untaxed. */
+export const legalTipOn = (subtotal: Cents): Cents => multiplyDivide(subtotal, LEGAL_TIP_PERCENT, 100);

@@ -8,6 +8,7 @@ import {
   fromCents,
   type InvoiceBody,
   type ItemKind,
+  LEGAL_TIP_PERCENT,
   lineValue,
   PAYMENT_METHODS,
   type PaymentMethod,
@@ -30,6 +31,7 @@ const TAX_CODES: Record<Tax, string> = { '18': '1', '16': '2', '0': '3', exempt:
 const KIND_CODES: Record<ItemKind, string> = { goods: '1', service: '2' };
 const PAYMENT_CODES: Record<PaymentMethod, string> = { cash: '1', transfer: '2', card: '3', credit: '4' };
 const TERMS_CODES = { paid: '1', credit: '2', free: '3' };
+const LEGAL_TIP_CODE = '001';
 const INCOME_FROM_OPERATIONS = '01';
 /** The schemas require a buyer element even on an anonymous sale, and DGII refuses an empty one. */
 const ANONYMOUS_BUYER = 'CONSUMIDOR FINAL';
@@ -71,7 +73,18 @@ function totalFields({ lines, pricesIncludeTax, total }: InvoiceBody): Fields {
   return fields;
 }
 
-function itemFields(line: DocumentLine, index: number, pricesIncludeTax: boolean): Fields {
+function tipFields({ tip }: InvoiceBody): Fields {
+  if (toCents(tip) === 0) return {};
+  const rate = String(LEGAL_TIP_PERCENT);
+  return {
+    MontoImpuestoAdicional: tip,
+    TipoImpuesto: LEGAL_TIP_CODE,
+    TasaImpuestoAdicional: rate,
+    OtrosImpuestosAdicionales: tip,
+  };
+}
+
+function itemFields(line: DocumentLine, index: number, { pricesIncludeTax, tip }: InvoiceBody): Fields {
   const discount = toCents(line.discount) > 0 ? line.discount : null;
   return {
     NumeroLinea: String(index + 1),
@@ -83,6 +96,7 @@ function itemFields(line: DocumentLine, index: number, pricesIncludeTax: boolean
     PrecioUnitarioItem: line.unitPrice,
     DescuentoMonto: discount,
     SubDescuento: discount ? [{ TipoSubDescuento: '$', MontoSubDescuento: discount }] : [],
+    TipoImpuesto: toCents(tip) > 0 ? LEGAL_TIP_CODE : null,
     MontoItem: lineValue(line, pricesIncludeTax),
   };
 }
@@ -105,6 +119,7 @@ export function headerFields(body: InvoiceBody, encf: string): Fields {
     RazonSocialComprador: buyer?.name ?? ANONYMOUS_BUYER,
     ...paymentFields(body),
     ...totalFields(body),
+    ...tipFields(body),
   };
 }
 
@@ -113,7 +128,7 @@ export function invoiceFields(body: InvoiceBody, { encf, sequenceExpiresOn, sign
     ...headerFields(body, encf),
     FechaVencimientoSecuencia:
       sequenceExpiresOn && sequenceExpires(body.ecfType) ? fiscalDate(sequenceExpiresOn) : null,
-    Item: body.lines.map((line, index) => itemFields(line, index, body.pricesIncludeTax)),
+    Item: body.lines.map((line, index) => itemFields(line, index, body)),
     FechaHoraFirma: formatFiscalTime(signedAt),
   };
 }

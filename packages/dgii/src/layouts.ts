@@ -1,9 +1,11 @@
-import { element } from './xml';
+import { element, type Layout } from './xml';
 
 const paymentTable = element('TablaFormasPago', element('FormaDePago', 'FormaPago', 'MontoPago'));
 const buyer = element('Comprador', 'RNCComprador', 'RazonSocialComprador');
 const bases = ['MontoGravadoTotal', 'MontoGravadoI1', 'MontoGravadoI2', 'MontoGravadoI3', 'MontoExento'];
-const taxes = ['TotalITBIS', 'TotalITBIS1', 'TotalITBIS2', 'TotalITBIS3'];
+const taxes = ['TotalITBIS', 'TotalITBIS1', 'TotalITBIS2', 'TotalITBIS3', 'MontoImpuestoAdicional'];
+const additionalTaxes = (...parts: string[]): Layout =>
+  element('ImpuestosAdicionales', element('ImpuestoAdicional', 'TipoImpuesto', ...parts, 'OtrosImpuestosAdicionales'));
 
 /** The schemas of the ten types share this order, and differ in which elements they require or forbid. */
 export const ECF_LAYOUT = element(
@@ -32,7 +34,16 @@ export const ECF_LAYOUT = element(
       'FechaEmision',
     ),
     buyer,
-    element('Totales', ...bases, 'ITBIS1', 'ITBIS2', 'ITBIS3', ...taxes, 'MontoTotal'),
+    element(
+      'Totales',
+      ...bases,
+      'ITBIS1',
+      'ITBIS2',
+      'ITBIS3',
+      ...taxes,
+      additionalTaxes('TasaImpuestoAdicional'),
+      'MontoTotal',
+    ),
   ),
   element(
     'DetallesItems',
@@ -47,6 +58,7 @@ export const ECF_LAYOUT = element(
       'PrecioUnitarioItem',
       'DescuentoMonto',
       element('TablaSubDescuento', element('SubDescuento', 'TipoSubDescuento', 'MontoSubDescuento')),
+      element('TablaImpuestoAdicional', element('ImpuestoAdicional', 'TipoImpuesto')),
       'MontoItem',
     ),
   ),
@@ -62,7 +74,7 @@ export const RFCE_LAYOUT = element(
     element('IdDoc', 'TipoeCF', 'eNCF', 'TipoIngresos', 'TipoPago', paymentTable),
     element('Emisor', 'RNCEmisor', 'RazonSocialEmisor', 'FechaEmision'),
     buyer,
-    element('Totales', ...bases, ...taxes, 'MontoTotal'),
+    element('Totales', ...bases, ...taxes, additionalTaxes(), 'MontoTotal'),
     'CodigoSeguridadeCF',
   ),
 );

@@ -10,6 +10,7 @@ import {
   fromCents,
   fromHundredths,
   groupThousands,
+  LEGAL_TIP_PERCENT,
   lineValue,
   type PaymentMethod,
   sumOf,
@@ -18,7 +19,7 @@ import {
   toHundredths,
   UNITS,
 } from '@pos/core';
-import { type Standing, standingOf } from './standing';
+import { type PrintOptions, type Standing, standingOf } from './standing';
 
 export interface Entry {
   label: string;
@@ -90,11 +91,11 @@ const unlessZero = (decimal: string): string | null => (toCents(decimal) === 0 ?
 const present = (values: Record<string, string | null>): Entry[] =>
   Object.entries(values).flatMap(([label, value]) => (value ? [{ label, value }] : []));
 
-export function describeDocument(document: Document): Content {
+export function describeDocument(document: Document, options: PrintOptions): Content {
   const { issuer, buyer, lines } = document;
   const name = issuer.tradeName ?? issuer.legalName;
   return {
-    ...standingOf(document),
+    ...standingOf(document, options),
     issuer: {
       name,
       details: [
@@ -115,7 +116,7 @@ export function describeDocument(document: Document): Content {
       taxId: buyer.taxId ? { label: buyer.taxId.length === 11 ? 'Cédula' : 'RNC', value: buyer.taxId } : null,
     },
     lines: lines.map((line) => describeLine(line, document.pricesIncludeTax)),
-    totals: totalsOf(lines, ''),
+    totals: totalsOf(lines, '', toCents(document.tip)),
     pageTotals: (start, end) => totalsOf(lines.slice(start, end), ' página'),
     payments: document.payments.map(({ method, tendered, reference }) => ({
       label: PAYMENT_NAMES[method],
@@ -123,7 +124,8 @@ export function describeDocument(document: Document): Content {
       reference: reference && `Ref.: ${reference}`,
     })),
     settlement: present({
-      Cambio: unlessZero(document.change),
+      Redondeo: unlessZero(document.rounding),
+      Devuelta: unlessZero(document.change),
       'Saldo pendiente': document.dueOn ? amount(document.balance) : unlessZero(document.balance),
       'Fecha límite de pago': document.dueOn && formatDay(document.dueOn, '-'),
     }),
@@ -147,7 +149,7 @@ function describeLine(line: DocumentLine, pricesIncludeTax: boolean): LineConten
   };
 }
 
-function totalsOf(lines: readonly DocumentLine[], suffix: string): Totals {
+function totalsOf(lines: readonly DocumentLine[], suffix: string, tip: Cents = 0): Totals {
   const groups = amountsByTax(lines);
   const taxed = groups.filter(({ tax }) => tax !== 'exempt');
   const exempt = groups.filter(({ tax }) => tax === 'exempt');
@@ -160,7 +162,8 @@ function totalsOf(lines: readonly DocumentLine[], suffix: string): Totals {
       [`Subtotal Exento${suffix}`]: sum(exempt, 'subtotal'),
       ...Object.fromEntries(rates.map(({ tax, taxAmount }) => [`ITBIS ${tax}%`, figure(taxAmount)])),
       [`Total ITBIS${suffix}`]: sum(taxed, 'taxAmount'),
+      [`Propina legal ${LEGAL_TIP_PERCENT}%`]: tip > 0 ? figure(tip) : null,
     }),
-    total: { label: `Total${suffix}`, value: formatMoney(sumOf(groups, (group) => group.total)) },
+    total: { label: `Total${suffix}`, value: formatMoney(sumOf(groups, (group) => group.total) + tip) },
   };
 }

@@ -35,7 +35,7 @@ describe.each(PAPERS)('on %s paper', (paper) => {
   });
 
   test('an accepted invoice carries no warning, and marks only its exempt line', () => {
-    expect(said(invoice())).not.toMatch(/SIN VALOR|no válido|Rechazado|Contingencia|incluyen ITBIS|Cambio|Saldo/);
+    expect(said(invoice())).not.toMatch(/SIN VALOR|no válido|Rechazado|Contingencia|incluyen ITBIS|Devuelta|Saldo/);
     expect(
       layOutDocument(invoice(), paper)
         .flatMap(textsOf)
@@ -48,7 +48,7 @@ describe.each(PAPERS)('on %s paper', (paper) => {
     expect(words).toContain('Factura de Consumo Electrónica');
     expect(words).toMatch(/295\.00 (90\.00 )?590\.00/);
     expect(words).toContain('Subtotal Gravado 500.00 Total ITBIS 90.00 Total RD$590.00');
-    expect(words).toContain('Efectivo 1,000.00 Cambio 410.00');
+    expect(words).toContain('Efectivo 1,000.00 Devuelta 410.00');
     expect(words).toContain('Los precios incluyen ITBIS.');
     expect(words).not.toMatch(/vencimiento|Cliente|Exento/);
   });

@@ -26,6 +26,7 @@ import type { Document, Paper } from '@pos/core';
 import { pdfFileName } from './file-name';
 import { layOutDocument } from './layout';
 import { type BoxShape, leftEdge, type Page, type QrShape, type Weight } from './page';
+import type { PrintOptions } from './standing';
 
 interface Resources {
   fonts: Record<Weight, PDFFont>;
@@ -34,7 +35,7 @@ interface Resources {
 }
 
 /** The same document gives the same bytes, wherever and whenever it is rendered. */
-export async function renderPdf(document: Document, paper: Paper): Promise<Uint8Array> {
+export async function renderPdf(document: Document, paper: Paper, options: PrintOptions = {}): Promise<Uint8Array> {
   const pdf = await PDFDocument.create({ updateMetadata: false });
   pdf.setTitle(pdfFileName(document).replace(/\.pdf$/, ''));
   pdf.setLanguage('es-DO');
@@ -45,7 +46,8 @@ export async function renderPdf(document: Document, paper: Paper): Promise<Uint8
     bold: pdf.embedStandardFont(StandardFonts.HelveticaBold),
   };
   const resources = { fonts, codes: new Map<string, PDFRef>() };
-  for (const page of layOutDocument(document, paper)) drawPage(pdf.addPage([page.width, page.height]), page, resources);
+  for (const page of layOutDocument(document, paper, options))
+    drawPage(pdf.addPage([page.width, page.height]), page, resources);
   return pdf.save();
 }
 

@@ -2,7 +2,7 @@ import { type Document, ECF_TYPE_NAMES, formatDay, formatFiscalTime } from '@pos
 import type { Entry } from './content';
 
 export interface Notice {
-  /** A warning takes away the paper's fiscal value; a legend only informs. */
+  /** A warning limits what the paper is good for; a legend only informs. */
   kind: 'warning' | 'legend';
   text: string;
 }
@@ -16,6 +16,14 @@ export interface Standing {
   stamp: { url: string; details: Entry[] } | null;
 }
 
+export interface PrintOptions {
+  /** Not the first print. */
+  copy?: boolean | undefined;
+  /** Where the customer can open the document, which a provisional slip says. */
+  link?: string | undefined;
+}
+
+const COPY: Notice = { kind: 'warning', text: 'COPIA' };
 const SIMULATED: Notice = { kind: 'warning', text: 'SIN VALOR FISCAL' };
 const PROVISIONAL: Notice = { kind: 'warning', text: 'Documento no válido para fines fiscales' };
 const REJECTED: Notice = { kind: 'warning', text: 'Rechazado por la DGII: sin validez fiscal' };
@@ -25,11 +33,14 @@ const CONTINGENCY: Notice = {
   text: 'e-CF emitido en modalidad de Contingencia, el cual podrá ser consultado para su validez fiscal, a partir de las setenta y dos (72) horas.',
 };
 
-export function standingOf(document: Document): Standing {
-  const marks = document.simulated ? [SIMULATED] : [];
+export function standingOf(document: Document, { copy, link }: PrintOptions): Standing {
+  const marks = [...(copy ? [COPY] : []), ...(document.simulated ? [SIMULATED] : [])];
   const unnumbered = { encf: null, sequenceExpiry: null, stamp: null };
   if (document.fiscalStatus === 'not_fiscal') return { ...unnumbered, title: 'Recibo no fiscal', notices: marks };
-  if (!document.encf) return { ...unnumbered, title: 'Recibo provisional', notices: [...marks, PROVISIONAL] };
+  if (!document.encf) {
+    const whereabouts: Notice[] = link ? [{ kind: 'legend', text: `Su comprobante fiscal estará en ${link}` }] : [];
+    return { ...unnumbered, title: 'Recibo provisional', notices: [...marks, PROVISIONAL, ...whereabouts] };
+  }
 
   const stamp = stampOf(document);
   const expiresOn = document.sequenceExpiresOn;

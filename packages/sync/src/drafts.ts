@@ -1,9 +1,11 @@
 import {
   assessSale,
   type Business,
+  type Cents,
   can,
   commands,
   EMPTY_SHIFT_TOTALS,
+  eventObjections,
   type Hundredths,
   type InvoiceInput,
   type ParsedInputOf,
@@ -23,13 +25,15 @@ export interface Scene {
   shop: ShopSnapshot;
   user: { id: string; name: string };
   at: Date;
+  /** By sale: the discounts that an administrator has approved since the app started. */
+  approvals: ReadonlyMap<string, Cents>;
 }
 
-/** That of the shift's register; without a shift, the first active one. */
+/** That of the shift's register; without a shift, the main one. */
 export function sellingWarehouseId(shop: ShopSnapshot, shiftId?: string | null): string | undefined {
   const shift = shiftId ? shop.shifts.get(shiftId) : shop.openShift;
   const register = shift && shop.registers.get(shift.registerId);
-  return register?.warehouseId ?? shop.warehouses.values().find(({ active }) => active)?.id;
+  return register?.warehouseId ?? shop.warehouses.values().find(({ main }) => main)?.id;
 }
 
 /** What is left after the sales made here, by default in the warehouse that the till sells from. */
@@ -48,14 +52,15 @@ function demand(shop: ShopSnapshot, permission: Permission): void {
 }
 
 export function saleContextOf(
-  { shop, user, at }: Scene,
-  { customerId, shiftId }: { customerId?: string | null; shiftId?: string | null },
+  { shop, user, at, approvals }: Scene,
+  { id: saleId = '', customerId, shiftId }: { id?: string; customerId?: string | null; shiftId?: string | null },
 ): SaleContext {
   const warehouseId = sellingWarehouseId(shop, shiftId);
   return {
     ...membership(shop),
     sellerName: user.name,
     issuedAt: at,
+    approvedDiscount: approvals.get(saleId),
     customer: customerId ? shop.customers.get(customerId) : undefined,
     product: (id) => shop.products.get(id),
     stock: (productId) => stockOf(shop, productId, warehouseId),
@@ -89,7 +94,8 @@ export function draftSale(scene: Scene, given: InvoiceInput, newId: () => string
   );
   return {
     at,
-    input: { ...sale, buyer: body.buyer, pricesIncludeTax: body.pricesIncludeTax, lines },
+    // The lines already hold the ticket's discount.
+    input: { ...sale, discount: undefined, buyer: body.buyer, pricesIncludeTax: body.pricesIncludeTax, lines },
     effect: { type: 'sale', document: unnumberedDocument(body, membership(shop).business, newId), taken },
   };
 }
@@ -100,7 +106,14 @@ export function draftOpenShift({ shop, user, at }: Scene, input: ParsedInputOf<t
   if (!shop.registers.get(input.registerId)) throw new Refused({ code: 'not_found' });
   const { id, registerId, openingCash } = input;
   const opening = { id, registerId, openingCash, cashierId: user.id, cashierName: user.name };
-  const unclosed = { status: 'open' as const, closedAt: null, counted: null, difference: null, note: null };
+  const unclosed = {
+    status: 'open' as const,
+    closedAt: null,
+    closedByName: null,
+    counted: null,
+    difference: null,
+    note: null,
+  };
   const shift = { ...opening, ...unclosed, openedAt: at.toISOString(), totals: EMPTY_SHIFT_TOTALS };
   return { at, input, effect: { type: 'shiftOpened', shift } };
 }
@@ -113,8 +126,24 @@ export function draftCloseShift({ shop, at }: Scene, input: ParsedInputOf<typeof
   return { at, input, effect: { type: 'shiftClosed', shiftId, counted, note, closedAt: at.toISOString() } };
 }
 
+export function draftShiftEvent({ shop, at }: Scene, input: ParsedInputOf<typeof commands.recordShiftEvent>): Draft {
+  demand(shop, commands.recordShiftEvent.permission);
+  const shift = shop.shifts.get(input.shiftId);
+  if (shift?.status !== 'open') throw new Refused({ code: shift ? 'shift_closed' : 'shift_required' });
+  const [objection] = eventObjections(shift, input);
+  if (objection) throw new Refused(objection);
+  return { at, input, effect: { type: 'shiftEvent', event: { ...input, at: at.toISOString() } } };
+}
+
 export function draftCustomer({ shop, at }: Scene, input: ParsedInputOf<typeof commands.addCustomer>): Draft {
   demand(shop, commands.addCustomer.permission);
-  const terms = { taxIdConfirmed: false, creditLimit: '0.00', balance: '0.00', agreedPrices: [], active: true };
+  const terms = {
+    taxIdConfirmed: false,
+    emailInvalid: false,
+    creditLimit: '0.00',
+    balance: '0.00',
+    agreedPrices: [],
+    active: true,
+  };
   return { at, input, effect: { type: 'customerAdded', customer: { ...input, ...terms } } };
 }

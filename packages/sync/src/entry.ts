@@ -1,4 +1,13 @@
-import { type CommandEnvelope, customer, type Document, document, type Problem, shift, shiftCount } from '@pos/core';
+import {
+  type CommandEnvelope,
+  customer,
+  type Document,
+  document,
+  type Problem,
+  shift,
+  shiftCount,
+  shiftEvent,
+} from '@pos/core';
 import { z } from 'zod';
 
 export const ENTRY_FORMAT = 1;
@@ -12,6 +21,7 @@ const effect = z.discriminatedUnion('type', [
   }),
   z.object({ type: z.literal('customerAdded'), customer }),
   z.object({ type: z.literal('shiftOpened'), shift }),
+  z.object({ type: z.literal('shiftEvent'), event: shiftEvent }),
   z.object({
     type: z.literal('shiftClosed'),
     shiftId: z.string(),

@@ -30,14 +30,28 @@ export async function dropExpired(store: Store, keys: Keys, serverNow: number): 
   if (Object.keys(removals).length > 0) await store.write(removals);
 }
 
+export interface WaitingQueue extends Owner {
+  count: number;
+  /** Known if one of the commands is a sale or opens a shift. */
+  authorName: string | undefined;
+}
+
+const authorNameOf = ({ effect }: Entry): string | undefined =>
+  effect?.type === 'shiftOpened'
+    ? effect.shift.cashierName
+    : effect?.type === 'sale'
+      ? effect.document.sellerName
+      : undefined;
+
 /** Who has commands waiting on this device, whoever is signed in. */
-export async function unsentOnDevice(store: Store): Promise<(Owner & { count: number })[]> {
-  const owners = new Map<string, Owner & { count: number }>();
+export async function unsentOnDevice(store: Store): Promise<WaitingQueue[]> {
+  const queues = new Map<string, WaitingQueue>();
   for (const [key, text] of await store.read([QUEUES])) {
-    if ((parseJson(entry, text)?.state ?? 'unsent') !== 'unsent') continue;
+    const queued = parseJson(entry, text);
+    if (queued && queued.state !== 'unsent') continue;
     const [, businessId = '', userId = ''] = key.split('/');
-    const count = (owners.get(businessId + userId)?.count ?? 0) + 1;
-    owners.set(businessId + userId, { businessId, userId, count });
+    const { count = 0, authorName = queued && authorNameOf(queued) } = queues.get(businessId + userId) ?? {};
+    queues.set(businessId + userId, { businessId, userId, count: count + 1, authorName });
   }
-  return [...owners.values()];
+  return [...queues.values()];
 }

@@ -1,7 +1,7 @@
 export { type Api, type ApiOptions, type CallOptions, createApi, Unreachable } from './api';
 export { stockKey } from './cache';
 export { sellingWarehouseId, stockOf } from './drafts';
-export { unsentOnDevice } from './history';
+export { unsentOnDevice, type WaitingQueue } from './history';
 export {
   type Clock,
   type Fetch,

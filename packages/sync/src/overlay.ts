@@ -1,4 +1,5 @@
 import {
+  addEventToShift,
   addSaleToShift,
   type Customer,
   fromCents,
@@ -67,6 +68,9 @@ export function overlayShifts(shifts: Table<Shift>, effects: readonly Effect[]):
     } else if (effect.type === 'sale') {
       const shift = current(effect.document.shiftId);
       if (shift) changed.set(shift.id, { ...shift, totals: addSaleToShift(shift.totals, effect.document) });
+    } else if (effect.type === 'shiftEvent') {
+      const shift = current(effect.event.shiftId);
+      if (shift) changed.set(shift.id, { ...shift, totals: addEventToShift(shift.totals, effect.event) });
     } else if (effect.type === 'shiftClosed') {
       const shift = current(effect.shiftId);
       if (shift?.status === 'open') changed.set(shift.id, closedShift(shift, effect));

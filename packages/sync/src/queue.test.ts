@@ -100,7 +100,9 @@ test.each([
   expect(shop.getSnapshot().status).toMatchObject({ access, unsentCount: 2 });
   expect(await shop.sell(cart())).toMatchObject({ outcome: 'refused' });
   shop.stop();
-  expect(await unsentOnDevice(world.store)).toEqual([{ businessId: BUSINESS.id, userId: ANA.id, count: 2 }]);
+  expect(await unsentOnDevice(world.store)).toEqual([
+    { businessId: BUSINESS.id, userId: ANA.id, count: 2, authorName: ANA.name },
+  ]);
   expect(server.documents.size).toBe(0);
   Object.assign(server, { signedIn: ANA.id, isMember: true });
   await world.openTab();

@@ -8,18 +8,21 @@ import type { Replica, Revise } from './replica';
 export interface Channel {
   link: Link;
   replica: Replica;
+  /** Whose replica it is, if not the signed-in person's. */
+  authorId?: string;
 }
 
 /**
  * Pushes every unsent command in order, then `live` if given, and records the answers, except that to `live`.
  * Overlapping calls are harmless: each request keeps the order, and the server runs a command once.
  */
-export async function sendQueue({ link, replica }: Channel, live?: CommandEnvelope): Promise<Map<string, PushResult>> {
+export async function sendQueue(channel: Channel, live?: CommandEnvelope): Promise<Map<string, PushResult>> {
+  const { replica } = channel;
   const unsent = replica.queue.filter(({ state }) => state === 'unsent').map(envelopeOf);
   const answers = new Map<string, PushResult>();
   for (const batch of toBatches(live ? [...unsent, live] : unsent)) {
     const revisions: [string, Revise][] = [];
-    for (const [envelope, answer] of await pushBatch(link, batch)) {
+    for (const [envelope, answer] of await pushBatch(channel, batch)) {
       answers.set(envelope.id, answer);
       if (envelope === live) continue;
       revisions.push([
@@ -32,9 +35,9 @@ export async function sendQueue({ link, replica }: Channel, live?: CommandEnvelo
   return answers;
 }
 
-async function pushBatch(link: Link, commands: CommandEnvelope[]): Promise<[CommandEnvelope, PushResult][]> {
+async function pushBatch(channel: Channel, commands: CommandEnvelope[]): Promise<[CommandEnvelope, PushResult][]> {
   try {
-    const { results } = await link.call(push, { commands });
+    const { results } = await channel.link.call(push, { commands, authorId: channel.authorId });
     return commands.map((envelope, index) => {
       const result = results[index];
       if (result?.id !== envelope.id) throw new Unreachable('not_the_api');
@@ -47,7 +50,10 @@ async function pushBatch(link: Link, commands: CommandEnvelope[]): Promise<[Comm
       return commands.map((envelope) => [envelope, { id: envelope.id, outcome: 'refused', problem: error.problem }]);
     }
     const half = Math.ceil(commands.length / 2);
-    return [...(await pushBatch(link, commands.slice(0, half))), ...(await pushBatch(link, commands.slice(half)))];
+    return [
+      ...(await pushBatch(channel, commands.slice(0, half))),
+      ...(await pushBatch(channel, commands.slice(half))),
+    ];
   }
 }
 

@@ -1,6 +1,7 @@
 import {
   type AssessedSale,
   assessSale,
+  type Cents,
   type Command,
   type Customer,
   commands,
@@ -13,13 +14,25 @@ import {
   Refused,
   type SaleContext,
   type Shift,
+  type ShiftEvent,
+  toCents,
 } from '@pos/core';
 import type { Draft } from './counter';
-import { draftCloseShift, draftCustomer, draftOpenShift, draftSale, type Scene, saleContextOf } from './drafts';
+import {
+  draftCloseShift,
+  draftCustomer,
+  draftOpenShift,
+  draftSale,
+  draftShiftEvent,
+  type Scene,
+  saleContextOf,
+} from './drafts';
 import { Engine, type EngineOptions } from './engine';
 import { chargedDocument, type Entry, landedDocument } from './entry';
+import { keysOf } from './keys';
 import { systemClock } from './ports';
-import { fetchLanded } from './send';
+import { Replica } from './replica';
+import { fetchLanded, sendQueue } from './send';
 import type { ShopSnapshot } from './snapshot';
 
 export interface ShopOptions
@@ -46,7 +59,14 @@ export interface Shop {
   openShift(input: InputOf<typeof commands.openShift>): Promise<Outcome<{ shift: Shift }>>;
   closeShift(input: InputOf<typeof commands.closeShift>): Promise<Outcome<{ shift: Shift }>>;
   addCustomer(input: InputOf<typeof commands.addCustomer>): Promise<Outcome<{ customer: Customer }>>;
-  saleContext(sale?: { customerId?: string | null; shiftId?: string | null }): SaleContext;
+  recordShiftEvent(input: InputOf<typeof commands.recordShiftEvent>): Promise<Outcome<object>>;
+  /** Oldest first. */
+  unsentShiftEvents(): ShiftEvent[];
+  /** Needs the server: throws `Refused` or `Unreachable`. */
+  approveDiscount(input: InputOf<typeof commands.approveDiscount>): Promise<void>;
+  /** For an administrator: sends what another person completed on this device. Throws `Refused` or `Unreachable`. */
+  sendQueueOf(authorId: string): Promise<{ left: number }>;
+  saleContext(sale?: { id?: string; customerId?: string | null; shiftId?: string | null }): SaleContext;
   /** Totals and objections from the cache. Throws `Refused` as `assessSale` does. */
   assess(input: SaleInput): AssessedSale;
   /** A sale made here in the last 30 days: provisional, then as the server acknowledged it. */
@@ -97,7 +117,8 @@ export async function openShop(options: ShopOptions): Promise<Shop> {
   const engine = new Engine({ ...options, clock, random });
   const { counter, link, replica, scheduler } = engine;
   const now = (): Date => new Date(link.serverNow());
-  const scene = (): Scene => ({ shop: engine.snapshot, user, at: now() });
+  const approvals = new Map<string, Cents>();
+  const scene = (): Scene => ({ shop: engine.snapshot, user, at: now(), approvals });
   const shiftOf = ({ result }: Entry, id: string): Shift =>
     present(commands.openShift.output.safeParse(result).data ?? engine.snapshot.shifts.get(id));
   const reviseInterrupted = (id: string, revise: (entry: Entry) => Entry | undefined): Promise<void> =>
@@ -140,6 +161,27 @@ export async function openShop(options: ShopOptions): Promise<Shop> {
         const stored = commands.addCustomer.output.safeParse(entry.result).data;
         return [entry, { customer: present(stored ?? engine.snapshot.customers.get(input.id)) }];
       }),
+    recordShiftEvent: (given) =>
+      outcomeOf(async () => {
+        const input = parseInput(commands.recordShiftEvent, given);
+        return [await counter.submit(input.id, 'recordShiftEvent', () => draftShiftEvent(scene(), input)), {}];
+      }),
+    unsentShiftEvents: () =>
+      replica.queue.flatMap(({ state, effect }) =>
+        state === 'unsent' && effect?.type === 'shiftEvent' ? effect.event : [],
+      ),
+    async approveDiscount(given) {
+      const input = parseInput(commands.approveDiscount, given);
+      await link.call(commands.approveDiscount, input);
+      approvals.set(input.id, toCents(input.discount));
+    },
+    async sendQueueOf(authorId) {
+      const theirs = new Replica(options.store, keysOf({ businessId: options.businessId, userId: authorId }), () => {});
+      await theirs.refresh();
+      await sendQueue({ link, replica: theirs, authorId });
+      void scheduler.request();
+      return { left: theirs.queue.filter(({ state }) => state === 'unsent').length };
+    },
     saleContext: (sale = {}) => saleContextOf(scene(), sale),
     assess(given) {
       const input = parseInput(commands.issueInvoice, given);

@@ -41,6 +41,8 @@ export interface TroubledCommand {
 /** What the screens read. Each member keeps its identity until its content changes. */
 export interface ShopSnapshot extends Omit<Tables, 'business'> {
   status: ShopStatus;
+  /** Of the last pull. It moves with every write in the business. */
+  version: number;
   role: Role | undefined;
   business: Business | undefined;
   /** The person's own. */
@@ -97,6 +99,7 @@ export function snapshotBuilder(): (replica: Replica, link: LinkStatus) => ShopS
     const snapshot: ShopSnapshot = {
       ...tables,
       status: statusMemo(Object.values(status), () => status),
+      version: head?.version ?? 0,
       role: head?.role,
       business: tables.business.values()[0],
       stock: stock(tables.stock, effects),

@@ -5,3 +5,6 @@ export const preferences: Preferences = {
   get: (key) => Storage.getItemSync(key),
   set: (key, value) => Storage.setItemSync(key, value),
 };
+
+/** A phone has one window. */
+export const windowMemory: Preferences = preferences;

@@ -13,3 +13,27 @@ export interface PickedFile {
 export interface SharedFile extends PickedFile {
   mimeType: string;
 }
+
+/** How this installation of the app reaches its server. */
+export interface Connection {
+  deviceKind: 'browser' | 'phone';
+  deviceName: string;
+  /** Empty until a phone has been told. */
+  serverUrl(): string;
+  /** Null in a browser, whose server is the page's own. */
+  setServerUrl: ((url: string) => void) | null;
+  /** Null in a browser, whose session is a cookie. */
+  token(): string | null;
+  setToken(token: string | null): Promise<void>;
+  createSocket(url: string): WebSocket;
+  tabs?: { notify(): void; subscribe(listener: () => void): () => void };
+  /** Calls back when the network may have come or gone. Returns a function that stops it. */
+  onNetworkChange(listener: () => void): () => void;
+}
+
+/** By `KeyboardEvent.key`. `typing` gets any character that no field would. */
+export type Hotkeys = Partial<Record<string, () => void>>;
+
+export interface ScannerCatcherProps {
+  onCode(code: string): void;
+}

@@ -15,7 +15,7 @@ export { FormSheet, useLeaveGuard } from './leave-guard';
 export { ListRow, type RowContent } from './list-row';
 export { Logo } from './logo';
 export { NavigationRail, type RailItem } from './navigation-rail';
-export { goBack, Screen } from './screen';
+export { goBack, Screen, ScreenStatus } from './screen';
 export { Section, SummaryRow } from './section';
 export { Sheet } from './sheet';
 export { EmptyState, ErrorState, LoadingState } from './states';

@@ -1,5 +1,5 @@
 import { type Href, router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, useContext } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonText, useLanguage, useText } from '@/i18n';
@@ -28,6 +28,9 @@ interface ScreenProps {
   children: ReactNode;
 }
 
+/** What every screen inside shows of the app's own state: in its header, and right under it. */
+export const ScreenStatus = createContext<{ badge?: ReactNode; strip?: ReactNode }>({});
+
 export function goBack(fallback: Href = '/'): void {
   if (router.canGoBack()) router.back();
   else router.replace(fallback);
@@ -50,6 +53,7 @@ export function Screen({
   const { colors } = useAppTheme();
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();
+  const { badge, strip } = useContext(ScreenStatus);
   usePageTitle(title, useLanguage());
 
   const gutter = isWide ? spacing.xl : spacing.lg;
@@ -83,10 +87,12 @@ export function Screen({
                 </Text>
               ) : null}
             </View>
+            {badge}
             {actions}
             {isWide && primaryAction && <Button {...primaryAction} />}
           </Row>
         </View>
+        {strip}
         <View role="main" style={[styles.fill, !hasFooter && { paddingBottom: insets.bottom }]}>
           {toolbar && (
             <Column gap="md" style={[measure, { paddingHorizontal: gutter, paddingTop: gutter }]}>

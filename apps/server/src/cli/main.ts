@@ -16,6 +16,9 @@ Environment:
   DATABASE_URL            a PostgreSQL server to use in place of the embedded database
   POS_SECRET_KEY          64 hexadecimal digits to use in place of secret.key in the data folder
   POS_DGII_SIMULATOR_URL  a simulator to use in place of DGII
+  POS_PUBLIC_URL          the origin at which customers reach this server, for receipts' links
+  POS_SMTP_URL            a mail server, like smtps://user:password@host; otherwise mail is saved in the data folder
+  POS_MAIL_FROM           the sender's address
 
 The embedded database serves one process: stop the server before any other command.`;
 

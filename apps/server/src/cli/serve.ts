@@ -4,7 +4,7 @@ import { ROLES } from '@pos/core';
 import { simulatorHosts, startSimulator } from '@pos/dgii-simulator';
 import { DEMO_PASSWORD, DEMO_PIN } from '../features/demo';
 import { type DgiiTarget, startServer } from '../server';
-import { logError, storeOptions } from './settings';
+import { deliveryOptions, logError, storeOptions } from './settings';
 
 export interface ServeOptions {
   demo?: boolean;
@@ -26,7 +26,15 @@ export async function serve(options: ServeOptions): Promise<void> {
   else if (simulatorUrl) target = { simulator: simulatorHosts(simulatorUrl) };
 
   const webRoot = existsSync(WEB_ROOT) ? WEB_ROOT : undefined;
-  const server = await startServer({ ...store, host: options.host, port: options.port, target, webRoot, logError });
+  const server = await startServer({
+    ...store,
+    ...deliveryOptions(),
+    host: options.host,
+    port: options.port,
+    target,
+    webRoot,
+    logError,
+  });
   const stop = async (): Promise<void> => {
     await server.close();
     await simulator?.close();

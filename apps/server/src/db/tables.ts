@@ -4,6 +4,7 @@ import type {
   DgiiEnvironment,
   DgiiMessage,
   EcfType,
+  Email,
   FiscalStatus,
   Issuer,
   ItemKind,
@@ -12,6 +13,8 @@ import type {
   Problem,
   Role,
   SaleEcfType,
+  ScaleDecimals,
+  ShiftEventKind,
   ShiftTotals,
   ShopTax,
   Tax,
@@ -58,6 +61,11 @@ export interface Tables {
     default_tax: ShopTax;
     allow_negative_stock: boolean;
     receipt_paper: Paper;
+    round_change: boolean;
+    legal_tip: boolean;
+    cashier_discount_cap: string | null;
+    seller_discount_cap: string | null;
+    scale_decimals: ScaleDecimals | null;
     certificate_id: string | null;
     certificate_expires_at: Date | null;
     authorized_at: Date | null;
@@ -116,6 +124,7 @@ export interface Tables {
     tax_id_confirmed_by: string | null;
     phone: string | null;
     email: string | null;
+    bounced_email: string | null;
     search_key: string;
     credit_limit_cents: number | null;
     balance_cents: Generated<number>;
@@ -128,6 +137,7 @@ export interface Tables {
     cashier_name: string;
     opened_at: Date;
     closed_at: Date | null;
+    closed_by_name: string | null;
     opening_cash_cents: number;
     totals: ShiftTotals;
     counted: Record<CountedMethod, string> | null;
@@ -152,7 +162,10 @@ export interface Tables {
     prices_include_tax: boolean;
     subtotal_cents: number;
     tax_cents: number;
+    tip_cents: number;
     total_cents: number;
+    rounding_cents: number;
+    public_token: string;
     balance_cents: number;
     environment: DgiiEnvironment;
     encf: string | null;
@@ -187,7 +200,28 @@ export interface Tables {
     change_cents: number;
     reference: string | null;
   };
+  shift_events: Entity & {
+    shift_id: string;
+    author_id: Generated<string>;
+    kind: ShiftEventKind;
+    amount_cents: number;
+    description: string;
+    happened_at: Date;
+  };
+  discount_approvals: Versioned & {
+    sale_id: string;
+    requester_id: Generated<string>;
+    approver_id: string;
+    discount_cents: number;
+    approved_at: Date;
+  };
   review_flags: Versioned & {
+    id: Generated<string>;
+    position: Generated<number>;
+    author_name: string;
+    resolved_at: Date | null;
+    resolved_by_name: string | null;
+    note: string | null;
     command_id: string;
     command_name: string;
     author_id: Generated<string>;
@@ -237,6 +271,14 @@ export interface Tables {
     failures: Generated<number>;
     polls: Generated<number>;
     held_by_outage: Generated<boolean>;
+  };
+  emails: Entity & {
+    document_id: string;
+    author_id: Generated<string>;
+    address: string;
+    status: Email['status'];
+    requested_at: Date;
+    due_at: Date;
   };
   outbox_leases: { business_id: string; holder: string; expires_at: Date };
 }

@@ -1,12 +1,22 @@
 import type { Handlers } from '../requests/handlers';
-import { setPin } from './accounts';
+import { checkPin, setPin } from './accounts';
 import { getBusiness, saveBusiness } from './business';
 import { addCustomer, listCustomers, saveCustomer } from './customers';
-import { getDocument, getDocumentPdf, getDocumentXml, issueInvoice, listDocuments } from './documents';
+import {
+  approveDiscount,
+  getDocument,
+  getDocumentPdf,
+  getDocumentXml,
+  issueInvoice,
+  listApprovers,
+  listDocuments,
+} from './documents';
 import { getCertificate, listSequences, recordAuthorization, saveCertificate, saveSequence } from './fiscal';
+import { emailDocument, listEmails } from './mail';
 import { listProducts, saveCategory, saveProduct } from './products';
 import { getSalesReport } from './reports';
-import { closeShift, getShift, openShift } from './shifts';
+import { listReviewFlags, resolveFlag } from './review';
+import { closeShift, getShift, listShiftEvents, listShifts, openShift, recordShiftEvent } from './shifts';
 import { pull } from './sync';
 
 /** The handler of each command and query that `core` declares. A missing one is a type error. */
@@ -24,6 +34,11 @@ export const handlers: Handlers = {
     openShift,
     closeShift,
     issueInvoice,
+    recordShiftEvent,
+    checkPin,
+    approveDiscount,
+    resolveFlag,
+    emailDocument,
   },
   queries: {
     getBusiness,
@@ -38,5 +53,10 @@ export const handlers: Handlers = {
     getDocumentPdf,
     getSalesReport,
     pull,
+    listShifts,
+    listShiftEvents,
+    listApprovers,
+    listReviewFlags,
+    listEmails,
   },
 };

@@ -12,11 +12,14 @@ import { addBusinessRoutes } from './business-routes';
 import { createCredentials } from './credentials';
 import { describeApi } from './openapi';
 import { refusalOf, sendProblem } from './problems';
+import { addPublicRoutes } from './public-routes';
 
 const REQUEST_TIMEOUT_MS = 120_000;
 
 const CONTENT_SECURITY = {
   defaultSrc: ["'self'"],
+  // The barcode decoder is WebAssembly.
+  scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
   // react-native-web writes its style sheet from script.
   styleSrc: ["'self'", "'unsafe-inline'"],
   imgSrc: ["'self'", 'data:', 'blob:'],
@@ -78,6 +81,7 @@ export async function createApp(
     let description: object | undefined;
     api.get('/api/openapi.json', async () => (description ??= describeApi()));
     const credentials = await createCredentials(services.key);
+    addPublicRoutes(api, services);
     addAccountRoutes(api, services, credentials);
     addBusinessRoutes(api, services, credentials, feed);
   });

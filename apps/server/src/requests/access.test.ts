@@ -4,7 +4,7 @@ import { decodeJwt } from 'jose';
 import { CompiledQuery } from 'kysely';
 import { afterAll, describe, expect, test } from 'vitest';
 import { lockBusiness } from '../db/business-lock';
-import { createTestShop, freeTextSale, startTestServer } from '../testing';
+import { createTestShop, freeTextSale, PIN, startTestServer } from '../testing';
 import { enterBusiness } from './actor';
 
 // The rules here are written out by hand, apart from the permission table, so that a change to either shows.
@@ -22,6 +22,8 @@ const OPEN_ROUTES = [
   'POST /api/setup',
   'POST /api/auth/password',
 ];
+/** Their own tests check that the link, or the message's signed id, is needed. */
+const CAPABILITY_ROUTES = ['GET /r/:businessId/:token', 'GET /r/:businessId/:token/pdf', 'POST /mail/bounces'];
 const SESSION_ROUTES = ['GET /api/session', 'DELETE /api/session'];
 /** Its refusal is a close code, which the sync tests check. */
 const SOCKET_ROUTE = 'GET /api/businesses/:businessId/sync/socket';
@@ -44,11 +46,21 @@ const BUSINESS_ROUTES = {
   'GET shifts/:id': ALL,
   'PUT shifts/:id': TILL,
   'POST shifts/:id/close': TILL,
+  'GET shifts': OFFICE,
+  'GET shifts/:id/events': ALL,
+  'PUT shift-events/:id': TILL,
+  'POST pin/check': TILL,
+  'GET discount-approvers': SELLING,
+  'PUT discount-approvals/:id': SELLING,
+  'GET review': ADMIN,
+  'POST review/:id/resolve': ADMIN,
   'PUT invoices/:id': SELLING,
   'GET documents': 'admin seller accountant',
   'GET documents/:id': ALL,
   'GET documents/:id/xml': ALL,
   'GET documents/:id/pdf': ALL,
+  'GET documents/:id/emails': ALL,
+  'PUT emails/:id': ALL,
   'GET reports/sales': OFFICE,
   'GET sync/changes': ALL,
   'POST sync/commands': ALL,
@@ -81,10 +93,13 @@ const TABLES = {
   documents: [OFFICE, ADMIN, NOBODY],
   document_lines: [OFFICE, SELLING, NOBODY],
   payments: [OFFICE, SELLING, NOBODY],
-  review_flags: [ADMIN, ADMIN, NOBODY],
+  shift_events: [OFFICE, ADMIN, NOBODY],
+  discount_approvals: [ADMIN, ADMIN, NOBODY],
+  review_flags: [ADMIN, ADMIN, ADMIN],
   certificates: [SELLING, ADMIN, NOBODY],
   sequences: [ALL, ADMIN, SELLING],
   ecfs: [OFFICE, SELLING, NOBODY],
+  emails: [OFFICE, ADMIN, NOBODY],
   outbox: [NOBODY, SELLING, NOBODY],
 };
 
@@ -98,12 +113,26 @@ async function busyShop() {
   const product = await shop.addProduct({ cost: '300', stock: 5 });
   await shop.addCustomer({ agreedPrices: [{ productId: product.id, price: '420' }] });
   const shift = await shop.openShift(shop.admin);
+  await shop.admin.call(commands.recordShiftEvent, {
+    id: randomUUID(),
+    shiftId: shift.id,
+    kind: 'cashIn',
+    amount: '5',
+    description: 'Menudo',
+  });
+  await shop.admin.call(commands.approveDiscount, {
+    id: randomUUID(),
+    approverId: shop.admin.userId,
+    pin: PIN,
+    discount: '1',
+  });
   const phone = await shop.admin.onPhone();
   server.advance(120_000);
   await phone.call(queries.pull, { queue: 'empty' });
   const input = freeTextSale({ customerId: randomUUID() });
   const completedOfflineAt = server.now().toISOString();
   await phone.call(push, { commands: [{ id: input.id, name: 'issueInvoice', input, completedOfflineAt }] });
+  await shop.admin.call(commands.emailDocument, { id: randomUUID(), documentId: input.id, to: 'cliente@example.com' });
   return { ...shop, shift, documentId: input.id };
 }
 const [shop, other] = [await busyShop(), await busyShop()];
@@ -120,7 +149,9 @@ describe('routes', () => {
   test('every one has a rule here, and is described in OpenAPI', async () => {
     const business = Object.keys(BUSINESS_ROUTES).map((route) => route.replace(' ', ' /api/businesses/:businessId/'));
     const api = [...OPEN_ROUTES.slice(2), ...SESSION_ROUTES, ...business];
-    expect([...server.running.routes].sort()).toEqual([...api, ...OPEN_ROUTES.slice(0, 2), SOCKET_ROUTE].sort());
+    expect([...server.running.routes].sort()).toEqual(
+      [...api, ...OPEN_ROUTES.slice(0, 2), ...CAPABILITY_ROUTES, SOCKET_ROUTE].sort(),
+    );
     const { paths } = await (await fetch(`${server.url}/api/openapi.json`)).json();
     const described = Object.entries(paths).flatMap(([path, methods]) =>
       Object.keys(methods).map((method) => `${method.toUpperCase()} ${path.replace(/\{(\w+)\}/g, ':$1')}`),

@@ -7,6 +7,8 @@ import type { DeviceKind } from '../db/tables';
 export interface Caller {
   sessionId: string;
   businessId: string;
+  /** Someone else, whose offline commands an administrator is sending from their device. */
+  authorId?: string | undefined;
 }
 
 export interface Actor {
@@ -34,32 +36,38 @@ export function demand(actor: Actor, permission: Permission): void {
   if (!can(actor.role, permission)) throw new Refused({ code: 'forbidden', permission });
 }
 
+/** An author need not still be active: what they sold before being deactivated was sold. */
+async function assume(tx: Tx, { sessionId, businessId, authorId }: Caller, now: Date): Promise<Actor> {
+  const { rows } = await sql<Entry>`
+    select u.id as user_id, u.name, m.role, s.device_id, d.kind, d.enrolled_at,
+      set_config('app.user', u.id::text, true) as set_user,
+      set_config('app.business', coalesce(m.business_id::text, ''), true) as set_business,
+      set_config('app.permissions', coalesce(${PERMISSIONS_BY_ROLE}::json ->> m.role, ''), true) is null as set_grants,
+      set_config('role', 'pos_request', true) as set_role
+    from sessions s
+    join users u on u.id = ${authorId ?? sql`s.user_id`}
+    join devices d on d.user_id = u.id and d.id = s.device_id
+    left join memberships m
+      on m.business_id = ${businessId} and m.user_id = u.id ${authorId ? sql`` : sql`and m.status = 'active'`}
+    where s.id = ${sessionId} and s.expires_at > ${now}`.execute(tx);
+  const [entry] = rows;
+  if (authorId && (!entry?.role || entry.kind === 'program')) throw new Refused({ code: 'author_not_on_device' });
+  if (!entry) throw new Refused({ code: 'unauthenticated' });
+  if (!entry.role) throw new Refused({ code: 'forbidden', permission: 'member' });
+  const device = { id: entry.device_id, kind: entry.kind, enrolledAt: entry.enrolled_at };
+  return { businessId, userId: entry.user_id, name: entry.name, role: entry.role, device };
+}
+
 /**
  * Checks the session and the membership, and drops the rest of the transaction to the unprivileged role, for which
  * row-level security applies the member's permissions.
  */
 export async function enterBusiness(tx: Tx, caller: Caller, permission: Permission, now: Date): Promise<Actor> {
-  const { rows } = await sql<Entry>`
-    select s.user_id, u.name, m.role, s.device_id, d.kind, d.enrolled_at,
-      set_config('app.user', s.user_id::text, true) as set_user,
-      set_config('app.business', coalesce(m.business_id::text, ''), true) as set_business,
-      set_config('app.permissions', coalesce(${PERMISSIONS_BY_ROLE}::json ->> m.role, ''), true) is null as set_grants,
-      set_config('role', 'pos_request', true) as set_role
-    from sessions s
-    join users u on u.id = s.user_id
-    join devices d on d.user_id = s.user_id and d.id = s.device_id
-    left join memberships m on m.business_id = ${caller.businessId} and m.user_id = s.user_id and m.status = 'active'
-    where s.id = ${caller.sessionId} and s.expires_at > ${now}`.execute(tx);
-  const [entry] = rows;
-  if (!entry) throw new Refused({ code: 'unauthenticated' });
-  if (!entry.role) throw new Refused({ code: 'forbidden', permission: 'member' });
-  const actor: Actor = {
-    businessId: caller.businessId,
-    userId: entry.user_id,
-    name: entry.name,
-    role: entry.role,
-    device: { id: entry.device_id, kind: entry.kind, enrolledAt: entry.enrolled_at },
-  };
+  if (caller.authorId) {
+    demand(await assume(tx, { ...caller, authorId: undefined }, now), 'sales.review');
+    await sql`set local role none`.execute(tx);
+  }
+  const actor = await assume(tx, caller, now);
   demand(actor, permission);
   return actor;
 }

@@ -1,4 +1,4 @@
-import { type Refusal, toProblem } from '@pos/core';
+import { CLOCK_TOLERANCE_MS, type Refusal, toProblem } from '@pos/core';
 import { sql } from 'kysely';
 import type { Tx } from '../db/database';
 import type { Actor } from './actor';
@@ -35,6 +35,11 @@ export async function clampedTime(tx: Tx, actor: Actor, claimed: Date, now: Date
   return new Date(Math.min(Math.max(claimed.getTime(), earliest.getTime()), now.getTime()));
 }
 
+export const clockObjections = (claimed: Date, believed: Date): Refusal[] =>
+  Math.abs(claimed.getTime() - believed.getTime()) > CLOCK_TOLERANCE_MS
+    ? [{ code: 'wrong_clock', claimedAt: claimed.toISOString() }]
+    : [];
+
 export interface Flag {
   id: string;
   name: string;
@@ -45,11 +50,12 @@ export interface Flag {
   parked: boolean;
 }
 
-export async function flagForReview(tx: Tx, flag: Flag, now: Date): Promise<void> {
+export async function flagForReview(tx: Tx, author: Actor, flag: Flag, now: Date): Promise<void> {
   await tx
     .insertInto('review_flags')
     .values({
       command_id: flag.id,
+      author_name: author.name,
       command_name: flag.name,
       problems: JSON.stringify(flag.objections.map(toProblem)),
       parked: flag.parked,

@@ -13,7 +13,7 @@ import type { SqlFault } from '../db/engine';
 import type { Services } from '../services';
 import { type Caller, enterBusiness } from './actor';
 import { type CommandHandler, parseInput } from './handlers';
-import { clampedTime, flagForReview, isEnrolled } from './offline';
+import { clampedTime, clockObjections, flagForReview, isEnrolled } from './offline';
 import { contentHash, findReceipt, type Outcome, saveReceipt } from './receipts';
 
 export interface CommandRequest<Name extends CommandName> {
@@ -47,6 +47,7 @@ export async function runCommand<Name extends CommandName>(
     const id = command.createsOnce ? String(content.id) : request.id;
     if (request.id && request.id !== id) throw new Refused(fieldRefusal('id', 'invalid'));
     const offline = Boolean(completedOfflineAt && command.worksOffline && isEnrolled(actor));
+    if (caller.authorId && !offline) throw new Refused(fieldRefusal('completedOfflineAt', 'required'));
     return { actor, input, content, id, hash: contentHash(name, content), offline };
   }
 
@@ -68,14 +69,14 @@ export async function runCommand<Name extends CommandName>(
 
     const now = services.now();
     const at = offline && completedOfflineAt ? await clampedTime(tx, actor, completedOfflineAt, now) : now;
-    const objections: Refusal[] = [];
+    const objections = offline && completedOfflineAt ? clockObjections(completedOfflineAt, at) : [];
     const object = (refusal: Refusal): void => {
       if (!offline) throw new Refused(refusal);
       objections.push(refusal);
     };
     const result = await handler.handle(input, { services, actor, tx, at, offline, object }, prepared);
     if (id && objections.length > 0) {
-      await flagForReview(tx, { id, name, content, completedAt: at, objections, parked: false }, now);
+      await flagForReview(tx, actor, { id, name, content, completedAt: at, objections, parked: false }, now);
     }
     if (id) await saveReceipt(tx, id, hash, result);
     return { result, version };

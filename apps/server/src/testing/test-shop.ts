@@ -58,7 +58,7 @@ export async function createTestShop(server, profile = {}) {
     const userId = await transaction((tx) => createUser(tx, user, server.now()));
     await transaction((tx) => grantRole(tx, id, userId, role));
     /** The same person on an installed app, which may complete commands offline. */
-    const onPhone = () => signIn(email, { id: randomUUID(), name: 'Teléfono', kind: 'phone' });
+    const onPhone = (deviceId = randomUUID()) => signIn(email, { id: deviceId, name: 'Teléfono', kind: 'phone' });
     return { ...(await signIn(email)), userId, name, email, onPhone };
   }
 

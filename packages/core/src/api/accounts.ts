@@ -31,3 +31,6 @@ export const pinInput = z.strictObject({ pin: field.pin, password: field.passwor
 
 /** A browser's tabs share one cookie. With this header, a request is refused if someone else has signed in since. */
 export const EXPECTED_USER_HEADER = 'x-expected-user';
+
+/** So many misses lock a PIN for so long, on the server and on a device alike. */
+export const PIN_LIMIT = { tries: 5, minutes: 15 } as const;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { SCALE_DECIMALS } from '../barcodes';
 import { CERT_STATUSES } from '../ecf';
 import { SHOP_TAXES } from '../totals';
 import * as field from './fields';
@@ -19,6 +20,15 @@ export const businessInput = z
     defaultTax: z.enum(SHOP_TAXES).default('18'),
     allowNegativeStock: z.boolean().default(true),
     receiptPaper: z.enum(PAPERS).default('80mm'),
+    /** Cash change is rounded to the peso. The invoice keeps its cents. */
+    roundChange: z.boolean().default(false),
+    /** Sales may carry the 10 % legal tip. */
+    legalTip: z.boolean().default(false),
+    /** The largest discount on a line, as a percentage; null for no cap. */
+    cashierDiscountCap: field.optional(field.percent),
+    sellerDiscountCap: field.optional(field.percent),
+    /** Null when the shop has no scale that prints labels. */
+    scaleDecimals: z.literal(SCALE_DECIMALS).nullable().default(null),
   })
   .superRefine((value, context) => field.refineTaxId(context, 'rnc', value.rnc, value.rncConfirmed));
 
@@ -38,15 +48,23 @@ export const business = issuer.extend({
   defaultTax: z.enum(SHOP_TAXES),
   allowNegativeStock: z.boolean(),
   receiptPaper: z.enum(PAPERS),
+  roundChange: z.boolean(),
+  legalTip: z.boolean(),
+  cashierDiscountCap: z.string().nullable(),
+  sellerDiscountCap: z.string().nullable(),
+  scaleDecimals: z.literal(SCALE_DECIMALS).nullable(),
   certStatus: z.enum(CERT_STATUSES),
   certificateExpiresAt: z.string().nullable(),
   authorizedAt: z.string().nullable(),
   /** The server talks to the simulator in DGII's place, so its receipts have no fiscal value. */
   simulated: z.boolean(),
+  /** Where customers reach the server, if the operator has said. Receipts' links start with it. */
+  publicUrl: z.string().nullable(),
 });
 export type Business = z.output<typeof business>;
 
-export const warehouse = z.object({ id: z.string(), name: z.string(), active: z.boolean() });
+/** The `main` one serves sales made away from the till. */
+export const warehouse = z.object({ id: z.string(), name: z.string(), active: z.boolean(), main: z.boolean() });
 export type Warehouse = z.output<typeof warehouse>;
 
 export const register = z.object({ id: z.string(), name: z.string(), warehouseId: z.string() });

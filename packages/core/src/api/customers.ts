@@ -41,6 +41,8 @@ export const customer = z.object({
   taxIdConfirmed: z.boolean(),
   phone: z.string().nullable(),
   email: z.string().nullable(),
+  /** Mail to it was refused or bounced. Changing the address clears it. */
+  emailInvalid: z.boolean(),
   creditLimit: z.string().nullable(),
   /** What the customer owes. */
   balance: z.string(),

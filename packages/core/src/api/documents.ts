@@ -41,6 +41,11 @@ export const invoiceInput = z.strictObject({
   pricesIncludeTax: z.boolean().optional(),
   /** For a sale on credit; by default in 30 days. */
   dueOn: field.optional(field.day),
+  /** Off the whole ticket, in the terms of its prices. It is spread over the lines. */
+  discount: field.amount.optional(),
+  /** Each needs the business's setting of the same name. */
+  legalTip: z.boolean().optional(),
+  roundChange: z.boolean().optional(),
   lines: z.array(lineInput).min(1).max(MAX_ECF_LINES),
   /** Each amount is what was handed over, so cash may exceed the total. */
   payments: z
@@ -97,8 +102,12 @@ const invoiceBody = z.object({
   payments: z.array(payment),
   subtotal: z.string(),
   taxTotal: z.string(),
+  /** The legal tip, which the total includes. */
+  tip: z.string(),
   total: z.string(),
+  /** As given: the payments' change plus `rounding`, which may be negative. */
   change: z.string(),
+  rounding: z.string(),
   /** What is still owed. */
   balance: z.string(),
 });
@@ -112,6 +121,8 @@ export const document = invoiceBody.extend({
   /** The business's own consecutive number; null on a till's copy that the server has not seen. */
   number: z.number().nullable(),
   lines: z.array(documentLine.extend({ id: z.string() })),
+  /** On the server, the page that shows this document to anyone who has the link. */
+  publicPath: z.string(),
   fiscalStatus: z.enum(FISCAL_STATUSES),
   /** Null on a non-fiscal sale, and on a queued one that has no number yet. */
   encf: z.string().nullable(),
@@ -146,3 +157,11 @@ export const documentSummary = document.pick({
   balance: true,
 });
 export type DocumentSummary = z.output<typeof documentSummary>;
+
+/** An administrator, at the till, lifts the discount cap for the sale with this id, up to this discount in all. */
+export const discountApprovalInput = z.strictObject({
+  id: field.id,
+  approverId: field.id,
+  pin: field.pin,
+  discount: field.amount,
+});

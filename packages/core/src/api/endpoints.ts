@@ -3,13 +3,15 @@ import { FISCAL_STATUSES } from '../ecf';
 import { pinInput, session, setUpInput, signedIn, signInInput } from './accounts';
 import { business, businessInput, PAPERS } from './business';
 import { customer, customerInput, quickCustomerInput } from './customers';
-import { document, documentSummary, invoiceInput } from './documents';
+import { discountApprovalInput, document, documentSummary, invoiceInput } from './documents';
+import { email, emailInput } from './emails';
 import type { AccountEndpoint, BusinessEndpoint, Command } from './endpoint';
 import * as field from './fields';
 import { certificate, certificateInput, sequence, sequenceInput } from './fiscal';
 import { category, categoryInput, product, productInput } from './products';
 import { periodInput, salesReport } from './reports';
-import { closeShiftInput, openShiftInput, shift } from './shifts';
+import { resolveFlagInput, reviewFlag, reviewListInput } from './review';
+import { closeShiftInput, openShiftInput, shift, shiftEvent, shiftEventInput } from './shifts';
 import { pullInput, pullOutput, pushInput, pushOutput } from './sync';
 
 const nothing = z.strictObject({});
@@ -151,7 +153,7 @@ export const commands = {
     method: 'POST',
     path: 'shifts/:id/close',
     permission: 'till.use',
-    summary: "Close one's own shift with the counted amounts",
+    summary: "Close a shift with the counted amounts: one's own, or any for an administrator",
     input: closeShiftInput,
     output: shift,
     worksOffline: true,
@@ -165,6 +167,51 @@ export const commands = {
     output: document,
     createsOnce: true,
     worksOffline: true,
+  },
+  recordShiftEvent: {
+    method: 'PUT',
+    path: 'shift-events/:id',
+    permission: 'till.use',
+    summary: "Record cash in or out, a removed line or an abandoned ticket in one's own shift",
+    input: shiftEventInput,
+    output: shiftEvent,
+    createsOnce: true,
+    worksOffline: true,
+  },
+  checkPin: {
+    method: 'POST',
+    path: 'pin/check',
+    permission: 'till.use',
+    summary: "Check one's own PIN, to unlock a till",
+    input: pinInput.pick({ pin: true }),
+    output: nothing,
+    secrets: ['pin'],
+  },
+  approveDiscount: {
+    method: 'PUT',
+    path: 'discount-approvals/:id',
+    permission: 'invoices.issue',
+    summary: "Lift the discount cap for one sale, with an administrator's PIN",
+    input: discountApprovalInput,
+    output: nothing,
+    secrets: ['pin'],
+  },
+  resolveFlag: {
+    method: 'POST',
+    path: 'review/:id/resolve',
+    permission: 'sales.review',
+    summary: 'Take a flag off the review list, repairing its sale if it needs that',
+    input: resolveFlagInput,
+    output: nothing,
+  },
+  emailDocument: {
+    method: 'PUT',
+    path: 'emails/:id',
+    permission: 'documents.read',
+    summary: "Send a document's PDF by e-mail",
+    input: emailInput,
+    output: email,
+    createsOnce: true,
   },
 } as const satisfies Record<string, Command>;
 export type CommandName = keyof typeof commands;
@@ -265,6 +312,46 @@ export const queries = {
     summary: 'What changed since a cursor',
     input: pullInput,
     output: pullOutput,
+  },
+  listShifts: {
+    method: 'GET',
+    path: 'shifts',
+    permission: 'shifts.readAll',
+    summary: "Everyone's shifts, newest first",
+    input: z.strictObject({ after: field.pageInput.after, status: shift.shape.status.optional() }),
+    output: field.page(shift),
+  },
+  listShiftEvents: {
+    method: 'GET',
+    path: 'shifts/:id/events',
+    permission: 'member',
+    summary: "A shift's cash moves, removed lines and abandoned tickets, in order",
+    input: byId.extend({ after: field.pageInput.after }),
+    output: field.page(shiftEvent),
+  },
+  listApprovers: {
+    method: 'GET',
+    path: 'discount-approvers',
+    permission: 'invoices.issue',
+    summary: 'The administrators who have a PIN',
+    input: nothing,
+    output: z.object({ items: z.array(z.object({ id: z.string(), name: z.string() })) }),
+  },
+  listReviewFlags: {
+    method: 'GET',
+    path: 'review',
+    permission: 'sales.review',
+    summary: 'What tills completed offline that the server would have refused, newest first',
+    input: reviewListInput,
+    output: field.page(reviewFlag).extend({ openCount: z.number() }),
+  },
+  listEmails: {
+    method: 'GET',
+    path: 'documents/:id/emails',
+    permission: 'documents.read',
+    summary: 'The e-mails of a document, newest first',
+    input: byId,
+    output: z.object({ items: z.array(email) }),
   },
 } as const satisfies Record<string, BusinessEndpoint>;
 export type QueryName = keyof typeof queries;

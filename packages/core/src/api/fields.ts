@@ -51,6 +51,7 @@ export const amount = decimal(amountRule).meta({ examples: ['450.00'] });
 export const positiveAmount = decimal({ ...amountRule, min: 1 }).meta({ examples: ['450.00'] });
 export const quantity = decimal(quantityRule).meta({ examples: ['2'] });
 export const positiveQuantity = decimal({ ...quantityRule, min: 1 }).meta({ examples: ['2'] });
+export const percent = decimal({ ...quantityRule, max: 10_000 }).meta({ examples: ['10'] });
 export const cost = decimal({ ...amountRule, places: COST_PLACES, format: 'cost_format', write: fromCostUnits });
 
 export const id = z.uuid().toLowerCase();

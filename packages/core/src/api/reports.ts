@@ -25,7 +25,13 @@ export const periodInput = z
     return daysBetween(from, to) < MAX_PERIOD_DAYS ? { from, to } : refuse('to', 'period_too_long');
   });
 
-const salesFigures = z.object({ count: z.number(), subtotal: z.string(), taxTotal: z.string(), total: z.string() });
+const salesFigures = z.object({
+  count: z.number(),
+  subtotal: z.string(),
+  taxTotal: z.string(),
+  tip: z.string(),
+  total: z.string(),
+});
 
 /** Only days with sales have a row. */
 export const salesReport = z.object({

@@ -17,6 +17,36 @@ export const closeShiftInput = z.strictObject({
   note: field.optional(field.text(500)),
 });
 
+export const SHIFT_EVENT_KINDS = ['cashIn', 'cashOut', 'removedLine', 'abandonedTicket'] as const;
+export type ShiftEventKind = (typeof SHIFT_EVENT_KINDS)[number];
+
+/** What happens in a shift besides its sales. Only the first two kinds move cash. */
+export const shiftEventInput = z
+  .strictObject({
+    id: field.id,
+    shiftId: field.id,
+    kind: z.enum(SHIFT_EVENT_KINDS),
+    amount: field.amount,
+    /** The reason for moving cash, or what was removed. */
+    description: field.text(200),
+  })
+  .refine(({ kind, amount }) => amount !== '0.00' || !kind.startsWith('cash'), {
+    path: ['amount'],
+    error: 'not_positive',
+  });
+
+export const shiftEvent = z.object({
+  id: z.string(),
+  shiftId: z.string(),
+  kind: z.enum(SHIFT_EVENT_KINDS),
+  amount: z.string(),
+  description: z.string(),
+  at: z.string(),
+});
+export type ShiftEvent = z.output<typeof shiftEvent>;
+
+const tally = z.object({ count: z.number(), amount: z.string() });
+
 const shiftTotals = z.object({
   salesCount: z.number(),
   sales: z.string(),
@@ -26,6 +56,11 @@ const shiftTotals = z.object({
   card: z.string(),
   transfer: z.string(),
   credit: z.string(),
+  discounts: z.string(),
+  tips: z.string(),
+  /** The part of `change` that came of rounding it. */
+  rounding: z.string(),
+  events: z.record(z.enum(SHIFT_EVENT_KINDS), tally),
 });
 export type ShiftTotals = z.output<typeof shiftTotals>;
 
@@ -37,6 +72,8 @@ export const shift = z.object({
   status: z.enum(['open', 'closed']),
   openedAt: z.string(),
   closedAt: z.string().nullable(),
+  /** Set when an administrator closed someone else's shift. */
+  closedByName: z.string().nullable(),
   openingCash: z.string(),
   totals: shiftTotals,
   counted: z.object({ cash: z.string(), card: z.string(), transfer: z.string() }).nullable(),

@@ -21,9 +21,13 @@ const envelope = z.strictObject({
 });
 export type CommandEnvelope = z.output<typeof envelope>;
 
-export const pushInput = z.strictObject({ commands: z.array(envelope).min(1).max(MAX_PUSH_COMMANDS) });
+export const pushInput = z.strictObject({
+  commands: z.array(envelope).min(1).max(MAX_PUSH_COMMANDS),
+  /** For an administrator who sends what this other person completed offline on this device. */
+  authorId: field.id.optional(),
+});
 
-const problem = z.looseObject({
+export const problem = z.looseObject({
   code: z.string(),
   status: z.number(),
   detail: z.string(),
@@ -83,3 +87,6 @@ export type Pull = z.output<typeof pullOutput>;
 /** The WebSocket sends `{"version": n}` on connecting and after each write. It closes with this code when access ends. */
 export const SOCKET_ACCESS_ENDED = 4401;
 export const socketPath = (businessId: string): string => `/api/businesses/${businessId}/sync/socket`;
+
+/** A clock that is off by more than this is wrong, beyond what drift and the network explain. */
+export const CLOCK_TOLERANCE_MS = 5 * 60_000;

@@ -19,10 +19,16 @@ const SHOP = business.parse({
   defaultTax: '18',
   allowNegativeStock: true,
   receiptPaper: '80mm',
+  roundChange: true,
+  legalTip: true,
+  cashierDiscountCap: null,
+  sellerDiscountCap: null,
+  scaleDecimals: null,
   certStatus: 'authorized',
   certificateExpiresAt: null,
   authorizedAt: null,
   simulated: true,
+  publicUrl: null,
 });
 
 /** A sale priced by the real rules. By default it is two bags of cement, paid in cash. */

@@ -162,7 +162,7 @@ export class FakeServer {
     return this.save('shifts', {
       ...opening,
       ...{ cashierId: ANA.id, cashierName: ANA.name, status: 'open', totals: EMPTY_SHIFT_TOTALS },
-      ...{ closedAt: null, counted: null, difference: null, note: null },
+      ...{ closedAt: null, closedByName: null, counted: null, difference: null, note: null },
       openedAt: offlineAt ?? new Date(this.clock.now()).toISOString(),
     });
   }

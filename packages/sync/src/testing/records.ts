@@ -4,13 +4,21 @@ let idCount = 0;
 export const newId = () => `00000000-0000-4000-8000-${String(++idCount).padStart(12, '0')}`;
 
 export const ANA = { id: newId(), name: 'Ana' };
-export const WAREHOUSE = { id: newId(), name: 'Principal', active: true };
+export const WAREHOUSE = { id: newId(), name: 'Principal', active: true, main: true };
 export const REGISTER = { id: newId(), name: 'Caja 1', warehouseId: WAREHOUSE.id };
 
 export const BUSINESS: Business = {
   id: newId(),
   ...{ rnc: '131880681', legalName: 'Ferretería Sol SRL', tradeName: null, address: 'Calle 1', phone: null },
   ...{ rncConfirmed: false, pricesIncludeTax: true, defaultTax: '18', allowNegativeStock: true, receiptPaper: '80mm' },
+  ...{
+    roundChange: false,
+    legalTip: false,
+    cashierDiscountCap: null,
+    sellerDiscountCap: null,
+    scaleDecimals: null,
+    publicUrl: null,
+  },
   ...{ certStatus: 'none', certificateExpiresAt: null, authorizedAt: null, simulated: false },
 };
 
@@ -24,7 +32,14 @@ export const CEMENT = aProduct({});
 
 export const MARIA: Customer = {
   id: newId(),
-  ...{ name: 'María Peña', taxId: '101000007', taxIdConfirmed: false, phone: '809-555-0123', email: null },
+  ...{
+    name: 'María Peña',
+    taxId: '101000007',
+    taxIdConfirmed: false,
+    emailInvalid: false,
+    phone: '809-555-0123',
+    email: null,
+  },
   ...{ creditLimit: null, balance: '0.00', agreedPrices: [], active: true },
 };
 

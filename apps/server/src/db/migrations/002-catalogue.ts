@@ -96,6 +96,8 @@ create table parties (
   tax_id_confirmed_by uuid references users,
   phone text,
   email text,
+  -- The last address that was refused or bounced.
+  bounced_email text,
   search_key text collate "C" not null,
   credit_limit_cents bigint check (credit_limit_cents >= 0),
   balance_cents bigint not null default 0,

@@ -17,6 +17,7 @@ create table shifts (
   cashier_name text not null,
   opened_at timestamptz not null,
   closed_at timestamptz,
+  closed_by_name text,
   opening_cash_cents bigint not null check (opening_cash_cents >= 0),
   totals jsonb not null,
   counted jsonb,
@@ -30,13 +31,14 @@ create table shifts (
 );
 create unique index shifts_open_register on shifts (business_id, register_id) where closed_at is null and not overlapping;
 create unique index shifts_open_cashier on shifts (business_id, cashier_id) where closed_at is null and not overlapping;
+create index shifts_by_time on shifts (business_id, opened_at, id);
 create index shifts_open on shifts (business_id) where closed_at is null;
 ${synced('shifts')}
 ${permanent('shifts', 'register_id, cashier_id, opened_at, opening_cash_cents')}
 ${allow('shifts', {
   select: `${ownShift} or ${takesCash} or ${can('shifts.readAll')}`,
   insert: ownShift,
-  update: `${ownShift} or ${takesCash}`,
+  update: `${ownShift} or ${takesCash} or ${can('shifts.closeAny')}`,
 })}
 
 -- A cashier cannot read other people's shifts, but may learn who has the register.
@@ -64,7 +66,9 @@ create table documents (
   prices_include_tax boolean not null,
   subtotal_cents bigint not null check (subtotal_cents >= 0),
   tax_cents bigint not null check (tax_cents >= 0),
-  total_cents bigint not null check (total_cents = subtotal_cents + tax_cents),
+  tip_cents bigint not null check (tip_cents >= 0),
+  total_cents bigint not null check (total_cents = subtotal_cents + tax_cents + tip_cents),
+  rounding_cents bigint not null,
   balance_cents bigint not null,
   environment text not null check (environment in ('testecf', 'certecf', 'ecf')),
   encf text,
@@ -75,9 +79,11 @@ create table documents (
   contingency boolean not null,
   undelivered boolean not null default false,
   search_key text not null,
+  public_token uuid not null,
   ${VERSIONED},
   primary key (business_id, id),
   unique (business_id, type, number),
+  unique (business_id, public_token),
   foreign key (business_id, party_id) references parties,
   foreign key (business_id, shift_id) references shifts
 );
@@ -86,12 +92,15 @@ create index documents_by_shift on documents (business_id, shift_id, number) whe
 ${stampUpdates('documents')}
 ${permanent(
   'documents',
-  'business_id, id, type, number, issued_at, day, issuer, seller_id, shift_id, warehouse_id, prices_include_tax, subtotal_cents, tax_cents, total_cents, environment',
+  'business_id, id, type, number, issued_at, day, issuer, seller_id, shift_id, warehouse_id, prices_include_tax, subtotal_cents, tax_cents, tip_cents, total_cents, rounding_cents, environment',
 )}
 ${allow('documents', {
   select: `${can('documents.readAll')} or seller_id = app_user() and ${can('documents.read')}`,
   insert: `seller_id = app_user() and ${can('invoices.issue')}`,
+  update: `encf is null and ${can('sales.review')}`,
 })}
+revoke update on documents from pos_request;
+grant update (buyer_tax_id, buyer_name, search_key) on documents to pos_request;
 
 create table document_lines (
   ${OWNED},
@@ -129,22 +138,4 @@ create table payments (
 );
 ${permanent('payments')}
 ${allow('payments', partOfDocument('payments'))}
-
--- What the server would have refused in a command completed offline. A parked one could not be applied.
-create table review_flags (
-  ${OWNED} references businesses,
-  command_id uuid not null,
-  command_name text not null,
-  author_id uuid not null default app_user(),
-  problems json not null,
-  parked boolean not null,
-  input json not null,
-  completed_at timestamptz not null,
-  content_hash text not null,
-  flagged_at timestamptz not null,
-  ${VERSIONED},
-  primary key (business_id, command_id, content_hash, parked)
-);
-${stampUpdates('review_flags')}
-${allow('review_flags', { select: can('sales.review'), insert: 'author_id = app_user()' })}
 `;

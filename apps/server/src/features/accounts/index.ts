@@ -1,5 +1,5 @@
 export { hashSecret } from './attempts';
-export { checkPin, setPin } from './pins';
+export { checkPin, setPin, verifyPin } from './pins';
 export { describeSession, endSession, type NewSession, startSession } from './sessions';
 export { isSetUpPending, setUp, setUpToken } from './set-up';
 export { signIn } from './sign-in';

@@ -1,32 +1,41 @@
-import { fieldRefusal, Refused } from '@pos/core';
+import { fieldRefusal, PIN_LIMIT, Refused } from '@pos/core';
 import type { Actor } from '../../requests/actor';
 import type { CommandHandler, RequestContext } from '../../requests/handlers';
 import { type AttemptLimit, attempt, forgetAttempts, hashSecret } from './attempts';
 
-const limitOf = (secret: 'pin' | 'password', actor: Actor): AttemptLimit => ({
-  key: `${secret} ${actor.businessId} ${actor.userId}`,
-  tries: 5,
-  minutes: 15,
+const limitOf = (secret: 'pin' | 'password', actor: Actor, ownerId = actor.userId): AttemptLimit => ({
+  key: `${secret} ${actor.businessId} ${actor.userId} ${ownerId}`,
+  ...PIN_LIMIT,
 });
 
-function secretsOf({ services, actor }: RequestContext): Promise<{ pin_hash: string | null; password_hash: string }> {
+function secretsOf(
+  { services, actor }: RequestContext,
+  userId = actor.userId,
+): Promise<{ pin_hash: string | null; password_hash: string }> {
   return services.db.transaction((tx) =>
     tx
       .selectFrom('memberships')
       .innerJoin('users', 'users.id', 'memberships.user_id')
       .select(['pin_hash', 'password_hash'])
       .where('business_id', '=', actor.businessId)
-      .where('user_id', '=', actor.userId)
+      .where('user_id', '=', userId)
       .executeTakeFirstOrThrow(),
   );
 }
 
-/** Call it outside the command's transaction: the hash is slow, and a miss must outlive the refusal. */
-export async function checkPin(context: RequestContext, pin: string | undefined): Promise<void> {
-  const { pin_hash } = await secretsOf(context);
+/**
+ * Call it outside the command's transaction: the hash is slow, and a miss must outlive the refusal. Misses at someone
+ * else's PIN are counted apart, so that they lock neither person's own, and one's own PIN does not clear them.
+ */
+export async function verifyPin(
+  context: RequestContext,
+  pin: string | undefined,
+  ownerId = context.actor.userId,
+): Promise<void> {
+  const { pin_hash } = await secretsOf(context, ownerId);
   if (!pin_hash) throw new Refused({ code: 'pin_not_set' });
   if (!pin) throw new Refused(fieldRefusal('pin', 'required'));
-  const result = await attempt(context.services, limitOf('pin', context.actor), pin, pin_hash);
+  const result = await attempt(context.services, limitOf('pin', context.actor, ownerId), pin, pin_hash);
   if (result.outcome === 'wrong') throw new Refused({ code: 'wrong_pin', triesLeft: result.triesLeft });
   if (result.outcome === 'locked') throw new Refused({ code: 'pin_locked', minutes: result.minutes });
 }
@@ -48,4 +57,9 @@ export const setPin: CommandHandler<'setPin', string> = {
     await tx.updateTable('memberships').set({ pin_hash: pinHash }).execute();
     return {};
   },
+};
+
+export const checkPin: CommandHandler<'checkPin', void> = {
+  prepare: ({ pin }, context) => verifyPin(context, pin),
+  handle: async () => ({}),
 };

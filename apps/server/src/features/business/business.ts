@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { type Business, type businessInput, fieldRefusal, Refused } from '@pos/core';
+import { type Business, type businessInput, fieldRefusal, fromHundredths, Refused, toHundredths } from '@pos/core';
 import { sql } from 'kysely';
 import type { z } from 'zod';
 import { lockBusiness } from '../../db/business-lock';
@@ -14,7 +14,9 @@ type Profile = Omit<
   'id' | `certificate_${string}` | `${string}_at` | 'dgii_unreachable' | 'version'
 >;
 
-export function toBusiness(row: Row<'businesses'>, { simulated }: Services): Business {
+const toPercent = (stored: string | null): string | null => stored && fromHundredths(toHundredths(stored));
+
+export function toBusiness(row: Row<'businesses'>, { simulated, publicUrl }: Services): Business {
   return {
     id: row.id,
     rnc: row.rnc,
@@ -27,10 +29,16 @@ export function toBusiness(row: Row<'businesses'>, { simulated }: Services): Bus
     defaultTax: row.default_tax,
     allowNegativeStock: row.allow_negative_stock,
     receiptPaper: row.receipt_paper,
+    roundChange: row.round_change,
+    legalTip: row.legal_tip,
+    cashierDiscountCap: toPercent(row.cashier_discount_cap),
+    sellerDiscountCap: toPercent(row.seller_discount_cap),
+    scaleDecimals: row.scale_decimals,
     certStatus: row.authorized_at ? 'authorized' : row.certificate_id ? 'pending' : 'none',
     certificateExpiresAt: row.certificate_expires_at?.toISOString() ?? null,
     authorizedAt: row.authorized_at?.toISOString() ?? null,
     simulated,
+    publicUrl,
   };
 }
 
@@ -45,6 +53,11 @@ const profileOf = (input: BusinessInput): Profile => ({
   default_tax: input.defaultTax,
   allow_negative_stock: input.allowNegativeStock,
   receipt_paper: input.receiptPaper,
+  round_change: input.roundChange,
+  legal_tip: input.legalTip,
+  cashier_discount_cap: input.cashierDiscountCap,
+  seller_discount_cap: input.sellerDiscountCap,
+  scale_decimals: input.scaleDecimals,
 });
 
 export async function loadBusiness(tx: Tx, id: string): Promise<Row<'businesses'>> {

@@ -2,7 +2,7 @@ import type { Register, Warehouse } from '@pos/core';
 import type { Tx } from '../../db/database';
 import type { Row } from '../../db/tables';
 
-export const toWarehouse = ({ id, name, active }: Row<'warehouses'>): Warehouse => ({ id, name, active });
+export const toWarehouse = ({ id, name, active, main }: Row<'warehouses'>): Warehouse => ({ id, name, active, main });
 
 export const toRegister = (row: Row<'registers'>): Register => ({
   id: row.id,

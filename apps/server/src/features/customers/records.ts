@@ -23,6 +23,7 @@ export function toCustomer(row: CustomerRow): Customer {
     taxIdConfirmed: row.tax_id_confirmed_by !== null,
     phone: row.phone,
     email: row.email,
+    emailInvalid: row.email !== null && row.email === row.bounced_email,
     creditLimit: row.credit_limit_cents === null ? null : fromCents(row.credit_limit_cents),
     balance: fromCents(row.balance_cents),
     agreedPrices: (row.agreed ?? []).map(([productId, cents]) => ({ productId, price: fromCents(cents) })),

@@ -1,4 +1,6 @@
+export { approveDiscount, listApprovers } from './approvals';
 export { documentSearchKey } from './insert-document';
-export { issueInvoice } from './issue-invoice';
+export { concernsBuyer, issueInvoice } from './issue-invoice';
+export { findPublicDocument, MISSING_RECEIPT_PAGE, publicLinkOf, receiptPage } from './public-receipt';
 export { getDocument, getDocumentPdf, getDocumentXml, listDocuments } from './queries';
-export { loadDocuments } from './records';
+export { loadDocuments, toSummary } from './records';

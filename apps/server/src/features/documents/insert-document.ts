@@ -9,7 +9,7 @@ export const documentSearchKey = ({ number, encf, buyer }: Pick<Document, 'numbe
   searchKey(number === null ? null : formatDocumentNumber(number), encf, buyer?.name ?? null, buyer?.taxId ?? null);
 
 /** The writes that store a document with its own copy of every name, price and rate. */
-export function insertDocument(document: Numbered, warehouseId: string): RawBuilder<unknown>[] {
+export function insertDocument(document: Numbered, warehouseId: string, publicToken: string): RawBuilder<unknown>[] {
   const day = dayOf(document.issuedAt);
   return [
     insertRows('documents', [
@@ -31,6 +31,9 @@ export function insertDocument(document: Numbered, warehouseId: string): RawBuil
         prices_include_tax: document.pricesIncludeTax,
         subtotal_cents: toCents(document.subtotal),
         tax_cents: toCents(document.taxTotal),
+        tip_cents: toCents(document.tip),
+        rounding_cents: toCents(document.rounding),
+        public_token: publicToken,
         total_cents: toCents(document.total),
         balance_cents: toCents(document.balance),
         environment: PRODUCTION,

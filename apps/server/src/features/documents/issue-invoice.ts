@@ -6,6 +6,7 @@ import {
   can,
   type Document,
   type InvoiceInput,
+  publicPathOf,
   type Refusal,
   toCents,
   toHundredths,
@@ -15,12 +16,14 @@ import { type RawBuilder, sql } from 'kysely';
 import { together } from '../../db/statements';
 import type { Row } from '../../db/tables';
 import type { CommandContext, CommandHandler } from '../../requests/handlers';
+import { isEnrolled } from '../../requests/offline';
 import { loadBusiness, mainWarehouseId, toBusiness } from '../business';
 import { addDebt, findCustomer } from '../customers';
 import { enqueue, numberAndSign } from '../fiscal';
 import { productsForSale } from '../products';
 import { addToShift, findSellingShift, type SellingShift } from '../shifts';
 import { moveStock } from '../stock';
+import { approvedDiscount } from './approvals';
 import { insertDocument } from './insert-document';
 import { withEcf } from './records';
 
@@ -44,7 +47,8 @@ async function customerOf(
   return !customer && offline && buyer?.taxId ? findCustomer(tx, 'tax_id', buyer.taxId) : customer;
 }
 
-const concernsBuyer = (objection: Refusal): boolean =>
+/** Such a sale cannot be numbered until an administrator gives it a valid buyer. */
+export const concernsBuyer = (objection: Refusal): boolean =>
   objection.code === 'buyer_required' ||
   (objection.code === 'invalid_input' && objection.errors.some(({ field }) => field.startsWith('buyer')));
 
@@ -76,6 +80,7 @@ export const issueInvoice: CommandHandler<'issueInvoice'> = {
       input.lines.flatMap((line) => line.productId ?? []),
       warehouseId,
     );
+    const hasCap = business.cashier_discount_cap !== null || business.seller_discount_cap !== null;
     const sale = assessSale(
       { ...input, shiftId: shift?.id ?? null },
       {
@@ -83,6 +88,7 @@ export const issueInvoice: CommandHandler<'issueInvoice'> = {
         role: actor.role,
         sellerName: actor.name,
         issuedAt: at,
+        approvedDiscount: hasCap ? await approvedDiscount(tx, input.id) : undefined,
         customer: await customerOf(input, context),
         product: (id) => products.get(id)?.product,
         stock: (id) => products.get(id)?.stock ?? 0,
@@ -94,8 +100,11 @@ export const issueInvoice: CommandHandler<'issueInvoice'> = {
     const { rows } = await sql<{ number: number }>`
       update business_counters set last_invoice_number = last_invoice_number + 1
       returning last_invoice_number as number`.execute(tx);
-    const document = { ...fiscal.document, number: Number(rows[0]?.number) };
-    await together(...insertDocument(document, warehouseId), ...fiscal.writes).execute(tx);
+    // A program's ids may follow a pattern, so its links get tokens of their own.
+    const publicToken = isEnrolled(actor) ? input.id : randomUUID();
+    const publicPath = publicPathOf(actor.businessId, publicToken);
+    const document = { ...fiscal.document, number: Number(rows[0]?.number), publicPath };
+    await together(...insertDocument(document, warehouseId, publicToken), ...fiscal.writes).execute(tx);
 
     const moves = document.lines.flatMap(({ productId, qty }) =>
       productId && products.get(productId)?.product.tracksStock

@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { matchesSearch, PAGE_FETCH, readCursor, toPage } from '../../db/paging';
 import { demand } from '../../requests/actor';
 import { found, type QueryContext, type QueryHandler } from '../../requests/handlers';
+import { publicLinkOf } from './public-receipt';
 import { loadDocuments, toSummary } from './records';
 
 async function documentById(id: string, { tx, services, actor }: QueryContext): Promise<Document> {
@@ -23,7 +24,10 @@ export const getDocumentXml: QueryHandler<'getDocumentXml'> = async ({ id }, con
 
 export const getDocumentPdf: QueryHandler<'getDocumentPdf'> = async ({ id, paper }, context) => {
   const document = await documentById(id, context);
-  return async () => ({ name: pdfFileName(document), content: await renderPdf(document, paper) });
+  return async () => ({
+    name: pdfFileName(document),
+    content: await renderPdf(document, paper, { link: publicLinkOf(document, context.services) }),
+  });
 };
 
 export const listDocuments: QueryHandler<'listDocuments'> = async (input, { tx, actor }) => {

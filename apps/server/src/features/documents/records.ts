@@ -1,4 +1,12 @@
-import { type Document, type DocumentSummary, fromCents, fromHundredths, type Payment, sumOf } from '@pos/core';
+import {
+  type Document,
+  type DocumentSummary,
+  fromCents,
+  fromHundredths,
+  type Payment,
+  publicPathOf,
+  sumOf,
+} from '@pos/core';
 import { qrUrl } from '@pos/dgii';
 import { sql } from 'kysely';
 import type { Tx } from '../../db/database';
@@ -78,7 +86,10 @@ function toDocument(row: FullRow, services: Services): Document {
     payments: payments.map(toPayment),
     subtotal: fromCents(row.subtotal_cents),
     taxTotal: fromCents(row.tax_cents),
-    change: fromCents(sumOf(payments, (payment) => payment.change_cents)),
+    tip: fromCents(row.tip_cents),
+    change: fromCents(sumOf(payments, (payment) => payment.change_cents) + row.rounding_cents),
+    rounding: fromCents(row.rounding_cents),
+    publicPath: publicPathOf(row.business_id, row.public_token),
     securityCode: null,
     signedAt: null,
     sequenceExpiresOn: null,

@@ -246,7 +246,7 @@ test('a sale on 31 January at 20:30 in Santo Domingo is reported on 31 January',
   await shop.seller.call(issueInvoice, freeTextSale());
   server.setClock('2027-02-01T00:00:01-04:00');
   await shop.admin.call(issueInvoice, freeTextSale());
-  const figures = { count: 2, subtotal: '1800.00', taxTotal: '324.00', total: '2124.00' };
+  const figures = { count: 2, subtotal: '1800.00', taxTotal: '324.00', tip: '0.00', total: '2124.00' };
   expect(await shop.accountant.call(queries.getSalesReport, { month: '2027-01' })).toEqual({
     ...{ from: '2027-01-01', to: '2027-01-31' },
     days: [{ day: '2027-01-31', ...figures }],

@@ -11,11 +11,13 @@ interface DayRow {
   count: number;
   subtotal: Cents;
   tax: Cents;
+  tip: Cents;
 }
 
 async function salesBetween(tx: Tx, from: Day, to: Day): Promise<DayRow[]> {
   const { rows } = await sql<DayRow>`
-    select day, count(*), sum(subtotal_cents)::bigint as subtotal, sum(tax_cents)::bigint as tax
+    select day, count(*), sum(subtotal_cents)::bigint as subtotal, sum(tax_cents)::bigint as tax,
+      sum(tip_cents)::bigint as tip
     from documents where day between ${from} and ${to} and type = 'invoice' and environment = ${PRODUCTION}
     group by day order by day`.execute(tx);
   return rows;
@@ -24,11 +26,13 @@ async function salesBetween(tx: Tx, from: Day, to: Day): Promise<DayRow[]> {
 function figuresOf(rows: DayRow[]): SalesReport['totals'] {
   const subtotal = sumOf(rows, (row) => row.subtotal);
   const tax = sumOf(rows, (row) => row.tax);
+  const tip = sumOf(rows, (row) => row.tip);
   return {
     count: sumOf(rows, (row) => row.count),
     subtotal: fromCents(subtotal),
     taxTotal: fromCents(tax),
-    total: fromCents(subtotal + tax),
+    tip: fromCents(tip),
+    total: fromCents(subtotal + tax + tip),
   };
 }
 

@@ -1,13 +1,13 @@
-import { EMPTY_SHIFT_TOTALS, fieldRefusal, Refused, toCents } from '@pos/core';
+import { can, EMPTY_SHIFT_TOTALS, fieldRefusal, Refused, toCents } from '@pos/core';
 import { sql } from 'kysely';
 import { refuseViolations } from '../../db/statements';
 import { type CommandHandler, found } from '../../requests/handlers';
-import { checkPin } from '../accounts';
+import { verifyPin } from '../accounts';
 import { findSellingShift, toShift } from './records';
 
 export const openShift: CommandHandler<'openShift', void> = {
   async prepare({ pin }, context) {
-    if (!context.offline) await checkPin(context, pin);
+    if (!context.offline) await verifyPin(context, pin);
   },
   async handle(input, { tx, actor, at, object }) {
     const own = await findSellingShift(tx, null);
@@ -38,12 +38,13 @@ export const openShift: CommandHandler<'openShift', void> = {
 export const closeShift: CommandHandler<'closeShift'> = {
   async handle({ id, counted, note }, { tx, actor, at }) {
     const shift = await findSellingShift(tx, id);
-    if (found(shift?.cashier_id === actor.userId ? shift : undefined).closed_at) {
+    const isOwn = shift?.cashier_id === actor.userId;
+    if (found(isOwn || can(actor.role, 'shifts.closeAny') ? shift : undefined).closed_at) {
       throw new Refused({ code: 'shift_closed' });
     }
     const row = await tx
       .updateTable('shifts')
-      .set({ closed_at: sql`greatest(opened_at, ${at})`, counted, note })
+      .set({ closed_at: sql`greatest(opened_at, ${at})`, closed_by_name: isOwn ? null : actor.name, counted, note })
       .where('id', '=', id)
       .returningAll()
       .executeTakeFirstOrThrow();

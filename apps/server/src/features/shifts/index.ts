@@ -1,2 +1,3 @@
 export { closeShift, openShift } from './commands';
-export { addToShift, findSellingShift, getShift, type SellingShift, toShift } from './records';
+export { listShiftEvents, recordShiftEvent } from './events';
+export { addToShift, findSellingShift, getShift, listShifts, type SellingShift, toShift } from './records';

@@ -1,6 +1,8 @@
-import { addSaleToShift, can, fromCents, type InvoiceBody, reconcileShift, type Shift } from '@pos/core';
+import { addSaleToShift, can, field, fromCents, type InvoiceBody, reconcileShift, type Shift } from '@pos/core';
 import { sql } from 'kysely';
+import { z } from 'zod';
 import type { Tx } from '../../db/database';
+import { PAGE_FETCH, readCursor, toPage } from '../../db/paging';
 import type { Row } from '../../db/tables';
 import { found, type QueryHandler } from '../../requests/handlers';
 
@@ -14,6 +16,7 @@ export function toShift(row: Row<'shifts'>): Shift {
     status: row.closed_at ? 'closed' : 'open',
     openedAt: row.opened_at.toISOString(),
     closedAt: row.closed_at?.toISOString() ?? null,
+    closedByName: row.closed_by_name,
     ...figures,
     counted: row.counted,
     difference: row.counted && fromCents(reconcileShift(figures, row.counted).difference),
@@ -21,12 +24,14 @@ export function toShift(row: Row<'shifts'>): Shift {
   };
 }
 
-export type SellingShift = Pick<Row<'shifts'>, 'id' | 'cashier_id' | 'closed_at' | 'totals'> & { warehouse_id: string };
+export type SellingShift = Pick<Row<'shifts'>, 'id' | 'cashier_id' | 'closed_at' | 'opening_cash_cents' | 'totals'> & {
+  warehouse_id: string;
+};
 
 /** The shift with this id or, given none, the person's own open one. */
 export async function findSellingShift(tx: Tx, id: string | null): Promise<SellingShift | undefined> {
   const { rows } = await sql<SellingShift>`
-    select s.id, cashier_id, closed_at, totals, warehouse_id
+    select s.id, cashier_id, closed_at, opening_cash_cents, totals, warehouse_id
     from shifts s join registers r on r.id = s.register_id
     where ${id ? sql`s.id = ${id}` : sql`cashier_id = app_user() and closed_at is null`}
     order by opened_at desc limit 1`.execute(tx);
@@ -41,4 +46,15 @@ export const getShift: QueryHandler<'getShift'> = async ({ id }, { tx, actor }) 
   const row = await tx.selectFrom('shifts').selectAll().where('id', '=', id).executeTakeFirst();
   const visible = row?.cashier_id === actor.userId || can(actor.role, 'shifts.readAll');
   return toShift(found(visible ? row : undefined));
+};
+
+export const listShifts: QueryHandler<'listShifts'> = async ({ status, after }, { tx }) => {
+  let query = tx.selectFrom('shifts').selectAll();
+  if (status) query = query.where('closed_at', status === 'open' ? 'is' : 'is not', null);
+  if (after) {
+    const [openedAt, id] = readCursor(after, z.tuple([field.instant, field.id]));
+    query = query.where(sql<boolean>`(opened_at, id) < (${openedAt}, ${id})`);
+  }
+  const rows = await query.orderBy('opened_at', 'desc').orderBy('id', 'desc').limit(PAGE_FETCH).execute();
+  return toPage(rows, (row) => [row.opened_at, row.id], toShift);
 };

@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import type { Changes } from '@pos/core';
 import { type RawBuilder, sql } from 'kysely';
 import type { Tx } from '../../db/database';
@@ -50,7 +51,9 @@ async function changesBetween(since: number, until: number, { tx, actor, service
 export const pull: QueryHandler<'pull'> = async (input, context) => {
   const { tx, actor, services } = context;
   const now = services.now();
-  const scope = `${services.historyId}:${actor.role}:${services.simulated ? 'simulator' : 'dgii'}`;
+  // The business's record carries these two, and its version does not move when the operator changes them.
+  const settings = hash('sha1', `${services.simulated} ${services.publicUrl}`).slice(0, 8);
+  const scope = `${services.historyId}:${actor.role}:${settings}`;
   const counter = await tx.selectFrom('business_counters').select('version').executeTakeFirstOrThrow();
   const reset = input.scope !== scope || input.since > counter.version;
   const since = reset ? 0 : input.since;

@@ -30,7 +30,12 @@ function park(services: Services, caller: Caller, envelope: CommandEnvelope, ref
     await lockBusiness(tx, actor.businessId);
     const completedAt = await clampedTime(tx, actor, new Date(completedOfflineAt), now);
     const content = withoutSecrets(command, input);
-    await flagForReview(tx, { id, name, content, completedAt, objections: [refused.problem], parked: true }, now);
+    await flagForReview(
+      tx,
+      actor,
+      { id, name, content, completedAt, objections: [refused.problem], parked: true },
+      now,
+    );
     return true;
   });
 }
@@ -65,12 +70,17 @@ async function runEnvelope<Name extends CommandName>(
 export async function pushCommands(
   services: Services,
   handlers: Handlers['commands'],
-  caller: Caller,
+  sender: Caller,
   raw: unknown,
 ): Promise<{ results: PushResult[] }> {
-  await services.db.transaction((tx) => enterBusiness(tx, caller, push.permission, services.now()));
+  const enter = (who: Caller): Promise<unknown> =>
+    services.db.transaction((tx) => enterBusiness(tx, who, push.permission, services.now()));
+  await enter(sender);
+  const { commands: envelopes, authorId } = parseInput(push, raw);
+  const caller = { ...sender, authorId };
+  if (authorId) await enter(caller);
   const results: PushResult[] = [];
-  for (const envelope of parseInput(push, raw).commands) {
+  for (const envelope of envelopes) {
     try {
       results.push(await runEnvelope(services, handlers, caller, envelope));
     } catch (error) {

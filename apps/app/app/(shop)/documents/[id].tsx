@@ -1,0 +1,4 @@
+import { guarded } from '@/data';
+import { ReceiptScreen } from '@/features/documents';
+
+export default guarded('documents.read', ReceiptScreen);

@@ -1,0 +1,4 @@
+import { guarded } from '@/data';
+import { CloseShiftScreen } from '@/features/shifts';
+
+export default guarded('till.use', CloseShiftScreen);

@@ -1,0 +1,4 @@
+import { backOffice } from '@/data';
+import { ShiftListScreen } from '@/features/shifts';
+
+export default backOffice('shifts.readAll', ShiftListScreen);

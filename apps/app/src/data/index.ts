@@ -1,0 +1,18 @@
+export { type ApiForm, completed, fieldError, type Task, useApiForm, useTask } from './forms';
+export { backOffice, guarded, NotFound, Pending, useSaveNotice } from './guards';
+export { deviceStore, openShopOnDevice, ownerKey } from './open-shop';
+export { checkPinOffline, rememberPin } from './pins';
+export { useCall, usePagedQuery, useQuery } from './queries';
+export { api, chooseBusiness, leaveBusiness, refreshSession, setUp, signIn, signOut, useSessionStore } from './session';
+export {
+  useBusiness,
+  useCan,
+  useIsOnline,
+  useOwnerKey,
+  useShop,
+  useShopState,
+  useWorkplace,
+  type Workplace,
+  WorkplaceContext,
+} from './shop';
+export { readStored, tryToStore } from './stored';

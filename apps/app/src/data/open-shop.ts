@@ -1,0 +1,37 @@
+import type { Session } from '@pos/core';
+import { type OpenSocket, openShop, type Shop, type Store } from '@pos/sync';
+import { connection } from '@/platform/connection';
+import { newId } from '@/platform/ids';
+import { openStore } from '@/platform/storage';
+import { checkPinOffline } from './pins';
+import { api } from './session';
+
+let store: Promise<Store> | undefined;
+
+export function deviceStore(): Promise<Store> {
+  store ??= openStore().catch((error: unknown) => {
+    store = undefined;
+    throw error;
+  });
+  return store;
+}
+
+/** Prefixes whatever the device keeps for one person in one business. */
+export const ownerKey = (businessId: string, userId: string): string => `${businessId}/${userId}`;
+
+const openSocket: OpenSocket = (path, listener) => {
+  const socket = connection.createSocket(connection.serverUrl().replace(/^http/, 'ws') + path);
+  socket.onmessage = (event) => listener.onMessage(String(event.data));
+  socket.onclose = (event) => listener.onClose(event.code);
+  return socket;
+};
+
+export async function openShopOnDevice(businessId: string, user: Pick<Session['user'], 'id' | 'name'>): Promise<Shop> {
+  return openShop({
+    ...{ businessId, user, api, newId, openSocket },
+    store: await deviceStore(),
+    tabs: connection.tabs,
+    checkPinOffline: (pin) => checkPinOffline(ownerKey(businessId, user.id), pin),
+    onError: console.error,
+  });
+}

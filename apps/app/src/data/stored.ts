@@ -1,0 +1,21 @@
+import type { z } from 'zod';
+import type { Preferences } from '@/platform/types';
+
+/** Undefined for anything missing, damaged or of another shape. */
+export function readStored<Value>(place: Preferences, key: string, schema: z.ZodType<Value>): Value | undefined {
+  try {
+    return schema.parse(JSON.parse(place.get(key) ?? ''));
+  } catch {
+    return undefined;
+  }
+}
+
+/** For conveniences that the app can do without: a full store must not stop it. False if nothing was kept. */
+export function tryToStore(place: Preferences, key: string, value: unknown): boolean {
+  try {
+    place.set(key, JSON.stringify(value));
+    return true;
+  } catch {
+    return false;
+  }
+}

@@ -1,0 +1,113 @@
+import { type Customer, checkTaxId, formatMoney, formatTaxId, quickCustomerInput, toCents } from '@pos/core';
+import { searchCustomers } from '@pos/sync';
+import { useMemo, useState } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { completed, fieldError, useApiForm, useShop, useShopState } from '@/data';
+import { commonText, termsText, useText } from '@/i18n';
+import { customersText } from '@/i18n/customers';
+import { newId } from '@/platform/ids';
+import { Button, EmptyState, FormSheet, ListRow, Notice, SearchField, Sheet, spacing, useIsWide } from '@/ui';
+import { ContactFields } from './contact-fields';
+
+/** More than fit on a screen; a longer search finds the rest. */
+const SHOWN = 50;
+
+export const contactLine = ({ taxId, phone }: Customer): string =>
+  [taxId && formatTaxId(taxId), phone].filter(Boolean).join(' · ');
+
+function QuickCustomerSheet({
+  typed,
+  onAdded,
+  onClose,
+}: {
+  typed: string;
+  onAdded(customer: Customer): void;
+  onClose(): void;
+}) {
+  const t = useText(customersText);
+  const shop = useShop();
+  const [id] = useState(newId);
+  const isTaxId = checkTaxId(typed).kind !== null;
+  const { form, submit, saving, error } = useApiForm({
+    schema: quickCustomerInput,
+    defaultValues: { name: isTaxId ? '' : typed, taxId: isTaxId ? typed : '', phone: '', email: '' },
+    toInput: (values) => ({ id, ...values }),
+    async submit(input, values) {
+      const { digits } = checkTaxId(values.taxId);
+      const isKnown = shop
+        .getSnapshot()
+        .customers.values()
+        .some(({ taxId }) => taxId === digits);
+      if (isKnown) throw fieldError('taxId', 'duplicate');
+      onAdded(completed(await shop.addCustomer(input)).customer);
+    },
+  });
+  return (
+    <FormSheet
+      visible
+      isDirty={form.formState.isDirty}
+      title={t.newCustomer}
+      onClose={onClose}
+      primaryAction={{ label: useText(commonText).save, loading: saving, onPress: submit }}
+    >
+      <FormProvider {...form}>
+        <ContactFields onSubmit={submit} />
+      </FormProvider>
+      {error && <Notice tone="error" message={error} />}
+    </FormSheet>
+  );
+}
+
+/** For the till: it works offline, and adds a customer in place. Null is the walk-in customer. */
+export function CustomerPicker({ onPick, onClose }: { onPick(customer: Customer | null): void; onClose(): void }) {
+  const t = useText(customersText);
+  const [common, terms] = [useText(commonText), useText(termsText)];
+  const customers = useShopState((snapshot) => snapshot.customers);
+  const [search, setSearch] = useState('');
+  const [isAdding, setIsAdding] = useState(false);
+  const found = useMemo(() => searchCustomers(customers, search, { limit: SHOWN }), [customers, search]);
+  function pick(customer: Customer | null): void {
+    onPick(customer);
+    onClose();
+  }
+  const pickFirst = (): void => (!search ? pick(null) : found[0] ? pick(found[0]) : setIsAdding(true));
+  return (
+    <Sheet
+      visible
+      title={terms.customer}
+      scroll={false}
+      padded={false}
+      onClose={onClose}
+      footer={<Button variant="secondary" icon="plus" label={t.newCustomer} onPress={() => setIsAdding(true)} />}
+    >
+      <View style={styles.search}>
+        <SearchField
+          label={t.search}
+          autoFocus={useIsWide()}
+          value={search}
+          onChange={setSearch}
+          onSubmitEditing={pickFirst}
+        />
+      </View>
+      <ScrollView keyboardShouldPersistTaps="handled">
+        {!search && <ListRow icon="account-off-outline" title={terms.anonymous} onPress={() => pick(null)} />}
+        {found.map((customer) => (
+          <ListRow
+            key={customer.id}
+            title={customer.name}
+            subtitle={contactLine(customer)}
+            trailing={toCents(customer.balance) > 0 ? t.owes(formatMoney(customer.balance)) : undefined}
+            onPress={() => pick(customer)}
+          />
+        ))}
+        {search !== '' && found.length === 0 && (
+          <EmptyState icon="magnify" title={common.noMatches} message={terms.searchHelp} />
+        )}
+      </ScrollView>
+      {isAdding && <QuickCustomerSheet typed={search} onAdded={pick} onClose={() => setIsAdding(false)} />}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ search: { padding: spacing.lg } });

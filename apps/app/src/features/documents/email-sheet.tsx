@@ -1,0 +1,77 @@
+import { commands, type Document, type Email, emailInput, formatDateTime, queries } from '@pos/core';
+import { useRef } from 'react';
+import { useApiForm, useCall, useQuery, useShopState } from '@/data';
+import { termsText, useText } from '@/i18n';
+import { customersText } from '@/i18n/customers';
+import { documentsText } from '@/i18n/documents';
+import { newId } from '@/platform/ids';
+import { ListRow, Notice, Section, Sheet, StatusChip, TextField, type Tone } from '@/ui';
+
+const TONES: Record<Email['status'], Tone> = {
+  queued: 'info',
+  sent: 'success',
+  saved: 'warning',
+  failed: 'error',
+  undeliverable: 'error',
+};
+
+export function EmailSheet({ document, onClose }: { document: Document; onClose(): void }) {
+  const t = useText(documentsText);
+  const [terms, { emailInvalid }] = [useText(termsText), useText(customersText)];
+  const call = useCall();
+  const customer = useShopState(({ customers }) => customers.get(document.customerId ?? ''));
+  const isOnServer = document.number !== null;
+  const emails = useQuery(queries.listEmails, isOnServer ? { id: document.id } : null).data?.items ?? [];
+  // Kept until the server answers, so that sending again after a lost reply sends one message.
+  const attempt = useRef({ id: '', to: '' });
+  const { form, control, submit, saving, error } = useApiForm({
+    schema: emailInput,
+    defaultValues: { to: customer?.email ?? '' },
+    toInput({ to }) {
+      if (!attempt.current.id || attempt.current.to !== to) attempt.current = { id: newId(), to };
+      return { ...attempt.current, documentId: document.id };
+    },
+    async submit(input) {
+      await call(commands.emailDocument, input);
+      attempt.current.id = '';
+    },
+  });
+  function retry({ to }: Email): void {
+    form.setValue('to', to);
+    submit();
+  }
+  return (
+    <Sheet
+      visible
+      title={t.sendEmail}
+      onClose={onClose}
+      primaryAction={{ label: t.send, icon: 'send-outline', disabled: !isOnServer, loading: saving, onPress: submit }}
+    >
+      {!isOnServer && <Notice tone="warning" message={t.emailNeedsServer} />}
+      <TextField
+        control={control}
+        name="to"
+        kind="email"
+        autoComplete="off"
+        label={terms.email}
+        helper={customer?.emailInvalid ? emailInvalid : undefined}
+        onSubmitEditing={submit}
+      />
+      {error && <Notice tone="error" title={t.emails.failed} message={error} />}
+      {emails.length > 0 && (
+        <Section padded={false}>
+          {emails.map((email) => (
+            <ListRow
+              key={email.id}
+              title={email.to}
+              subtitle={formatDateTime(email.requestedAt)}
+              trailing={<StatusChip tone={TONES[email.status]} label={t.emails[email.status]} />}
+              onPress={email.status === 'failed' ? () => retry(email) : undefined}
+            />
+          ))}
+        </Section>
+      )}
+      {emails[0]?.status === 'saved' && <Notice tone="info" message={t.savedHelp} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,2 @@
+export { DocumentListScreen } from './document-list-screen';
+export { ReceiptScreen } from './receipt-screen';

@@ -1,0 +1,3 @@
+export { CategoriesScreen, useCategoryOptions } from './categories';
+export { ProductListScreen } from './product-list-screen';
+export { ProductScreen } from './product-screen';

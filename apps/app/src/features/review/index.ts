@@ -1,0 +1,2 @@
+export { ReviewNotices } from './review-notices';
+export { ReviewScreen } from './review-screen';

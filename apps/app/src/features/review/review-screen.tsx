@@ -1,0 +1,69 @@
+import { formatDateTime, formatMoney, queries, type ReviewFlag } from '@pos/core';
+import { useState } from 'react';
+import { Pending, usePagedQuery } from '@/data';
+import { termsText, useText } from '@/i18n';
+import { reviewText } from '@/i18n/review';
+import { DataList, EmptyState, Screen, StatusChip, Tabs } from '@/ui';
+import { FlagSheet } from './flag-sheet';
+import { operationOf, reasonOf } from './wording';
+
+const STATUSES = ['open', 'resolved'] as const;
+
+export function ReviewScreen() {
+  const t = useText(reviewText);
+  const terms = useText(termsText);
+  const [status, setStatus] = useState<(typeof STATUSES)[number]>('open');
+  const [opened, setOpened] = useState<ReviewFlag>();
+  const { items, isLoading, error, retry, loadMore, loadingMore } = usePagedQuery(queries.listReviewFlags, { status });
+  const reasons = ({ problems }: ReviewFlag): string => [...new Set(problems.map(reasonOf))].join('. ');
+  const total = ({ document, parked }: ReviewFlag): string | undefined =>
+    document && !parked ? formatMoney(document.total) : undefined;
+  const chip = ({ parked, needsBuyer }: ReviewFlag) =>
+    status === 'open' && (
+      <StatusChip
+        tone={parked || needsBuyer ? 'error' : 'warning'}
+        label={parked ? t.parked : needsBuyer ? t.needsBuyer : t.applied}
+      />
+    );
+  const filters = STATUSES.map((value) => ({ value, label: t.filters[value] }));
+  return (
+    <Screen
+      title={t.title}
+      subtitle={t.about}
+      back="/"
+      scroll={false}
+      toolbar={<Tabs label={terms.status} options={filters} value={status} onChange={setStatus} />}
+    >
+      <DataList
+        label={t.title}
+        items={items}
+        keyOf={({ id }) => id}
+        onPress={setOpened}
+        onEndReached={loadMore}
+        loadingMore={loadingMore}
+        columns={[
+          { title: t.operation, cell: operationOf },
+          { title: t.reason, flex: 3, cell: reasons },
+          { title: t.person, cell: ({ authorName }) => authorName },
+          { title: terms.date, width: 170, cell: ({ completedAt }) => formatDateTime(completedAt) },
+          { title: terms.status, cell: chip },
+          { title: terms.total, numeric: true, cell: total },
+        ]}
+        row={(flag) => ({
+          title: `${operationOf(flag)} · ${flag.authorName}`,
+          subtitle: reasons(flag),
+          value: total(flag),
+          trailing: chip(flag),
+        })}
+        empty={
+          isLoading || error ? (
+            <Pending error={error} onRetry={retry} />
+          ) : (
+            <EmptyState icon="flag-outline" tone="success" title={t.none} message={t.noneHelp} />
+          )
+        }
+      />
+      {opened && <FlagSheet flag={opened} onClose={() => setOpened(undefined)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,74 @@
+import { Camera, CameraView } from 'expo-camera';
+import { useEffect, useRef, useState } from 'react';
+import { AppState, StyleSheet } from 'react-native';
+import { useText } from '@/i18n';
+import { scannerText } from '@/i18n/scanner';
+import { CAMERA_NEEDS_HTTPS, openCameraSettings, prepareCamera } from '@/platform/camera';
+import { LoadingState, Notice, sizes, Text } from '@/ui';
+
+/** The camera reports a code again and again while it is in view; it counts anew only after being out of it this long. */
+const OUT_OF_VIEW_MS = 2000;
+const SETTINGS: React.ComponentProps<typeof CameraView>['barcodeScannerSettings'] = {
+  barcodeTypes: ['ean13', 'ean8', 'upc_a', 'upc_e', 'code128', 'code39'],
+};
+
+type State = 'asking' | 'ready' | 'denied' | 'failed';
+
+export function CameraPane({ onCode }: { onCode: (code: string) => void }) {
+  const t = useText(scannerText);
+  const [state, setState] = useState<State>('asking');
+  const [explainsSettings, setExplainsSettings] = useState(false);
+  const lastSeen = useRef({ code: '', at: 0 });
+
+  useEffect(() => {
+    if (CAMERA_NEEDS_HTTPS) return;
+    Promise.all([Camera.requestCameraPermissionsAsync(), prepareCamera()]).then(
+      ([{ granted }]) => setState(granted ? 'ready' : 'denied'),
+      () => setState('failed'),
+    );
+    const onReturn = AppState.addEventListener('change', async () => {
+      if ((await Camera.getCameraPermissionsAsync()).granted) setState('ready');
+    });
+    return () => onReturn.remove();
+  }, []);
+
+  function onScanned({ data: code }: { data: string }): void {
+    const isNew = code !== lastSeen.current.code || Date.now() - lastSeen.current.at > OUT_OF_VIEW_MS;
+    lastSeen.current = { code, at: Date.now() };
+    if (isNew) onCode(code);
+  }
+
+  if (CAMERA_NEEDS_HTTPS) return <Notice tone="warning" message={t.needsHttps} />;
+  if (state === 'asking') return <LoadingState />;
+  if (state === 'failed') return <Notice tone="warning" message={t.failed} />;
+  if (state === 'denied') {
+    const openSettings = async (): Promise<void> => setExplainsSettings(!(await openCameraSettings()));
+    return (
+      <>
+        <Notice
+          tone="warning"
+          icon="camera-off-outline"
+          title={t.denied}
+          message={t.deniedHelp}
+          action={{ label: t.settings, onPress: openSettings }}
+        />
+        {explainsSettings && <Notice tone="info" message={t.browserSettings} />}
+      </>
+    );
+  }
+  return (
+    <>
+      <CameraView
+        style={styles.camera}
+        barcodeScannerSettings={SETTINGS}
+        onBarcodeScanned={onScanned}
+        onMountError={() => setState('failed')}
+      />
+      <Text variant="secondary" align="center">
+        {t.aim}
+      </Text>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ camera: { height: 240, borderRadius: sizes.radius, overflow: 'hidden' } });

@@ -1,0 +1,1 @@
+export { ScannerSheet } from './scanner-sheet';

@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { leaveBusiness, useCan, useShopState, useWorkplace } from '@/data';
+import { setLanguage, termsText, useLanguage, useText } from '@/i18n';
+import { sessionText } from '@/i18n/session';
+import { shellText } from '@/i18n/shell';
+import { shiftsText } from '@/i18n/shifts';
+import { ListRow, Screen, Section, SegmentedInput, Text } from '@/ui';
+import { PinSheet } from '../shifts';
+import { SignOutButton } from './sign-out-button';
+
+export function AccountScreen() {
+  const t = useText(sessionText);
+  const { roles } = useText(termsText);
+  const { session, membership } = useWorkplace();
+  const { changePin, choosePin } = useText(shiftsText);
+  const usesPin = useCan('till.use');
+  const [isChangingPin, setIsChangingPin] = useState(false);
+  const languages = (['es', 'en'] as const).map((value) => ({ value, label: t.languages[value] }));
+  return (
+    <Screen title={useText(shellText).account} back="/" width="form">
+      <Section padded={false}>
+        <ListRow icon="account-outline" title={session.user.name} subtitle={session.user.email} />
+        <ListRow icon="storefront-outline" title={membership.name} subtitle={roles[membership.role]} />
+        {session.businesses.length > 1 && (
+          <ListRow icon="swap-horizontal" title={t.switchBusiness} onPress={leaveBusiness} />
+        )}
+        {usesPin && (
+          <ListRow
+            icon="dialpad"
+            title={membership.hasPin ? changePin : choosePin}
+            onPress={() => setIsChangingPin(true)}
+          />
+        )}
+      </Section>
+      {isChangingPin && <PinSheet onClose={() => setIsChangingPin(false)} />}
+      <Section>
+        <SegmentedInput label={t.language} options={languages} value={useLanguage()} onChange={setLanguage} />
+      </Section>
+      <SignOutButton unsentCount={useShopState(({ status }) => status.unsentCount)} />
+      <Text variant="secondary">{t.notGovernment}</Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLanguage, useText } from '@/i18n';
+import { sessionText } from '@/i18n/session';
+import { usePageTitle } from '@/platform/page';
+import { Column, Logo, Row, sizes, spacing, Text, useAppTheme, useIsWide } from '@/ui';
+
+/** The frame of the screens that come before the shop. */
+export function Entrance({ title, roomy, children }: { title: string; roomy?: boolean; children: ReactNode }) {
+  const t = useText(sessionText);
+  const { colors } = useAppTheme();
+  const isWide = useIsWide();
+  const insets = useSafeAreaInsets();
+  usePageTitle(title, useLanguage());
+  const brand = (
+    <Column
+      gap="md"
+      style={[
+        isWide ? styles.side : styles.top,
+        { backgroundColor: colors.chrome, paddingTop: insets.top + spacing.xxl },
+      ]}
+    >
+      <Row gap="md">
+        <Logo size={isWide ? 56 : 44} />
+        <Text variant={isWide ? 'display' : 'title'} color="onChrome">
+          {t.appName}
+        </Text>
+      </Row>
+      <Text variant={isWide ? 'heading' : 'body'} color="onChrome">
+        {t.tagline}
+      </Text>
+    </Column>
+  );
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.page, { backgroundColor: colors.background }]}>
+      {isWide && brand}
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.grow, { paddingBottom: insets.bottom }]}
+      >
+        {!isWide && brand}
+        <View role="main" style={[styles.grow, isWide && styles.centred]}>
+          <Column style={[styles.form, roomy && { maxWidth: sizes.form }]}>
+            <Text variant="title" role="heading">
+              {title}
+            </Text>
+            {children}
+          </Column>
+        </View>
+        <Text variant="secondary" align="center" style={styles.small}>
+          {t.notGovernment}
+        </Text>
+      </ScrollView>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, flexDirection: 'row' },
+  side: { width: '36%', justifyContent: 'center', padding: 56 },
+  top: { padding: spacing.xl },
+  grow: { flexGrow: 1 },
+  centred: { justifyContent: 'center' },
+  form: { width: '100%', maxWidth: 440, alignSelf: 'center', padding: spacing.xl },
+  small: { padding: spacing.lg },
+});

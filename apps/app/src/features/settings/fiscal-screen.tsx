@@ -1,0 +1,50 @@
+import { commands, dayOf, formatDay, pickSequence, SALE_ECF_TYPES } from '@pos/core';
+import { useBusiness, useCall, useShop, useShopState, useTask } from '@/data';
+import { useText } from '@/i18n';
+import { settingsText } from '@/i18n/settings';
+import { Button, confirm, Notice, Screen, Section } from '@/ui';
+import { CertificateSection } from './certificate-section';
+import { RangesSection } from './ranges-section';
+
+function AuthorizationSection() {
+  const t = useText(settingsText);
+  const [{ certStatus, authorizedAt }, call, task, shop] = [useBusiness(), useCall(), useTask(), useShop()];
+  const sequences = useShopState((snapshot) => snapshot.sequences).values();
+  const missing = SALE_ECF_TYPES.filter((type) => 'blocked' in pickSequence(sequences, type, dayOf(shop.now())));
+  async function authorize(): Promise<void> {
+    if (await confirm({ title: t.authorize, message: t.authorizeQuestion, confirmLabel: t.authorize })) {
+      await task.run(() => call(commands.recordAuthorization, {}));
+    }
+  }
+  return (
+    <Section title={t.authorization} description={authorizedAt ? undefined : t.authorizationHelp} gap="md">
+      {authorizedAt && <Notice tone="success" message={t.authorizedSince(formatDay(dayOf(authorizedAt)))} />}
+      {certStatus !== 'none' && missing.length > 0 && (
+        <Notice tone="warning" message={t.rangesMissing(missing.join(', '))} />
+      )}
+      {task.error && <Notice tone="error" message={task.error} />}
+      {!authorizedAt && (
+        <Button
+          icon="check-decagram-outline"
+          label={t.authorize}
+          disabled={certStatus === 'none'}
+          loading={task.isRunning}
+          onPress={authorize}
+        />
+      )}
+    </Section>
+  );
+}
+
+export function FiscalScreen() {
+  const t = useText(settingsText);
+  const { certStatus, simulated } = useBusiness();
+  return (
+    <Screen title={t.fiscal} subtitle={t.certStatuses[certStatus]} back="/settings" width="form">
+      {simulated && <Notice tone="info" icon="flask-outline" message={t.simulated} />}
+      <CertificateSection />
+      <RangesSection />
+      <AuthorizationSection />
+    </Screen>
+  );
+}

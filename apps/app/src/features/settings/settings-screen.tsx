@@ -1,0 +1,36 @@
+import { router } from 'expo-router';
+import { useBusiness } from '@/data';
+import { useText } from '@/i18n';
+import { reviewText } from '@/i18n/review';
+import { settingsText } from '@/i18n/settings';
+import { shellText } from '@/i18n/shell';
+import { ListRow, Screen, Section } from '@/ui';
+
+export function SettingsScreen() {
+  const t = useText(settingsText);
+  const review = useText(reviewText);
+  return (
+    <Screen title={useText(shellText).places.settings} back="/" width="form">
+      <Section padded={false}>
+        <ListRow
+          icon="storefront-outline"
+          title={t.business}
+          subtitle={t.businessAbout}
+          onPress={() => router.push('/settings/business')}
+        />
+        <ListRow
+          icon="file-certificate-outline"
+          title={t.fiscal}
+          subtitle={t.certStatuses[useBusiness().certStatus]}
+          onPress={() => router.push('/settings/fiscal')}
+        />
+        <ListRow
+          icon="flag-outline"
+          title={review.title}
+          subtitle={review.about}
+          onPress={() => router.push('/review')}
+        />
+      </Section>
+    </Screen>
+  );
+}

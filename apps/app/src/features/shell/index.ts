@@ -1,0 +1,4 @@
+export { DeviceNotices } from './device-notices';
+export { useLockTill } from './lock';
+export { type Place, usePlaces } from './places';
+export { ShopLayout } from './shop-layout';

@@ -1,0 +1,84 @@
+import { commands, Refused } from '@pos/core';
+import { Unreachable } from '@pos/sync';
+import { createContext, useContext, useState } from 'react';
+import { z } from 'zod';
+import {
+  checkPinOffline,
+  readStored,
+  rememberPin,
+  tryToStore,
+  useApiForm,
+  useCall,
+  useIsOnline,
+  useOwnerKey,
+  useShopState,
+  useWorkplace,
+} from '@/data';
+import { termsText, useText } from '@/i18n';
+import { shellText } from '@/i18n/shell';
+import { preferences } from '@/platform/preferences';
+import { Button, Notice, Text, TextField } from '@/ui';
+import { Entrance, SignOutButton } from '../session';
+
+export const LockContext = createContext<() => void>(() => {});
+
+/** Hides the whole app until its person types their PIN. */
+export const useLockTill = (): (() => void) => useContext(LockContext);
+
+/** The lock outlives a reload or a restart. */
+export function useLockState(): [isLocked: boolean, setLocked: (isLocked: boolean) => void] {
+  const key = `locked/${useOwnerKey()}`;
+  const [isLocked, setIsLocked] = useState(() => readStored(preferences, key, z.boolean()) ?? false);
+  const setLocked = (next: boolean): void => {
+    tryToStore(preferences, key, next);
+    setIsLocked(next);
+  };
+  return [isLocked, setLocked];
+}
+
+export function LockScreen({ onUnlock }: { onUnlock: () => void }) {
+  const t = useText(shellText);
+  const { session } = useWorkplace();
+  const [call, owner, isOnline] = [useCall(), useOwnerKey(), useIsOnline()];
+
+  async function serverAccepts(pin: string): Promise<boolean> {
+    try {
+      await call(commands.checkPin, { pin });
+    } catch (error) {
+      if (error instanceof Unreachable) return false;
+      throw error;
+    }
+    await rememberPin(owner, pin);
+    return true;
+  }
+
+  const { control, submit, saving, error } = useApiForm({
+    schema: commands.checkPin.input,
+    defaultValues: { pin: '' },
+    toInput: (values) => values,
+    async submit({ pin }) {
+      const refusal = isOnline && (await serverAccepts(pin)) ? null : await checkPinOffline(owner, pin);
+      if (refusal) throw new Refused(refusal);
+      onUnlock();
+    },
+  });
+  return (
+    <Entrance title={t.locked}>
+      <Text color="onSurfaceVariant">{session.user.name}</Text>
+      <TextField
+        control={control}
+        name="pin"
+        kind="pin"
+        size="large"
+        maxLength={6}
+        autoFocus
+        selectTextOnFocus
+        label={useText(termsText).pin}
+        onSubmitEditing={submit}
+      />
+      {error && <Notice tone="error" message={error} />}
+      <Button size="large" icon="lock-open-outline" label={t.unlock} loading={saving} onPress={submit} />
+      <SignOutButton unsentCount={useShopState(({ status }) => status.unsentCount)} />
+    </Entrance>
+  );
+}

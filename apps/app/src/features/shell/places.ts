@@ -1,0 +1,22 @@
+import { can, type Permission } from '@pos/core';
+import { useShopState } from '@/data';
+import type { IconName } from '@/ui';
+
+const PLACES = [
+  { name: 'till', icon: 'cash-register', permission: 'till.use' },
+  { name: 'documents', icon: 'file-document-outline', permission: 'documents.browse' },
+  { name: 'customers', icon: 'account-multiple-outline', permission: 'customers.write' },
+  // A cashier sees products at the till, and has no need of their list.
+  { name: 'products', icon: 'package-variant-closed', permission: 'documents.browse' },
+  { name: 'shifts', icon: 'cash-clock', permission: 'shifts.readAll' },
+  { name: 'reports', icon: 'chart-bar', permission: 'reports.read' },
+  { name: 'settings', icon: 'cog-outline', permission: 'business.manage' },
+] as const satisfies { name: string; icon: IconName; permission: Permission }[];
+
+export type Place = (typeof PLACES)[number];
+
+/** Where the person's role can go: Home's tiles, and the rail. Each is at `/name`. */
+export function usePlaces(): Place[] {
+  const role = useShopState((snapshot) => snapshot.role);
+  return PLACES.filter(({ permission }) => role && can(role, permission));
+}

@@ -1,0 +1,46 @@
+import { router, Stack, usePathname } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import { useText } from '@/i18n';
+import { shellText } from '@/i18n/shell';
+import { type IconName, NavigationRail, type RailItem, ScreenStatus, useIsWide } from '@/ui';
+import { ConnectionBadge, ConnectionStrip } from './connection-status';
+import { LockContext, LockScreen, useLockState } from './lock';
+import { usePlaces } from './places';
+
+const STATUS = { badge: <ConnectionBadge />, strip: <ConnectionStrip /> };
+
+function Rail() {
+  const t = useText(shellText);
+  const section = usePathname().split('/')[1];
+  const item = (name: string, label: string, icon: IconName): RailItem => ({
+    label,
+    icon,
+    active: section === name,
+    onPress: () => router.dismissTo(`/${name}`),
+  });
+  const places = usePlaces().map(({ name, icon }) => item(name, t.places[name], icon));
+  return (
+    <NavigationRail
+      items={[item('', t.home, 'home-outline'), ...places]}
+      footerItems={[item('account', t.account, 'account-circle-outline')]}
+    />
+  );
+}
+
+export function ShopFrame() {
+  const isWide = useIsWide();
+  const [isLocked, setLocked] = useLockState();
+  if (isLocked) return <LockScreen onUnlock={() => setLocked(false)} />;
+  return (
+    <LockContext value={() => setLocked(true)}>
+      <ScreenStatus value={STATUS}>
+        <View style={styles.frame}>
+          {isWide && <Rail />}
+          <Stack screenOptions={{ headerShown: false }} />
+        </View>
+      </ScreenStatus>
+    </LockContext>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { flex: 1, flexDirection: 'row' } });

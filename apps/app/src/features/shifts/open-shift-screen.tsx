@@ -1,0 +1,74 @@
+import { normalizeTypedNumber, openShiftInput } from '@pos/core';
+import { useState } from 'react';
+import { completed, rememberPin, useApiForm, useOwnerKey, useShop, useShopState, useWorkplace } from '@/data';
+import { termsText, useText } from '@/i18n';
+import { shiftsText } from '@/i18n/shifts';
+import { newId } from '@/platform/ids';
+import { Button, Notice, Screen, Section, SelectField, TextField } from '@/ui';
+import { DenominationCount } from './denomination-count';
+import { PinSheet } from './pin-sheet';
+
+export function OpenShiftScreen() {
+  const t = useText(shiftsText);
+  const terms = useText(termsText);
+  const [shop, owner, { membership, session }] = [useShop(), useOwnerKey(), useWorkplace()];
+  const registers = useShopState((snapshot) => snapshot.registers).values();
+  const [id] = useState(newId);
+  const [isChoosingPin, setIsChoosingPin] = useState(!membership.hasPin);
+  const { form, control, submit, saving, error } = useApiForm({
+    schema: openShiftInput,
+    defaultValues: { registerId: registers.length === 1 ? (registers[0]?.id ?? '') : '', openingCash: '', pin: '' },
+    toInput: (values) => ({ ...values, id, openingCash: normalizeTypedNumber(values.openingCash) }),
+    async submit(input, { pin }) {
+      if (completed(await shop.openShift(input)).outcome === 'done') await rememberPin(owner, pin);
+    },
+  });
+  return (
+    <Screen
+      title={t.open}
+      subtitle={session.user.name}
+      back="/"
+      width="form"
+      primaryAction={{ label: t.open, loading: saving, onPress: submit }}
+    >
+      <Section>
+        <SelectField
+          control={control}
+          name="registerId"
+          label={t.register}
+          options={registers.map((register) => ({ value: register.id, label: register.name }))}
+        />
+        <TextField
+          control={control}
+          name="openingCash"
+          kind="amount"
+          size="large"
+          label={t.openingCash}
+          helper={t.openingHelp}
+          onSubmitEditing={() => form.setFocus('pin')}
+          trailing={
+            <DenominationCount onCounted={(amount) => form.setValue('openingCash', amount, { shouldValidate: true })} />
+          }
+        />
+        <TextField
+          control={control}
+          name="pin"
+          kind="pin"
+          size="large"
+          maxLength={6}
+          label={terms.pin}
+          onSubmitEditing={submit}
+        />
+        {error && <Notice tone="error" message={error} />}
+        <Button
+          variant="text"
+          label={membership.hasPin ? t.forgotPin : t.choosePin}
+          onPress={() => setIsChoosingPin(true)}
+        />
+      </Section>
+      {isChoosingPin && (
+        <PinSheet onSaved={(pin) => form.setValue('pin', pin)} onClose={() => setIsChoosingPin(false)} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,129 @@
+import { formatMoney, formatTaxId, SALE_ECF_TYPES } from '@pos/core';
+import { useRef } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useBusiness } from '@/data';
+import { refusalText, termsText, useText } from '@/i18n';
+import { tillText } from '@/i18n/till';
+import {
+  Button,
+  Column,
+  Divider,
+  EmptyState,
+  ListRow,
+  Notice,
+  Row,
+  Segmented,
+  SummaryRow,
+  SwitchInput,
+  spacing,
+} from '@/ui';
+import type { Bill } from './bill';
+import { CartLines } from './cart-lines';
+import { useCart, useCartStore } from './cart-store';
+
+export type CartAction = 'customer' | 'discount' | 'park' | 'clear' | { line: number };
+
+export function Totals({ bill }: { bill: Bill }) {
+  const t = useText(tillText);
+  const terms = useText(termsText);
+  const detail = bill.discounts > 0 ? t.discountsIncluded(formatMoney(bill.discounts)) : undefined;
+  return (
+    <Column gap="xs">
+      <SummaryRow label={terms.subtotal} detail={detail} value={formatMoney(bill.subtotal)} />
+      <SummaryRow label={terms.itbis} value={formatMoney(bill.taxAmount)} />
+      {bill.tip > 0 && <SummaryRow label={terms.tip} value={formatMoney(bill.tip)} />}
+      <SummaryRow emphasis="total" label={terms.total} value={formatMoney(bill.total)} />
+    </Column>
+  );
+}
+
+/** The same beside the grid and in the phone's sheet. */
+export function CartContents({ bill, onAction }: { bill: Bill; onAction(action: CartAction): void }) {
+  const t = useText(tillText);
+  const terms = useText(termsText);
+  const store = useCartStore();
+  const { legalTip } = useBusiness();
+  const [ecfType, waivesTip] = [useCart((cart) => cart.ecfType), useCart((cart) => cart.waivesTip)];
+  const scroller = useRef<ScrollView>(null);
+  const shown = useRef(0);
+  const { customer, lines, objection } = bill;
+  const isEmpty = lines.length === 0;
+  const types = [...SALE_ECF_TYPES].reverse().map((value) => ({ value, label: `${terms.ecfTypes[value]} ${value}` }));
+  function followNewLine(): void {
+    if (lines.length > shown.current) scroller.current?.scrollToEnd({ animated: false });
+    shown.current = lines.length;
+  }
+  return (
+    <>
+      <ListRow
+        icon="account-outline"
+        title={customer?.name ?? terms.anonymous}
+        subtitle={customer ? formatTaxId(customer.taxId ?? '') : t.chooseCustomer}
+        onPress={() => onAction('customer')}
+      />
+      <Column style={styles.type}>
+        <Segmented
+          label={t.receiptType}
+          options={types}
+          value={ecfType}
+          onChange={(next) => store.setState({ ecfType: next })}
+        />
+      </Column>
+      <Divider />
+      <ScrollView
+        ref={scroller}
+        style={styles.fill}
+        contentContainerStyle={styles.grow}
+        onContentSizeChange={followNewLine}
+      >
+        {isEmpty ? (
+          <EmptyState icon="cart-outline" title={t.emptyCart} message={t.emptyCartHelp} />
+        ) : (
+          <CartLines lines={lines} onEdit={(line) => onAction({ line })} />
+        )}
+      </ScrollView>
+      <Divider />
+      <Row wrap gap="xs" justify="space-around">
+        <Button
+          variant="text"
+          icon="tag-outline"
+          label={t.short.ticketDiscount}
+          accessibilityLabel={t.ticketDiscount}
+          disabled={isEmpty}
+          onPress={() => onAction('discount')}
+        />
+        <Button
+          variant="text"
+          icon="pause-circle-outline"
+          label={t.short.park}
+          accessibilityLabel={t.park}
+          disabled={isEmpty}
+          onPress={() => onAction('park')}
+        />
+        <Button
+          variant="text"
+          icon="cart-remove"
+          label={t.short.clear}
+          accessibilityLabel={t.clear}
+          disabled={isEmpty}
+          onPress={() => onAction('clear')}
+        />
+      </Row>
+      <Divider />
+      <Column gap="sm" style={styles.foot}>
+        {legalTip && (
+          <SwitchInput label={t.addTip} value={!waivesTip} onChange={(isOn) => store.setState({ waivesTip: !isOn })} />
+        )}
+        {objection && <Notice tone="warning" message={refusalText(objection)} />}
+        <Totals bill={bill} />
+      </Column>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  type: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  foot: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+});

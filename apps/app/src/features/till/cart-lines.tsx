@@ -1,0 +1,73 @@
+import { formatMoney, fromHundredths } from '@pos/core';
+import { StyleSheet, View } from 'react-native';
+import { useBusiness } from '@/data';
+import { termsText, useText } from '@/i18n';
+import { tillText } from '@/i18n/till';
+import { Amount, IconButton, Row, sizes, spacing, Text, Touchable, useAppTheme } from '@/ui';
+import type { BillLine } from './bill';
+import { byQuantity, changeLine } from './cart';
+import { useCartStore } from './cart-store';
+import { useRemovals } from './use-bill';
+
+function Line({ billed, onEdit }: { billed: BillLine; onEdit(): void }) {
+  const t = useText(tillText);
+  const { units } = useText(termsText);
+  const { colors } = useAppTheme();
+  const [store, { removeLine }, { allowNegativeStock }] = [useCartStore(), useRemovals(), useBusiness()];
+  const { line, product, qty, unitPrice, discount, value, shortOf } = billed;
+  const setQuantity = (next: number): void =>
+    store.change((cart) => changeLine(cart, line.key, { measure: byQuantity(next) }));
+  const isLast = qty <= 100;
+  return (
+    <Row role="listitem" gap="xs" style={[styles.line, { borderColor: colors.outlineVariant }]}>
+      <Touchable aria-label={t.editLine(product.name)} onPress={onEdit} style={styles.words}>
+        <Text variant="strong" numberOfLines={2}>
+          {product.name}
+        </Text>
+        <Row wrap gap="xs" justify="space-between">
+          <Text variant="secondary">
+            {product.unit === 'unit'
+              ? formatMoney(unitPrice)
+              : `${formatMoney(unitPrice)} / ${units[product.unit].toLowerCase()}`}
+          </Text>
+          <Amount variant="strong">{formatMoney(value)}</Amount>
+        </Row>
+        {discount > 0 && (
+          <Text variant="secondary" color="success">
+            {t.lineDiscount(formatMoney(discount))}
+          </Text>
+        )}
+        {shortOf !== undefined && allowNegativeStock && (
+          <Text variant="secondary" color="warning">
+            {t.shortStock(shortOf)}
+          </Text>
+        )}
+      </Touchable>
+      <IconButton
+        icon={isLast ? 'trash-can-outline' : 'minus'}
+        label={t.less(product.name)}
+        onPress={() => (isLast ? removeLine(billed) : setQuantity(qty - 100))}
+      />
+      <Amount variant="heading" align="center" style={styles.qty}>
+        {fromHundredths(qty)}
+      </Amount>
+      <IconButton icon="plus" label={t.more(product.name)} onPress={() => setQuantity(qty + 100)} />
+    </Row>
+  );
+}
+
+export function CartLines({ lines, onEdit }: { lines: BillLine[]; onEdit(key: number): void }) {
+  return (
+    <View role="list" aria-label={useText(tillText).cart}>
+      {lines.map((billed) => (
+        <Line key={billed.line.key} billed={billed} onEdit={() => onEdit(billed.line.key)} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { borderBottomWidth: sizes.rule, paddingRight: spacing.xs },
+  words: { flex: 1, paddingLeft: spacing.lg, paddingRight: spacing.sm, paddingVertical: spacing.sm },
+  qty: { minWidth: 24 },
+});

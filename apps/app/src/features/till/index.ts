@@ -1,0 +1,2 @@
+export { PaymentScreen } from './payment-screen';
+export { TillScreen } from './till-screen';

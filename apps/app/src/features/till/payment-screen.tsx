@@ -1,0 +1,213 @@
+import {
+  formatMoney,
+  fromCents,
+  PAYMENT_METHODS,
+  type PaymentMethod,
+  roundToPeso,
+  settleTenders,
+  toCents,
+} from '@pos/core';
+import { Redirect, router } from 'expo-router';
+import { useRef, useState } from 'react';
+import { type TextInput as NativeInput, StyleSheet, View } from 'react-native';
+import { completed, useBusiness, useShop, useTask } from '@/data';
+import { commonText, fieldErrorText, refusalText, termsText, useText } from '@/i18n';
+import { tillText } from '@/i18n/till';
+import { ScannerCatcher, useHotkeys } from '@/platform/keyboard';
+import {
+  Amount,
+  Button,
+  Column,
+  goBack,
+  IconButton,
+  Notice,
+  Row,
+  Screen,
+  Section,
+  SummaryRow,
+  Text,
+  TextInput,
+  toast,
+} from '@/ui';
+import { CustomerPicker } from '../customers';
+import { ApprovalSheet } from './approval-sheet';
+import { useCartStore } from './cart-store';
+import { CreditCustomer, MethodPicker, QuickCash } from './tender-inputs';
+import { exactAmount, judgeTenders, type TillTender } from './tendering';
+import { readTyped } from './typed';
+import { useBill } from './use-bill';
+
+interface Entry {
+  method: PaymentMethod;
+  /** Null until the cashier types: the amount then follows what is still due. */
+  typed: string | null;
+  reference: string;
+}
+
+const entryOf = (method: PaymentMethod): Entry => ({ method, typed: null, reference: '' });
+
+export function PaymentScreen() {
+  const t = useText(tillText);
+  const [common, terms] = [useText(commonText), useText(termsText)];
+  const [shop, store, task, { roundChange }] = [useShop(), useCartStore(), useTask(), useBusiness()];
+  const liveBill = useBill();
+  // While it is being charged, the sale's own stock and debt must not count against it on this screen.
+  const [chargedBill, setChargedBill] = useState<typeof liveBill | null>(null);
+  const bill = chargedBill ?? liveBill;
+  const [added, setAdded] = useState<TillTender[]>([]);
+  const [entry, setEntry] = useState(entryOf('cash'));
+  const [sheet, setSheet] = useState<'customer' | 'approval' | null>(null);
+  const amountField = useRef<NativeInput>(null);
+
+  const { method, reference } = entry;
+  const exact = exactAmount(settleTenders(bill.total, added).missing, method, roundChange);
+  const text = entry.typed ?? fromCents(exact);
+  const { value: amount, problem } = readTyped(text || '0', 'amount');
+  const tenders = amount ? [...added, { method, amount, reference }] : added;
+  const { missing, change, objection: tenderObjection } = judgeTenders(bill.total, tenders, bill.customer);
+  const objection = bill.objection ?? tenderObjection;
+  const canGoOn = !problem && !objection && (missing === 0 || Boolean(amount));
+
+  async function sell(): Promise<void> {
+    const { ecfType } = store.getState();
+    const payments = tenders.map((tender) => ({ ...tender, amount: fromCents(tender.amount) }));
+    const shiftId = shop.getSnapshot().openShift?.id;
+    setChargedBill(bill);
+    try {
+      const { document } = completed(
+        await shop.sell({
+          ...bill.input,
+          id: store.saleId(),
+          ecfType,
+          shiftId,
+          customerId: bill.customer?.id,
+          payments,
+        }),
+      );
+      store.clear();
+      router.replace(`/documents/${document.id}?sold=${toCents(document.total) === bill.total ? '1' : 'earlier'}`);
+    } catch (error) {
+      setChargedBill(null);
+      throw error;
+    }
+  }
+  function goOn(): void {
+    if (!canGoOn) return;
+    if (missing === 0) return void task.run(sell);
+    setAdded(tenders);
+    setEntry(entryOf('cash'));
+    amountField.current?.blur();
+  }
+  const stepMethod = (step: number) => (): void => {
+    const index = PAYMENT_METHODS.indexOf(method) + step + PAYMENT_METHODS.length;
+    setEntry(entryOf(PAYMENT_METHODS[index % PAYMENT_METHODS.length] ?? 'cash'));
+    amountField.current?.blur();
+  };
+  const leave = (): void => void (task.isRunning || goBack('/till'));
+  useHotkeys({
+    Enter: goOn,
+    F2: goOn,
+    Escape: leave,
+    ArrowDown: stepMethod(1),
+    ArrowUp: stepMethod(-1),
+    F4: () => setSheet('customer'),
+    typing: () => amountField.current?.focus(),
+  });
+  if (bill.lines.length === 0) return <Redirect href="/till" />;
+
+  const given = roundChange ? roundToPeso(change) : change;
+  const approval =
+    objection?.code === 'discount_over_cap' ? { label: t.approve, onPress: () => setSheet('approval') } : undefined;
+  return (
+    <Screen
+      title={t.charge}
+      subtitle={`${bill.customer?.name ?? terms.anonymous} · ${terms.ecfTypes[store.getState().ecfType]}`}
+      back={leave}
+      width="form"
+      footer={
+        <>
+          {objection ? (
+            <Notice tone="warning" message={refusalText(objection)} action={approval} />
+          ) : (
+            task.error && <Notice tone="error" message={task.error} />
+          )}
+          <Row role="status" justify="space-between">
+            <View>
+              <Text variant="heading">{missing > 0 ? t.missing : terms.change}</Text>
+              {given !== change && <Text variant="secondary">{t.rounded(formatMoney(change))}</Text>}
+            </View>
+            <Amount variant="display" color={missing > 0 ? 'warning' : 'success'}>
+              {formatMoney(missing || given)}
+            </Amount>
+          </Row>
+          <Button
+            size="large"
+            label={missing > 0 ? t.addPayment : common.confirm}
+            disabled={!canGoOn}
+            loading={task.isRunning}
+            onPress={goOn}
+          />
+        </>
+      }
+    >
+      <ScannerCatcher onCode={() => toast(t.scanIgnored)} />
+      <Section gap="xs">
+        <Column gap="xs" accessible>
+          <Text variant="tableHead">{t.toPay}</Text>
+          <Amount variant="display" align="left">
+            {formatMoney(bill.total)}
+          </Amount>
+        </Column>
+        {added.map((tender, index) => (
+          // biome-ignore lint/suspicious/noArrayIndexKey: two tenders can be alike in everything but their place
+          <Row key={index}>
+            <View style={styles.fill}>
+              <SummaryRow
+                label={terms.methods[tender.method]}
+                detail={tender.reference}
+                value={formatMoney(tender.amount)}
+              />
+            </View>
+            <IconButton
+              icon="close"
+              label={t.removePayment(terms.methods[tender.method])}
+              onPress={() => setAdded(added.filter((other) => other !== tender))}
+            />
+          </Row>
+        ))}
+      </Section>
+      <MethodPicker value={method} onChange={(next) => setEntry(entryOf(next))} />
+      <TextInput
+        ref={amountField}
+        kind="amount"
+        size="large"
+        label={method === 'cash' ? t.received : terms.amount}
+        value={text}
+        error={problem ? fieldErrorText(problem) : undefined}
+        onChange={(typed) => setEntry({ ...entry, typed })}
+      />
+      {method === 'cash' && <QuickCash exact={exact} onPick={(typed) => setEntry({ ...entry, typed })} />}
+      {method === 'credit' && <CreditCustomer customer={bill.customer} onPress={() => setSheet('customer')} />}
+      {(method === 'card' || method === 'transfer') && (
+        <TextInput
+          kind="code"
+          maxLength={40}
+          label={t.reference}
+          value={reference}
+          onChange={(next) => setEntry({ ...entry, reference: next })}
+        />
+      )}
+      {sheet === 'customer' && (
+        <CustomerPicker
+          onPick={(customer) => store.setState({ customerId: customer?.id ?? null })}
+          onClose={() => setSheet(null)}
+        />
+      )}
+      {sheet === 'approval' && objection?.code === 'discount_over_cap' && (
+        <ApprovalSheet discount={objection.discount} onClose={() => setSheet(null)} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

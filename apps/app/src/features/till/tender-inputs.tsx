@@ -1,0 +1,103 @@
+import {
+  availableCredit,
+  type Cents,
+  formatMoney,
+  fromCents,
+  groupThousands,
+  PAYMENT_METHODS,
+  type PaymentMethod,
+  type SaleCustomer,
+  toCents,
+} from '@pos/core';
+import { StyleSheet } from 'react-native';
+import { termsText, useText } from '@/i18n';
+import { tillText } from '@/i18n/till';
+import { Button, Icon, type IconName, ListRow, Row, sizes, spacing, Text, Touchable, useAppTheme } from '@/ui';
+import { quickCash } from './tendering';
+
+const ICONS: Record<PaymentMethod, IconName> = {
+  cash: 'cash',
+  card: 'credit-card-outline',
+  transfer: 'bank-outline',
+  credit: 'notebook-outline',
+};
+
+export function MethodPicker({ value, onChange }: { value: PaymentMethod; onChange(method: PaymentMethod): void }) {
+  const { methods } = useText(termsText);
+  const { colors } = useAppTheme();
+  return (
+    <Row role="radiogroup" aria-label={useText(tillText).method} gap="xs">
+      {PAYMENT_METHODS.map((method) => {
+        const isChosen = method === value;
+        const look = {
+          backgroundColor: isChosen ? colors.primaryContainer : colors.surface,
+          borderColor: isChosen ? colors.primary : colors.outline,
+        };
+        const ink = isChosen ? 'onPrimaryContainer' : 'onSurfaceVariant';
+        return (
+          <Touchable
+            key={method}
+            role="radio"
+            aria-checked={isChosen}
+            onPress={() => onChange(method)}
+            style={[styles.method, look]}
+          >
+            <Icon name={ICONS[method]} color={ink} />
+            <Text variant="label" color={ink}>
+              {methods[method]}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}
+
+export function QuickCash({ exact, onPick }: { exact: Cents; onPick(text: string): void }) {
+  const t = useText(tillText);
+  const button = (cents: Cents, label: string) => (
+    <Button
+      key={cents}
+      variant="secondary"
+      label={label}
+      style={styles.grow}
+      onPress={() => onPick(fromCents(cents))}
+    />
+  );
+  return (
+    <Row wrap gap="xs">
+      {button(exact, t.exact)}
+      {quickCash(exact).map((cents) => button(cents, groupThousands(String(cents / 100))))}
+    </Row>
+  );
+}
+
+export function CreditCustomer({ customer, onPress }: { customer: SaleCustomer | undefined; onPress(): void }) {
+  const t = useText(tillText);
+  if (!customer)
+    return <Button variant="secondary" icon="account-outline" label={t.chooseCustomer} onPress={onPress} />;
+  const left = availableCredit(
+    customer.creditLimit === null ? null : toCents(customer.creditLimit),
+    toCents(customer.balance),
+  );
+  return (
+    <ListRow
+      icon="account-outline"
+      title={customer.name}
+      subtitle={left === null ? t.creditUnlimited : t.creditLeft(formatMoney(left))}
+      onPress={onPress}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  grow: { flexGrow: 1 },
+  method: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: 2,
+    padding: spacing.sm,
+    borderWidth: sizes.rule,
+    borderRadius: sizes.radius,
+  },
+});

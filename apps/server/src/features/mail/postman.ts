@@ -1,0 +1,95 @@
+import { type Document, formatDocumentNumber, formatMoney } from '@pos/core';
+import { pdfFileName } from '@pos/receipts';
+import { renderPdf } from '@pos/receipts/pdf';
+import { lockBusiness } from '../../db/business-lock';
+import type { ChangeFeed } from '../../db/change-feed';
+import type { Tx } from '../../db/database';
+import type { Row } from '../../db/tables';
+import type { Services } from '../../services';
+import { loadDocuments, publicLinkOf } from '../documents';
+import { messageIdOf } from './bounces';
+import { recordStatus } from './emails';
+import type { Mailer, Message } from './mailer';
+
+/** A message whose sender died is taken up again after this long. */
+const CLAIM_MS = 5 * 60_000;
+const SWEEP_MS = 60_000;
+
+/** The next message that is due, which no other process will take meanwhile. Null if another just has. */
+async function claimNext(tx: Tx, now: Date): Promise<Row<'emails'> | null | undefined> {
+  const due = tx.selectFrom('emails').selectAll().where('status', '=', 'queued').where('due_at', '<=', now);
+  const next = await due.orderBy('due_at').limit(1).executeTakeFirst();
+  if (!next) return undefined;
+  await lockBusiness(tx, next.business_id);
+  const claimed = await tx
+    .updateTable('emails')
+    .set({ due_at: new Date(now.getTime() + CLAIM_MS) })
+    .where('business_id', '=', next.business_id)
+    .where('id', '=', next.id)
+    .where('due_at', '<=', now)
+    .returningAll()
+    .executeTakeFirst();
+  return claimed ?? null;
+}
+
+async function compose(services: Services, email: Row<'emails'>, document: Document): Promise<Message> {
+  const shop = document.issuer.tradeName ?? document.issuer.legalName;
+  const name = document.encf ?? formatDocumentNumber(document.number ?? 0);
+  const link = publicLinkOf(document, services);
+  const lines = [
+    `Adjuntamos su recibo ${name} por ${formatMoney(document.total)}.`,
+    link && `También puede verlo en ${link}`,
+    `Gracias por su compra.\n${shop}`,
+  ];
+  return {
+    messageId: messageIdOf(services, email.business_id, email.id),
+    senderName: shop,
+    to: email.address,
+    subject: `Su recibo ${name} de ${shop}`,
+    text: lines.filter(Boolean).join('\n\n'),
+    attachment: {
+      filename: pdfFileName(document),
+      content: Buffer.from(await renderPdf(document, 'letter', { link })),
+    },
+  };
+}
+
+/** Sends queued e-mails until the returned function is called. A failure is shown to the person, who may send again. */
+export function startPostman(services: Services, mailer: Mailer, feed: ChangeFeed): () => Promise<void> {
+  const { db } = services;
+  let round = Promise.resolve();
+  let stopped = false;
+
+  async function deliver(email: Row<'emails'>): Promise<void> {
+    const [document] = await db.transaction(
+      (tx) => loadDocuments(tx, services, email.business_id, [email.document_id]),
+      'background',
+    );
+    if (!document) throw new Error(`Document ${email.document_id} is missing`);
+    const status = await mailer.send(await compose(services, email, document)).catch((error: unknown) => {
+      services.logError(error, 'sending an e-mail');
+      return 'failed' as const;
+    });
+    await db.transaction((tx) => recordStatus(tx, email.business_id, email.id, status), 'background');
+  }
+
+  async function deliverDue(): Promise<void> {
+    while (!stopped) {
+      const email = await db.transaction((tx) => claimNext(tx, services.now()), 'background');
+      if (email === undefined) return;
+      if (email) await deliver(email);
+    }
+  }
+
+  const wake = (): void => {
+    round = round.then(deliverDue).catch((error: unknown) => services.logError(error, 'the queue of e-mails'));
+  };
+  const sweeper = setInterval(wake, SWEEP_MS);
+  feed.on('mail', wake);
+  wake();
+  return () => {
+    stopped = true;
+    clearInterval(sweeper);
+    return round;
+  };
+}

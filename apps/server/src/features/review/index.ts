@@ -1,0 +1,2 @@
+export { listReviewFlags } from './list';
+export { resolveFlag } from './resolve';

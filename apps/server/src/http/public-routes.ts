@@ -1,0 +1,39 @@
+import { MAX_BODY_BYTES, publicPathOf, Refused } from '@pos/core';
+import { pdfFileName } from '@pos/receipts';
+import { renderPdf } from '@pos/receipts/pdf';
+import type { FastifyInstance } from 'fastify';
+import { findPublicDocument, MISSING_RECEIPT_PAGE, receiptPage } from '../features/documents';
+import { recordBounce } from '../features/mail';
+import type { Services } from '../services';
+
+interface ByLink {
+  Params: { businessId: string; token: string };
+}
+
+/** For customers and mail servers, which have no account: what they send is itself their credential. */
+export function addPublicRoutes(app: FastifyInstance, services: Services): void {
+  const receiptRoute = publicPathOf(':businessId', ':token');
+  app.get<ByLink>(receiptRoute, async ({ params }, reply) => {
+    const document = await findPublicDocument(services, params.businessId, params.token);
+    reply.type('text/html; charset=utf-8').status(document ? 200 : 404);
+    return document ? receiptPage(document) : MISSING_RECEIPT_PAGE;
+  });
+  app.get<ByLink>(`${receiptRoute}/pdf`, async ({ params }, reply) => {
+    const document = await findPublicDocument(services, params.businessId, params.token);
+    if (!document) throw new Refused({ code: 'not_found' });
+    reply.type('application/pdf').header('content-disposition', `attachment; filename="${pdfFileName(document)}"`);
+    return Buffer.from(await renderPdf(document, 'letter'));
+  });
+
+  void app.register(async (mail) => {
+    mail.removeAllContentTypeParsers();
+    mail.addContentTypeParser(
+      'message/rfc822',
+      { parseAs: 'buffer', bodyLimit: MAX_BODY_BYTES },
+      (_request, body, done) => done(null, body),
+    );
+    mail.post<{ Body: Buffer | undefined }>('/mail/bounces', async ({ body }) => ({
+      bounced: body !== undefined && (await recordBounce(services, body)),
+    }));
+  });
+}

@@ -1,0 +1,135 @@
+import { commands, queries } from '@pos/core';
+import { grantRole } from '../apps/server/src/features/accounts';
+import { button, createTestShop, dialog, expect, field, freeTextSale, main, PASSWORD, test } from './testing/fixtures';
+
+test('signing in names what is wrong, offers each business, and leaves nothing of one in the other', async ({ page, server, shop, shot }) => {
+  const other = await createTestShop(server, { legalName: 'Colmado La Luna SRL' });
+  await server.running.services.db.transaction((tx) => grantRole(tx, other.id, shop.admin.userId, 'seller'));
+  await shop.addProduct();
+  await page.goto('/');
+  async function enter(email, password) {
+    await field(page, 'Correo').fill(email);
+    await page.getByLabel('Contraseña', { exact: true }).fill(password);
+    await button(page, 'Entrar').click();
+  }
+  await enter('nadie@shop.test', PASSWORD);
+  await expect(page.getByRole('alert')).toContainText('No hay una cuenta de negocio con este correo');
+  await shot('sign-in');
+  await enter(shop.admin.email, 'otra');
+  await expect(page.getByRole('alert')).toContainText('La contraseña no es correcta');
+  await enter(shop.admin.email, PASSWORD);
+  await expect(button(page, /Colmado La Luna SRL.*Vendedor/)).toBeVisible();
+  await shot('business-picker');
+  await button(page, /Ferretería Prueba SRL.*Administrador/).click();
+  await button(main(page), /Productos/).click();
+  await expect(main(page)).toContainText('Cemento');
+
+  await page.goto('/account');
+  await shot('account');
+  await button(page, /Cambiar de negocio/).click();
+  await button(page, /Colmado La Luna/).click();
+  await expect(button(main(page), /Ajustes/)).toBeHidden();
+  await button(main(page), /Productos/).click();
+  await expect(main(page)).toContainText('Aún no hay productos');
+
+  await page.goto('/account');
+  await page.getByRole('radio', { name: 'English' }).click();
+  await button(page, 'Sign out').click();
+  await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
+  expect((await page.request.get('/api/session')).status()).toBe(401);
+});
+
+test('check 11: a cashier has no Reports tile, and the reports refuse a direct request', async ({ page, shop, signIn, shot }) => {
+  await signIn(shop.cashier);
+  await expect(main(page).getByRole('button')).toHaveText([/Punto de venta/]);
+  await expect(page.getByText('Reportes')).toHaveCount(0);
+  await shot('home-cashier');
+  await page.goto('/reports');
+  await expect(page.getByRole('heading', { name: 'Sin acceso' })).toBeVisible();
+  expect((await page.request.get(`/api/businesses/${shop.id}/reports/sales?month=2027-01`)).status()).toBe(403);
+});
+
+test('check 2: RNC 101000001 shows its error as typed and is not saved; a valid one is, with its terms', async ({ page, shop, signIn, shot }) => {
+  const product = await shop.addProduct();
+  await signIn(shop.seller, '/customers');
+  await button(page, 'Agregar cliente').click();
+  await field(page, 'Nombre').fill('Constructora del Este SRL');
+  const taxId = field(page, 'RNC o cédula');
+  await taxId.fill('10100000');
+  await expect(taxId).toHaveAttribute('aria-invalid', 'false');
+  await taxId.fill('101000001');
+  await expect(taxId).toHaveAttribute('aria-invalid', 'true');
+  await button(page, 'Guardar').click();
+  await expect(taxId).toBeFocused();
+  await shot('customer-bad-rnc');
+  expect((await shop.everything()).customers).toEqual([]);
+
+  await taxId.fill('1-01-00000-7');
+  await expect(page.getByText('RNC válido')).toBeVisible();
+  await field(page, 'Límite de crédito').fill('RD$ 25,000');
+  await button(page, 'Agregar precio').click();
+  await button(dialog(page, 'Agregar precio'), /Cemento/).click();
+  await field(page, 'Cemento 42.5kg').fill('420');
+  await shot('customer-form');
+  await button(page, 'Guardar').click();
+  await expect(page.getByRole('list', { name: 'Clientes' })).toContainText('1-01-00000-7');
+  expect((await shop.everything()).customers).toMatchObject([{ taxId: '101000007', creditLimit: '25000.00', agreedPrices: [{ productId: product.id, price: '420.00' }] }]);
+});
+
+test('saving a price keeps the stock sold meanwhile; a repeated barcode is refused beside its field', async ({ page, shop, signIn, shot }) => {
+  const product = await shop.addProduct({ stock: 10, cost: '300' });
+  await shop.addProduct({ name: 'Pala', barcode: '012345678905' });
+  await signIn(shop.admin, `/products/${product.id}`);
+  await field(page, 'Precio sin ITBIS').fill('1,250.5');
+  await shop.seller.call(commands.issueInvoice, freeTextSale({ lines: [{ productId: product.id, qty: '2' }] }));
+  await button(page, 'Nueva categoría').click();
+  await field(dialog(page, 'Nueva categoría'), 'Nombre').fill('Construcción');
+  await button(dialog(page, 'Nueva categoría'), 'Guardar').click();
+  await expect(dialog(page, 'Nueva categoría')).toBeHidden();
+  await field(page, 'Código de barras').fill('0012345678905');
+  await button(page, 'Guardar').click();
+  await expect(page.getByText('Ya está en uso')).toBeVisible();
+  await field(page, 'Código de barras').fill('');
+  await button(page, 'Guardar').click();
+  await page.getByRole('tab', { name: 'Construcción' }).click();
+  await expect(page.getByRole('list', { name: 'Productos' }).getByRole('listitem')).toHaveText([/Cemento.*1,250\.50/]);
+  expect(await shop.stockOf(product)).toBe('8');
+  await button(page, 'Categorías').click();
+  await expect(main(page)).toContainText('1 producto');
+  await shot('categories');
+});
+
+test("the business's data and settings are kept, and typed text is not lost without a question", async ({ page, shop, signIn, shot }) => {
+  await signIn(shop.admin, '/settings');
+  await shot('settings');
+  await button(page, /Negocio y caja/).click();
+  await field(page, 'Nombre comercial').fill('El Rey');
+  await button(page, 'Volver').click();
+  await button(page, 'Seguir editando').click();
+  await shot('business');
+  await page.getByRole('switch', { name: 'Los precios incluyen ITBIS' }).click();
+  await page.getByRole('switch', { name: 'Vender sin existencia' }).click();
+  await field(page, 'Tope de descuento del cajero').fill('12,5');
+  await shot('business-till');
+  await button(page, 'Guardar').click();
+  await expect(page.getByRole('heading', { name: 'Ajustes' })).toBeVisible();
+  expect(await shop.admin.call(queries.getBusiness)).toMatchObject({ tradeName: 'El Rey', pricesIncludeTax: true, allowNegativeStock: false, cashierDiscountCap: '12.5', sellerDiscountCap: null });
+});
+
+test('the report and the list of documents follow new sales live', async ({ page, shop, signIn }) => {
+  await shop.admin.call(commands.issueInvoice, freeTextSale());
+  await signIn(shop.accountant, '/reports');
+  await expect(main(page)).toContainText(/Total vendido\s*RD\$1,062\.00/);
+  await shop.admin.call(commands.issueInvoice, freeTextSale({ buyer: { name: 'Peña' } }));
+  await expect(main(page)).toContainText(/Total vendido\s*RD\$2,124\.00/);
+  await page.getByRole('tab', { name: 'Mes pasado' }).click();
+  await expect(main(page)).toContainText('No hubo ventas');
+
+  await page.goto('/documents');
+  const rows = page.getByRole('list', { name: 'Documentos' }).getByRole('listitem');
+  await expect(rows).toHaveCount(2);
+  await page.getByRole('searchbox').fill('PENA');
+  await expect(rows).toHaveText([/Peña/]);
+  await rows.getByRole('button').click();
+  await expect(page.getByRole('heading', { name: 'F-000002' })).toBeVisible();
+});

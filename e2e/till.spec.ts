@@ -1,0 +1,262 @@
+import { randomUUID } from 'node:crypto';
+import { commands, queries } from '@pos/core';
+import { button, dialog, expect, field, main, PIN, row, test } from './testing/fixtures';
+
+const settings = (shop, changes) => shop.admin.call(commands.saveBusiness, { ...shop.profile, ...changes });
+const salesOf = async (shop) => Promise.all((await shop.admin.call(queries.listDocuments)).items.map(({ id }) => shop.admin.call(queries.getDocument, { id })));
+
+test('check 4: 1,062 paid with a transfer of 500 and 600 in cash gives 38 back', async ({ page, shop, signIn, till, shot }) => {
+  await shop.addProduct({ barcode: '7460000000017' });
+  await shop.openShift();
+  await signIn(shop.cashier, '/till');
+  await till.add('Cemento');
+  await till.add('Cemento');
+  await till.charge();
+  await till.tender('Tarjeta', '1100');
+  await expect(page.getByText('Solo el efectivo puede pasar del total')).toBeVisible();
+  await expect(button(page, 'Confirmar')).toBeDisabled();
+  await till.tender('Transferencia', '500');
+  await expect(page.getByText('RD$562.00')).toBeVisible();
+  await button(page, 'Agregar pago').click();
+  await till.tender('Efectivo', '600');
+  await till.scan('7460000000017');
+  await expect(page.getByText('Vuelva al carrito')).toBeVisible();
+  await expect(field(page, 'Recibido')).toHaveValue('600');
+  await expect(page.getByText('RD$38.00')).toBeVisible();
+  await shot('payment');
+  await button(page, 'Confirmar').dblclick();
+  await expect(main(page)).toContainText(/Devuelta\s*RD\$38\.00/);
+  expect(await salesOf(shop)).toMatchObject([{ total: '1062.00', change: '38.00', payments: [{ amount: '500.00' }, { amount: '562.00' }] }]);
+});
+
+test('check 5: an agreed price of 420 applies and goes with its customer; credit stops at the limit; an E31 needs an RNC', async ({ page, shop, signIn, till, shot }) => {
+  const product = await shop.addProduct();
+  await shop.addCustomer({ taxId: '101000007', creditLimit: '300', agreedPrices: [{ productId: product.id, price: '420' }] });
+  await shop.authorize();
+  await shop.openShift();
+  await signIn(shop.cashier, '/till');
+  await till.pickCustomer('Constructora');
+  await till.closeCart();
+  await till.add('Cemento');
+  const line = (await till.openCart()).getByRole('listitem');
+  await expect(line).toContainText('RD$420.00');
+  await page.getByRole('radio', { name: /E31/ }).click();
+  await till.pickCustomer('Consumidor final');
+  await expect(line).toContainText('RD$450.00');
+  await expect(till.cart).toContainText('necesita un cliente con RNC');
+  await till.pickCustomer('Constructora');
+  await till.charge();
+  await till.tender('Crédito');
+  await expect(page.getByText('Pasa del límite de crédito: quedan RD$300.00')).toBeVisible();
+  await expect(button(page, 'Confirmar')).toBeDisabled();
+  await shot('payment-credit');
+  await till.tender('Crédito', '300');
+  await button(page, 'Agregar pago').click();
+  await till.confirm();
+  await expect(main(page).getByRole('status')).toContainText('Aceptado');
+  expect(await salesOf(shop)).toMatchObject([{ encf: 'E310000000001', total: '495.60', balance: '300.00' }]);
+});
+
+test('check 10: opening 1,000, 1,062 in cash with 38 change, and a count of 2,000 close 24 short', async ({ page, shop, signIn, till, shot }) => {
+  await shop.addProduct({ name: 'Pintura', price: '1024', tax: 'exempt' });
+  await shop.setPin();
+  await signIn(shop.cashier, '/till');
+  await till.openShift('1000', '0000');
+  await expect(page.getByRole('alert')).toContainText('PIN incorrecto. Le quedan 4 intentos');
+  await shot('open-shift');
+  await till.openShift('1000', PIN);
+  await till.add('Pintura');
+  await till.charge();
+  await till.tender('Efectivo', '1062');
+  await till.confirm();
+  await till.next();
+  await till.choose('Cerrar turno');
+  await expect(field(page, 'Efectivo')).toHaveValue('');
+  await button(page, 'Contar billetes y monedas').click();
+  await field(page, 'Billetes de 1,000').fill('1');
+  await field(page, 'Billetes de 500').fill('1');
+  await field(page, 'Monedas de 25').fill('20');
+  await shot('denominations');
+  await button(page, 'Usar RD$2,000.00').click();
+  await shot('close-shift');
+  await button(page, 'Cerrar turno').click();
+  await button(dialog(page, 'Cerrar turno'), 'Cerrar turno').click();
+  await expect(page.getByText('Faltante RD$24.00')).toBeVisible();
+  await expect(row(main(page), 'Esperado')).toContainText('RD$2,024.00');
+  await expect(row(main(page), 'Diferencia').first()).toContainText('-RD$24.00');
+  await shot('closing-report');
+});
+
+test('search ignores accents; shelf prices, discounts, "RD$50 of cheese", the tip and rounded change reach the invoice', async ({ page, shop, signIn, till, shot }) => {
+  await settings(shop, { pricesIncludeTax: true, legalTip: true, roundChange: true });
+  const { id: categoryId } = await shop.admin.call(commands.saveCategory, { id: randomUUID(), name: 'Lácteos' });
+  await shop.addProduct({ name: 'Café molido', price: '100', stock: 1 });
+  await shop.addProduct({ name: 'Queso de freír', price: '185', tax: 'exempt', unit: 'pound', categoryId });
+  await shop.openShift();
+  await signIn(shop.cashier, '/till');
+  await page.getByRole('searchbox').fill('CAFE');
+  await expect(till.tile('Queso')).toBeHidden();
+  await till.add('Café');
+  await page.getByRole('tab', { name: 'Lácteos' }).click();
+  await expect(till.tile('Café')).toBeHidden();
+  await till.add('Queso');
+
+  const cart = await till.openCart();
+  await button(cart, 'Editar Queso de freír').click();
+  await page.getByRole('radio', { name: 'Importe' }).click();
+  await field(page, 'El cliente pide').fill('50');
+  await expect(dialog(page, 'Queso de freír')).toContainText(/0\.28 Libra.*RD\$50\.00/);
+  await shot('line-sheet');
+  await button(page, 'Aplicar').click();
+  await button(cart, 'Editar Café molido').click();
+  await field(page, 'Cantidad').fill('3');
+  await field(page, 'Descuento').fill('10%');
+  await button(page, 'Aplicar').click();
+  await expect(cart).toContainText('Solo hay 1');
+  await button(cart, 'Descuento a la venta').click();
+  await field(page, 'Descuento').fill('32');
+  await button(page, 'Aplicar').click();
+  // 270 + 50 - 32 = 288 on the shelf, of which 205.93 + 45.00 is before ITBIS; the tip is a tenth of that.
+  await expect(row(cart, 'Total')).toContainText('RD$313.09');
+  await shot('cart-full');
+  await page.reload();
+  await till.charge();
+  await button(page, '500').click();
+  await till.confirm();
+  expect(await salesOf(shop)).toMatchObject([
+    { total: '313.09', tip: '25.09', change: '187.00', rounding: '0.09', lines: [{ qty: '3', discount: '57.00' }, { qty: '0.28', discount: '6.80' }] },
+  ]);
+});
+
+test('a refusal leaves the cart intact, and the sale goes through once a range is entered', async ({ page, shop, signIn, till }) => {
+  await shop.addProduct();
+  await shop.authorize([{ next: 1, end: 1 }]);
+  await shop.openShift();
+  await signIn(shop.cashier, '/till');
+  await till.sell('Cemento');
+  await till.next();
+  await expect(main(page)).toContainText('Se agotó la secuencia de E32');
+  await till.add('Cemento');
+  await till.charge();
+  await button(page, 'Confirmar').click();
+  await expect(page.getByRole('alert')).toContainText('Se agotó la secuencia de E32');
+  await shop.addRange({ next: 2, end: 100 });
+  await till.confirm();
+  expect((await salesOf(shop)).map(({ encf }) => encf)).toEqual(['E320000000002', 'E320000000001']);
+});
+
+test("a discount over the cap needs an administrator's PIN; parking, removals, cash out and the lock end in the closing report", async ({ page, shop, signIn, till, shot }) => {
+  await settings(shop, { cashierDiscountCap: '10' });
+  await shop.addProduct({ price: '1000', tax: 'exempt' });
+  await shop.addProduct({ name: 'Pala', price: '200', tax: 'exempt' });
+  await shop.admin.call(commands.setPin, { pin: '9753' });
+  await shop.openShift();
+  await signIn(shop.cashier, '/till');
+  await till.add('Cemento');
+  await till.add('Pala');
+  await button(await till.openCart(), 'Menos Pala').click();
+  await button(till.cart, 'Poner en espera').click();
+  await till.add('Pala');
+  await button(await till.openCart(), 'Vaciar carrito').click();
+  await button(dialog(page, 'Vaciar carrito'), 'Vaciar').click();
+  await button(page, 'Ventas en espera (1)').click();
+  await shot('parked');
+  await button(page, /1 × Cemento/).click();
+
+  await button(await till.openCart(), 'Descuento a la venta').click();
+  await field(page, 'Descuento').fill('300');
+  await button(page, 'Aplicar').click();
+  await till.charge();
+  await expect(button(page, 'Confirmar')).toBeDisabled();
+  await button(page, 'Autorizar descuento').click();
+  await page.getByLabel('PIN del administrador', { exact: true }).fill('9753');
+  await shot('approval');
+  await button(dialog(page, 'Autorizar descuento'), 'Confirmar').click();
+  await expect(dialog(page, 'Autorizar descuento')).toBeHidden();
+  await till.confirm();
+  await till.next();
+
+  await till.choose('Salida de efectivo');
+  await field(page, 'Monto').fill('150');
+  await field(page, 'Motivo').fill('Hielo');
+  await shot('cash-out');
+  await button(page, 'Guardar').click();
+  await till.choose('Bloquear caja');
+  await page.reload();
+  await page.getByLabel('PIN', { exact: true }).fill('1111');
+  await button(page, 'Desbloquear').click();
+  await expect(page.getByRole('alert')).toContainText('PIN incorrecto');
+  await shot('locked');
+  await page.getByLabel('PIN', { exact: true }).fill(PIN);
+  await button(page, 'Desbloquear').click();
+
+  await till.closeShift('1550');
+  await expect(page.getByText('Cuadrado')).toBeVisible();
+  for (const [label, amount] of [['Descuentos', '300'], ['Líneas quitadas (1)', '200'], ['Ventas abandonadas (1)', '200'], ['Salidas de efectivo (1)', '150']]) {
+    await expect(row(main(page), label)).toContainText(`RD$${amount}.00`);
+  }
+  await page.getByText('Hielo').scrollIntoViewIfNeeded();
+  await shot('closing-report-events');
+});
+
+test('an administrator closes the shift that keeps a register busy', async ({ page, shop, signIn, till, shot }) => {
+  await shop.openShift();
+  await shop.setPin(shop.admin);
+  await signIn(shop.admin, '/till');
+  await till.openShift('0', PIN);
+  await expect(page.getByRole('alert')).toContainText('Caja uno tiene un turno abierto');
+  await page.goto('/shifts');
+  await button(page, /Caja uno/).click();
+  await button(page, 'Cerrar turno').click();
+  await field(page, 'Efectivo').fill('1000');
+  await button(page, 'Cerrar turno').click();
+  await button(dialog(page, 'Cerrar turno'), 'Cerrar turno').click();
+  await expect(main(page)).toContainText('Cerrado por Administración');
+  await shot('closed-by-admin');
+});
+
+test('a sale needs only a keyboard and a scanner, which also reads scale labels and either form of a UPC', async ({ page, shop, signIn, till, isPhone, shot }) => {
+  await settings(shop, { scaleDecimals: 3 });
+  await shop.addProduct({ name: 'Pala', price: '100', tax: 'exempt', barcode: '012345678905' });
+  await shop.addProduct({ name: 'Queso', price: '200', tax: 'exempt', unit: 'pound', sku: '123' });
+  await shop.addProduct({ name: 'Clavo chico', price: '1', tax: 'exempt' });
+  await shop.addProduct({ name: 'Clavo grande', price: '2', tax: 'exempt' });
+  await shop.openShift();
+  await signIn(shop.cashier, '/till');
+  await expect(till.tile('Pala')).toBeVisible();
+  await till.scan('0012345678905');
+  await till.scan('2000123012551');
+  await till.scan('7460000000017');
+  await expect(page.getByText('Código no encontrado')).toBeVisible();
+  await expect(button(page, 'Crear producto')).toBeHidden();
+  await page.keyboard.type('3*cla');
+  await page.keyboard.press('ArrowDown');
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('searchbox')).toHaveValue('');
+  if (!isPhone) {
+    await page.keyboard.press('F1');
+    await shot('shortcuts');
+    await page.keyboard.press('Escape');
+    await expect(dialog(page, 'Atajos de teclado')).toBeHidden();
+  }
+  await page.keyboard.press('F2');
+  await expect(field(page, 'Recibido')).toHaveValue('357.00');
+  await page.keyboard.type('500');
+  await page.keyboard.press('Enter');
+  await expect(main(page)).toContainText(/Devuelta\s*RD\$143\.00/);
+  await page.keyboard.press('Enter');
+  await expect(till.tile('Pala')).toBeVisible();
+  expect(await salesOf(shop)).toMatchObject([{ lines: [{ qty: '1' }, { qty: '1.26', total: '251.00' }, { description: 'Clavo grande', qty: '3' }] }]);
+});
+
+test('a price or stock change elsewhere shows at the till, which pulls only that', async ({ page, shop, signIn, till }) => {
+  const { id } = await shop.addProduct({ stock: 10 });
+  await shop.addProduct({ name: 'Pala', stock: 3 });
+  await shop.openShift();
+  await signIn(shop.cashier, '/till');
+  await expect(till.tile('Cemento')).toContainText('RD$450.00');
+  const pulled = page.waitForResponse(async (reply) => reply.url().includes('sync/changes') && (await reply.json()).changes.products.length > 0);
+  await shop.addProduct({ id, price: '475', stock: 7 });
+  await expect(till.tile('Cemento')).toContainText(/RD\$475\.00.*Hay 7/);
+  expect(Object.values((await (await pulled).json()).changes).flat()).toMatchObject([{ id }, { productId: id }]);
+});

@@ -1,0 +1,30 @@
+import type { Business } from './api/business';
+import type { Customer } from './api/customers';
+import type { Product } from './api/products';
+import type { Cents, Hundredths } from './money';
+import type { Role } from './permissions';
+
+export type SaleProduct = Pick<Product, 'id' | 'name' | 'kind' | 'unit' | 'price' | 'tax' | 'tracksStock' | 'active'>;
+export type SaleCustomer = Omit<Customer, 'phone' | 'email' | 'emailInvalid' | 'active'>;
+
+/** What is known when a sale is made: from its cache on a device, from the database on the server. */
+export interface SaleContext {
+  business: Omit<Business, 'simulated' | 'publicUrl'>;
+  role: Role;
+  sellerName: string;
+  issuedAt: Date;
+  customer: SaleCustomer | undefined;
+  /** The discount, in all, that an administrator has approved for this sale. */
+  approvedDiscount?: Cents | undefined;
+  product(id: string): SaleProduct | undefined;
+  /** In the warehouse that the sale takes from. */
+  stock(productId: string): Hundredths;
+}
+
+/** The agreed price if there is one, else the product's. */
+export function priceFor(
+  product: Pick<Product, 'id' | 'price'>,
+  customer: Pick<Customer, 'agreedPrices'> | undefined,
+): string {
+  return customer?.agreedPrices.find((agreed) => agreed.productId === product.id)?.price ?? product.price;
+}

@@ -1,0 +1,73 @@
+import ReceiptPrinterEncoder from '@point-of-sale/receipt-printer-encoder';
+import { cleanText, type Document } from '@pos/core';
+import { describeDocument, type Entry, EXEMPT_MARK, HEADINGS } from './content';
+import type { PrintOptions } from './standing';
+
+const COLUMNS = { '80mm': 48, '58mm': 32 };
+/** At 203 dpi, keeps the shortest of DGII's links over its least of 22 mm, and the longest within 58 mm paper. */
+const QR_MODULE_DOTS = 5;
+/** The cutter sits a few lines past the head. */
+const LINES_BEFORE_CUT = 4;
+
+/** The receipt as ESC/POS, with a cut. The original of a cash sale also opens the drawer. */
+export function encodeReceipt(document: Document, paper: keyof typeof COLUMNS, options: PrintOptions = {}): Uint8Array {
+  const content = describeDocument(document, options);
+  const columns = COLUMNS[paper];
+  // The two code pages that every such printer has, with all of Spanish between them.
+  const printer = new ReceiptPrinterEncoder({
+    columns,
+    feedBeforeCut: LINES_BEFORE_CUT,
+    codepageCandidates: ['cp437', 'cp850'],
+  });
+  // A control character in someone's text would be a command.
+  const line = (text: string): unknown => printer.line(cleanText(text));
+  const labelled = ({ label, value }: Entry): unknown => line(`${label}: ${value}`);
+  function bold(write: () => unknown): void {
+    printer.bold(true);
+    write();
+    printer.bold(false);
+  }
+  function pair({ label, value }: Entry): void {
+    const width = Math.min(value.length + 1, columns - 8);
+    printer.table(
+      [{ width: columns - width }, { width, align: 'right', verticalAlign: 'bottom' }],
+      [[cleanText(label), value]],
+    );
+  }
+
+  printer.initialize().codepage('auto');
+  if (!options.copy && document.payments.some(({ method }) => method === 'cash')) printer.pulse();
+  printer.align('center');
+  bold(() => line(content.issuer.name));
+  content.issuer.details.forEach(line);
+  printer.rule();
+  bold(() => line(content.title));
+  for (const entry of [content.encf, content.sequenceExpiry]) if (entry) labelled(entry);
+  for (const { kind, text } of content.notices) kind === 'warning' ? bold(() => line(text)) : line(text);
+  printer.align('left').rule();
+  for (const entry of [content.issued, ...content.sale, content.buyer?.name, content.buyer?.taxId])
+    if (entry) labelled(entry);
+  printer.rule();
+  for (const item of content.lines) {
+    bold(() => line(item.exempt ? `${EXEMPT_MARK} ${item.description}` : item.description));
+    pair({ label: `${item.quantity} ${item.unit} x ${item.price}`, value: item.value });
+    if (item.discount) line(`${HEADINGS.discount} ${item.discount}`);
+    if (!item.exempt) line(`${HEADINGS.itbis} ${item.itbis}`);
+  }
+  printer.rule();
+  content.totals.parts.forEach(pair);
+  bold(() => pair(content.totals.total));
+  printer.rule();
+  for (const payment of content.payments) {
+    pair(payment);
+    if (payment.reference) line(payment.reference);
+  }
+  content.settlement.forEach(pair);
+  printer.align('center');
+  content.notes.forEach(line);
+  if (content.stamp) {
+    printer.newline().qrcode(content.stamp.url, { size: QR_MODULE_DOTS, errorlevel: 'm' });
+    content.stamp.details.forEach(labelled);
+  }
+  return printer.cut().encode();
+}
