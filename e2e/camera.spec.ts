@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import bwip from 'bwip-js';
 import { button, dialog, expect, field, test } from './testing/fixtures';
 
-const EAN = '7460000000015';
+const EAN = '7460000000012';
 const [WIDTH, HEIGHT, MODULE] = [640, 480, 4];
 
 /** A one-frame video of the barcode, in the format that Chromium's fake camera plays. */
@@ -17,7 +17,11 @@ function videoOf(code) {
     x += modules * MODULE;
   });
   const rows = Array.from({ length: HEIGHT }, (_, y) => (y > 120 && y < 360 ? row : Buffer.alloc(WIDTH, 235)));
-  return Buffer.concat([Buffer.from(`YUV4MPEG2 W${WIDTH} H${HEIGHT} F10:1 Ip A1:1 C420jpeg\nFRAME\n`), ...rows, Buffer.alloc((WIDTH * HEIGHT) / 2, 128)]);
+  return Buffer.concat([
+    Buffer.from(`YUV4MPEG2 W${WIDTH} H${HEIGHT} F10:1 Ip A1:1 C420jpeg\nFRAME\n`),
+    ...rows,
+    Buffer.alloc((WIDTH * HEIGHT) / 2, 128),
+  ]);
 }
 
 /** The camera is chosen when the browser starts, so each of these tests has a browser of its own. */
@@ -25,7 +29,10 @@ const withBrowser = (argsFor) =>
   test.extend({
     context: async ({ playwright, launchOptions, baseURL, viewport }, use) => {
       const folder = mkdtempSync(join(tmpdir(), 'pos-camera-'));
-      const browser = await playwright.chromium.launch({ ...launchOptions, args: ['--use-fake-device-for-media-stream', ...argsFor(folder)] });
+      const browser = await playwright.chromium.launch({
+        ...launchOptions,
+        args: ['--use-fake-device-for-media-stream', ...argsFor(folder)],
+      });
       await use(await browser.newContext({ baseURL, viewport, serviceWorkers: 'allow' }));
       await browser.close();
       rmSync(folder, { recursive: true });
@@ -37,42 +44,49 @@ const filming = withBrowser((folder) => {
   return [`--use-file-for-fake-video-capture=${join(folder, 'barcode.y4m')}`];
 });
 
-filming('the camera reads a real EAN-13: an unknown one can be created, and a known one is added, with the server stopped', async ({ page, context, server, shop, signIn, till, shot }) => {
-  await context.grantPermissions(['camera']);
-  await shop.openShift(shop.admin);
-  await signIn(shop.admin, '/till');
-  await button(page, 'Escanear').click();
-  await expect(dialog(page, 'Escanear')).toContainText(`Código no encontrado${EAN}`);
-  await shot('scanner');
-  await button(dialog(page, 'Escanear'), 'Crear producto').click();
-  await expect(field(page, 'Código de barras')).toHaveValue(EAN);
-  await field(page, 'Nombre').fill('Candado');
-  await field(page, 'Precio sin ITBIS').fill('100');
-  await button(page, 'Guardar').click();
-  await expect(till.tile('Candado')).toBeVisible();
-
-  await page.evaluate(() => navigator.serviceWorker.ready.then(() => {}));
-  await server.stop();
-  try {
-    await page.reload();
+filming(
+  'the camera reads a real EAN-13: an unknown one can be created, and a known one is added, with the server stopped @phone',
+  async ({ page, context, server, shop, signIn, till, shot }) => {
+    await context.grantPermissions(['camera']);
+    await shop.openShift(shop.admin);
+    await signIn(shop.admin, '/till');
     await button(page, 'Escanear').click();
-    await expect(dialog(page, 'Escanear')).toContainText('Agregado: Candado');
-  } finally {
-    await server.start();
-  }
-});
+    await expect(dialog(page, 'Escanear')).toContainText(`Código no encontrado${EAN}`);
+    await expect(page.locator('video')).toBeInViewport();
+    await shot('scanner');
+    await button(dialog(page, 'Escanear'), 'Crear producto').click();
+    await expect(field(page, 'Código de barras')).toHaveValue(EAN);
+    await field(page, 'Nombre').fill('Candado');
+    await field(page, 'Precio sin ITBIS').fill('100');
+    await button(page, 'Guardar').click();
+    await expect(till.tile('Candado')).toBeVisible();
 
-withBrowser(() => ['--deny-permission-prompts'])('check 12: a denied camera gets an explanation, a settings button and manual entry', async ({ page, shop, signIn, shot }) => {
-  await shop.addProduct({ barcode: EAN });
-  await shop.openShift();
-  await signIn(shop.cashier, '/till');
-  await button(page, 'Escanear').click();
-  const scanner = dialog(page, 'Escanear');
-  await expect(scanner).toContainText('no tiene permiso para usar la cámara');
-  await button(scanner, 'Abrir ajustes').click();
-  await expect(scanner).toContainText('permita la cámara');
-  await field(scanner, 'Código').fill(EAN);
-  await button(scanner, 'Agregar').click();
-  await expect(scanner).toContainText('Agregado: Cemento');
-  await shot('scanner-denied');
-});
+    await page.evaluate(() => navigator.serviceWorker.ready.then(() => {}));
+    await server.stop();
+    try {
+      await page.reload();
+      await button(page, 'Escanear').click();
+      await expect(dialog(page, 'Escanear')).toContainText('Agregado: Candado');
+    } finally {
+      await server.start();
+    }
+  },
+);
+
+withBrowser(() => ['--deny-permission-prompts'])(
+  'check 12: a denied camera gets an explanation, a settings button and manual entry',
+  async ({ page, shop, signIn, shot }) => {
+    await shop.addProduct({ barcode: EAN });
+    await shop.openShift();
+    await signIn(shop.cashier, '/till');
+    await button(page, 'Escanear').click();
+    const scanner = dialog(page, 'Escanear');
+    await expect(scanner).toContainText('no tiene permiso para usar la cámara');
+    await button(scanner, 'Abrir ajustes').click();
+    await expect(scanner).toContainText('permita la cámara');
+    await field(scanner, 'Código').fill(EAN);
+    await button(scanner, 'Agregar').click();
+    await expect(scanner).toContainText('Agregado: Cemento');
+    await shot('scanner-denied');
+  },
+);

@@ -4,11 +4,33 @@ import { queries } from '@pos/core';
 import { createTestStore, runProgram } from '../apps/server/src/testing';
 import { pdfQr, pdfText } from '../testing/pdf';
 import { lacks } from '../testing/prerequisites';
-import { buildDir, button, CERTIFICATE_PASSWORD, dialog, expect, field, main, PASSWORD, row, test, testCertificate } from './testing/fixtures';
+import {
+  buildDir,
+  button,
+  CERTIFICATE_PASSWORD,
+  dialog,
+  expect,
+  field,
+  main,
+  PASSWORD,
+  row,
+  test,
+  testCertificate,
+} from './testing/fixtures';
 
-test('checks 1, 3, 6: from the printed link of the built program to a first, non-fiscal sale', async ({ page, server, till, shot, isPhone }) => {
+test('checks 1, 3, 6: from the printed link of the built program to a first, non-fiscal sale', async ({
+  page,
+  server,
+  till,
+  shot,
+  isPhone,
+}) => {
   const store = await createTestStore('embedded');
-  const program = runProgram(['serve', '--port', '0', '--data', store.options.dataDir], { POS_DGII_SIMULATOR_URL: server.simulator.url }, join(buildDir, 'main.js'));
+  const program = runProgram(
+    ['serve', '--port', '0', '--data', store.options.dataDir],
+    { POS_DGII_SIMULATOR_URL: server.simulator.url },
+    join(buildDir, 'main.js'),
+  );
   try {
     const { url, output } = await program.started();
     await page.goto(url);
@@ -64,7 +86,14 @@ test('checks 1, 3, 6: from the printed link of the built program to a first, non
   }
 });
 
-test('check 7: certificate, a range from 5 and authorisation give E320000000005, accepted live and shared as PDF', async ({ page, server, shop, signIn, till, shot }) => {
+test('check 7: certificate, a range from 5 and authorisation give E320000000005, accepted live and shared as PDF', async ({
+  page,
+  server,
+  shop,
+  signIn,
+  till,
+  shot,
+}) => {
   await shop.addProduct();
   await shop.openShift(shop.admin);
   await signIn(shop.admin);
@@ -113,7 +142,7 @@ test('check 7: certificate, a range from 5 and authorisation give E320000000005,
   await expect(main(page).getByRole('status')).toContainText('La DGII no responde');
   await shot('receipt-contingency');
   server.simulator.setFaults({});
-  await server.sql('update outbox set due_at = due_at - interval \'1 hour\' where business_id = $1', [shop.id]);
+  await server.sql("update outbox set due_at = due_at - interval '1 hour' where business_id = $1", [shop.id]);
   await server.running.outbox.flush();
   await expect(main(page).getByRole('status')).toContainText('Aceptado');
   await expect(page.getByRole('region', { name: 'Vista previa del recibo' })).toContainText('E320000000005');

@@ -4,7 +4,15 @@ import { button, dialog, expect, field, main, test } from './testing/fixtures';
 
 const NAME = 'Muñoz & Hijos "El Rey" <SRL>';
 
-test('a receipt goes by WhatsApp link, e-mail, the print dialog and a serial printer; a reprint says that it is a copy', async ({ page, browser, server, shop, signIn, till, shot }) => {
+test('a receipt goes by WhatsApp link, e-mail, the print dialog and a serial printer; a reprint says that it is a copy', async ({
+  page,
+  browser,
+  server,
+  shop,
+  signIn,
+  till,
+  shot,
+}) => {
   await shop.addProduct();
   await shop.addCustomer({ name: NAME, phone: '(829) 555-0123', email: 'compras@example.com' });
   await shop.authorize();
@@ -15,7 +23,13 @@ test('a receipt goes by WhatsApp link, e-mail, the print dialog and a serial pri
     const { handed } = window.top;
     window.open = (url) => handed.opened.push(url);
     window.print = () => handed.printed.push(document.body.textContent);
-    const port = { open: async () => {}, close: async () => {}, get writable() { return new WritableStream({ write: (bytes) => void handed.serial.push([...bytes]) }); } };
+    const port = {
+      open: async () => {},
+      close: async () => {},
+      get writable() {
+        return new WritableStream({ write: (bytes) => void handed.serial.push([...bytes]) });
+      },
+    };
     Object.defineProperty(navigator, 'serial', { value: { getPorts: async () => [], requestPort: async () => port } });
   });
   const handed = (kind) => page.evaluate((key) => window.handed[key], kind);
@@ -49,7 +63,11 @@ test('a receipt goes by WhatsApp link, e-mail, the print dialog and a serial pri
   await button(page, 'Impresora de recibos').click();
   await expect.poll(() => handed('serial')).toHaveLength(1);
   const bytes = Buffer.from((await handed('serial'))[0]);
-  expect([bytes.includes('E320000000001'), bytes.includes('\x1bp'), bytes.includes('COPIA')]).toEqual([true, true, false]);
+  expect([bytes.includes('E320000000001'), bytes.includes('\x1bp'), bytes.includes('COPIA')]).toEqual([
+    true,
+    true,
+    false,
+  ]);
   await button(page, 'Imprimir').click();
   await expect.poll(() => handed('printed')).toEqual([expect.stringMatching(/E320000000001.*COPIA/)]);
 });

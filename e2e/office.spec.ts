@@ -2,7 +2,12 @@ import { commands, queries } from '@pos/core';
 import { grantRole } from '../apps/server/src/features/accounts';
 import { button, createTestShop, dialog, expect, field, freeTextSale, main, PASSWORD, test } from './testing/fixtures';
 
-test('signing in names what is wrong, offers each business, and leaves nothing of one in the other', async ({ page, server, shop, shot }) => {
+test('signing in names what is wrong, offers each business, and leaves nothing of one in the other', async ({
+  page,
+  server,
+  shop,
+  shot,
+}) => {
   const other = await createTestShop(server, { legalName: 'Colmado La Luna SRL' });
   await server.running.services.db.transaction((tx) => grantRole(tx, other.id, shop.admin.userId, 'seller'));
   await shop.addProduct();
@@ -25,6 +30,7 @@ test('signing in names what is wrong, offers each business, and leaves nothing o
   await expect(main(page)).toContainText('Cemento');
 
   await page.goto('/account');
+  await expect(page.getByRole('heading', { name: 'Cuenta' })).toBeVisible();
   await shot('account');
   await button(page, /Cambiar de negocio/).click();
   await button(page, /Colmado La Luna/).click();
@@ -39,7 +45,12 @@ test('signing in names what is wrong, offers each business, and leaves nothing o
   expect((await page.request.get('/api/session')).status()).toBe(401);
 });
 
-test('check 11: a cashier has no Reports tile, and the reports refuse a direct request', async ({ page, shop, signIn, shot }) => {
+test('check 11: a cashier has no Reports tile, and the reports refuse a direct request', async ({
+  page,
+  shop,
+  signIn,
+  shot,
+}) => {
   await signIn(shop.cashier);
   await expect(main(page).getByRole('button')).toHaveText([/Punto de venta/]);
   await expect(page.getByText('Reportes')).toHaveCount(0);
@@ -49,7 +60,12 @@ test('check 11: a cashier has no Reports tile, and the reports refuse a direct r
   expect((await page.request.get(`/api/businesses/${shop.id}/reports/sales?month=2027-01`)).status()).toBe(403);
 });
 
-test('check 2: RNC 101000001 shows its error as typed and is not saved; a valid one is, with its terms', async ({ page, shop, signIn, shot }) => {
+test('check 2: RNC 101000001 shows its error as typed and is not saved; a valid one is, with its terms', async ({
+  page,
+  shop,
+  signIn,
+  shot,
+}) => {
   const product = await shop.addProduct();
   await signIn(shop.seller, '/customers');
   await button(page, 'Agregar cliente').click();
@@ -73,10 +89,17 @@ test('check 2: RNC 101000001 shows its error as typed and is not saved; a valid 
   await shot('customer-form');
   await button(page, 'Guardar').click();
   await expect(page.getByRole('list', { name: 'Clientes' })).toContainText('1-01-00000-7');
-  expect((await shop.everything()).customers).toMatchObject([{ taxId: '101000007', creditLimit: '25000.00', agreedPrices: [{ productId: product.id, price: '420.00' }] }]);
+  expect((await shop.everything()).customers).toMatchObject([
+    { taxId: '101000007', creditLimit: '25000.00', agreedPrices: [{ productId: product.id, price: '420.00' }] },
+  ]);
 });
 
-test('saving a price keeps the stock sold meanwhile; a repeated barcode is refused beside its field', async ({ page, shop, signIn, shot }) => {
+test('saving a price keeps the stock sold meanwhile; a repeated barcode is refused beside its field', async ({
+  page,
+  shop,
+  signIn,
+  shot,
+}) => {
   const product = await shop.addProduct({ stock: 10, cost: '300' });
   await shop.addProduct({ name: 'Pala', barcode: '012345678905' });
   await signIn(shop.admin, `/products/${product.id}`);
@@ -99,8 +122,14 @@ test('saving a price keeps the stock sold meanwhile; a repeated barcode is refus
   await shot('categories');
 });
 
-test("the business's data and settings are kept, and typed text is not lost without a question", async ({ page, shop, signIn, shot }) => {
+test("the business's data and settings are kept, and typed text is not lost without a question", async ({
+  page,
+  shop,
+  signIn,
+  shot,
+}) => {
   await signIn(shop.admin, '/settings');
+  await expect(page.getByRole('heading', { name: 'Ajustes' })).toBeVisible();
   await shot('settings');
   await button(page, /Negocio y caja/).click();
   await field(page, 'Nombre comercial').fill('El Rey');
@@ -113,10 +142,16 @@ test("the business's data and settings are kept, and typed text is not lost with
   await shot('business-till');
   await button(page, 'Guardar').click();
   await expect(page.getByRole('heading', { name: 'Ajustes' })).toBeVisible();
-  expect(await shop.admin.call(queries.getBusiness)).toMatchObject({ tradeName: 'El Rey', pricesIncludeTax: true, allowNegativeStock: false, cashierDiscountCap: '12.5', sellerDiscountCap: null });
+  expect(await shop.admin.call(queries.getBusiness)).toMatchObject({
+    tradeName: 'El Rey',
+    pricesIncludeTax: true,
+    allowNegativeStock: false,
+    cashierDiscountCap: '12.5',
+    sellerDiscountCap: null,
+  });
 });
 
-test('the report and the list of documents follow new sales live', async ({ page, shop, signIn }) => {
+test('the report and the list of documents follow new sales live @computer', async ({ page, shop, signIn }) => {
   await shop.admin.call(commands.issueInvoice, freeTextSale());
   await signIn(shop.accountant, '/reports');
   await expect(main(page)).toContainText(/Total vendido\s*RD\$1,062\.00/);

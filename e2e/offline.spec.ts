@@ -6,7 +6,14 @@ import { tillOf } from './testing/till';
 const documentsOf = async (shop) => (await shop.admin.call(queries.listDocuments)).items;
 const PUSH = '**/sync/commands';
 
-test('check 9: a sale in airplane mode is queued, and is accepted after reconnecting', async ({ page, context, shop, signIn, till, shot }) => {
+test('check 9: a sale in airplane mode is queued, and is accepted after reconnecting', async ({
+  page,
+  context,
+  shop,
+  signIn,
+  till,
+  shot,
+}) => {
   await shop.addProduct({ stock: 10 });
   await shop.authorize();
   await shop.openShift();
@@ -28,7 +35,15 @@ test('check 9: a sale in airplane mode is queued, and is accepted after reconnec
 test.describe('installed', () => {
   test.use({ serviceWorkers: 'allow' });
 
-  test('with the server stopped the app restarts, opens a shift, adds a customer, sells, shares and closes', async ({ page, context, server, shop, signIn, till, isPhone }) => {
+  test('with the server stopped the app restarts, opens a shift, adds a customer, sells, shares and closes @phone', async ({
+    page,
+    context,
+    server,
+    shop,
+    signIn,
+    till,
+    isPhone,
+  }) => {
     const product = await shop.addProduct({ price: '100', tax: 'exempt', stock: 10 });
     await shop.setPin();
     await signIn(shop.cashier, '/till');
@@ -68,14 +83,23 @@ test.describe('installed', () => {
       await server.start();
     }
     await restarted.reload();
-    await expect.poll(async () => (await shop.admin.call(queries.listShifts)).items[0]).toMatchObject({ status: 'closed', difference: '0.00', totals: { salesCount: 2 } });
+    await expect
+      .poll(async () => (await shop.admin.call(queries.listShifts)).items[0])
+      .toMatchObject({ status: 'closed', difference: '0.00', totals: { salesCount: 2 } });
     expect(await documentsOf(shop)).toMatchObject([{ buyer: { name: 'Taller Peña' } }, { buyer: null }]);
     expect(await shop.stockOf(product)).toBe('8');
     expect((await shop.admin.call(queries.listReviewFlags)).items).toEqual([]);
   });
 });
 
-test('two tabs sell offline on one shift, and each sale lands once', async ({ page, context, shop, signIn, till, isPhone }) => {
+test('two tabs sell offline on one shift, and each sale lands once @computer', async ({
+  page,
+  context,
+  shop,
+  signIn,
+  till,
+  isPhone,
+}) => {
   const product = await shop.addProduct({ stock: 10 });
   await shop.openShift();
   await signIn(shop.cashier, '/till');
@@ -95,7 +119,7 @@ test('two tabs sell offline on one shift, and each sale lands once', async ({ pa
   expect(await shop.stockOf(product)).toBe('8');
 });
 
-test('a store that refuses is an error before the sale shows as saved', async ({ page, shop, signIn, till }) => {
+test('a store that refuses is an error before the sale shows as saved @phone', async ({ page, shop, signIn, till }) => {
   await shop.addProduct();
   await shop.openShift();
   await signIn(shop.cashier, '/till');
@@ -114,7 +138,13 @@ test('a store that refuses is an error before the sale shows as saved', async ({
   expect(await documentsOf(shop)).toHaveLength(1);
 });
 
-test('a sale cut short while the server decides is shown on restart, and recorded once', async ({ page, shop, signIn, till, shot }) => {
+test('a sale cut short while the server decides is shown on restart, and recorded once @phone', async ({
+  page,
+  shop,
+  signIn,
+  till,
+  shot,
+}) => {
   await shop.addProduct();
   await shop.openShift();
   await page.clock.install();
@@ -139,7 +169,15 @@ test('a sale cut short while the server decides is shown on restart, and recorde
   await expect.poll(() => documentsOf(shop)).toHaveLength(1);
 });
 
-test("an expired session keeps the queue; an administrator sends it, and reviews what it charged", async ({ page, context, server, shop, signIn, till, shot }) => {
+test('an expired session keeps the queue; an administrator sends it, and reviews what it charged', async ({
+  page,
+  context,
+  server,
+  shop,
+  signIn,
+  till,
+  shot,
+}) => {
   const { id } = await shop.addProduct();
   await shop.openShift();
   const device = randomUUID();
@@ -165,7 +203,12 @@ test("an expired session keeps the queue; an administrator sends it, and reviews
   expect(await documentsOf(shop)).toMatchObject([{ sellerName: 'Caja uno', total: '531.00' }]);
 });
 
-test('with no server the back office is read-only, and after 12 hours locked, while the till sells; a wrong clock is told', async ({ page, shop, signIn, till }) => {
+test('with no server the back office is read-only, and after 12 hours locked, while the till sells; a wrong clock is told @computer', async ({
+  page,
+  shop,
+  signIn,
+  till,
+}) => {
   const { id } = await shop.addProduct();
   await shop.openShift(shop.admin);
   await signIn(shop.admin, '/till');
@@ -185,5 +228,7 @@ test('with no server the back office is read-only, and after 12 hours locked, wh
   await page.unroute('**/api/**');
   await page.goto('/');
   await expect(main(page)).toContainText('La hora de este equipo está mal');
-  expect((await shop.admin.call(queries.listReviewFlags)).items).toMatchObject([{ problems: [{ code: 'wrong_clock' }] }]);
+  expect((await shop.admin.call(queries.listReviewFlags)).items).toMatchObject([
+    { problems: [{ code: 'wrong_clock' }] },
+  ]);
 });

@@ -3,15 +3,27 @@ import { commands, queries } from '@pos/core';
 import { button, dialog, expect, field, main, PIN, row, test } from './testing/fixtures';
 
 const settings = (shop, changes) => shop.admin.call(commands.saveBusiness, { ...shop.profile, ...changes });
-const salesOf = async (shop) => Promise.all((await shop.admin.call(queries.listDocuments)).items.map(({ id }) => shop.admin.call(queries.getDocument, { id })));
+const salesOf = async (shop) =>
+  Promise.all(
+    (await shop.admin.call(queries.listDocuments)).items.map(({ id }) => shop.admin.call(queries.getDocument, { id })),
+  );
 
-test('check 4: 1,062 paid with a transfer of 500 and 600 in cash gives 38 back', async ({ page, shop, signIn, till, shot }) => {
+test('check 4: 1,062 paid with a transfer of 500 and 600 in cash gives 38 back', async ({
+  page,
+  shop,
+  signIn,
+  till,
+  shot,
+}) => {
   await shop.addProduct({ barcode: '7460000000017' });
   await shop.openShift();
   await signIn(shop.cashier, '/till');
   await till.add('Cemento');
   await till.add('Cemento');
   await till.charge();
+  await expect(field(page, 'Recibido')).toBeVisible();
+  await till.scan('7460000000017');
+  await expect(field(page, 'Recibido')).toHaveValue('1062.00');
   await till.tender('Tarjeta', '1100');
   await expect(page.getByText('Solo el efectivo puede pasar del total')).toBeVisible();
   await expect(button(page, 'Confirmar')).toBeDisabled();
@@ -26,12 +38,24 @@ test('check 4: 1,062 paid with a transfer of 500 and 600 in cash gives 38 back',
   await shot('payment');
   await button(page, 'Confirmar').dblclick();
   await expect(main(page)).toContainText(/Devuelta\s*RD\$38\.00/);
-  expect(await salesOf(shop)).toMatchObject([{ total: '1062.00', change: '38.00', payments: [{ amount: '500.00' }, { amount: '562.00' }] }]);
+  expect(await salesOf(shop)).toMatchObject([
+    { total: '1062.00', change: '38.00', payments: [{ amount: '500.00' }, { amount: '562.00' }] },
+  ]);
 });
 
-test('check 5: an agreed price of 420 applies and goes with its customer; credit stops at the limit; an E31 needs an RNC', async ({ page, shop, signIn, till, shot }) => {
+test('check 5: an agreed price of 420 applies and goes with its customer; credit stops at the limit; an E31 needs an RNC', async ({
+  page,
+  shop,
+  signIn,
+  till,
+  shot,
+}) => {
   const product = await shop.addProduct();
-  await shop.addCustomer({ taxId: '101000007', creditLimit: '300', agreedPrices: [{ productId: product.id, price: '420' }] });
+  await shop.addCustomer({
+    taxId: '101000007',
+    creditLimit: '300',
+    agreedPrices: [{ productId: product.id, price: '420' }],
+  });
   await shop.authorize();
   await shop.openShift();
   await signIn(shop.cashier, '/till');
@@ -57,7 +81,13 @@ test('check 5: an agreed price of 420 applies and goes with its customer; credit
   expect(await salesOf(shop)).toMatchObject([{ encf: 'E310000000001', total: '495.60', balance: '300.00' }]);
 });
 
-test('check 10: opening 1,000, 1,062 in cash with 38 change, and a count of 2,000 close 24 short', async ({ page, shop, signIn, till, shot }) => {
+test('check 10: opening 1,000, 1,062 in cash with 38 change, and a count of 2,000 close 24 short', async ({
+  page,
+  shop,
+  signIn,
+  till,
+  shot,
+}) => {
   await shop.addProduct({ name: 'Pintura', price: '1024', tax: 'exempt' });
   await shop.setPin();
   await signIn(shop.cashier, '/till');
@@ -87,7 +117,13 @@ test('check 10: opening 1,000, 1,062 in cash with 38 change, and a count of 2,00
   await shot('closing-report');
 });
 
-test('search ignores accents; shelf prices, discounts, "RD$50 of cheese", the tip and rounded change reach the invoice', async ({ page, shop, signIn, till, shot }) => {
+test('search ignores accents; shelf prices, discounts, "RD$50 of cheese", the tip and rounded change reach the invoice', async ({
+  page,
+  shop,
+  signIn,
+  till,
+  shot,
+}) => {
   await settings(shop, { pricesIncludeTax: true, legalTip: true, roundChange: true });
   const { id: categoryId } = await shop.admin.call(commands.saveCategory, { id: randomUUID(), name: 'Lácteos' });
   await shop.addProduct({ name: 'Café molido', price: '100', stock: 1 });
@@ -124,11 +160,25 @@ test('search ignores accents; shelf prices, discounts, "RD$50 of cheese", the ti
   await button(page, '500').click();
   await till.confirm();
   expect(await salesOf(shop)).toMatchObject([
-    { total: '313.09', tip: '25.09', change: '187.00', rounding: '0.09', lines: [{ qty: '3', discount: '57.00' }, { qty: '0.28', discount: '6.80' }] },
+    {
+      total: '313.09',
+      tip: '25.09',
+      change: '187.00',
+      rounding: '0.09',
+      lines: [
+        { qty: '3', discount: '57.00' },
+        { qty: '0.28', discount: '6.80' },
+      ],
+    },
   ]);
 });
 
-test('a refusal leaves the cart intact, and the sale goes through once a range is entered', async ({ page, shop, signIn, till }) => {
+test('a refusal leaves the cart intact, and the sale goes through once a range is entered @phone', async ({
+  page,
+  shop,
+  signIn,
+  till,
+}) => {
   await shop.addProduct();
   await shop.authorize([{ next: 1, end: 1 }]);
   await shop.openShift();
@@ -145,7 +195,13 @@ test('a refusal leaves the cart intact, and the sale goes through once a range i
   expect((await salesOf(shop)).map(({ encf }) => encf)).toEqual(['E320000000002', 'E320000000001']);
 });
 
-test("a discount over the cap needs an administrator's PIN; parking, removals, cash out and the lock end in the closing report", async ({ page, shop, signIn, till, shot }) => {
+test("a discount over the cap needs an administrator's PIN; parking, removals, cash out and the lock end in the closing report", async ({
+  page,
+  shop,
+  signIn,
+  till,
+  shot,
+}) => {
   await settings(shop, { cashierDiscountCap: '10' });
   await shop.addProduct({ price: '1000', tax: 'exempt' });
   await shop.addProduct({ name: 'Pala', price: '200', tax: 'exempt' });
@@ -192,14 +248,25 @@ test("a discount over the cap needs an administrator's PIN; parking, removals, c
 
   await till.closeShift('1550');
   await expect(page.getByText('Cuadrado')).toBeVisible();
-  for (const [label, amount] of [['Descuentos', '300'], ['Líneas quitadas (1)', '200'], ['Ventas abandonadas (1)', '200'], ['Salidas de efectivo (1)', '150']]) {
+  for (const [label, amount] of [
+    ['Descuentos', '300'],
+    ['Líneas quitadas (1)', '200'],
+    ['Ventas abandonadas (1)', '200'],
+    ['Salidas de efectivo (1)', '150'],
+  ]) {
     await expect(row(main(page), label)).toContainText(`RD$${amount}.00`);
   }
   await page.getByText('Hielo').scrollIntoViewIfNeeded();
   await shot('closing-report-events');
 });
 
-test('an administrator closes the shift that keeps a register busy', async ({ page, shop, signIn, till, shot }) => {
+test('an administrator closes the shift that keeps a register busy @computer', async ({
+  page,
+  shop,
+  signIn,
+  till,
+  shot,
+}) => {
   await shop.openShift();
   await shop.setPin(shop.admin);
   await signIn(shop.admin, '/till');
@@ -215,7 +282,13 @@ test('an administrator closes the shift that keeps a register busy', async ({ pa
   await shot('closed-by-admin');
 });
 
-test('a sale needs only a keyboard and a scanner, which also reads scale labels and either form of a UPC', async ({ page, shop, signIn, till, isPhone, shot }) => {
+test('a sale needs only a keyboard and a scanner, which also reads scale labels and either form of a UPC @computer', async ({
+  page,
+  shop,
+  signIn,
+  till,
+  shot,
+}) => {
   await settings(shop, { scaleDecimals: 3 });
   await shop.addProduct({ name: 'Pala', price: '100', tax: 'exempt', barcode: '012345678905' });
   await shop.addProduct({ name: 'Queso', price: '200', tax: 'exempt', unit: 'pound', sku: '123' });
@@ -233,12 +306,10 @@ test('a sale needs only a keyboard and a scanner, which also reads scale labels 
   await page.keyboard.press('ArrowDown');
   await page.keyboard.press('Enter');
   await expect(page.getByRole('searchbox')).toHaveValue('');
-  if (!isPhone) {
-    await page.keyboard.press('F1');
-    await shot('shortcuts');
-    await page.keyboard.press('Escape');
-    await expect(dialog(page, 'Atajos de teclado')).toBeHidden();
-  }
+  await page.keyboard.press('F1');
+  await shot('shortcuts');
+  await page.keyboard.press('Escape');
+  await expect(dialog(page, 'Atajos de teclado')).toBeHidden();
   await page.keyboard.press('F2');
   await expect(field(page, 'Recibido')).toHaveValue('357.00');
   await page.keyboard.type('500');
@@ -246,16 +317,25 @@ test('a sale needs only a keyboard and a scanner, which also reads scale labels 
   await expect(main(page)).toContainText(/Devuelta\s*RD\$143\.00/);
   await page.keyboard.press('Enter');
   await expect(till.tile('Pala')).toBeVisible();
-  expect(await salesOf(shop)).toMatchObject([{ lines: [{ qty: '1' }, { qty: '1.26', total: '251.00' }, { description: 'Clavo grande', qty: '3' }] }]);
+  expect(await salesOf(shop)).toMatchObject([
+    { lines: [{ qty: '1' }, { qty: '1.26', total: '251.00' }, { description: 'Clavo grande', qty: '3' }] },
+  ]);
 });
 
-test('a price or stock change elsewhere shows at the till, which pulls only that', async ({ page, shop, signIn, till }) => {
+test('a price or stock change elsewhere shows at the till, which pulls only that @phone', async ({
+  page,
+  shop,
+  signIn,
+  till,
+}) => {
   const { id } = await shop.addProduct({ stock: 10 });
   await shop.addProduct({ name: 'Pala', stock: 3 });
   await shop.openShift();
   await signIn(shop.cashier, '/till');
   await expect(till.tile('Cemento')).toContainText('RD$450.00');
-  const pulled = page.waitForResponse(async (reply) => reply.url().includes('sync/changes') && (await reply.json()).changes.products.length > 0);
+  const pulled = page.waitForResponse(
+    async (reply) => reply.url().includes('sync/changes') && (await reply.json()).changes.products.length > 0,
+  );
   await shop.addProduct({ id, price: '475', stock: 7 });
   await expect(till.tile('Cemento')).toContainText(/RD\$475\.00.*Hay 7/);
   expect(Object.values((await (await pulled).json()).changes).flat()).toMatchObject([{ id }, { productId: id }]);

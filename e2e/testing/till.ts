@@ -24,7 +24,10 @@ export function tillOf(page, isPhone) {
       if (isPhone) await button(sheet, 'Cerrar').click();
     },
     async pickCustomer(name) {
-      await (await till.openCart()).getByRole('button').nth(isPhone ? 1 : 0).click();
+      await (await till.openCart())
+        .getByRole('button')
+        .nth(isPhone ? 1 : 0)
+        .click();
       await button(dialog(page, 'Cliente'), new RegExp(name)).click();
     },
     charge: () => button(page, 'Cobrar').click(),

@@ -97,7 +97,7 @@ export function usePagedQuery<E extends BusinessEndpoint>(
   const pages = data ?? [];
   const hasMore = Boolean(pages[pages.length - 1]?.next);
   return {
-    items: pages.flatMap((page) => page.items) as PageOf<E>['items'],
+    items: pages.flatMap((page) => page.items as PageOf<E>['items'][number][]),
     isLoading: !data && !error,
     loadingMore: hasMore && size > pages.length && !error,
     hasMore,

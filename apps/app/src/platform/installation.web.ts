@@ -15,23 +15,23 @@ export function useAppUpdate(): (() => void) | null {
   };
 }
 
+function watchForUpdate(registration: ServiceWorkerRegistration): void {
+  const note = (): void => {
+    if (registration.active && registration.waiting) useWaiting.setState({ worker: registration.waiting });
+  };
+  note();
+  registration.addEventListener('updatefound', () => registration.installing?.addEventListener('statechange', note));
+}
+
 /** Lets the app start with no network, and asks the browser not to evict the queue. Both need HTTPS or localhost. */
 export function keepAppOnDevice(): void {
   void navigator.storage?.persist();
   // Where there is no service worker, a receipt made after the connection drops still needs this part of the app.
   setTimeout(() => import('@pos/receipts/pdf').catch(() => {}), PREFETCH_DELAY_MS);
   if (__DEV__) return;
-  void navigator.serviceWorker?.register('/sw.js').then(
-    (registration) => {
-      const note = (): void => {
-        if (registration.active && registration.waiting) useWaiting.setState({ worker: registration.waiting });
-      };
-      note();
-      registration.addEventListener('updatefound', () =>
-        registration.installing?.addEventListener('statechange', note),
-      );
-    },
-    // Offline, the check for a newer version fails, and the installed one goes on.
-    () => {},
-  );
+  // Offline, the check for a newer version fails, and the installed one goes on.
+  navigator.serviceWorker
+    ?.register('/sw.js')
+    .then(watchForUpdate)
+    .catch(() => {});
 }

@@ -6,6 +6,7 @@ export const HAS_HOTKEYS = true;
 
 /** Scanners send a key every few milliseconds; no typist keeps this pace for a whole code. */
 const SCANNER_GAP_MS = 50;
+const SILENCE_MS = 1000;
 const SHORTEST_CODE = 6;
 
 /** While the screen is in front and no sheet covers it. */
@@ -43,31 +44,48 @@ export function useHotkeys(keys: Hotkeys): void {
   });
 }
 
-function restore(field: Element | null, value: string): void {
-  if (!(field instanceof HTMLInputElement)) return;
-  // React sees a change only when it is made through the prototype's setter.
-  Object.getOwnPropertyDescriptor(HTMLInputElement.prototype, 'value')?.set?.call(field, value);
-  field.dispatchEvent(new Event('input', { bubbles: true }));
+interface Burst {
+  code: string;
+  at: number;
+  /** What each field held before its first key. */
+  before: Map<HTMLInputElement, string>;
 }
 
-/** Tells a USB or Bluetooth scanner from a typist by its speed, and takes its code back out of the focused field. */
+function restoreFields({ before }: Burst): void {
+  for (const [field, value] of before) {
+    if (field.value === value) continue;
+    // React sees a change only when it is made through the prototype's setter.
+    Object.getOwnPropertyDescriptor(HTMLInputElement.prototype, 'value')?.set?.call(field, value);
+    field.dispatchEvent(new Event('input', { bubbles: true }));
+    field.select();
+  }
+}
+
+/** Tells a USB or Bluetooth scanner from a typist by its speed, and takes its code back out of the field that it went into. */
 export function ScannerCatcher({ onCode }: ScannerCatcherProps): null {
-  const burst = useRef({ code: '', at: 0, before: '' });
+  const burst = useRef<Burst | null>(null);
+  const silence = useRef<ReturnType<typeof setTimeout>>(undefined);
+  function finish(scanned: Burst): void {
+    restoreFields(scanned);
+    onCode(scanned.code);
+  }
   // On the window, so that it hears a key before the hotkeys do.
   useKeyDown(window, (event) => {
-    const { code, at, before } = burst.current;
-    const continues = event.timeStamp - at < SCANNER_GAP_MS;
+    if (event.key === 'Shift' || event.repeat) return;
+    clearTimeout(silence.current);
+    const current = burst.current && event.timeStamp - burst.current.at < SCANNER_GAP_MS ? burst.current : null;
+    burst.current = null;
     if (isCharacter(event)) {
-      const field = event.target instanceof HTMLInputElement ? event.target.value : '';
-      burst.current = continues
-        ? { code: code + event.key, at: event.timeStamp, before }
-        : { code: event.key, at: event.timeStamp, before: field };
-    } else if (event.key === 'Enter' && continues && code.length >= SHORTEST_CODE) {
+      const before =
+        current?.before ?? new Map([...document.querySelectorAll('input')].map((field) => [field, field.value]));
+      const next = { code: (current?.code ?? '') + event.key, at: event.timeStamp, before };
+      burst.current = next;
+      // Some scanners send no key after the code.
+      if (/^\d{8,}$/.test(next.code)) silence.current = setTimeout(() => finish(next), SILENCE_MS);
+    } else if (current && current.code.length >= SHORTEST_CODE && (event.key === 'Enter' || event.key === 'Tab')) {
       event.preventDefault();
       event.stopPropagation();
-      burst.current = { code: '', at: 0, before: '' };
-      restore(document.activeElement, before);
-      onCode(code);
+      finish(current);
     }
   });
   return null;

@@ -1,3 +1,5 @@
+import type { TextInputProps } from 'react-native';
+
 /** A phone app has no browser tab to name or to close; the web twin does the work. */
 
 export function usePageTitle(_title: string, _language: string): void {}
@@ -5,3 +7,6 @@ export function usePageTitle(_title: string, _language: string): void {}
 export function useUnloadWarning(_isActive: boolean): void {}
 
 export function useBrowserBackGuard(_isActive: boolean, _mayLeave: () => Promise<boolean>): void {}
+
+/** For a field whose text is replaced by the first key typed. */
+export const SELECTS_ON_FOCUS: TextInputProps = { selectTextOnFocus: true };

@@ -1,5 +1,6 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect } from 'react';
+import type { TextInputProps } from 'react-native';
 
 export function usePageTitle(title: string, language: string): void {
   useFocusEffect(
@@ -36,3 +37,8 @@ export function useBrowserBackGuard(isActive: boolean, mayLeave: () => Promise<b
     }, [isActive, mayLeave]),
   );
 }
+
+/** react-native-web's own selects on a timer, which swallows a key that arrives with the focus. */
+export const SELECTS_ON_FOCUS: TextInputProps = {
+  onFocus: (event) => (event.target as unknown as HTMLInputElement).select(),
+};

@@ -21,7 +21,14 @@ export async function maintainEmbedded({ engine }: Database): Promise<void> {
   for (const { name } of grown) await run(`vacuum analyze ${name}`);
 }
 
-export function scheduleMaintenance(db: Database, onError: (error: unknown) => void): () => void {
-  const timer = setInterval(() => maintainEmbedded(db).catch(onError), INTERVAL_MS).unref();
-  return () => clearInterval(timer);
+/** The returned function stops it, once the round in progress has ended. */
+export function scheduleMaintenance(db: Database, onError: (error: unknown) => void): () => Promise<void> {
+  let round = Promise.resolve();
+  const timer = setInterval(() => {
+    round = round.then(() => maintainEmbedded(db)).catch(onError);
+  }, INTERVAL_MS).unref();
+  return () => {
+    clearInterval(timer);
+    return round;
+  };
 }

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { fieldErrorText, useText } from '@/i18n';
 import { customersText } from '@/i18n/customers';
-import { Column, Icon, SwitchField, TextInput } from '@/ui';
+import { Column, Icon, SwitchField, spacing, TextInput } from '@/ui';
 
 interface TaxIdFieldProps {
   name: string;
@@ -42,7 +42,14 @@ export function TaxIdField({ name, label, confirmName, disabled }: TaxIdFieldPro
         value={typed}
         error={code && fieldErrorText(code)}
         helper={problem ? undefined : t.valid[kind]}
-        trailing={!problem && !saved && <Icon name="check-circle-outline" color="success" size={22} />}
+        trailing={
+          !problem &&
+          !saved && (
+            <Column style={{ paddingRight: spacing.md }}>
+              <Icon name="check-circle-outline" color="success" size={22} />
+            </Column>
+          )
+        }
         onChange={change}
         onFocus={() => setIsTyping(true)}
         onBlur={() => setIsTyping(false)}

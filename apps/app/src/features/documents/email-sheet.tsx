@@ -1,11 +1,11 @@
 import { commands, type Document, type Email, emailInput, formatDateTime, queries } from '@pos/core';
 import { useRef } from 'react';
 import { useApiForm, useCall, useQuery, useShopState } from '@/data';
-import { termsText, useText } from '@/i18n';
+import { commonText, termsText, useText } from '@/i18n';
 import { customersText } from '@/i18n/customers';
 import { documentsText } from '@/i18n/documents';
 import { newId } from '@/platform/ids';
-import { ListRow, Notice, Section, Sheet, StatusChip, TextField, type Tone } from '@/ui';
+import { Notice, Sheet, TextField, type Tone } from '@/ui';
 
 const TONES: Record<Email['status'], Tone> = {
   queued: 'info',
@@ -18,6 +18,7 @@ const TONES: Record<Email['status'], Tone> = {
 export function EmailSheet({ document, onClose }: { document: Document; onClose(): void }) {
   const t = useText(documentsText);
   const [terms, { emailInvalid }] = [useText(termsText), useText(customersText)];
+  const common = useText(commonText);
   const call = useCall();
   const customer = useShopState(({ customers }) => customers.get(document.customerId ?? ''));
   const isOnServer = document.number !== null;
@@ -58,20 +59,22 @@ export function EmailSheet({ document, onClose }: { document: Document; onClose(
         onSubmitEditing={submit}
       />
       {error && <Notice tone="error" title={t.emails.failed} message={error} />}
-      {emails.length > 0 && (
-        <Section padded={false}>
-          {emails.map((email) => (
-            <ListRow
-              key={email.id}
-              title={email.to}
-              subtitle={formatDateTime(email.requestedAt)}
-              trailing={<StatusChip tone={TONES[email.status]} label={t.emails[email.status]} />}
-              onPress={email.status === 'failed' ? () => retry(email) : undefined}
-            />
-          ))}
-        </Section>
-      )}
-      {emails[0]?.status === 'saved' && <Notice tone="info" message={t.savedHelp} />}
+      {emails.map((email) => (
+        <Notice
+          key={email.id}
+          tone={TONES[email.status]}
+          title={t.emails[email.status]}
+          message={[
+            `${email.to} · ${formatDateTime(email.requestedAt)}`,
+            ...(email.status === 'saved' ? [t.savedHelp] : []),
+          ].join('\n')}
+          action={
+            email.status === 'failed' && email === emails[0]
+              ? { label: common.retry, onPress: () => retry(email) }
+              : undefined
+          }
+        />
+      ))}
     </Sheet>
   );
 }

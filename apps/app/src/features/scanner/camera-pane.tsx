@@ -1,6 +1,6 @@
 import { Camera, CameraView } from 'expo-camera';
-import { useEffect, useRef, useState } from 'react';
-import { AppState, StyleSheet } from 'react-native';
+import { type ComponentProps, useEffect, useRef, useState } from 'react';
+import { AppState, StyleSheet, View } from 'react-native';
 import { useText } from '@/i18n';
 import { scannerText } from '@/i18n/scanner';
 import { CAMERA_NEEDS_HTTPS, openCameraSettings, prepareCamera } from '@/platform/camera';
@@ -8,7 +8,7 @@ import { LoadingState, Notice, sizes, Text } from '@/ui';
 
 /** The camera reports a code again and again while it is in view; it counts anew only after being out of it this long. */
 const OUT_OF_VIEW_MS = 2000;
-const SETTINGS: React.ComponentProps<typeof CameraView>['barcodeScannerSettings'] = {
+const SETTINGS: ComponentProps<typeof CameraView>['barcodeScannerSettings'] = {
   barcodeTypes: ['ean13', 'ean8', 'upc_a', 'upc_e', 'code128', 'code39'],
 };
 
@@ -58,12 +58,14 @@ export function CameraPane({ onCode }: { onCode: (code: string) => void }) {
   }
   return (
     <>
-      <CameraView
-        style={styles.camera}
-        barcodeScannerSettings={SETTINGS}
-        onBarcodeScanned={onScanned}
-        onMountError={() => setState('failed')}
-      />
+      <View style={styles.frame}>
+        <CameraView
+          style={StyleSheet.absoluteFill}
+          barcodeScannerSettings={SETTINGS}
+          onBarcodeScanned={onScanned}
+          onMountError={() => setState('failed')}
+        />
+      </View>
       <Text variant="secondary" align="center">
         {t.aim}
       </Text>
@@ -71,4 +73,4 @@ export function CameraPane({ onCode }: { onCode: (code: string) => void }) {
   );
 }
 
-const styles = StyleSheet.create({ camera: { height: 240, borderRadius: sizes.radius, overflow: 'hidden' } });
+const styles = StyleSheet.create({ frame: { height: 240, borderRadius: sizes.radius, overflow: 'hidden' } });

@@ -30,11 +30,16 @@ function Rail() {
 export function ShopFrame() {
   const isWide = useIsWide();
   const [isLocked, setLocked] = useLockState();
-  if (isLocked) return <LockScreen onUnlock={() => setLocked(false)} />;
   return (
     <LockContext value={() => setLocked(true)}>
       <ScreenStatus value={STATUS}>
-        <View style={styles.frame}>
+        {isLocked && (
+          <View role="dialog" aria-modal style={styles.frame}>
+            <LockScreen onUnlock={() => setLocked(false)} />
+          </View>
+        )}
+        {/* Hidden and not removed, so that unlocking returns to the same screen. */}
+        <View style={[styles.frame, isLocked && styles.hidden]}>
           {isWide && <Rail />}
           <Stack screenOptions={{ headerShown: false }} />
         </View>
@@ -43,4 +48,4 @@ export function ShopFrame() {
   );
 }
 
-const styles = StyleSheet.create({ frame: { flex: 1, flexDirection: 'row' } });
+const styles = StyleSheet.create({ frame: { flex: 1, flexDirection: 'row' }, hidden: { display: 'none' } });

@@ -46,8 +46,7 @@ function CloseShift({ shift }: { shift: Shift }) {
       if (shift.cashierId === session.user.id) completed(await shop.closeShift(input));
       else await call(commands.closeShift, input);
       guard.allowLeaving();
-      router.dismissTo('/');
-      router.push(`/shifts/${shift.id}`);
+      router.replace(`/shifts/${shift.id}?closed=1`);
     },
   });
   const guard = useLeaveGuard(form.formState.isDirty && shift.status === 'open');

@@ -8,7 +8,7 @@ import {
   type ShiftEventKind,
   toCents,
 } from '@pos/core';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useCan, useShopState, useWorkplace } from '@/data';
 import { termsText, useText } from '@/i18n';
 import { shiftsText } from '@/i18n/shifts';
@@ -22,6 +22,7 @@ function Report({ shift }: { shift: Shift }) {
   const terms = useText(termsText);
   const registerName = useShopState(({ registers }) => registers.get(shift.registerId)?.name);
   const [mayCloseAny, { session }] = [useCan('shifts.closeAny'), useWorkplace()];
+  const { closed } = useLocalSearchParams();
   const { totals, counted } = shift;
   const expected = expectedInShift(shift);
   const reconciled = counted && reconcileShift(shift, counted);
@@ -48,7 +49,8 @@ function Report({ shift }: { shift: Shift }) {
     <Screen
       title={t.report}
       subtitle={`${shift.cashierName} · ${registerName}`}
-      back="/"
+      // Behind a shift that was just closed is a till that would ask to open another.
+      back={closed ? () => router.dismissTo('/') : '/'}
       width="form"
       primaryAction={mayClose ? { label: t.close, onPress: () => router.push(`/shifts/${shift.id}/close`) } : undefined}
     >

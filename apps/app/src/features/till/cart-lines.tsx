@@ -21,17 +21,17 @@ function Line({ billed, onEdit }: { billed: BillLine; onEdit(): void }) {
   return (
     <Row role="listitem" gap="xs" style={[styles.line, { borderColor: colors.outlineVariant }]}>
       <Touchable aria-label={t.editLine(product.name)} onPress={onEdit} style={styles.words}>
-        <Text variant="strong" numberOfLines={2}>
-          {product.name}
-        </Text>
-        <Row wrap gap="xs" justify="space-between">
-          <Text variant="secondary">
-            {product.unit === 'unit'
-              ? formatMoney(unitPrice)
-              : `${formatMoney(unitPrice)} / ${units[product.unit].toLowerCase()}`}
+        <Row style={styles.top}>
+          <Text variant="strong" numberOfLines={2} style={styles.name}>
+            {product.name}
           </Text>
           <Amount variant="strong">{formatMoney(value)}</Amount>
         </Row>
+        <Text variant="secondary">
+          {product.unit === 'unit'
+            ? formatMoney(unitPrice)
+            : `${formatMoney(unitPrice)} / ${units[product.unit].toLowerCase()}`}
+        </Text>
         {discount > 0 && (
           <Text variant="secondary" color="success">
             {t.lineDiscount(formatMoney(discount))}
@@ -69,5 +69,7 @@ export function CartLines({ lines, onEdit }: { lines: BillLine[]; onEdit(key: nu
 const styles = StyleSheet.create({
   line: { borderBottomWidth: sizes.rule, paddingRight: spacing.xs },
   words: { flex: 1, paddingLeft: spacing.lg, paddingRight: spacing.sm, paddingVertical: spacing.sm },
+  top: { alignItems: 'flex-start' },
+  name: { flex: 1 },
   qty: { minWidth: 24 },
 });

@@ -27,7 +27,6 @@ import {
   SummaryRow,
   Text,
   TextInput,
-  toast,
 } from '@/ui';
 import { CustomerPicker } from '../customers';
 import { ApprovalSheet } from './approval-sheet';
@@ -57,6 +56,7 @@ export function PaymentScreen() {
   const [added, setAdded] = useState<TillTender[]>([]);
   const [entry, setEntry] = useState(entryOf('cash'));
   const [sheet, setSheet] = useState<'customer' | 'approval' | null>(null);
+  const [wasScanned, setWasScanned] = useState(false);
   const amountField = useRef<NativeInput>(null);
 
   const { method, reference } = entry;
@@ -150,7 +150,7 @@ export function PaymentScreen() {
         </>
       }
     >
-      <ScannerCatcher onCode={() => toast(t.scanIgnored)} />
+      <ScannerCatcher onCode={() => setWasScanned(true)} />
       <Section gap="xs">
         <Column gap="xs" accessible>
           <Text variant="tableHead">{t.toPay}</Text>
@@ -197,6 +197,7 @@ export function PaymentScreen() {
           onChange={(next) => setEntry({ ...entry, reference: next })}
         />
       )}
+      {wasScanned && <Notice tone="info" message={t.scanIgnored} />}
       {sheet === 'customer' && (
         <CustomerPicker
           onPick={(customer) => store.setState({ customerId: customer?.id ?? null })}

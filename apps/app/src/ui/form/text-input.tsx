@@ -1,6 +1,7 @@
 import { type ReactNode, type Ref, useId, useState } from 'react';
 import { type TextInputProps as NativeProps, TextInput as NativeTextInput, StyleSheet, View } from 'react-native';
 import { commonText, useText } from '@/i18n';
+import { SELECTS_ON_FOCUS } from '@/platform/page';
 import { IconButton } from '../button';
 import { Icon, type IconName } from '../icon';
 import { Text } from '../text';
@@ -8,7 +9,7 @@ import { sizes, spacing, typography, useAppTheme } from '../theme';
 import { FieldFrame, type FieldProps, useFieldBox } from './field-frame';
 
 const verbatim = { autoCapitalize: 'none', autoCorrect: false } as const;
-const figure = { inputMode: 'decimal', autoComplete: 'off', selectTextOnFocus: true } as const;
+const figure = { inputMode: 'decimal', autoComplete: 'off', ...SELECTS_ON_FOCUS } as const;
 
 const kinds = {
   text: {},
@@ -81,6 +82,7 @@ export function TextInput({
           onChangeText={onChange}
           onFocus={(event) => {
             setIsFocused(true);
+            (kinds[kind] as NativeProps).onFocus?.(event);
             onFocus?.(event);
           }}
           onBlur={(event) => {
