@@ -1,7 +1,7 @@
 import { defineConfig } from 'vitest/config';
 
 const serverTests = {
-  include: ['apps/server/**/*.test.ts'],
+  include: ['apps/server/**/*.test.ts', 'simulation/*.test.ts'],
   testTimeout: 120_000,
   hookTimeout: 120_000,
 };

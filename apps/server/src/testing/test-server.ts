@@ -10,9 +10,9 @@ import { createTestStore } from './test-store';
  * The real server on a new store, with its own simulator. They share a clock that tests can move.
  * `errors` collects what the server logs; `close` throws if a test has left any there.
  */
-export async function startTestServer({ engine, demo, ...options }: Record<string, unknown> = {}) {
+export async function startTestServer({ engine, demo, clock, ...options }: Record<string, unknown> = {}) {
   let offsetMs = 0;
-  const now = () => new Date(Date.now() + offsetMs);
+  const now = clock ?? (() => new Date(Date.now() + offsetMs));
   const schemaDir = join(dgiiReferenceDir, 'xsd');
   const simulator = await startSimulator({ now, schemaDir: existsSync(schemaDir) ? schemaDir : undefined });
   const store = await createTestStore(engine);

@@ -1,0 +1,68 @@
+import { createApi, openShop } from '@pos/sync';
+import { MemoryStore } from '@pos/sync/testing';
+import { createLine } from './network';
+
+export const DIED = Symbol('the app was killed');
+const never = () => new Promise(() => {});
+
+/** A phone with the real queue and cache. Only its store outlives a restart. */
+export async function createDevice(day, person) {
+  const { dice, timeline } = day;
+  const [id, store, line] = [dice.id(), new MemoryStore(), createLine(day)];
+  let { token } = await person.onPhone(id);
+  let kill = () => {};
+  let death = never();
+
+  const device = {
+    line,
+    person,
+    skewMs: 0,
+    shop: undefined,
+    async start() {
+      kill();
+      let alive = true;
+      death = new Promise((resolve) => {
+        kill = () => {
+          alive = false;
+          resolve(DIED);
+        };
+      });
+      const whileAlive = async (work) => {
+        const result = alive ? await work() : undefined;
+        return alive ? result : never();
+      };
+      const onDisk = (work) => timeline.sleep(dice.below(20)).then(() => whileAlive(work));
+      const clock = {
+        now: () => timeline.now() + device.skewMs,
+        after: (delayMs, run) => timeline.after(delayMs, () => void (alive && run())),
+      };
+      const fetch = (url, request) => whileAlive(() => line.fetch(url, request));
+      device.shop = await device.unlessKilled(
+        openShop({
+          ...{
+            businessId: day.shop.id,
+            user: { id: person.userId, name: person.name },
+            clock,
+            newId: dice.id,
+            random: dice.next,
+          },
+          api: createApi({ baseUrl: day.server.url, fetch, clock, token: () => token }),
+          store: {
+            read: (prefixes) => onDisk(() => store.read(prefixes)),
+            write: (changes, expected) => onDisk(() => store.write(changes, expected)),
+          },
+          onError: (error) => day.errors.push(error),
+        }),
+      );
+      if (device.shop === DIED) await device.start();
+    },
+    kill: () => kill(),
+    /** The work's result, or DIED if the power goes first. */
+    unlessKilled: (work) => Promise.race([death, work]),
+    async signInAgain() {
+      ({ token } = await day.act(() => person.onPhone(id)));
+      await device.start();
+    },
+  };
+  return device;
+}

@@ -1,0 +1,17 @@
+import { afterAll, expect, test } from 'vitest';
+import { openTown } from './day';
+
+const town = await openTown(process.env.TEST_ENGINE);
+afterAll(town.close);
+
+test.each([1, 2, 3])('seed %i loses and doubles nothing', async (seed) => {
+  expect(await town.liveDay(seed)).toMatchObject({ sales: 24, 'sales completed offline': expect.any(Number) });
+});
+
+test('a seed replays the same', async () => {
+  expect(await town.liveDay(4)).toEqual(await town.liveDay(4));
+});
+
+test('with idempotency broken on purpose, the run fails', async () => {
+  await expect(town.liveDay(1, { breaksIdempotency: true })).rejects.toThrow('a paid sale is lost or doubled');
+});
