@@ -119,6 +119,28 @@ test('two tabs sell offline on one shift, and each sale lands once @computer', a
   expect(await shop.stockOf(product)).toBe('8');
 });
 
+test('a duplicated tab drops its copy of a cart once that cart is sold @computer', async ({
+  page,
+  shop,
+  signIn,
+  till,
+}) => {
+  await shop.addProduct();
+  await shop.authorize([]);
+  await shop.openShift();
+  await signIn(shop.cashier, '/till');
+  await till.add('Cemento');
+  await till.charge();
+  await button(page, 'Confirmar').click();
+  await expect(page.getByRole('alert')).toContainText('No hay secuencia');
+  // A window opened by script starts with a copy of its opener's session storage, as a duplicated tab does.
+  const [copy] = await Promise.all([page.waitForEvent('popup'), page.evaluate(() => void window.open('/till'))]);
+  await expect(tillOf(copy, false).cart).toContainText('Cemento');
+  await shop.addRange();
+  await till.confirm();
+  await expect(tillOf(copy, false).cart).toContainText('El carrito está vacío');
+});
+
 test('a store that refuses is an error before the sale shows as saved @phone', async ({ page, shop, signIn, till }) => {
   await shop.addProduct();
   await shop.openShift();

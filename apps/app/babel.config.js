@@ -1,5 +1,9 @@
 module.exports = {
   presets: ['babel-preset-expo'],
-  // Leaves the unused Paper components out of the bundle.
-  env: { production: { plugins: ['react-native-paper/babel'] } },
+  env: {
+    // Leaves the unused Paper components out of the bundle.
+    production: { plugins: ['react-native-paper/babel'] },
+    // Jest's CommonJS cannot run import().
+    test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
+  },
 };

@@ -168,3 +168,15 @@ test('a pull says that the queue is empty only when it is', async () => {
   await shop.pull();
   expect(claims).toEqual([false, true]);
 });
+
+test('with five waiting, a connection that drops again after two shows three waiting, and ends with five', async () => {
+  const { world, shop, server, clock, ids } = await withUnsent(5);
+  for (const id of ids.slice(2)) server.failing.add(id);
+  world.network = (deliver, url) => (server.documents.size < 2 ? working : down)(deliver, url);
+  await clock.advance(30_000);
+  expect([server.documents.size, shop.getSnapshot().status]).toMatchObject([2, { unsentSalesCount: 3, online: false }]);
+  server.failing.clear();
+  world.network = working;
+  await clock.advance(60_000);
+  expect([[...server.documents.keys()], shop.getSnapshot().status.unsentSalesCount]).toEqual([ids, 0]);
+});

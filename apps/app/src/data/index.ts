@@ -1,6 +1,6 @@
 export { type ApiForm, completed, fieldError, type Task, useApiForm, useTask } from './forms';
 export { backOffice, guarded, NotFound, Pending, useSaveNotice } from './guards';
-export { deviceStore, openShopOnDevice, ownerKey } from './open-shop';
+export { deviceStore, openShopOnDevice } from './open-shop';
 export { checkPinOffline, rememberPin } from './pins';
 export { useCall, usePagedQuery, useQuery } from './queries';
 export { api, chooseBusiness, leaveBusiness, refreshSession, setUp, signIn, signOut, useSessionStore } from './session';
@@ -15,4 +15,4 @@ export {
   type Workplace,
   WorkplaceContext,
 } from './shop';
-export { readStored, tryToStore } from './stored';
+export { lockKey, ownerKey, readStored, tryToStore } from './stored';

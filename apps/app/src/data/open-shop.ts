@@ -5,6 +5,7 @@ import { newId } from '@/platform/ids';
 import { openStore } from '@/platform/storage';
 import { checkPinOffline } from './pins';
 import { api } from './session';
+import { ownerKey } from './stored';
 
 let store: Promise<Store> | undefined;
 
@@ -15,9 +16,6 @@ export function deviceStore(): Promise<Store> {
   });
   return store;
 }
-
-/** Prefixes whatever the device keeps for one person in one business. */
-export const ownerKey = (businessId: string, userId: string): string => `${businessId}/${userId}`;
 
 const openSocket: OpenSocket = (path, listener) => {
   const socket = connection.createSocket(connection.serverUrl().replace(/^http/, 'ws') + path);

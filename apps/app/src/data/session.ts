@@ -12,10 +12,10 @@ import { create } from 'zustand';
 import { connection } from '@/platform/connection';
 import { newId } from '@/platform/ids';
 import { preferences } from '@/platform/preferences';
-import { readStored, tryToStore } from './stored';
+import { lockKey, ownerKey, readStored, tryToStore } from './stored';
 
 /** After this, the sign-in screen says that the server is slow and tries again. */
-export const SLOW_SERVER_MS = 10_000;
+const SLOW_SERVER_MS = 10_000;
 
 export const api: Api = {
   call: (...request) =>
@@ -71,7 +71,10 @@ function thisDevice(): Device {
 
 async function enter({ token }: { token: string | null }): Promise<void> {
   await connection.setToken(token);
-  remember(await api.call(accountEndpoints.getSession, {}), null);
+  const session = await api.call(accountEndpoints.getSession, {});
+  // The password opens a locked till too, or a forgotten PIN could never be replaced.
+  for (const { id } of session.businesses) tryToStore(preferences, lockKey(ownerKey(id, session.user.id)), false);
+  remember(session, null);
 }
 
 export async function signIn(input: InputOf<typeof accountEndpoints.signIn>): Promise<void> {

@@ -1,7 +1,7 @@
 import { type Business, can, type Permission, type Session } from '@pos/core';
 import type { Shop, ShopSnapshot } from '@pos/sync';
 import { createContext, useContext, useSyncExternalStore } from 'react';
-import { ownerKey } from './open-shop';
+import { ownerKey } from './stored';
 
 export interface Workplace {
   shop: Shop;

@@ -19,3 +19,8 @@ export function tryToStore(place: Preferences, key: string, value: unknown): boo
     return false;
   }
 }
+
+/** Names whatever the device keeps for one person in one business. */
+export const ownerKey = (businessId: string, userId: string): string => `${businessId}/${userId}`;
+
+export const lockKey = (owner: string): string => `locked/${owner}`;

@@ -7,7 +7,7 @@ import type { SecretKey } from '../store/secret-key';
 const COOKIE = 'session';
 /** The longest that browsers allow. The session's own expiry is in the database. */
 const COOKIE_LIFE_S = 400 * 86_400;
-const COOKIE_SCOPE = { path: '/api', httpOnly: true, sameSite: 'strict', secure: 'auto' } as const;
+const COOKIE_SCOPE = { path: '/api', httpOnly: true, sameSite: 'strict' } as const;
 
 export interface Credentials {
   /** The session that the request's token names. Whether it is still alive is for the database to say. */
@@ -47,7 +47,9 @@ export async function createCredentials(secret: SecretKey): Promise<Credentials>
         .setSubject(userId)
         .sign(key);
       if (device?.kind !== 'browser') return { token };
-      reply.setCookie(COOKIE, token, { ...COOKIE_SCOPE, maxAge: COOKIE_LIFE_S });
+      // The page's own scheme, since behind a proxy this server sees only plain HTTP.
+      const secure = reply.request.headers.origin?.startsWith('https:') ?? false;
+      reply.setCookie(COOKIE, token, { ...COOKIE_SCOPE, secure, maxAge: COOKIE_LIFE_S });
       return { token: null };
     },
     clear: (reply) => void reply.clearCookie(COOKIE, COOKIE_SCOPE),

@@ -1,1 +1,3 @@
+export { FakeServer } from './fake-server';
 export { MemoryStore } from './memory-store';
+export { ANA, aProduct, BUSINESS } from './records';

@@ -4,6 +4,7 @@ import { createContext, useContext, useState } from 'react';
 import { z } from 'zod';
 import {
   checkPinOffline,
+  lockKey,
   readStored,
   rememberPin,
   tryToStore,
@@ -27,7 +28,7 @@ export const useLockTill = (): (() => void) => useContext(LockContext);
 
 /** The lock outlives a reload or a restart. */
 export function useLockState(): [isLocked: boolean, setLocked: (isLocked: boolean) => void] {
-  const key = `locked/${useOwnerKey()}`;
+  const key = lockKey(useOwnerKey());
   const [isLocked, setIsLocked] = useState(() => readStored(preferences, key, z.boolean()) ?? false);
   const setLocked = (next: boolean): void => {
     tryToStore(preferences, key, next);

@@ -1,5 +1,5 @@
-import { router, useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { router } from 'expo-router';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useShop, useShopState } from '@/data';
 import { useText } from '@/i18n';
@@ -28,19 +28,19 @@ import { TillNotices } from './till-notices';
 
 type Panel = 'menu' | 'parked' | 'shortcuts' | 'cashIn' | 'cashOut';
 
-/** A cart whose sale was completed just before the app stopped must not come back for the next customer. */
+/** A cart that was sold just before the app stopped, or in a duplicated tab, must not serve the next customer. */
 function useClearSoldCart(): void {
   const [shop, store] = [useShop(), useCartStore()];
-  useFocusEffect(
-    useCallback(() => {
+  useEffect(() => {
+    async function clearIfSold(): Promise<void> {
       const { saleId } = store.getState();
-      if (!saleId) return;
-      void shop.localDocument(saleId).then((sold) => {
-        const isUndecided = shop.getSnapshot().interrupted.some(({ id }) => id === saleId);
-        if (sold && !isUndecided && store.getState().saleId === saleId) store.clear();
-      });
-    }, [shop, store]),
-  );
+      if (!saleId || !(await shop.localDocument(saleId).catch(() => undefined))) return;
+      const isUndecided = shop.getSnapshot().interrupted.some(({ id }) => id === saleId);
+      if (!isUndecided && store.getState().saleId === saleId) store.clear();
+    }
+    void clearIfSold();
+    return shop.subscribe(clearIfSold);
+  }, [shop, store]);
 }
 
 function ParkedButton({ onPress }: { onPress(): void }) {

@@ -73,6 +73,15 @@ describe('signing in', () => {
     const reply = await stranger.send(signIn, { email: admin.email, password: PASSWORD, device });
     expect(await reply.json()).toEqual({ token: null });
     expect(reply.headers.get('set-cookie')).toMatch(/HttpOnly.*SameSite=Strict/);
+    const overHttps = await stranger.send(
+      signIn,
+      { email: admin.email, password: PASSWORD, device },
+      { origin: 'https://tienda.example.com' },
+    );
+    expect([reply, overHttps].map(({ headers }) => headers.get('set-cookie').includes('Secure'))).toEqual([
+      false,
+      true,
+    ]);
     const cookie = reply.headers.get('set-cookie').split(';')[0];
     const browser = createClient(server.url, undefined, id);
     await browser.call(queries.getBusiness, {}, { cookie, origin: server.url, 'x-expected-user': admin.userId });

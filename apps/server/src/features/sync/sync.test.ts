@@ -79,6 +79,19 @@ describe('what a till completed offline', () => {
     });
   });
 
+  test('of three queued sales the first oversells: all three are stored, and the first is flagged', async () => {
+    const till = await offlineTill({ allowNegativeStock: false });
+    const { id: productId } = await till.addProduct({ price: '100', tax: 'exempt', stock: 5 });
+    const tooMany = till.sale({
+      lines: [{ productId: till.product.id, qty: '2' }],
+      payments: [{ method: 'card', amount: '200' }],
+    });
+    const inStock = () => till.sale({ lines: [{ productId, qty: '1' }] });
+    await till.push(till.opening(), tooMany, inStock(), inStock());
+    expect((await till.admin.call(queries.listDocuments)).items).toHaveLength(3);
+    expect(await till.flags()).toEqual([[tooMany.id, false, 'insufficient_stock']]);
+  });
+
   test('a refused customer is kept for review, and its sale goes to the customer with that RNC', async () => {
     const till = await offlineTill();
     const existing = await till.addCustomer({ taxId: '101000007' });
