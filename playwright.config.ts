@@ -5,7 +5,7 @@ export default defineConfig({
   testDir: 'e2e',
   // Generous, because they only bound a failure: a passing test never waits for them.
   timeout: 120_000,
-  expect: { timeout: Number(process.env.QUICK ?? 20_000) },
+  expect: { timeout: 20_000 },
   workers: 2,
   fullyParallel: true,
   forbidOnly: true,
@@ -14,7 +14,7 @@ export default defineConfig({
     // The tests of an offline start turn it on.
     serviceWorkers: 'block',
     locale: 'es-DO',
-    actionTimeout: Number(process.env.QUICK ?? 20_000),
+    actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? findProgram('chromium') },
   },

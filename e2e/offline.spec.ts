@@ -77,7 +77,7 @@ test.describe('installed', () => {
       expect(download.suggestedFilename()).toMatch(/\.pdf$/);
       await offline.next();
       await offline.closeShift('1200');
-      await expect(restarted.getByText('Cuadrado')).toBeVisible();
+      await expect(main(restarted).getByText('Cuadrado')).toBeVisible();
       await expect(restarted.getByText('2 ventas sin enviar').filter({ visible: true })).toBeVisible();
     } finally {
       await server.start();

@@ -89,7 +89,7 @@ export async function workTheDay(day, device, registerId) {
       const result = await attempt((shop) =>
         shop.sell({
           ...{ id, ecfType, customerId, shiftId: shift },
-          lines: lines.map(({ productId, qty }) => ({ productId, qty: String(qty) })),
+          lines: lines.map(({ productId, qty, price }) => ({ productId, qty: String(qty), unitPrice: price })),
           payments: charge.payments.map(([method, cents]) => ({ method, amount: pesos(cents) })),
         }),
       );

@@ -15,3 +15,5 @@ export default function RootLayout() {
     </AppProviders>
   );
 }
+
+export { CrashScreen as ErrorBoundary } from '@/features/shell';

@@ -1,14 +1,16 @@
+export * from './api/account-endpoints';
 export * from './api/accounts';
 export * from './api/business';
+export * from './api/commands';
 export * from './api/customers';
 export * from './api/documents';
 export * from './api/emails';
 export * from './api/endpoint';
-export * from './api/endpoints';
 export * from './api/field-errors';
 export * as field from './api/fields';
 export * from './api/fiscal';
 export * from './api/products';
+export * from './api/queries';
 export * from './api/reports';
 export * from './api/review';
 export * from './api/shifts';

@@ -54,7 +54,10 @@ export type SaleInput = InputOf<typeof commands.issueInvoice>;
 export interface Shop {
   getSnapshot(): ShopSnapshot;
   subscribe(listener: () => void): () => void;
-  /** Keep one id for a cart through every attempt: an id that was already charged gives that sale. */
+  /**
+   * Keep one id for a cart through every attempt: an id that was already charged gives that sale. Give the prices that
+   * the customer saw, since a pull may change the cache's at any moment.
+   */
   sell(input: SaleInput): Promise<Outcome<{ document: Document }>>;
   openShift(input: InputOf<typeof commands.openShift>): Promise<Outcome<{ shift: Shift }>>;
   closeShift(input: InputOf<typeof commands.closeShift>): Promise<Outcome<{ shift: Shift }>>;

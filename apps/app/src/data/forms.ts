@@ -19,7 +19,6 @@ export interface Task {
   isRunning: boolean;
   /** What went wrong in the last run, and what to do. */
   error: string | null;
-  clearError(): void;
 }
 
 export function useTask(): Task {
@@ -40,7 +39,7 @@ export function useTask(): Task {
       setIsRunning(false);
     }
   }
-  return { run, isRunning, error, clearError: () => setError(null) };
+  return { run, isRunning, error };
 }
 
 /** A till command's outcome, with a refusal thrown like any call's. */

@@ -49,7 +49,10 @@ global.fetch = async (url, { body, headers }) => {
   return server.respond(url, body);
 };
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }, PATIENCE));
+async function press(name) {
+  const target = await screen.findByRole('button', { name }, PATIENCE);
+  await act(async () => fireEvent.press(target));
+}
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label, {}, PATIENCE), text);
 const shown = (text) => screen.findAllByText(text, {}, PATIENCE);
 

@@ -1,5 +1,5 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useRef } from 'react';
+import { useNavigation } from 'expo-router';
+import { useLayoutEffect, useRef } from 'react';
 import type { Hotkeys, ScannerCatcherProps } from './types';
 
 export const HAS_HOTKEYS = true;
@@ -13,15 +13,16 @@ const SHORTEST_CODE = 6;
 function useKeyDown(target: Window | Document, listener: (event: KeyboardEvent) => void): void {
   const latest = useRef(listener);
   latest.current = listener;
-  useFocusEffect(
-    useCallback(() => {
-      const onKeyDown = (event: Event): void => {
-        if (!document.querySelector('[aria-modal="true"]')) latest.current(event as KeyboardEvent);
-      };
-      target.addEventListener('keydown', onKeyDown, true);
-      return () => target.removeEventListener('keydown', onKeyDown, true);
-    }, [target]),
-  );
+  const navigation = useNavigation();
+  // In the same commit as the screen, so that a quick typist's next key is not lost.
+  useLayoutEffect(() => {
+    const onKeyDown = (event: Event): void => {
+      if (navigation.isFocused() && !document.querySelector('[aria-modal="true"]'))
+        latest.current(event as KeyboardEvent);
+    };
+    target.addEventListener('keydown', onKeyDown, true);
+    return () => target.removeEventListener('keydown', onKeyDown, true);
+  }, [target, navigation]);
 }
 
 const isCharacter = (event: KeyboardEvent): boolean =>

@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { ListRow, type RowContent } from './list-row';
+import { LongList } from './long-list';
 import { LoadingState } from './states';
 import { Amount, Text } from './text';
 import { sizes, spacing, useAppTheme, useIsWide } from './theme';
@@ -108,15 +108,12 @@ export function DataList<Item>({
       )}
       <View role="list" aria-label={label} style={[styles.rows, scroll && styles.fill]}>
         {scroll ? (
-          <FlashList
+          <LongList
             data={items}
             keyExtractor={keyOf}
             renderItem={renderItem}
             onEndReached={onEndReached}
             onEndReachedThreshold={0.5}
-            keyboardShouldPersistTaps="handled"
-            // Left on, it would hide a row added at the top.
-            maintainVisibleContentPosition={{ disabled: true }}
             ListFooterComponent={loadingMore ? <LoadingState /> : null}
           />
         ) : (

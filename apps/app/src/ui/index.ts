@@ -14,6 +14,7 @@ export { Column, FormRow, Row } from './layout';
 export { FormSheet, useLeaveGuard } from './leave-guard';
 export { ListRow, type RowContent } from './list-row';
 export { Logo } from './logo';
+export { LongList } from './long-list';
 export { NavigationRail, type RailItem } from './navigation-rail';
 export { goBack, Screen, ScreenStatus } from './screen';
 export { Section, SummaryRow } from './section';

@@ -1,6 +1,8 @@
 import { expect, test } from 'vitest';
+import { accountEndpoints } from './account-endpoints';
+import { commands } from './commands';
 import { routeOf, toHttpRequest, withoutSecrets } from './endpoint';
-import { accountEndpoints, commands, queries } from './endpoints';
+import { queries } from './queries';
 
 test('a write takes its path from the input and sends the rest, nulls included', () => {
   expect(

@@ -103,3 +103,7 @@ export const page = <Item extends z.ZodType>(
   item: Item,
 ): z.ZodObject<{ items: z.ZodArray<Item>; next: z.ZodNullable<z.ZodString> }> =>
   z.object({ items: z.array(item), next: z.string().nullable() });
+
+export const nothing = z.strictObject({});
+export const byId = z.strictObject({ id });
+export const search = z.strictObject(pageInput);

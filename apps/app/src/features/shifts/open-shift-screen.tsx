@@ -1,18 +1,23 @@
-import { normalizeTypedNumber, openShiftInput } from '@pos/core';
+import { formatDateTime, normalizeTypedNumber, openShiftInput } from '@pos/core';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { completed, rememberPin, useApiForm, useOwnerKey, useShop, useShopState, useWorkplace } from '@/data';
 import { termsText, useText } from '@/i18n';
 import { shiftsText } from '@/i18n/shifts';
 import { newId } from '@/platform/ids';
-import { Button, Notice, Screen, Section, SelectField, TextField } from '@/ui';
+import { Button, ListRow, Notice, Screen, Section, SelectField, TextField } from '@/ui';
 import { DenominationCount } from './denomination-count';
 import { PinSheet } from './pin-sheet';
+import { Verdict } from './verdict';
 
 export function OpenShiftScreen() {
   const t = useText(shiftsText);
   const terms = useText(termsText);
   const [shop, owner, { membership, session }] = [useShop(), useOwnerKey(), useWorkplace()];
   const registers = useShopState((snapshot) => snapshot.registers).values();
+  const [lastShift] = [...useShopState(({ shifts }) => shifts).values()].sort(
+    (a, b) => Date.parse(b.openedAt) - Date.parse(a.openedAt),
+  );
   const [id] = useState(newId);
   const [isChoosingPin, setIsChoosingPin] = useState(!membership.hasPin);
   const { form, control, submit, saving, error } = useApiForm({
@@ -66,6 +71,17 @@ export function OpenShiftScreen() {
           onPress={() => setIsChoosingPin(true)}
         />
       </Section>
+      {lastShift?.closedAt && (
+        <Section padded={false}>
+          <ListRow
+            icon="cash-check"
+            title={t.lastReport}
+            subtitle={formatDateTime(lastShift.closedAt)}
+            trailing={<Verdict shift={lastShift} />}
+            onPress={() => router.push(`/shifts/${lastShift.id}`)}
+          />
+        </Section>
+      )}
       {isChoosingPin && (
         <PinSheet onSaved={(pin) => form.setValue('pin', pin)} onClose={() => setIsChoosingPin(false)} />
       )}

@@ -41,7 +41,7 @@ export interface BillLine {
 export interface Bill {
   lines: BillLine[];
   customer: SaleCustomer | undefined;
-  /** The part of the command that says what is sold. */
+  /** What is sold, with the prices on screen: one that changes as the cashier confirms must not be charged unseen. */
   input: SaleCart;
   discounts: Cents;
   subtotal: Cents;
@@ -85,12 +85,13 @@ export function billOf(cart: Cart, context: SaleContext): Bill {
     cart.discount,
     sumOf(priced, ({ value }) => value),
   );
-  const inputLines = priced.map(({ product, qty, discount }) => ({
+  const inputLines = priced.map(({ product, qty, unitPrice, discount }) => ({
     ...{ productId: product.id, description: product.name },
-    ...{ qty: fromHundredths(qty), discount: fromCents(discount) },
+    ...{ qty: fromHundredths(qty), unitPrice: fromCents(unitPrice), tax: product.tax, discount: fromCents(discount) },
   }));
   const input: SaleCart = {
     lines: inputLines,
+    pricesIncludeTax: business.pricesIncludeTax,
     discount: fromCents(ticketDiscount),
     legalTip: (business.legalTip && !cart.waivesTip) || undefined,
     roundChange: business.roundChange || undefined,

@@ -16,6 +16,7 @@ import {
   SummaryRow,
   SwitchInput,
   spacing,
+  useIsWide,
 } from '@/ui';
 import type { Bill } from './bill';
 import { CartLines } from './cart-lines';
@@ -23,7 +24,7 @@ import { useCart, useCartStore } from './cart-store';
 
 export type CartAction = 'customer' | 'discount' | 'park' | 'clear' | { line: number };
 
-export function Totals({ bill }: { bill: Bill }) {
+function Totals({ bill }: { bill: Bill }) {
   const t = useText(tillText);
   const terms = useText(termsText);
   const detail = bill.discounts > 0 ? t.discountsIncluded(formatMoney(bill.discounts)) : undefined;
@@ -32,12 +33,11 @@ export function Totals({ bill }: { bill: Bill }) {
       <SummaryRow label={terms.subtotal} detail={detail} value={formatMoney(bill.subtotal)} />
       <SummaryRow label={terms.itbis} value={formatMoney(bill.taxAmount)} />
       {bill.tip > 0 && <SummaryRow label={terms.tip} value={formatMoney(bill.tip)} />}
-      <SummaryRow emphasis="total" label={terms.total} value={formatMoney(bill.total)} />
     </Column>
   );
 }
 
-/** The same beside the grid and in the phone's sheet. */
+/** Beside the grid only the lines scroll; in a phone's sheet, which may be short, all of it does. */
 export function CartContents({ bill, onAction }: { bill: Bill; onAction(action: CartAction): void }) {
   const t = useText(tillText);
   const terms = useText(termsText);
@@ -46,9 +46,15 @@ export function CartContents({ bill, onAction }: { bill: Bill; onAction(action: 
   const [ecfType, waivesTip] = [useCart((cart) => cart.ecfType), useCart((cart) => cart.waivesTip)];
   const scroller = useRef<ScrollView>(null);
   const shown = useRef(0);
-  const { customer, lines, objection } = bill;
+  const { customer, lines } = bill;
   const isEmpty = lines.length === 0;
   const types = [...SALE_ECF_TYPES].reverse().map((value) => ({ value, label: `${terms.ecfTypes[value]} ${value}` }));
+  const isWide = useIsWide();
+  const list = isEmpty ? (
+    <EmptyState icon="cart-outline" title={t.emptyCart} message={t.emptyCartHelp} />
+  ) : (
+    <CartLines lines={lines} onEdit={(line) => onAction({ line })} />
+  );
   function followNewLine(): void {
     if (lines.length > shown.current) scroller.current?.scrollToEnd({ animated: false });
     shown.current = lines.length;
@@ -70,18 +76,18 @@ export function CartContents({ bill, onAction }: { bill: Bill; onAction(action: 
         />
       </Column>
       <Divider />
-      <ScrollView
-        ref={scroller}
-        style={styles.fill}
-        contentContainerStyle={styles.grow}
-        onContentSizeChange={followNewLine}
-      >
-        {isEmpty ? (
-          <EmptyState icon="cart-outline" title={t.emptyCart} message={t.emptyCartHelp} />
-        ) : (
-          <CartLines lines={lines} onEdit={(line) => onAction({ line })} />
-        )}
-      </ScrollView>
+      {isWide ? (
+        <ScrollView
+          ref={scroller}
+          style={styles.fill}
+          contentContainerStyle={styles.grow}
+          onContentSizeChange={followNewLine}
+        >
+          {list}
+        </ScrollView>
+      ) : (
+        list
+      )}
       <Divider />
       <Row wrap gap="xs" justify="space-around">
         <Button
@@ -114,9 +120,18 @@ export function CartContents({ bill, onAction }: { bill: Bill; onAction(action: 
         {legalTip && (
           <SwitchInput label={t.addTip} value={!waivesTip} onChange={(isOn) => store.setState({ waivesTip: !isOn })} />
         )}
-        {objection && <Notice tone="warning" message={refusalText(objection)} />}
         <Totals bill={bill} />
       </Column>
+    </>
+  );
+}
+
+/** Always in view, above the button that charges. */
+export function CartTotal({ bill: { total, objection } }: { bill: Bill }) {
+  return (
+    <>
+      {objection && <Notice tone="warning" message={refusalText(objection)} />}
+      <SummaryRow emphasis="total" label={useText(termsText).total} value={formatMoney(total)} />
     </>
   );
 }
@@ -125,5 +140,5 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
   type: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-  foot: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  foot: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xs },
 });

@@ -9,6 +9,7 @@ import { useHotkeys } from '@/platform/keyboard';
 import {
   Amount,
   Button,
+  Column,
   ConfirmDialog,
   Icon,
   Row,
@@ -22,7 +23,7 @@ import {
   useIsWide,
 } from '@/ui';
 import { CustomerPicker } from '../customers';
-import { type CartAction, CartContents } from './cart-contents';
+import { type CartAction, CartContents, CartTotal } from './cart-contents';
 import { useCartStore } from './cart-store';
 import { TicketDiscountSheet } from './discount-input';
 import { LineSheet } from './line-sheet';
@@ -100,7 +101,10 @@ export function CartPane({ onResume }: { onResume(): void }) {
         style={[styles.pane, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}
       >
         {contents}
-        <Button size="large" {...chargeAction} style={styles.charge} />
+        <Column gap="md" style={styles.charge}>
+          <CartTotal bill={bill} />
+          <Button size="large" {...chargeAction} />
+        </Column>
       </View>
     );
   }
@@ -126,7 +130,7 @@ export function CartPane({ onResume }: { onResume(): void }) {
       <Sheet
         visible={isOpen || action !== null}
         title={t.cart}
-        scroll={false}
+        footer={<CartTotal bill={bill} />}
         padded={false}
         onClose={() => setIsOpen(false)}
         primaryAction={chargeAction}

@@ -1,12 +1,12 @@
 import { formatMoney, fromHundredths, groupThousands, type Product, priceFor, sumOf } from '@pos/core';
 import { stockOf } from '@pos/sync';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { memo, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useShopState } from '@/data';
 import { useText } from '@/i18n';
 import { tillText } from '@/i18n/till';
-import { Amount, Row, sizes, spacing, Text, Touchable, useAppTheme } from '@/ui';
+import { Amount, LongList, Row, sizes, spacing, Text, Touchable, useAppTheme } from '@/ui';
 import { useCart } from './cart-store';
 
 const LEAST_TILE_WIDTH = 160;
@@ -90,14 +90,12 @@ export const ProductGrid = memo(function ProductGrid({ products, highlighted, on
         layout.width > 0 && setColumns(Math.max(2, Math.floor(layout.width / LEAST_TILE_WIDTH)))
       }
     >
-      <FlashList
+      <LongList
         ref={list}
         data={products}
         numColumns={columns}
         keyExtractor={(product) => product.id}
         extraData={highlighted}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item, index }) => <Tile product={item} isHighlighted={index === highlighted} onPick={onPick} />}
       />
     </View>

@@ -1,0 +1,28 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { type Ref, useLayoutEffect, useRef } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+/** On the web a cell's size arrives on a timer, and FlashList throws if a search has taken that row away meanwhile. */
+function Cell({ onLayout, index: _, ...view }: ViewProps & { index: number }) {
+  const latest = useRef(onLayout);
+  useLayoutEffect(() => {
+    latest.current = onLayout;
+    return () => {
+      latest.current = undefined;
+    };
+  });
+  return <View {...view} onLayout={(event) => latest.current?.(event)} />;
+}
+
+/** Draws only the rows in view. */
+export function LongList<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }) {
+  return (
+    <FlashList
+      CellRendererComponent={Cell}
+      keyboardShouldPersistTaps="handled"
+      // Left on, it would hide a row added at the top.
+      maintainVisibleContentPosition={{ disabled: true }}
+      {...props}
+    />
+  );
+}

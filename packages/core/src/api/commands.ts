@@ -1,0 +1,176 @@
+import { pinInput } from './accounts';
+import { business, businessInput } from './business';
+import { customer, customerInput, quickCustomerInput } from './customers';
+import { discountApprovalInput, document, invoiceInput } from './documents';
+import { email, emailInput } from './emails';
+import type { BusinessEndpoint, Command } from './endpoint';
+import { nothing } from './fields';
+import { certificate, certificateInput, sequence, sequenceInput } from './fiscal';
+import { category, categoryInput, product, productInput } from './products';
+import { resolveFlagInput } from './review';
+import { closeShiftInput, openShiftInput, shift, shiftEvent, shiftEventInput } from './shifts';
+import { pushInput, pushOutput } from './sync';
+
+export const commands = {
+  saveBusiness: {
+    method: 'PUT',
+    path: 'profile',
+    permission: 'business.manage',
+    summary: "Save the business's data and defaults",
+    input: businessInput,
+    output: business,
+  },
+  setPin: {
+    method: 'PUT',
+    path: 'pin',
+    permission: 'till.use',
+    summary: "Choose or change one's own PIN",
+    input: pinInput,
+    output: nothing,
+    secrets: ['pin', 'password'],
+  },
+  saveCategory: {
+    method: 'PUT',
+    path: 'categories/:id',
+    permission: 'products.write',
+    summary: 'Create or replace a category',
+    input: categoryInput,
+    output: category,
+  },
+  saveProduct: {
+    method: 'PUT',
+    path: 'products/:id',
+    permission: 'products.write',
+    summary: 'Create or replace a product',
+    input: productInput,
+    output: product,
+  },
+  saveCustomer: {
+    method: 'PUT',
+    path: 'customers/:id',
+    permission: 'customers.write',
+    summary: 'Create or replace a customer',
+    input: customerInput,
+    output: customer,
+  },
+  addCustomer: {
+    method: 'PUT',
+    path: 'quick-customers/:id',
+    permission: 'customers.create',
+    summary: 'Create a customer at the till, without credit',
+    input: quickCustomerInput,
+    output: customer,
+    createsOnce: true,
+    worksOffline: true,
+  },
+  saveCertificate: {
+    method: 'PUT',
+    path: 'certificate',
+    permission: 'fiscal.manage',
+    summary: 'Upload or renew the digital certificate',
+    input: certificateInput,
+    output: certificate,
+    secrets: ['file', 'password'],
+  },
+  saveSequence: {
+    method: 'PUT',
+    path: 'sequences/:id',
+    permission: 'fiscal.manage',
+    summary: 'Enter or edit a range of e-CF numbers',
+    input: sequenceInput,
+    output: sequence,
+  },
+  recordAuthorization: {
+    method: 'POST',
+    path: 'authorization',
+    permission: 'fiscal.manage',
+    summary: "Record DGII's authorisation, after signing in to DGII. It cannot be undone",
+    input: nothing,
+    output: business,
+  },
+  openShift: {
+    method: 'PUT',
+    path: 'shifts/:id',
+    permission: 'till.use',
+    summary: 'Open a shift',
+    input: openShiftInput,
+    output: shift,
+    createsOnce: true,
+    worksOffline: true,
+    secrets: ['pin'],
+  },
+  closeShift: {
+    method: 'POST',
+    path: 'shifts/:id/close',
+    permission: 'till.use',
+    summary: "Close a shift with the counted amounts: one's own, or any for an administrator",
+    input: closeShiftInput,
+    output: shift,
+    worksOffline: true,
+  },
+  issueInvoice: {
+    method: 'PUT',
+    path: 'invoices/:id',
+    permission: 'invoices.issue',
+    summary: 'Make a sale, and its e-CF if the business is authorized',
+    input: invoiceInput,
+    output: document,
+    createsOnce: true,
+    worksOffline: true,
+  },
+  recordShiftEvent: {
+    method: 'PUT',
+    path: 'shift-events/:id',
+    permission: 'till.use',
+    summary: "Record cash in or out, a removed line or an abandoned ticket in one's own shift",
+    input: shiftEventInput,
+    output: shiftEvent,
+    createsOnce: true,
+    worksOffline: true,
+  },
+  checkPin: {
+    method: 'POST',
+    path: 'pin/check',
+    permission: 'till.use',
+    summary: "Check one's own PIN, to unlock a till",
+    input: pinInput.pick({ pin: true }),
+    output: nothing,
+    secrets: ['pin'],
+  },
+  approveDiscount: {
+    method: 'PUT',
+    path: 'discount-approvals/:id',
+    permission: 'invoices.issue',
+    summary: "Lift the discount cap for one sale, with an administrator's PIN",
+    input: discountApprovalInput,
+    output: nothing,
+    secrets: ['pin'],
+  },
+  resolveFlag: {
+    method: 'POST',
+    path: 'review/:id/resolve',
+    permission: 'sales.review',
+    summary: 'Take a flag off the review list, repairing its sale if it needs that',
+    input: resolveFlagInput,
+    output: nothing,
+  },
+  emailDocument: {
+    method: 'PUT',
+    path: 'emails/:id',
+    permission: 'documents.read',
+    summary: "Send a document's PDF by e-mail",
+    input: emailInput,
+    output: email,
+    createsOnce: true,
+  },
+} as const satisfies Record<string, Command>;
+export type CommandName = keyof typeof commands;
+
+export const push = {
+  method: 'POST',
+  path: 'sync/commands',
+  permission: 'member',
+  summary: "Run a device's queued commands, each in its own transaction",
+  input: pushInput,
+  output: pushOutput,
+} as const satisfies BusinessEndpoint;
