@@ -15,6 +15,11 @@ const GRANTS = {
   'shifts.readAll': ['accountant'],
   'products.read': ['seller', 'cashier', 'accountant'],
   'products.write': [],
+  /** Each product's history of moves, and what is running low. */
+  'stock.read': ['seller', 'accountant'],
+  /** Adjust, count and transfer. */
+  'stock.write': [],
+  'imports.run': [],
   'costs.read': ['accountant'],
   'customers.read': ['seller', 'cashier', 'accountant'],
   'customers.create': ['seller', 'cashier'],
@@ -24,6 +29,15 @@ const GRANTS = {
   'invoices.issue': ['seller', 'cashier'],
   /** Invoice away from the till: without a shift, with free-text lines, at any price. */
   'invoices.compose': ['seller'],
+  /** A cashier also needs the business's `cashierReturns`. */
+  'creditNotes.issue': ['cashier', 'accountant'],
+  /** Put cash into, or take it from, someone else's open shift, on record. */
+  'drawers.use': ['seller', 'accountant'],
+  'debts.collect': ['cashier', 'accountant'],
+  /** Receivables and payables: every party's account, withholding, paying suppliers and reversing payments. */
+  'accounts.manage': ['accountant'],
+  /** Purchases, expenses and suppliers. */
+  'purchases.write': ['accountant'],
   /** One's own documents. */
   'documents.read': ['seller', 'cashier', 'accountant'],
   /** Search one's documents beyond those of the open shift. */

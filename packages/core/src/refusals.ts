@@ -1,12 +1,21 @@
 import { type FieldError, fieldErrorMessages } from './api/field-errors';
 import type { Day } from './calendar';
 import type { EcfType } from './ecf';
+import { type PaymentsRefusals, paymentsRefusals } from './payments/refusals';
 import type { Permission } from './permissions';
-
-type NoFacts = Record<never, never>;
+import { type PurchasesRefusals, purchasesRefusals } from './purchases/refusals';
+import type { Descriptions, NoFacts } from './refusal-types';
+import { type SpreadsheetsRefusals, spreadsheetsRefusals } from './spreadsheets/refusals';
+import { type StockRefusals, stockRefusals } from './stock/refusals';
+import { type TaxpayersRefusals, taxpayersRefusals } from './taxpayers/refusals';
 
 /** Every reason for which the server says no, with the facts that explain it. Amounts are decimal strings. */
-export interface RefusalFacts {
+export interface RefusalFacts
+  extends StockRefusals,
+    PurchasesRefusals,
+    PaymentsRefusals,
+    SpreadsheetsRefusals,
+    TaxpayersRefusals {
   invalid_input: { errors: FieldError[] };
   malformed_request: { reason: string };
   too_large: NoFacts;
@@ -64,9 +73,12 @@ export type Refusal = { [Code in RefusalCode]: { code: Code } & RefusalFacts[Cod
 
 const onLine = (facts: { line: number }, text: string): string => `lines.${facts.line}: ${text}`;
 
-const DESCRIPTIONS: {
-  [Code in RefusalCode]: [status: number, detail: string | ((facts: RefusalFacts[Code]) => string)];
-} = {
+const DESCRIPTIONS: Descriptions<RefusalFacts> = {
+  ...stockRefusals,
+  ...purchasesRefusals,
+  ...paymentsRefusals,
+  ...spreadsheetsRefusals,
+  ...taxpayersRefusals,
   invalid_input: [422, ({ errors }) => errors.map((e) => `${e.field}: ${fieldErrorMessages[e.code]}`).join('; ')],
   malformed_request: [400, ({ reason }) => reason],
   too_large: [413, 'The request is larger than the stated limit'],

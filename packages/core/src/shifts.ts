@@ -1,5 +1,5 @@
 import type { InvoiceBody } from './api/documents';
-import type { Shift, ShiftEvent, ShiftTotals } from './api/shifts';
+import type { DrawerMoveKind, Shift, ShiftEvent, ShiftTotals } from './api/shifts';
 import { type Cents, fromCents, sumOf, toCents } from './money';
 import type { Refusal } from './refusals';
 import type { PaymentMethod } from './tenders';
@@ -9,6 +9,7 @@ export const COUNTED_METHODS = ['cash', 'card', 'transfer'] as const;
 export type CountedMethod = (typeof COUNTED_METHODS)[number];
 
 const NONE = { count: 0, amount: '0.00' };
+const NO_MONEY = { cash: '0.00', card: '0.00', transfer: '0.00' };
 
 export const EMPTY_SHIFT_TOTALS: ShiftTotals = {
   salesCount: 0,
@@ -21,7 +22,16 @@ export const EMPTY_SHIFT_TOTALS: ShiftTotals = {
   discounts: '0.00',
   tips: '0.00',
   rounding: '0.00',
-  events: { cashIn: NONE, cashOut: NONE, removedLine: NONE, abandonedTicket: NONE },
+  events: {
+    cashIn: NONE,
+    cashOut: NONE,
+    removedLine: NONE,
+    abandonedTicket: NONE,
+    collection: NONE,
+    refund: NONE,
+    payout: NONE,
+  },
+  moves: { collection: NO_MONEY, refund: NO_MONEY, payout: NO_MONEY },
 };
 
 const plus = (amount: string, cents: Cents): string => fromCents(toCents(amount) + cents);
@@ -30,6 +40,18 @@ export function addEventToShift(totals: ShiftTotals, event: Pick<ShiftEvent, 'ki
   const { count, amount } = totals.events[event.kind];
   const tally = { count: count + 1, amount: plus(amount, toCents(event.amount)) };
   return { ...totals, events: { ...totals.events, [event.kind]: tally } };
+}
+
+export interface DrawerMove {
+  kind: DrawerMoveKind;
+  method: CountedMethod;
+  amount: string;
+}
+
+export function addMoveToShift(totals: ShiftTotals, move: DrawerMove): ShiftTotals {
+  const before = totals.moves[move.kind];
+  const after = { ...before, [move.method]: plus(before[move.method], toCents(move.amount)) };
+  return { ...addEventToShift(totals, move), moves: { ...totals.moves, [move.kind]: after } };
 }
 
 /** More cash cannot leave the drawer than it should hold. */
@@ -66,6 +88,7 @@ export function addSaleToShift(
     tips: plus(totals.tips, toCents(sale.tip)),
     rounding: plus(totals.rounding, toCents(sale.rounding)),
     events: totals.events,
+    moves: totals.moves,
   };
 }
 
@@ -74,10 +97,13 @@ export function expectedInShift({
   totals,
 }: Pick<Shift, 'openingCash' | 'totals'>): Record<CountedMethod, Cents> {
   const moved = toCents(totals.events.cashIn.amount) - toCents(totals.events.cashOut.amount);
+  const { collection, refund, payout } = totals.moves;
+  const taken = (method: CountedMethod): Cents =>
+    toCents(totals[method]) + toCents(collection[method]) - toCents(refund[method]) - toCents(payout[method]);
   return {
-    cash: toCents(openingCash) + toCents(totals.cash) - toCents(totals.change) + moved,
-    card: toCents(totals.card),
-    transfer: toCents(totals.transfer),
+    cash: toCents(openingCash) + taken('cash') - toCents(totals.change) + moved,
+    card: taken('card'),
+    transfer: taken('transfer'),
   };
 }
 

@@ -45,10 +45,15 @@ const customerSearch = searchIn<Customer>(({ taxId, phone }) => [taxId, phone, p
 export function searchProducts(
   products: Table<Product>,
   query: string,
-  options: SearchOptions & { categoryId?: string | null } = {},
+  options: SearchOptions & { categoryId?: string | null; keep?: ((product: Product) => boolean) | undefined } = {},
 ): Product[] {
-  const { categoryId } = options;
-  return productSearch(products, query, options, (product) => !categoryId || product.categoryId === categoryId);
+  const { categoryId, keep = () => true } = options;
+  return productSearch(
+    products,
+    query,
+    options,
+    (product) => (!categoryId || product.categoryId === categoryId) && keep(product),
+  );
 }
 
 /** By name, tax id or phone, sorted by name. Tax ids and phones may be typed with or without dashes. */

@@ -1,26 +1,26 @@
-import {
-  formatDateTime,
-  formatDay,
-  formatMoney as money,
-  type Refusal,
-  type RefusalCode,
-  type RefusalFacts,
-  Refused,
-} from '@pos/core';
+import { formatDateTime, formatDay, formatMoney as money, type Refusal, type RefusalFacts, Refused } from '@pos/core';
 import { StoreFailed, Unreachable } from '@pos/sync';
 import { fieldErrorText } from './field-errors';
+import { paymentsRefusalText } from './refusals/payments';
+import { purchasesRefusalText } from './refusals/purchases';
+import { spreadsheetsRefusalText } from './refusals/spreadsheets';
+import { stockRefusalText } from './refusals/stock';
+import { taxpayersRefusalText } from './refusals/taxpayers';
+import type { RefusalWording } from './refusals/wording';
 import { type Catalogue, textOf } from './text';
 
-type Wording = { [Code in RefusalCode]: string | ((facts: RefusalFacts[Code]) => string) } & Record<
-  'unreachable' | 'storeFailed' | 'unexpected',
-  string
->;
+type Wording = RefusalWording<RefusalFacts> & Record<'unreachable' | 'storeFailed' | 'unexpected', string>;
 
 const fieldErrors = ({ errors }: RefusalFacts['invalid_input']): string =>
   [...new Set(errors.map(({ code }) => fieldErrorText(code)))].join(' ');
 
 const wording: Catalogue<Wording> = {
   es: {
+    ...stockRefusalText.es,
+    ...purchasesRefusalText.es,
+    ...paymentsRefusalText.es,
+    ...spreadsheetsRefusalText.es,
+    ...taxpayersRefusalText.es,
     unreachable: 'No hay conexión con el servidor. Revise el internet e inténtelo de nuevo.',
     storeFailed:
       'Este equipo no pudo guardar: su almacenamiento está lleno o bloqueado. Libere espacio e inténtelo de nuevo.',
@@ -86,6 +86,11 @@ const wording: Catalogue<Wording> = {
     dgii_unreachable: ({ reason }) => `No se pudo conectar con la DGII: «${reason}». Inténtelo más tarde.`,
   },
   en: {
+    ...stockRefusalText.en,
+    ...purchasesRefusalText.en,
+    ...paymentsRefusalText.en,
+    ...spreadsheetsRefusalText.en,
+    ...taxpayersRefusalText.en,
     unreachable: 'The server cannot be reached. Check the connection and try again.',
     storeFailed: 'This device could not save: its storage is full or blocked. Free some space and try again.',
     unexpected: 'Something failed. Try again; if it repeats, restart the app.',

@@ -1,9 +1,19 @@
 import type { FieldErrorCode } from '@pos/core';
 import { currentLanguage, type Language } from './language';
+import { paymentsFieldText } from './refusals/payments';
+import { purchasesFieldText } from './refusals/purchases';
+import { spreadsheetsFieldText } from './refusals/spreadsheets';
+import { stockFieldText } from './refusals/stock';
+import { taxpayersFieldText } from './refusals/taxpayers';
 import { defineText } from './text';
 
 const fieldErrors = defineText<Record<FieldErrorCode, string>>({
   es: {
+    ...stockFieldText.es,
+    ...purchasesFieldText.es,
+    ...paymentsFieldText.es,
+    ...spreadsheetsFieldText.es,
+    ...taxpayersFieldText.es,
     required: 'Complete este campo.',
     invalid: 'Este valor no es válido.',
     unknown_field: 'El servidor no reconoce este campo. Actualice la aplicación.',
@@ -45,6 +55,11 @@ const fieldErrors = defineText<Record<FieldErrorCode, string>>({
     certificate_not_yet_valid: 'El certificado todavía no está vigente.',
   },
   en: {
+    ...stockFieldText.en,
+    ...purchasesFieldText.en,
+    ...paymentsFieldText.en,
+    ...spreadsheetsFieldText.en,
+    ...taxpayersFieldText.en,
     required: 'Fill in this field.',
     invalid: 'This value is not valid.',
     unknown_field: 'The server does not know this field. Update the app.',

@@ -13,15 +13,25 @@ import {
 } from './documents';
 import { getCertificate, listSequences, recordAuthorization, saveCertificate, saveSequence } from './fiscal';
 import { emailDocument, listEmails } from './mail';
+import { paymentsHandlers } from './payments';
 import { listProducts, saveCategory, saveProduct } from './products';
+import { purchasesHandlers } from './purchases';
 import { getSalesReport } from './reports';
 import { listReviewFlags, resolveFlag } from './review';
-import { closeShift, getShift, listShiftEvents, listShifts, openShift, recordShiftEvent } from './shifts';
+import { closeShift, getShift, listDrawers, listShiftEvents, listShifts, openShift, recordShiftEvent } from './shifts';
+import { spreadsheetsHandlers } from './spreadsheets';
+import { stockHandlers } from './stock';
 import { pull } from './sync';
+import { taxpayersHandlers } from './taxpayers';
 
 /** The handler of each command and query that `core` declares. A missing one is a type error. */
 export const handlers: Handlers = {
   commands: {
+    ...stockHandlers.commands,
+    ...purchasesHandlers.commands,
+    ...paymentsHandlers.commands,
+    ...spreadsheetsHandlers.commands,
+    ...taxpayersHandlers.commands,
     saveBusiness,
     setPin,
     saveCategory,
@@ -41,6 +51,11 @@ export const handlers: Handlers = {
     emailDocument,
   },
   queries: {
+    ...stockHandlers.queries,
+    ...purchasesHandlers.queries,
+    ...paymentsHandlers.queries,
+    ...spreadsheetsHandlers.queries,
+    ...taxpayersHandlers.queries,
     getBusiness,
     listProducts,
     listCustomers,
@@ -54,6 +69,7 @@ export const handlers: Handlers = {
     getSalesReport,
     pull,
     listShifts,
+    listDrawers,
     listShiftEvents,
     listApprovers,
     listReviewFlags,

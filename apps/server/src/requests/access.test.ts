@@ -4,16 +4,19 @@ import { decodeJwt } from 'jose';
 import { CompiledQuery } from 'kysely';
 import { afterAll, describe, expect, test } from 'vitest';
 import { lockBusiness } from '../db/business-lock';
+import { postEntries, settle } from '../features/ledger';
 import { createTestShop, freeTextSale, PIN, startTestServer } from '../testing';
+import * as payments from '../testing/access/payments';
+import * as purchases from '../testing/access/purchases';
+import { ADMIN, ALL, NOBODY, OFFICE, SELLING, TILL } from '../testing/access/roles';
+import * as spreadsheets from '../testing/access/spreadsheets';
+import * as stock from '../testing/access/stock';
+import * as taxpayers from '../testing/access/taxpayers';
 import { enterBusiness } from './actor';
 
 // The rules here are written out by hand, apart from the permission table, so that a change to either shows.
-const ALL = 'admin seller cashier accountant';
-const ADMIN = 'admin';
-const TILL = 'admin cashier';
-const SELLING = 'admin seller cashier';
-const OFFICE = 'admin accountant';
-const NOBODY = '';
+const AREAS = [stock, purchases, payments, spreadsheets, taxpayers];
+const ofAreas = (part) => Object.assign({}, ...AREAS.map((area) => area[part]));
 
 const OPEN_ROUTES = [
   'GET /healthz',
@@ -64,6 +67,8 @@ const BUSINESS_ROUTES = {
   'GET reports/sales': OFFICE,
   'GET sync/changes': ALL,
   'POST sync/commands': ALL,
+  'GET drawers': ALL,
+  ...ofAreas('routes'),
 };
 
 /** Who may read, insert and update rows that the administrator made. Nobody may delete. */
@@ -80,16 +85,16 @@ const TABLES = {
   memberships: [ADMIN, NOBODY, ADMIN],
   device_syncs: [ADMIN, ADMIN, ADMIN],
   command_receipts: [ADMIN, ADMIN, NOBODY],
-  warehouses: [ALL, NOBODY, NOBODY],
-  registers: [ALL, NOBODY, NOBODY],
+  warehouses: [ALL, ADMIN, ADMIN],
+  registers: [ALL, ADMIN, ADMIN],
   categories: [ALL, ADMIN, ADMIN],
   products: [ALL, ADMIN, ADMIN],
-  product_costs: [OFFICE, ADMIN, ADMIN],
-  stock_levels: [ALL, SELLING, SELLING],
-  stock_moves: [ADMIN, ADMIN, NOBODY],
-  parties: [ALL, 'admin seller', 'admin seller'],
+  product_costs: [OFFICE, OFFICE, OFFICE],
+  stock_levels: [ALL, ALL, ALL],
+  stock_moves: ['admin seller accountant', ADMIN, NOBODY],
+  parties: [ALL, 'admin seller', 'admin seller accountant'],
   agreed_prices: [ALL, 'admin seller', 'admin seller'],
-  shifts: ['admin seller accountant', ADMIN, 'admin seller'],
+  shifts: ['admin seller accountant', ADMIN, 'admin seller accountant'],
   documents: [OFFICE, ADMIN, NOBODY],
   document_lines: [OFFICE, SELLING, NOBODY],
   payments: [OFFICE, SELLING, NOBODY],
@@ -101,6 +106,9 @@ const TABLES = {
   ecfs: [OFFICE, SELLING, NOBODY],
   emails: [OFFICE, ADMIN, NOBODY],
   outbox: [NOBODY, SELLING, NOBODY],
+  account_entries: [ALL, NOBODY, NOBODY],
+  settlements: [ALL, ALL, NOBODY],
+  ...ofAreas('tables'),
 };
 
 const server = await startTestServer({ manualOutbox: true });
@@ -111,7 +119,7 @@ async function busyShop() {
   const shop = await (await createTestShop(server)).authorize();
   await shop.admin.call(commands.saveCategory, { id: randomUUID(), name: 'Cemento' });
   const product = await shop.addProduct({ cost: '300', stock: 5 });
-  await shop.addCustomer({ agreedPrices: [{ productId: product.id, price: '420' }] });
+  const customer = await shop.addCustomer({ agreedPrices: [{ productId: product.id, price: '420' }] });
   const shift = await shop.openShift(shop.admin);
   await shop.admin.call(commands.recordShiftEvent, {
     id: randomUUID(),
@@ -133,6 +141,17 @@ async function busyShop() {
   const completedOfflineAt = server.now().toISOString();
   await phone.call(push, { commands: [{ id: input.id, name: 'issueInvoice', input, completedOfflineAt }] });
   await shop.admin.call(commands.emailDocument, { id: randomUUID(), documentId: input.id, to: 'cliente@example.com' });
+  await server.running.services.db.transaction(async (tx) => {
+    await lockBusiness(tx, shop.id);
+    const entry = { partyId: customer.id, partyKind: 'customer', label: '', day: '2027-01-01', dueOn: null };
+    const [chargeId, creditId] = [randomUUID(), randomUUID()];
+    await postEntries(tx, [
+      { ...entry, id: chargeId, kind: 'reversal', cents: 500 },
+      { ...entry, id: creditId, kind: 'withholding', cents: -500 },
+    ]);
+    await settle(tx, [{ chargeId, creditId, cents: 100 }], entry.day);
+  });
+  for (const area of AREAS) await area.fill(shop, { product, customer, shift, server });
   return { ...shop, shift, documentId: input.id };
 }
 const [shop, other] = [await busyShop(), await busyShop()];
@@ -230,7 +249,9 @@ describe('tables', () => {
     const ours = rule.some(Boolean)
       ? `${owner} = '${shop.id}'${columns.includes('user_id') ? ` and user_id = '${shop.admin.userId}'` : ''}`
       : 'true';
-    const [row = {}] = await server.sql(`select * from ${table} where ${ours} limit 1`);
+    const [row = {}] = await server.sql(
+      `select * from ${table} where ${ours} ${columns.includes('version') ? 'order by version' : ''} limit 1`,
+    );
     if (rule.some(Boolean)) expect(row).not.toEqual({});
     const column = table === 'memberships' ? 'pin_hash' : columns.at(-1);
     const actions = [

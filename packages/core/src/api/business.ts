@@ -24,6 +24,8 @@ export const businessInput = z
     roundChange: z.boolean().default(false),
     /** Sales may carry the 10 % legal tip. */
     legalTip: z.boolean().default(false),
+    /** Cashiers may take returns at the till. */
+    cashierReturns: z.boolean().default(false),
     /** The largest discount on a line, as a percentage; null for no cap. */
     cashierDiscountCap: field.optional(field.percent),
     sellerDiscountCap: field.optional(field.percent),
@@ -50,6 +52,7 @@ export const business = issuer.extend({
   receiptPaper: z.enum(PAPERS),
   roundChange: z.boolean(),
   legalTip: z.boolean(),
+  cashierReturns: z.boolean(),
   cashierDiscountCap: z.string().nullable(),
   sellerDiscountCap: z.string().nullable(),
   scaleDecimals: z.literal(SCALE_DECIMALS).nullable(),

@@ -1,3 +1,8 @@
+import { paymentsCommands } from '../payments/endpoints';
+import { purchasesCommands } from '../purchases/endpoints';
+import { spreadsheetsCommands } from '../spreadsheets/endpoints';
+import { stockCommands } from '../stock/endpoints';
+import { taxpayersCommands } from '../taxpayers/endpoints';
 import { pinInput } from './accounts';
 import { business, businessInput } from './business';
 import { customer, customerInput, quickCustomerInput } from './customers';
@@ -12,6 +17,11 @@ import { closeShiftInput, openShiftInput, shift, shiftEvent, shiftEventInput } f
 import { pushInput, pushOutput } from './sync';
 
 export const commands = {
+  ...stockCommands,
+  ...purchasesCommands,
+  ...paymentsCommands,
+  ...spreadsheetsCommands,
+  ...taxpayersCommands,
   saveBusiness: {
     method: 'PUT',
     path: 'profile',

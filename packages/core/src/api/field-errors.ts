@@ -1,7 +1,17 @@
 import { z } from 'zod';
+import { paymentsFieldErrors } from '../payments/refusals';
+import { purchasesFieldErrors } from '../purchases/refusals';
+import { spreadsheetsFieldErrors } from '../spreadsheets/refusals';
+import { stockFieldErrors } from '../stock/refusals';
+import { taxpayersFieldErrors } from '../taxpayers/refusals';
 
 /** What can be wrong with one field. Schemas use the code as their message, and the app words it. */
 export const fieldErrorMessages = {
+  ...stockFieldErrors,
+  ...purchasesFieldErrors,
+  ...paymentsFieldErrors,
+  ...spreadsheetsFieldErrors,
+  ...taxpayersFieldErrors,
   required: 'is required',
   invalid: 'is not a valid value',
   unknown_field: 'is not a field of this request',

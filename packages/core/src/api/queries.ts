@@ -1,5 +1,10 @@
 import { z } from 'zod';
 import { FISCAL_STATUSES } from '../ecf';
+import { paymentsQueries } from '../payments/endpoints';
+import { purchasesQueries } from '../purchases/endpoints';
+import { spreadsheetsQueries } from '../spreadsheets/endpoints';
+import { stockQueries } from '../stock/endpoints';
+import { taxpayersQueries } from '../taxpayers/endpoints';
 import { business, PAPERS } from './business';
 import { customer } from './customers';
 import { document, documentSummary } from './documents';
@@ -11,10 +16,15 @@ import { certificate, sequence } from './fiscal';
 import { product } from './products';
 import { periodInput, salesReport } from './reports';
 import { reviewFlag, reviewListInput } from './review';
-import { shift, shiftEvent } from './shifts';
+import { drawer, shift, shiftEvent } from './shifts';
 import { pullInput, pullOutput } from './sync';
 
 export const queries = {
+  ...stockQueries,
+  ...purchasesQueries,
+  ...paymentsQueries,
+  ...spreadsheetsQueries,
+  ...taxpayersQueries,
   getBusiness: {
     method: 'GET',
     path: 'profile',
@@ -118,6 +128,14 @@ export const queries = {
     summary: "Everyone's shifts, newest first",
     input: z.strictObject({ after: field.pageInput.after, status: shift.shape.status.optional() }),
     output: field.page(shift),
+  },
+  listDrawers: {
+    method: 'GET',
+    path: 'drawers',
+    permission: 'member',
+    summary: 'The open shifts that one may put cash into or take it from',
+    input: nothing,
+    output: z.object({ items: z.array(drawer) }),
   },
   listShiftEvents: {
     method: 'GET',

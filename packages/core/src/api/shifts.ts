@@ -17,7 +17,12 @@ export const closeShiftInput = z.strictObject({
   note: field.optional(field.text(500)),
 });
 
-export const SHIFT_EVENT_KINDS = ['cashIn', 'cashOut', 'removedLine', 'abandonedTicket'] as const;
+const TILL_EVENT_KINDS = ['cashIn', 'cashOut', 'removedLine', 'abandonedTicket'] as const;
+export type TillEventKind = (typeof TILL_EVENT_KINDS)[number];
+/** Money that another record moves: from a party, back to a customer, or to a supplier. */
+export const DRAWER_MOVE_KINDS = ['collection', 'refund', 'payout'] as const;
+export type DrawerMoveKind = (typeof DRAWER_MOVE_KINDS)[number];
+export const SHIFT_EVENT_KINDS = [...TILL_EVENT_KINDS, ...DRAWER_MOVE_KINDS] as const;
 export type ShiftEventKind = (typeof SHIFT_EVENT_KINDS)[number];
 
 /** What happens in a shift besides its sales. Only the first two kinds move cash. */
@@ -25,7 +30,7 @@ export const shiftEventInput = z
   .strictObject({
     id: field.id,
     shiftId: field.id,
-    kind: z.enum(SHIFT_EVENT_KINDS),
+    kind: z.enum(TILL_EVENT_KINDS),
     amount: field.amount,
     /** The reason for moving cash, or what was removed. */
     description: field.text(200),
@@ -47,6 +52,8 @@ export type ShiftEvent = z.output<typeof shiftEvent>;
 
 const tally = z.object({ count: z.number(), amount: z.string() });
 
+const byMethod = z.object({ cash: z.string(), card: z.string(), transfer: z.string() });
+
 const shiftTotals = z.object({
   salesCount: z.number(),
   sales: z.string(),
@@ -61,6 +68,8 @@ const shiftTotals = z.object({
   /** The part of `change` that came of rounding it. */
   rounding: z.string(),
   events: z.record(z.enum(SHIFT_EVENT_KINDS), tally),
+  /** The amounts of those events, by the way in which they were paid. */
+  moves: z.record(z.enum(DRAWER_MOVE_KINDS), byMethod),
 });
 export type ShiftTotals = z.output<typeof shiftTotals>;
 
@@ -76,9 +85,13 @@ export const shift = z.object({
   closedByName: z.string().nullable(),
   openingCash: z.string(),
   totals: shiftTotals,
-  counted: z.object({ cash: z.string(), card: z.string(), transfer: z.string() }).nullable(),
+  counted: byMethod.nullable(),
   /** Counted less expected, over all methods; null while open. */
   difference: z.string().nullable(),
   note: z.string().nullable(),
 });
 export type Shift = z.output<typeof shift>;
+
+/** An open shift, as someone who puts cash into it sees it. */
+export const drawer = shift.pick({ id: true, registerId: true, cashierId: true, cashierName: true });
+export type Drawer = z.output<typeof drawer>;

@@ -14,6 +14,7 @@ export const BUSINESS: Business = {
   ...{
     roundChange: false,
     legalTip: false,
+    cashierReturns: false,
     cashierDiscountCap: null,
     sellerDiscountCap: null,
     scaleDecimals: null,

@@ -84,6 +84,7 @@ export function BusinessScreen() {
         />
         <SwitchField control={control} name="roundChange" label={t.roundChange} helper={t.roundChangeHelp} />
         <SwitchField control={control} name="legalTip" label={t.legalTip} helper={t.legalTipHelp} />
+        <SwitchField control={control} name="cashierReturns" label={t.cashierReturns} helper={t.cashierReturnsHelp} />
         <FormRow>
           <TextField {...cap} name="cashierDiscountCap" label={t.cashierCap} />
           <TextField {...cap} name="sellerDiscountCap" label={t.sellerCap} />

@@ -1,5 +1,6 @@
 import {
   COUNTED_METHODS,
+  DRAWER_MOVE_KINDS,
   expectedInShift,
   formatDateTime,
   formatMoney,
@@ -80,6 +81,10 @@ function Report({ shift }: { shift: Shift }) {
         return (
           <Section key={method} title={terms.methods[method]} gap="xs">
             {method === 'cash' && cashRows}
+            {DRAWER_MOVE_KINDS.map((kind) => {
+              const cents = toCents(totals.moves[kind][method]) * (kind === 'collection' ? 1 : -1);
+              return cents !== 0 && <SummaryRow key={kind} label={t.eventTotals[kind]} value={formatMoney(cents)} />;
+            })}
             <SummaryRow emphasis="strong" label={t.expected} value={formatMoney(expected[method])} />
             {row && <SummaryRow emphasis="strong" label={t.counted} value={formatMoney(row.counted)} />}
             {row && (

@@ -1,4 +1,4 @@
-import { fromCents, fromHundredths, type ShiftEventKind } from '@pos/core';
+import { fromCents, fromHundredths, type TillEventKind } from '@pos/core';
 import type { Shop } from '@pos/sync';
 import { completed, useShop, useShopState } from '@/data';
 import { errorText } from '@/i18n';
@@ -29,7 +29,7 @@ const MAX_DESCRIPTION = 200;
 export function useRemovals(): { removeLine(line: BillLine): void; abandon(cart: Cart): void } {
   const shop = useShop();
   const store = useCartStore();
-  function record(kind: ShiftEventKind, cents: number, lines: BillLine[]): void {
+  function record(kind: TillEventKind, cents: number, lines: BillLine[]): void {
     const shiftId = shop.getSnapshot().openShift?.id;
     if (!shiftId || lines.length === 0) return;
     const event = {

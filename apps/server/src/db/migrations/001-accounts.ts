@@ -1,5 +1,7 @@
 import { allow, can, OWNED, serverOnly, stampUpdates, synced, VERSIONED } from './rules';
 
+const managedPlace = { select: 'true', insert: can('business.manage'), update: can('business.manage') };
+
 export const accounts = `
 -- Roles belong to the whole PostgreSQL server, so another database may have made this one already.
 do $$ begin
@@ -84,6 +86,7 @@ create table businesses (
   receipt_paper text not null,
   round_change boolean not null,
   legal_tip boolean not null,
+  cashier_returns boolean not null,
   cashier_discount_cap numeric(5, 2),
   seller_discount_cap numeric(5, 2),
   scale_decimals integer,
@@ -100,7 +103,7 @@ ${allow('businesses', { select: 'true', update: `${can('business.manage')} or ${
 create table business_counters (
   business_id uuid primary key,
   version bigint not null default 0,
-  last_invoice_number bigint not null default 0
+  last_numbers jsonb not null default '{}'
 ) with (fillfactor = 20);
 ${allow('business_counters', { select: 'true', update: 'true' })}
 
@@ -154,7 +157,7 @@ create table warehouses (
 );
 create unique index warehouses_main on warehouses (business_id) where main;
 ${synced('warehouses')}
-${allow('warehouses', { select: 'true' })}
+${allow('warehouses', managedPlace)}
 
 create table registers (
   ${OWNED},
@@ -166,5 +169,5 @@ create table registers (
   foreign key (business_id, warehouse_id) references warehouses
 );
 ${synced('registers')}
-${allow('registers', { select: 'true' })}
+${allow('registers', managedPlace)}
 `;

@@ -1,7 +1,9 @@
 import { allow, can, OWNED, permanent, stampUpdates, synced, VERSIONED } from './rules';
 
 const managed = { select: can('products.read'), insert: can('products.write'), update: can('products.write') };
-const movesStock = `${can('invoices.issue')} or ${can('products.write')}`;
+const movesStock = ['invoices.issue', 'creditNotes.issue', 'purchases.write', 'stock.write'].map(can).join(' or ');
+const setsCosts = `${can('products.write')} or ${can('purchases.write')}`;
+const supplier = `kind = 'supplier' and ${can('purchases.write')}`;
 
 export const catalogue = `
 create table categories (
@@ -53,7 +55,7 @@ create table product_costs (
   foreign key (business_id, product_id) references products
 );
 ${stampUpdates('product_costs')}
-${allow('product_costs', { ...managed, select: can('costs.read') })}
+${allow('product_costs', { select: can('costs.read'), insert: setsCosts, update: setsCosts })}
 
 create table stock_levels (
   ${OWNED},
@@ -74,7 +76,7 @@ create table stock_moves (
   product_id uuid not null,
   warehouse_id uuid not null,
   qty_hundredths bigint not null,
-  reason text not null check (reason in ('sale', 'purchase', 'adjust', 'transfer', 'credit_note')),
+  reason text not null check (reason in ('sale', 'delivery', 'purchase', 'adjust', 'transfer', 'credit_note')),
   document_id uuid,
   author_id uuid not null default app_user(),
   moved_at timestamptz not null,
@@ -83,8 +85,10 @@ create table stock_moves (
 );
 ${permanent('stock_moves')}
 ${allow('stock_moves', {
-  select: can('products.write'),
-  insert: `author_id = app_user() and (${can('products.write')} or reason = 'sale' and ${can('invoices.issue')})`,
+  select: can('stock.read'),
+  insert: `author_id = app_user() and (${can('stock.write')} or reason = 'sale' and ${can('invoices.issue')}
+    or reason = 'delivery' and ${can('invoices.compose')} or reason = 'purchase' and ${can('purchases.write')}
+    or reason = 'credit_note' and ${can('creditNotes.issue')})`,
 })}
 
 create table parties (
@@ -109,17 +113,10 @@ create unique index parties_tax_id on parties (business_id, kind, tax_id) where 
 create index parties_by_name on parties (business_id, kind, search_key, id);
 ${synced('parties')}
 ${allow('parties', {
-  select: `kind = 'customer' and ${can('customers.read')}`,
-  insert: `kind = 'customer' and (${can('customers.write')} or credit_limit_cents = 0 and ${can('customers.create')})`,
-  update: `kind = 'customer' and ${can('customers.write')}`,
+  select: `${supplier} or kind = 'customer' and ${can('customers.read')}`,
+  insert: `${supplier} or kind = 'customer' and (${can('customers.write')} or credit_limit_cents = 0 and ${can('customers.create')})`,
+  update: `${supplier} or kind = 'customer' and (${can('customers.write')} or ${can('taxIds.confirm')})`,
 })}
-
--- A cashier's sale on credit raises the debt, though a cashier cannot otherwise edit the customer.
-create function add_debt(party uuid, cents bigint) returns void language sql security definer set search_path = public
-begin atomic
-  update parties set balance_cents = balance_cents + cents
-  where business_id = app_business() and id = party and cents > 0 and app_can('invoices.issue');
-end;
 
 -- A price that no longer applies becomes null, since a deleted row would leave no version behind.
 create table agreed_prices (

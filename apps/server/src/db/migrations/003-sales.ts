@@ -2,7 +2,7 @@ import { allow, can, OWNED, permanent, stampUpdates, synced, VERSIONED } from '.
 
 const ownShift = `cashier_id = app_user() and ${can('till.use')}`;
 /** Cash taken away from the till goes into someone's open shift. */
-const takesCash = `closed_at is null and ${can('invoices.compose')}`;
+const takesCash = `closed_at is null and ${can('drawers.use')}`;
 const partOfDocument = (table: string): Record<'select' | 'insert', string> => ({
   select: `exists (select from documents d where d.business_id = ${table}.business_id and d.id = document_id)`,
   insert: can('invoices.issue'),

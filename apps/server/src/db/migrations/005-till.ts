@@ -8,7 +8,9 @@ create table shift_events (
   id uuid not null,
   shift_id uuid not null,
   author_id uuid not null default app_user(),
-  kind text not null check (kind in ('cashIn', 'cashOut', 'removedLine', 'abandonedTicket')),
+  kind text not null
+    check (kind in ('cashIn', 'cashOut', 'removedLine', 'abandonedTicket', 'collection', 'refund', 'payout')),
+  method text not null default 'cash' check (method in ('cash', 'card', 'transfer')),
   amount_cents bigint not null check (amount_cents >= 0),
   description text not null,
   happened_at timestamptz not null,
@@ -19,8 +21,9 @@ create table shift_events (
 create index shift_events_by_shift on shift_events (business_id, shift_id, version);
 ${permanent('shift_events')}
 ${allow('shift_events', {
-  select: `author_id = app_user() or ${can('shifts.readAll')}`,
-  insert: `author_id = app_user() and ${can('till.use')}`,
+  select: `author_id = app_user() or ${can('shifts.readAll')} or exists (
+    select from shifts s where s.business_id = shift_events.business_id and s.id = shift_id and cashier_id = app_user())`,
+  insert: `author_id = app_user() and (${can('till.use')} or ${can('drawers.use')})`,
 })}
 
 create table discount_approvals (

@@ -4,6 +4,12 @@ import { sales } from './003-sales';
 import { fiscal } from './004-fiscal';
 import { till } from './005-till';
 import { mail } from './006-mail';
+import { ledger } from './007-ledger';
+import { stock } from './008-stock';
+import { purchases } from './009-purchases';
+import { payments } from './010-payments';
+import { spreadsheets } from './011-spreadsheets';
+import { taxpayers } from './012-taxpayers';
 
 /** In order. A released migration is never edited, and its SQL must suit PostgreSQL 15. */
 export const MIGRATIONS: Record<string, string> = {
@@ -13,4 +19,10 @@ export const MIGRATIONS: Record<string, string> = {
   '004-fiscal': fiscal,
   '005-till': till,
   '006-mail': mail,
+  '007-ledger': ledger,
+  '008-stock': stock,
+  '009-purchases': purchases,
+  '010-payments': payments,
+  '011-spreadsheets': spreadsheets,
+  '012-taxpayers': taxpayers,
 };

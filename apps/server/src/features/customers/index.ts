@@ -1,2 +1,2 @@
 export { addCustomer, saveCustomer } from './commands';
-export { addDebt, findCustomer, listCustomers, selectCustomers, toCustomer } from './records';
+export { findCustomer, listCustomers, selectCustomers, toCustomer } from './records';

@@ -36,10 +36,6 @@ export async function findCustomer(tx: Tx, by: 'id' | 'tax_id', value: string): 
   return row && toCustomer(row);
 }
 
-export async function addDebt(tx: Tx, customerId: string, cents: Cents): Promise<void> {
-  await sql`select add_debt(${customerId}, ${cents})::text`.execute(tx);
-}
-
 export const listCustomers: QueryHandler<'listCustomers'> = async ({ search, after }, { tx }) => {
   const rows = await selectCustomers(tx)
     .where(matchesSearch(search))

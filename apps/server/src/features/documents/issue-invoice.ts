@@ -5,6 +5,8 @@ import {
   type Customer,
   can,
   type Document,
+  dayOf,
+  formatDocumentNumber,
   type InvoiceInput,
   publicPathOf,
   type Refusal,
@@ -12,14 +14,16 @@ import {
   toHundredths,
   unnumberedDocument,
 } from '@pos/core';
-import { type RawBuilder, sql } from 'kysely';
+import type { RawBuilder } from 'kysely';
+import { nextNumber } from '../../db/series';
 import { together } from '../../db/statements';
 import type { Row } from '../../db/tables';
 import type { CommandContext, CommandHandler } from '../../requests/handlers';
 import { isEnrolled } from '../../requests/offline';
 import { loadBusiness, mainWarehouseId, toBusiness } from '../business';
-import { addDebt, findCustomer } from '../customers';
+import { findCustomer } from '../customers';
 import { enqueue, numberAndSign } from '../fiscal';
+import { postEntries } from '../ledger';
 import { productsForSale } from '../products';
 import { addToShift, findSellingShift, type SellingShift } from '../shifts';
 import { moveStock } from '../stock';
@@ -97,13 +101,11 @@ export const issueInvoice: CommandHandler<'issueInvoice'> = {
     for (const objection of sale.objections) context.object(objection);
 
     const fiscal = await fiscalize(sale, business, context);
-    const { rows } = await sql<{ number: number }>`
-      update business_counters set last_invoice_number = last_invoice_number + 1
-      returning last_invoice_number as number`.execute(tx);
+    const number = await nextNumber(tx, 'invoice');
     // A program's ids may follow a pattern, so its links get tokens of their own.
     const publicToken = isEnrolled(actor) ? input.id : randomUUID();
     const publicPath = publicPathOf(actor.businessId, publicToken);
-    const document = { ...fiscal.document, number: Number(rows[0]?.number), publicPath };
+    const document = { ...fiscal.document, number, publicPath };
     await together(...insertDocument(document, warehouseId, publicToken), ...fiscal.writes).execute(tx);
 
     const moves = document.lines.flatMap(({ productId, qty }) =>
@@ -113,8 +115,18 @@ export const issueInvoice: CommandHandler<'issueInvoice'> = {
     );
     await moveStock(tx, moves, { reason: 'sale', documentId: document.id, at });
     if (shift) await addToShift(tx, shift, document);
-    const owed = toCents(document.balance);
-    if (document.customerId && owed > 0) await addDebt(tx, document.customerId, owed);
+    await postEntries(tx, [
+      {
+        id: document.id,
+        partyId: document.customerId,
+        partyKind: 'customer',
+        kind: 'invoice',
+        label: document.encf ?? formatDocumentNumber(number),
+        day: dayOf(at),
+        dueOn: document.dueOn,
+        cents: toCents(document.balance),
+      },
+    ]);
     return document;
   },
 };

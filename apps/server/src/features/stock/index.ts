@@ -1,1 +1,3 @@
 export { countStock, moveStock, toStockLevel } from './stock';
+
+export const stockHandlers = { commands: {}, queries: {} };

@@ -2,43 +2,39 @@ import type {
   CountedMethod,
   Day,
   DgiiEnvironment,
-  DgiiMessage,
   EcfType,
-  Email,
-  FiscalStatus,
-  Issuer,
-  ItemKind,
   Paper,
-  PaymentMethod,
+  PartyKind,
   Problem,
   Role,
-  SaleEcfType,
   ScaleDecimals,
   ShiftEventKind,
   ShiftTotals,
   ShopTax,
-  Tax,
-  Unit,
 } from '@pos/core';
 import type { ColumnType, Generated, Selectable } from 'kysely';
+import type { Entity, JsonArray, Owned, Versioned } from './columns';
+import type { DocumentsTables } from './documents';
+import type { LedgerTables } from './ledger';
+import type { PaymentsTables } from './payments';
+import type { PurchasesTables } from './purchases';
+import type { SpreadsheetsTables } from './spreadsheets';
+import type { StockTables } from './stock';
+import type { TaxpayersTables } from './taxpayers';
 
-interface Owned {
-  business_id: Generated<string>;
-}
-interface Versioned extends Owned {
-  version: Generated<number>;
-}
-interface Entity extends Versioned {
-  id: string;
-}
-/** Written as text, read as a value. */
-type JsonArray<Item> = ColumnType<Item[], string | undefined, string>;
+export type { StockReason } from './stock';
 
 export type InstallationKind = 'live' | 'simulated' | 'demo';
 export type DeviceKind = 'browser' | 'phone' | 'program';
-export type StockReason = 'sale' | 'purchase' | 'adjust' | 'transfer' | 'credit_note';
 
-export interface Tables {
+export interface Tables
+  extends DocumentsTables,
+    LedgerTables,
+    StockTables,
+    PurchasesTables,
+    PaymentsTables,
+    SpreadsheetsTables,
+    TaxpayersTables {
   installation: {
     kind: InstallationKind;
     history_id: Generated<string>;
@@ -63,6 +59,7 @@ export interface Tables {
     receipt_paper: Paper;
     round_change: boolean;
     legal_tip: boolean;
+    cashier_returns: boolean;
     cashier_discount_cap: string | null;
     seller_discount_cap: string | null;
     scale_decimals: ScaleDecimals | null;
@@ -73,7 +70,11 @@ export interface Tables {
     created_at: Date;
     version: Generated<number>;
   };
-  business_counters: { business_id: string; version: Generated<number>; last_invoice_number: Generated<number> };
+  business_counters: {
+    business_id: string;
+    version: Generated<number>;
+    last_numbers: Generated<Record<string, number>>;
+  };
   memberships: Versioned & {
     user_id: string;
     role: Role;
@@ -86,39 +87,8 @@ export interface Tables {
     content_hash: string;
     result: ColumnType<unknown, string>;
   };
-  warehouses: Entity & { name: string; active: Generated<boolean>; main: Generated<boolean> };
-  registers: Entity & { name: string; warehouse_id: string };
-  categories: Entity & { name: string; name_key: string; active: boolean };
-  products: Entity & {
-    name: string;
-    sku: string | null;
-    sku_key: string | null;
-    barcode: string | null;
-    barcode_key: string | null;
-    search_key: string;
-    category_id: string | null;
-    kind: ItemKind;
-    unit: Unit;
-    price_cents: number;
-    tax: ShopTax;
-    tracks_stock: boolean;
-    active: boolean;
-  };
-  /** Costs are in ten-thousandths of a peso. */
-  product_costs: Versioned & { product_id: string; cost_units: number | null };
-  stock_levels: Versioned & { product_id: string; warehouse_id: string; qty_hundredths: number };
-  stock_moves: Versioned & {
-    id: Generated<number>;
-    product_id: string;
-    warehouse_id: string;
-    qty_hundredths: number;
-    reason: StockReason;
-    document_id: string | null;
-    author_id: Generated<string>;
-    moved_at: Date;
-  };
   parties: Entity & {
-    kind: 'customer' | 'supplier';
+    kind: PartyKind;
     name: string;
     tax_id: string | null;
     tax_id_confirmed_by: string | null;
@@ -144,66 +114,11 @@ export interface Tables {
     note: string | null;
     overlapping: boolean;
   };
-  documents: Entity & {
-    type: 'invoice';
-    number: number;
-    ecf_type: SaleEcfType;
-    issued_at: Date;
-    day: Day;
-    due_on: Day | null;
-    issuer: Issuer;
-    party_id: string | null;
-    buyer_tax_id: string | null;
-    buyer_name: string | null;
-    seller_id: Generated<string>;
-    seller_name: string;
-    shift_id: string | null;
-    warehouse_id: string;
-    prices_include_tax: boolean;
-    subtotal_cents: number;
-    tax_cents: number;
-    tip_cents: number;
-    total_cents: number;
-    rounding_cents: number;
-    public_token: string;
-    balance_cents: number;
-    environment: DgiiEnvironment;
-    encf: string | null;
-    fiscal_status: FiscalStatus;
-    track_id: string | null;
-    fiscal_messages: JsonArray<DgiiMessage>;
-    contingency: boolean;
-    undelivered: Generated<boolean>;
-    search_key: string;
-  };
-  document_lines: Owned & {
-    document_id: string;
-    position: number;
-    id: string;
-    day: Day;
-    product_id: string | null;
-    description: string;
-    kind: ItemKind;
-    unit: Unit;
-    qty_hundredths: number;
-    unit_price_cents: number;
-    discount_cents: number;
-    tax: Tax;
-    subtotal_cents: number;
-    tax_cents: number;
-  };
-  payments: Owned & {
-    document_id: string;
-    position: number;
-    method: PaymentMethod;
-    tendered_cents: number;
-    change_cents: number;
-    reference: string | null;
-  };
   shift_events: Entity & {
     shift_id: string;
     author_id: Generated<string>;
     kind: ShiftEventKind;
+    method: Generated<CountedMethod>;
     amount_cents: number;
     description: string;
     happened_at: Date;
@@ -271,14 +186,6 @@ export interface Tables {
     failures: Generated<number>;
     polls: Generated<number>;
     held_by_outage: Generated<boolean>;
-  };
-  emails: Entity & {
-    document_id: string;
-    author_id: Generated<string>;
-    address: string;
-    status: Email['status'];
-    requested_at: Date;
-    due_at: Date;
   };
   outbox_leases: { business_id: string; holder: string; expires_at: Date };
 }

@@ -1,0 +1,3 @@
+export { DrawerSelect } from './drawer-select';
+export { ProductPicker } from './product-picker';
+export { useMainWarehouseId, useWarehouseOptions } from './warehouses';

@@ -1,0 +1,73 @@
+import type {
+  Day,
+  DgiiEnvironment,
+  DgiiMessage,
+  FiscalStatus,
+  Issuer,
+  ItemKind,
+  PaymentMethod,
+  SaleEcfType,
+  Tax,
+  Unit,
+} from '@pos/core';
+import type { Generated } from 'kysely';
+import type { Entity, JsonArray, Owned } from './columns';
+
+export interface DocumentsTables {
+  documents: Entity & {
+    type: 'invoice';
+    number: number;
+    ecf_type: SaleEcfType;
+    issued_at: Date;
+    day: Day;
+    due_on: Day | null;
+    issuer: Issuer;
+    party_id: string | null;
+    buyer_tax_id: string | null;
+    buyer_name: string | null;
+    seller_id: Generated<string>;
+    seller_name: string;
+    shift_id: string | null;
+    warehouse_id: string;
+    prices_include_tax: boolean;
+    subtotal_cents: number;
+    tax_cents: number;
+    tip_cents: number;
+    total_cents: number;
+    rounding_cents: number;
+    public_token: string;
+    balance_cents: number;
+    environment: DgiiEnvironment;
+    encf: string | null;
+    fiscal_status: FiscalStatus;
+    track_id: string | null;
+    fiscal_messages: JsonArray<DgiiMessage>;
+    contingency: boolean;
+    undelivered: Generated<boolean>;
+    search_key: string;
+  };
+  document_lines: Owned & {
+    document_id: string;
+    position: number;
+    id: string;
+    day: Day;
+    product_id: string | null;
+    description: string;
+    kind: ItemKind;
+    unit: Unit;
+    qty_hundredths: number;
+    unit_price_cents: number;
+    discount_cents: number;
+    tax: Tax;
+    subtotal_cents: number;
+    tax_cents: number;
+  };
+  payments: Owned & {
+    document_id: string;
+    position: number;
+    method: PaymentMethod;
+    tendered_cents: number;
+    change_cents: number;
+    reference: string | null;
+  };
+}

@@ -1,0 +1,1 @@
+export type SpreadsheetsTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type TaxpayersTables = Record<never, never>;

@@ -1,0 +1,2 @@
+export { type Entry, openEntries, postEntries, restateEntry, setOpeningBalances } from './entries';
+export { releaseSettlements, type Settlement, settle } from './settlements';

@@ -1,0 +1,1 @@
+export const spreadsheetsHandlers = { commands: {}, queries: {} };

@@ -1,0 +1,1 @@
+export const taxpayersHandlers = { commands: {}, queries: {} };
