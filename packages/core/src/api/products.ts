@@ -18,8 +18,12 @@ export const productInput = z
     unit: z.enum(UNIT_KEYS).default('unit'),
     price: field.amount,
     cost: field.optional(field.cost),
+    /** Leaves the stored cost as it is, which a purchase may have changed since the product was read. */
+    keepCost: z.boolean().optional(),
     tax: z.enum(SHOP_TAXES),
     tracksStock: z.boolean().default(false),
+    /** At this level or below, the product is on the low-stock list. */
+    minStock: field.optional(field.quantity),
     active: z.boolean().default(true),
     /** Stock as counted now. The difference from the recorded level becomes an adjustment; leave out what was not counted. */
     countedStock: z
@@ -31,6 +35,7 @@ export const productInput = z
     path: ['tracksStock'],
     error: 'service_has_no_stock',
   });
+export type ProductInput = z.output<typeof productInput>;
 
 export const product = z.object({
   id: z.string(),
@@ -45,6 +50,7 @@ export const product = z.object({
   cost: z.string().nullable(),
   tax: z.enum(SHOP_TAXES),
   tracksStock: z.boolean(),
+  minStock: z.string().nullable(),
   active: z.boolean(),
 });
 export type Product = z.output<typeof product>;

@@ -26,7 +26,7 @@ export const BUSINESS: Business = {
 export const aProduct = (fields: Partial<Product>): Product => ({
   id: newId(),
   ...{ name: 'Cemento', sku: null, barcode: null, categoryId: null, kind: 'goods', unit: 'unit' },
-  ...{ price: '100.00', cost: null, tax: '18', tracksStock: true, active: true },
+  ...{ price: '100.00', cost: null, tax: '18', tracksStock: true, minStock: null, active: true },
   ...fields,
 });
 export const CEMENT = aProduct({});

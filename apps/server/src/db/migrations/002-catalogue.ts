@@ -34,6 +34,7 @@ create table products (
   price_cents bigint not null check (price_cents >= 0),
   tax text not null check (tax in ('18', '16', 'exempt')),
   tracks_stock boolean not null,
+  min_stock_hundredths bigint check (min_stock_hundredths >= 0),
   active boolean not null,
   ${VERSIONED},
   primary key (business_id, id),
@@ -56,6 +57,14 @@ create table product_costs (
 );
 ${stampUpdates('product_costs')}
 ${allow('product_costs', { select: can('costs.read'), insert: setsCosts, update: setsCosts })}
+-- Devices pull a cost with its product, which those who record purchases may not edit.
+create function follow_cost() returns trigger language plpgsql security definer set search_path = public as $$
+begin
+  update products set version = new.version
+  where business_id = new.business_id and id = new.product_id and version < new.version;
+  return new;
+end $$;
+create trigger follow_cost after insert or update on product_costs for each row execute function follow_cost();
 
 create table stock_levels (
   ${OWNED},

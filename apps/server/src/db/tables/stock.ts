@@ -21,6 +21,7 @@ export interface StockTables {
     price_cents: number;
     tax: ShopTax;
     tracks_stock: boolean;
+    min_stock_hundredths: number | null;
     active: boolean;
   };
   /** Costs are in ten-thousandths of a peso. */

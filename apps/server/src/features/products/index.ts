@@ -1,2 +1,2 @@
 export { saveCategory, toCategory } from './categories';
-export { COST_COLUMN, listProducts, productsForSale, saveProduct, toProduct } from './products';
+export { COST_COLUMN, listProducts, productColumns, productsForSale, saveProduct, toProduct } from './products';

@@ -4,8 +4,10 @@ import {
   foldText,
   fromCents,
   fromCostUnits,
+  fromHundredths,
   type Hundredths,
   type Product,
+  type ProductInput,
   searchKey,
   toCents,
   toCostUnits,
@@ -39,27 +41,49 @@ export function toProduct(row: ProductRow): Product {
     cost: typeof row.cost_units === 'number' ? fromCostUnits(row.cost_units) : null,
     tax: row.tax,
     tracksStock: row.tracks_stock,
+    minStock: row.min_stock_hundredths === null ? null : fromHundredths(row.min_stock_hundredths),
     active: row.active,
   };
 }
 
+/** Every column of a product's row but its id. Its cost and stock are in other tables. */
+export function productColumns(input: ProductInput): Omit<Row<'products'>, 'business_id' | 'id' | 'version'> {
+  return {
+    name: input.name,
+    sku: input.sku,
+    sku_key: input.sku && foldText(input.sku),
+    barcode: input.barcode,
+    barcode_key: input.barcode && barcodeKey(input.barcode),
+    search_key: searchKey(input.name, input.sku, input.barcode && barcodeKey(input.barcode)),
+    category_id: input.categoryId,
+    kind: input.kind,
+    unit: input.unit,
+    price_cents: toCents(input.price),
+    tax: input.tax,
+    tracks_stock: input.tracksStock,
+    min_stock_hundredths: input.minStock === null ? null : toHundredths(input.minStock),
+    active: input.active,
+  };
+}
+
+/** Returns the cost that stands. */
+async function saveCost(tx: Tx, { id, cost, keepCost }: ProductInput): Promise<number | null> {
+  const { cost_units } = await tx
+    .insertInto('product_costs')
+    .values({ product_id: id, cost_units: cost === null ? null : toCostUnits(cost) })
+    .onConflict((conflict) =>
+      conflict
+        .columns(['business_id', 'product_id'])
+        .doUpdateSet(({ ref }) => ({ cost_units: ref(keepCost ? 'product_costs.cost_units' : 'excluded.cost_units') })),
+    )
+    .returning('cost_units')
+    .executeTakeFirstOrThrow();
+  return cost_units;
+}
+
 export const saveProduct: CommandHandler<'saveProduct'> = {
   async handle(input, { tx, at }) {
-    const values = {
-      name: input.name,
-      sku: input.sku,
-      sku_key: input.sku && foldText(input.sku),
-      barcode: input.barcode,
-      barcode_key: input.barcode && barcodeKey(input.barcode),
-      search_key: searchKey(input.name, input.sku, input.barcode && barcodeKey(input.barcode)),
-      category_id: input.categoryId,
-      kind: input.kind,
-      unit: input.unit,
-      price_cents: toCents(input.price),
-      tax: input.tax,
-      tracks_stock: input.tracksStock,
-      active: input.active,
-    };
+    const values = productColumns(input);
     const row = await tx
       .insertInto('products')
       .values({ id: input.id, ...values })
@@ -73,17 +97,12 @@ export const saveProduct: CommandHandler<'saveProduct'> = {
           products_category: fieldRefusal('categoryId', 'not_found'),
         }),
       );
-    const cost = { cost_units: input.cost === null ? null : toCostUnits(input.cost) };
-    await tx
-      .insertInto('product_costs')
-      .values({ product_id: input.id, ...cost })
-      .onConflict((conflict) => conflict.columns(['business_id', 'product_id']).doUpdateSet(cost))
-      .execute();
+    const cost = await saveCost(tx, input);
     if (input.tracksStock) {
       const counts = new Map(input.countedStock.map(({ warehouseId, qty }) => [warehouseId, toHundredths(qty)]));
       await countStock(tx, input.id, counts, at);
     }
-    return toProduct({ ...row, ...cost });
+    return toProduct({ ...row, cost_units: cost });
   },
 };
 
