@@ -10,6 +10,7 @@ export const ENTRY_KINDS = [
   'supplier_note',
   'payment',
   'withholding',
+  'refund',
   'reversal',
 ] as const;
 export type EntryKind = (typeof ENTRY_KINDS)[number];

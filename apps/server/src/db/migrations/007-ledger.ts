@@ -16,7 +16,7 @@ create table account_entries (
   party_id uuid,
   party_kind text not null check (party_kind in ('customer', 'supplier')),
   kind text not null check (kind in
-    ('opening', 'invoice', 'credit_note', 'purchase', 'supplier_note', 'payment', 'withholding', 'reversal')),
+    ('opening', 'invoice', 'credit_note', 'purchase', 'supplier_note', 'payment', 'withholding', 'refund', 'reversal')),
   label text not null,
   day date not null,
   due_on date,

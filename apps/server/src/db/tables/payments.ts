@@ -1,6 +1,6 @@
-import type { Email } from '@pos/core';
+import type { CountedMethod, Day, Email, EntryKind, IsrType, Issuer, PartyKind, PartyPaymentKind } from '@pos/core';
 import type { Generated } from 'kysely';
-import type { Entity } from './columns';
+import type { Entity, Owned } from './columns';
 
 export interface PaymentsTables {
   emails: Entity & {
@@ -10,5 +10,42 @@ export interface PaymentsTables {
     status: Email['status'];
     requested_at: Date;
     due_at: Date;
+  };
+  party_payments: Entity & {
+    position: Generated<number>;
+    kind: PartyPaymentKind;
+    number: string;
+    issuer: Issuer;
+    party_id: string;
+    party_kind: PartyKind;
+    party_name: string;
+    party_tax_id: string | null;
+    day: Day;
+    method: CountedMethod;
+    amount_cents: number;
+    withheld_cents: number;
+    withholding_id: string | null;
+    balance_after_cents: number;
+    reference: string | null;
+    note: string | null;
+    shift_id: string | null;
+    reverses_id: string | null;
+    author_id: Generated<string>;
+    author_name: string;
+    recorded_at: Date;
+    search_key: string;
+  };
+  party_payment_parts: Owned & {
+    payment_id: string;
+    position: number;
+    entry_id: string;
+    kind: EntryKind;
+    label: string;
+    day: Day;
+    amount_cents: number;
+    itbis_withheld_cents: number;
+    isr_withheld_cents: number;
+    isr_type: IsrType | null;
+    left_cents: number;
   };
 }

@@ -1,0 +1,89 @@
+import type { FieldError, FieldErrorCode } from '../api/field-errors';
+import type { Day } from '../calendar';
+import type { PartyKind } from '../ledger';
+import { type Cents, fromCents, sumOf, toCents } from '../money';
+import type { AccountEntry, OpenItem } from './accounts';
+import type { Allocation, PaymentPart } from './payments';
+
+export const withheldOf = (part: Pick<Allocation, 'itbisWithheld' | 'isrWithheld'>): Cents =>
+  toCents(part.itbisWithheld) + toCents(part.isrWithheld);
+
+export const moneyOnly = (entryId: string, cents: Cents): Allocation => ({
+  entryId,
+  amount: fromCents(cents),
+  itbisWithheld: '0.00',
+  isrWithheld: '0.00',
+  isrType: null,
+});
+
+/** Fills each charge in turn until the money runs out. */
+export function oldestFirst(charges: readonly Pick<AccountEntry, 'id' | 'open'>[], cents: Cents): Allocation[] {
+  let left = cents;
+  return charges.flatMap(({ id, open }) => {
+    const part = Math.min(left, toCents(open));
+    left -= part;
+    return part > 0 ? [moneyOnly(id, part)] : [];
+  });
+}
+
+/** DGII refuses a payment dated before its document. An opening balance is dated when it was typed in, not when it arose. */
+export const isPayableOn = (charge: Pick<AccountEntry, 'kind' | 'day'>, day: Day): boolean =>
+  charge.kind === 'opening' || charge.day <= day;
+
+interface Terms {
+  day: Day;
+  partyKind: PartyKind;
+}
+
+export type AllocationProblem = [field: keyof Allocation, code: FieldErrorCode];
+
+export function allocationProblem(part: Allocation, charge: OpenItem, terms: Terms): AllocationProblem | null {
+  const [itbis, isr] = [toCents(part.itbisWithheld), toCents(part.isrWithheld)];
+  const settled = toCents(part.amount) + itbis + isr;
+  const { taxes } = charge;
+  if (settled === 0) return ['amount', 'not_positive'];
+  if (taxes && itbis + toCents(taxes.itbisWithheld) > toCents(taxes.itbis)) return ['itbisWithheld', 'over_itbis'];
+  if (taxes && isr + toCents(taxes.isrWithheld) > toCents(taxes.net)) return ['isrWithheld', 'over_net'];
+  if (settled > toCents(charge.open)) return ['amount', 'over_open'];
+  if (isr > 0 && !part.isrType && terms.partyKind === 'supplier') return ['isrType', 'required'];
+  return isPayableOn(charge, terms.day) ? null : ['entryId', 'paid_before_issue'];
+}
+
+export interface PaymentPlan {
+  parts: PaymentPart[];
+  withheld: Cents;
+  /** The money that no document takes. */
+  advance: Cents;
+  errors: FieldError[];
+}
+
+/** How a payment falls on a party's open charges, which are given oldest first. */
+export function planPayment(
+  payment: Terms & { amount: string; allocations?: readonly Allocation[] | undefined },
+  charges: readonly OpenItem[],
+): PaymentPlan {
+  const cents = toCents(payment.amount);
+  const payable = charges.filter((charge) => isPayableOn(charge, payment.day));
+  const byId = new Map(charges.map((charge) => [charge.id, charge]));
+  const errors: FieldError[] = [];
+  const parts: PaymentPart[] = [];
+  for (const [index, part] of (payment.allocations ?? oldestFirst(payable, cents)).entries()) {
+    const charge = byId.get(part.entryId);
+    const problem: AllocationProblem | null = charge
+      ? allocationProblem(part, charge, payment)
+      : ['entryId', 'nothing_open'];
+    if (problem) errors.push({ field: `allocations.${index}.${problem[0]}`, code: problem[1] });
+    if (!charge) continue;
+    const { kind, label, day } = charge;
+    const left = fromCents(toCents(charge.open) - toCents(part.amount) - withheldOf(part));
+    parts.push({ ...part, isrType: toCents(part.isrWithheld) > 0 ? part.isrType : null, kind, label, day, left });
+  }
+  const withheld = sumOf(parts, withheldOf);
+  const advance = cents - sumOf(parts, (part) => toCents(part.amount));
+  if (advance < 0) errors.push({ field: 'amount', code: 'under_allocations' });
+  else if (cents + withheld === 0) errors.push({ field: 'amount', code: 'not_positive' });
+  return { parts, withheld, advance, errors };
+}
+
+/** What a customer can spend at the till: their credit, less anything that they owe. */
+export const creditInFavour = (balance: string): Cents => Math.max(0, -toCents(balance));
