@@ -21,6 +21,10 @@ export function multiplyDivide(a: number | bigint, b: number, divisor: number): 
   return Number((product * 2n + BigInt(divisor)) / (BigInt(divisor) * 2n));
 }
 
+/** The share of `amount` for the next `part` of a `whole`, after `before`. The shares of a whole add up exactly. */
+export const shareOf = (amount: number, whole: number, before: number, part: number): number =>
+  multiplyDivide(amount, before + part, whole) - multiplyDivide(amount, before, whole);
+
 /**
  * Turns a number as people type it ("RD$1,250.50", "12,5", ".5") into a plain decimal.
  * Other text is returned trimmed, for validation to refuse.

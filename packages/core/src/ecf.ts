@@ -35,7 +35,8 @@ export const MAX_SEQUENCE_NUMBER = 9_999_999_999;
 export const CONSUMER_INVOICE_LIMIT: Cents = 25_000_000;
 
 export const goesAsSummary = (type: EcfType, total: Cents): boolean => type === 'E32' && total < CONSUMER_INVOICE_LIMIT;
-export const needsBuyer = (type: SaleEcfType, total: Cents): boolean => !goesAsSummary(type, total);
+/** A credit note repeats its invoice's buyer, if that had one. */
+export const needsBuyer = (type: EcfType, total: Cents): boolean => type !== 'E34' && !goesAsSummary(type, total);
 /** DGII grants E32 and E34 ranges without an expiry. */
 export const sequenceExpires = (type: EcfType): boolean => type !== 'E32' && type !== 'E34';
 

@@ -57,6 +57,15 @@ export interface RefusalFacts
   only_cash_may_overpay: { excess: string };
   credit_needs_customer: NoFacts;
   credit_limit_exceeded: { available: string };
+  document_changed: NoFacts;
+  document_locked: NoFacts;
+  source_changed: { line: number };
+  sources_differ: NoFacts;
+  nothing_left: NoFacts;
+  more_than_left: { line: number; description: string; available: string };
+  invoice_rejected: NoFacts;
+  invoice_unnumbered: NoFacts;
+  invoice_not_found: NoFacts;
   not_fiscal: NoFacts;
   too_many_emails: NoFacts;
   certificate_missing: NoFacts;
@@ -122,6 +131,18 @@ const DESCRIPTIONS: Descriptions<RefusalFacts> = {
   credit_needs_customer: [422, 'customerId: a sale on credit needs a customer'],
   credit_limit_exceeded: [422, ({ available }) => `payments: over the credit limit; ${available} is available`],
   too_many_emails: [422, 'documentId: it has already been e-mailed 20 times'],
+  document_changed: [409, 'revision: someone has changed the document since it was read'],
+  document_locked: [409, 'The document is confirmed, or others were made from it. Correct it with a further one'],
+  source_changed: [
+    409,
+    (facts) => onLine(facts, 'its source line was changed, voided or deleted, or is of another product'),
+  ],
+  sources_differ: [422, 'customerId: an order or delivery note is for another customer'],
+  nothing_left: [422, 'Nothing is left to carry on or to return'],
+  more_than_left: [422, (facts) => onLine(facts, `only ${facts.available} of ${facts.description} is left`)],
+  invoice_rejected: [422, 'invoiceId: DGII rejected the invoice, so no note can refer to it'],
+  invoice_unnumbered: [422, 'invoiceId: the invoice is still waiting for its eNCF'],
+  invoice_not_found: [404, 'number: no invoice has this number'],
   not_fiscal: [404, 'The document has no e-CF'],
   certificate_missing: [422, 'Upload the digital certificate first'],
   certificate_expired: [422, ({ expiresOn }) => `The digital certificate expired on ${expiresOn}. Upload a new one`],

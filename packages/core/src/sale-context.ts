@@ -1,6 +1,7 @@
 import type { Business } from './api/business';
 import type { Customer } from './api/customers';
 import type { Product } from './api/products';
+import type { SourceFinder } from './conversion';
 import type { Cents, Hundredths } from './money';
 import type { Role } from './permissions';
 
@@ -16,6 +17,8 @@ export interface SaleContext {
   customer: SaleCustomer | undefined;
   /** The discount, in all, that an administrator has approved for this sale. */
   approvedDiscount?: Cents | undefined;
+  /** For lines that carry on a quote, order or delivery note. */
+  sourceOf?: SourceFinder;
   product(id: string): SaleProduct | undefined;
   /** In the warehouse that the sale takes from. */
   stock(productId: string): Hundredths;

@@ -1,4 +1,5 @@
 import type { DocumentLine, InvoiceInput } from './api/documents';
+import { multiplyDivide } from './decimal';
 import { discountAllowance, spread } from './discounts';
 import { isSoldByMeasure } from './ecf';
 import {
@@ -21,6 +22,8 @@ export type Cart = Pick<InvoiceInput, 'lines' | 'pricesIncludeTax' | 'discount' 
 interface ResolvedLine extends LineTerms, Pick<DocumentLine, 'productId' | 'description' | 'kind' | 'unit'> {
   /** The product's or the agreed price; for free text, the line's own. */
   listPrice: Cents;
+  /** The discount that its source line already had, which no cap judges again. */
+  granted: Cents;
 }
 
 /** Fills a line in from its product, and objects to what its author may not change. */
@@ -39,15 +42,17 @@ function resolveLine(
         : { code: 'forbidden', permission: 'invoices.compose' },
     );
   }
-  const listPrice = product && priceFor(product, context.customer);
+  const source = context.sourceOf?.(given.source);
+  const listPrice = source?.unitPrice ?? (product && priceFor(product, context.customer));
   const description = (composes ? given.description : undefined) ?? product?.name;
   const unitPrice = given.unitPrice ?? listPrice;
-  const tax = given.tax ?? product?.tax;
+  const tax = given.tax ?? source?.tax ?? product?.tax;
   if (!description || !unitPrice || !tax) throw new Refused({ code: 'unknown_product', line: index });
   const about = { line: index, description };
   if (given.productId && !product) objections.push({ code: 'unknown_product', line: index });
-  if (product && !product.active) objections.push({ code: 'product_inactive', ...about });
-  if (listPrice && !composes && (unitPrice !== listPrice || tax !== product.tax)) {
+  if (product && !product.active && source?.documentType !== 'delivery')
+    objections.push({ code: 'product_inactive', ...about });
+  if (listPrice && !composes && (unitPrice !== listPrice || tax !== product?.tax)) {
     objections.push({ code: 'price_changed', ...about, unitPrice: listPrice });
   }
 
@@ -61,6 +66,7 @@ function resolveLine(
     kind: product?.kind ?? given.kind ?? 'goods',
     unit: product?.unit ?? given.unit ?? 'unit',
     listPrice: composes && listPrice ? toCents(listPrice) : terms.unitPrice,
+    granted: source ? multiplyDivide(toCents(source.discount), terms.qty, toHundredths(source.qty)) : 0,
   };
 }
 
@@ -77,7 +83,7 @@ function capObjections(lines: ResolvedLine[], { business, role, approvedDiscount
   if (cap === null) return [];
   const atList = (line: ResolvedLine): ResolvedLine => ({ ...line, unitPrice: line.listPrice });
   const reduction = (line: ResolvedLine): Cents =>
-    Math.max(0, lineGross(atList(line)) - lineGross(line) + line.discount);
+    Math.max(0, lineGross(atList(line)) - lineGross(line) + line.discount - line.granted);
   const isOver = lines.some(
     (line) => reduction(line) > discountAllowance(atList(line), toHundredths(cap), isSoldByMeasure(line.unit)),
   );
@@ -95,7 +101,7 @@ export function priceLines(
   objections: Refusal[],
 ): DocumentLine[] {
   const composes = can(context.role, 'invoices.compose');
-  const usesOurPrices = input.lines.some((line) => !composes || line.unitPrice === undefined);
+  const usesOurPrices = input.lines.some((line) => !composes || (line.unitPrice === undefined && !line.source));
   if (usesOurPrices && pricesIncludeTax !== context.business.pricesIncludeTax) {
     objections.push({ code: 'price_mode_changed' });
   }

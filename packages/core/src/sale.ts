@@ -1,7 +1,7 @@
 import type { Customer } from './api/customers';
 import type { DocumentLine, InvoiceBody, InvoiceInput, Payment } from './api/documents';
 import { addDays, dayOf } from './calendar';
-import { amountsByTax } from './documents';
+import { amountsByTax, issuerOf } from './documents';
 import { needsBuyer } from './ecf';
 import { type Cents, fromCents, MAX_CENTS, toCents } from './money';
 import { fieldRefusal, type Refusal, Refused } from './refusals';
@@ -40,17 +40,52 @@ export function priceSale(input: Cart, context: SaleContext): PricedSale {
   for (const setting of ['legalTip', 'roundChange'] as const) {
     if (input[setting] && !business[setting]) objections.push({ code: 'setting_off', setting });
   }
-  if (!business.allowNegativeStock) objections.push(...stockShortages(lines, context));
+  if (!business.allowNegativeStock) {
+    const isDelivered = (index: number): boolean =>
+      context.sourceOf?.(input.lines[index]?.source)?.documentType === 'delivery';
+    const leaving = lines.map((line, index) => (isDelivered(index) ? { ...line, productId: null } : line));
+    objections.push(...stockShortages(leaving, context));
+  }
   return { ...amounts, lines, pricesIncludeTax, tip, total, objections };
+}
+
+/** What a priced cart says, before anything is paid or owed. */
+export function unpaidBody(
+  input: Pick<InvoiceBody, 'id' | 'ecfType' | 'buyer'>,
+  priced: Omit<PricedSale, 'objections'>,
+  { business, customer, issuedAt, sellerName }: Pick<SaleContext, 'business' | 'customer' | 'issuedAt' | 'sellerName'>,
+): InvoiceBody {
+  return {
+    id: input.id,
+    ecfType: input.ecfType,
+    issuedAt: issuedAt.toISOString(),
+    dueOn: null,
+    issuer: issuerOf(business),
+    customerId: customer?.id ?? null,
+    buyer: input.buyer ?? (customer ? { taxId: customer.taxId, name: customer.name } : null),
+    sellerName,
+    shiftId: null,
+    pricesIncludeTax: priced.pricesIncludeTax,
+    lines: priced.lines,
+    payments: [],
+    subtotal: fromCents(priced.subtotal),
+    taxTotal: fromCents(priced.taxAmount),
+    tip: fromCents(priced.tip),
+    total: fromCents(priced.total),
+    change: '0.00',
+    rounding: '0.00',
+    balance: '0.00',
+  };
 }
 
 /** Prices and checks a sale. Throws `Refused` for one that could not be stored even as an accomplished fact. */
 export function assessSale(input: InvoiceInput, context: SaleContext): AssessedSale {
-  const { business, customer } = context;
-  const { lines, pricesIncludeTax, subtotal, taxAmount, tip, total, objections } = priceSale(input, context);
+  const { customer } = context;
+  const priced = priceSale(input, context);
+  const { total, objections } = priced;
+  const unpaid = unpaidBody(input, priced, context);
   if (input.customerId && !customer) objections.push({ code: 'unknown_customer' });
-  const buyer = input.buyer ?? (customer ? { taxId: customer.taxId, name: customer.name } : null);
-  objections.push(...buyerObjections(input, buyer, total, customer));
+  objections.push(...buyerObjections(input, unpaid.buyer, total, customer));
 
   const { payments, change: exactChange, credit } = settle(input, total);
   const change = input.roundChange ? roundToPeso(exactChange) : exactChange;
@@ -59,24 +94,11 @@ export function assessSale(input: InvoiceInput, context: SaleContext): AssessedS
   if (input.dueOn && input.dueOn < today) objections.push(fieldRefusal('dueOn', 'date_in_past'));
   const dueOn = input.dueOn && input.dueOn >= today ? input.dueOn : addDays(today, DEFAULT_CREDIT_DAYS);
 
-  const { rnc, legalName, tradeName, address, phone } = business;
   const body: InvoiceBody = {
-    id: input.id,
-    ecfType: input.ecfType,
-    issuedAt: context.issuedAt.toISOString(),
+    ...unpaid,
     dueOn: credit > 0 ? dueOn : null,
-    issuer: { rnc, legalName, tradeName, address, phone },
-    customerId: customer?.id ?? null,
-    buyer,
-    sellerName: context.sellerName,
     shiftId: input.shiftId,
-    pricesIncludeTax,
-    lines,
     payments,
-    subtotal: fromCents(subtotal),
-    taxTotal: fromCents(taxAmount),
-    tip: fromCents(tip),
-    total: fromCents(total),
     change: fromCents(change),
     rounding: fromCents(change - exactChange),
     balance: fromCents(credit),
@@ -85,7 +107,7 @@ export function assessSale(input: InvoiceInput, context: SaleContext): AssessedS
 }
 
 export function buyerObjections(
-  { ecfType }: Pick<InvoiceInput, 'ecfType'>,
+  { ecfType }: Pick<InvoiceBody, 'ecfType'>,
   buyer: InvoiceBody['buyer'],
   total: Cents,
   customer: SaleCustomer | undefined,

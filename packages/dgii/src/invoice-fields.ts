@@ -3,6 +3,7 @@ import {
   type Day,
   type DocumentLine,
   dayOf,
+  type EcfBody,
   formatDay,
   formatFiscalTime,
   fromCents,
@@ -31,6 +32,7 @@ const TAX_CODES: Record<Tax, string> = { '18': '1', '16': '2', '0': '3', exempt:
 const KIND_CODES: Record<ItemKind, string> = { goods: '1', service: '2' };
 const PAYMENT_CODES: Record<PaymentMethod, string> = { cash: '1', transfer: '2', card: '3', credit: '4' };
 const TERMS_CODES = { paid: '1', credit: '2', free: '3' };
+const MODIFICATION_CODES = { annuls: '1', correctsAmounts: '3' };
 const LEGAL_TIP_CODE = '001';
 const INCOME_FROM_OPERATIONS = '01';
 /** The schemas require a buyer element even on an anonymous sale, and DGII refuses an empty one. */
@@ -101,6 +103,19 @@ function itemFields(line: DocumentLine, index: number, { pricesIncludeTax, tip }
   };
 }
 
+/** A credit note names its invoice, and has no table of payments. */
+function referenceFields({ modifies }: EcfBody): Fields {
+  if (!modifies) return {};
+  return {
+    IndicadorNotaCredito: modifies.late ? '1' : '0',
+    FormaDePago: [],
+    NCFModificado: modifies.encf,
+    FechaNCFModificado: fiscalDate(modifies.issuedOn),
+    CodigoModificacion: MODIFICATION_CODES[modifies.annuls ? 'annuls' : 'correctsAmounts'],
+    RazonModificacion: modifies.reason,
+  };
+}
+
 /** What an invoice and its summary have in common. */
 export function headerFields(body: InvoiceBody, encf: string): Fields {
   const { issuer, buyer } = body;
@@ -123,9 +138,10 @@ export function headerFields(body: InvoiceBody, encf: string): Fields {
   };
 }
 
-export function invoiceFields(body: InvoiceBody, { encf, sequenceExpiresOn, signedAt }: Numbering): Fields {
+export function invoiceFields(body: EcfBody, { encf, sequenceExpiresOn, signedAt }: Numbering): Fields {
   return {
     ...headerFields(body, encf),
+    ...referenceFields(body),
     FechaVencimientoSecuencia:
       sequenceExpiresOn && sequenceExpires(body.ecfType) ? fiscalDate(sequenceExpiresOn) : null,
     Item: body.lines.map((line, index) => itemFields(line, index, body)),

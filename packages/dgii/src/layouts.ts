@@ -18,6 +18,7 @@ export const ECF_LAYOUT = element(
       'TipoeCF',
       'eNCF',
       'FechaVencimientoSecuencia',
+      'IndicadorNotaCredito',
       'IndicadorMontoGravado',
       'TipoIngresos',
       'TipoPago',
@@ -62,6 +63,7 @@ export const ECF_LAYOUT = element(
       'MontoItem',
     ),
   ),
+  element('InformacionReferencia', 'NCFModificado', 'FechaNCFModificado', 'CodigoModificacion', 'RazonModificacion'),
   'FechaHoraFirma',
 );
 

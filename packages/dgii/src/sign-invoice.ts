@@ -1,4 +1,4 @@
-import { goesAsSummary, type InvoiceBody, needsBuyer, sequenceExpires, toCents } from '@pos/core';
+import { type EcfBody, goesAsSummary, type InvoiceBody, needsBuyer, sequenceExpires, toCents } from '@pos/core';
 import { headerFields, invoiceFields, type Numbering } from './invoice-fields';
 import { ECF_LAYOUT, RFCE_LAYOUT } from './layouts';
 import { envelop, type Signer, signatureOf } from './signature';
@@ -21,7 +21,7 @@ async function signDocument(layout: Layout, fields: Fields, signer: Signer): Pro
 }
 
 /** Throws a RangeError rather than spend a number on a document that DGII must reject. */
-export async function signInvoice(body: InvoiceBody, numbering: Numbering, signer: Signer): Promise<SignedInvoice> {
+export async function signInvoice(body: EcfBody, numbering: Numbering, signer: Signer): Promise<SignedInvoice> {
   const { ecfType } = body;
   const { encf } = numbering;
   if (!encf.startsWith(ecfType)) throw new RangeError(`${encf} is not a number of type ${ecfType}`);
@@ -31,6 +31,7 @@ export async function signInvoice(body: InvoiceBody, numbering: Numbering, signe
   if (needsBuyer(ecfType, toCents(body.total)) && !body.buyer?.taxId) {
     throw new RangeError(`${encf} needs the buyer's RNC or cédula`);
   }
+  if (ecfType === 'E34' && !body.modifies?.encf) throw new RangeError(`${encf} needs the eNCF of its invoice`);
   return signDocument(ECF_LAYOUT, invoiceFields(body, numbering), signer);
 }
 

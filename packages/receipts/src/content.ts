@@ -108,7 +108,7 @@ export function describeDocument(document: Document, options: PrintOptions): Con
     issued: { label: 'Fecha de emisión', value: formatDay(dayOf(document.issuedAt), '-') },
     sale: present({
       'Hora de emisión': timeOf(document.issuedAt),
-      'No. interno': document.number === null ? null : formatDocumentNumber(document.number),
+      'No. interno': document.number === null ? null : formatDocumentNumber(document.number, document.type),
       Vendedor: document.sellerName,
     }),
     buyer: buyer && {

@@ -73,6 +73,16 @@ const wording: Catalogue<Wording> = {
     credit_limit_exceeded: ({ available }) =>
       `Pasa del límite de crédito: quedan ${money(available)}. Cobre el resto de otra forma.`,
     too_many_emails: 'Este recibo ya se envió 20 veces. Comparta su PDF.',
+    document_changed: 'Otra persona cambió este documento mientras usted lo tenía abierto. Revise la versión guardada.',
+    document_locked: 'Este documento ya no se puede cambiar: está confirmado o ya se hizo otro a partir de él.',
+    source_changed: ({ line }) =>
+      `La línea ${line + 1} viene de un documento que se cambió, se anuló o se borró. Quítela, o empiece de nuevo desde ese documento.`,
+    sources_differ: 'Los pedidos y conduces deben ser del mismo cliente que este documento.',
+    nothing_left: 'No queda nada pendiente en ese documento.',
+    more_than_left: ({ description, available }) => `De ${description} solo quedan ${available}. Baje la cantidad.`,
+    invoice_rejected: 'La DGII rechazó esta factura, así que no admite notas de crédito.',
+    invoice_unnumbered: 'Esta factura aún espera su eNCF. Haga la nota cuando lo tenga.',
+    invoice_not_found: 'No hay una factura con ese número. Escríbalo como aparece en el recibo.',
     not_fiscal: 'Este documento no tiene e-CF.',
     certificate_missing: 'Primero suba el certificado digital.',
     certificate_expired: ({ expiresOn }) =>
@@ -141,6 +151,16 @@ const wording: Catalogue<Wording> = {
     credit_limit_exceeded: ({ available }) =>
       `Over the credit limit: ${money(available)} is left. Take the rest another way.`,
     too_many_emails: 'This receipt has been sent 20 times. Share its PDF.',
+    document_changed: 'Someone else changed this document while you had it open. Look at the saved version.',
+    document_locked: 'This document can no longer be changed: it is confirmed, or another was made from it.',
+    source_changed: ({ line }) =>
+      `Line ${line + 1} comes from a document that was changed, voided or deleted. Remove it, or start again from that document.`,
+    sources_differ: 'Orders and delivery notes must be for the same customer as this document.',
+    nothing_left: 'Nothing is left of that document.',
+    more_than_left: ({ description, available }) => `Only ${available} of ${description} is left. Lower the quantity.`,
+    invoice_rejected: 'DGII rejected this invoice, so it takes no credit notes.',
+    invoice_unnumbered: 'This invoice is still waiting for its eNCF. Make the note once it has one.',
+    invoice_not_found: 'No invoice has that number. Type it as it is on the receipt.',
     not_fiscal: 'This document has no e-CF.',
     certificate_missing: 'Upload the digital certificate first.',
     certificate_expired: ({ expiresOn }) =>

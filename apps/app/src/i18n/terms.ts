@@ -9,7 +9,7 @@ export const termsText = defineText({
     roles: { admin: 'Administrador', seller: 'Vendedor', cashier: 'Cajero', accountant: 'Contador' },
     methods: { cash: 'Efectivo', card: 'Tarjeta', transfer: 'Transferencia', credit: 'Crédito' },
     taxes: { '18': '18 %', '16': '16 %', exempt: 'Exento' },
-    ecfTypes: { E31: 'Crédito fiscal', E32: 'Consumo' },
+    ecfTypes: { E31: 'Crédito fiscal', E32: 'Consumo', E34: 'Nota de crédito' },
     papers: { letter: 'Carta', '80mm': '80 mm', '58mm': '58 mm' },
     units: spanishUnits,
     anonymous: 'Consumidor final',
@@ -37,7 +37,7 @@ export const termsText = defineText({
     roles: { admin: 'Administrator', seller: 'Seller', cashier: 'Cashier', accountant: 'Accountant' },
     methods: { cash: 'Cash', card: 'Card', transfer: 'Transfer', credit: 'Credit' },
     taxes: { '18': '18 %', '16': '16 %', exempt: 'Exempt' },
-    ecfTypes: { E31: 'Tax credit', E32: 'Consumer' },
+    ecfTypes: { E31: 'Tax credit', E32: 'Consumer', E34: 'Credit note' },
     papers: { letter: 'Letter', '80mm': '80 mm', '58mm': '58 mm' },
     units: {
       unit: 'Unit',

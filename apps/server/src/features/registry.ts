@@ -4,12 +4,18 @@ import { getBusiness, saveBusiness } from './business';
 import { addCustomer, listCustomers, saveCustomer } from './customers';
 import {
   approveDiscount,
+  deleteDocument,
+  findInvoice,
   getDocument,
   getDocumentPdf,
   getDocumentXml,
+  issueCreditNote,
   issueInvoice,
   listApprovers,
   listDocuments,
+  proposeDocument,
+  saveDocument,
+  voidDocument,
 } from './documents';
 import { getCertificate, listSequences, recordAuthorization, saveCertificate, saveSequence } from './fiscal';
 import { emailDocument, listEmails } from './mail';
@@ -44,6 +50,10 @@ export const handlers: Handlers = {
     openShift,
     closeShift,
     issueInvoice,
+    saveDocument,
+    deleteDocument,
+    voidDocument,
+    issueCreditNote,
     recordShiftEvent,
     checkPin,
     approveDiscount,
@@ -63,6 +73,8 @@ export const handlers: Handlers = {
     listSequences,
     getShift,
     listDocuments,
+    proposeDocument,
+    findInvoice,
     getDocument,
     getDocumentXml,
     getDocumentPdf,

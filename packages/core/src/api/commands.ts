@@ -5,6 +5,8 @@ import { stockCommands } from '../stock/endpoints';
 import { taxpayersCommands } from '../taxpayers/endpoints';
 import { pinInput } from './accounts';
 import { business, businessInput } from './business';
+import { composedInput, revisionInput } from './composing';
+import { creditNoteInput } from './credit-notes';
 import { customer, customerInput, quickCustomerInput } from './customers';
 import { discountApprovalInput, document, invoiceInput } from './documents';
 import { email, emailInput } from './emails';
@@ -127,6 +129,39 @@ export const commands = {
     output: document,
     createsOnce: true,
     worksOffline: true,
+  },
+  saveDocument: {
+    method: 'PUT',
+    path: 'documents/:id',
+    permission: 'invoices.compose',
+    summary: 'Create or replace a quote, an order or a draft, or confirm a delivery note',
+    input: composedInput,
+    output: document,
+  },
+  deleteDocument: {
+    method: 'POST',
+    path: 'documents/:id/delete',
+    permission: 'invoices.compose',
+    summary: 'Delete a draft, or a quote or order from which nothing was made',
+    input: revisionInput,
+    output: nothing,
+  },
+  voidDocument: {
+    method: 'POST',
+    path: 'documents/:id/void',
+    permission: 'invoices.compose',
+    summary: 'Give up what is left of a quote or order, or take back an unbilled delivery note',
+    input: revisionInput,
+    output: document,
+  },
+  issueCreditNote: {
+    method: 'PUT',
+    path: 'credit-notes/:id',
+    permission: 'creditNotes.issue',
+    summary: 'Take back all or part of an invoice, with an E34 if that was fiscal',
+    input: creditNoteInput,
+    output: document,
+    createsOnce: true,
   },
   recordShiftEvent: {
     method: 'PUT',

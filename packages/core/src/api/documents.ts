@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { DOCUMENT_STATUSES, DOCUMENT_TYPES } from '../document-types';
 import { FISCAL_STATUSES, ITEM_KINDS, MAX_ECF_LINES, SALE_ECF_TYPES, UNIT_KEYS } from '../ecf';
 import { PAYMENT_METHODS } from '../tenders';
 import { TAXES } from '../totals';
@@ -6,6 +7,9 @@ import { issuer } from './business';
 import * as field from './fields';
 
 const MAX_PAYMENTS = 20;
+
+const lineLink = z.strictObject({ documentId: field.id, lineId: field.id });
+export type LineLink = z.output<typeof lineLink>;
 
 /** A product, whose record fills in what is left out, or free text. A till sends every field, as it charged them. */
 const lineInput = z
@@ -18,6 +22,8 @@ const lineInput = z
     tax: z.enum(TAXES).optional(),
     kind: z.enum(ITEM_KINDS).optional(),
     unit: z.enum(UNIT_KEYS).optional(),
+    /** The line of a quote, order or delivery note that this one carries on. */
+    source: lineLink.optional(),
   })
   .superRefine((line, context) => {
     if (line.tax === '0') context.addIssue({ code: 'custom', path: ['tax'], message: 'exports_only' });
@@ -46,6 +52,12 @@ export const invoiceInput = z.strictObject({
   /** Each needs the business's setting of the same name. */
   legalTip: z.boolean().optional(),
   roundChange: z.boolean().optional(),
+  /** Where the goods leave from. Defaults to the shift's warehouse, or the main one. */
+  warehouseId: field.id.optional(),
+  /** Printed under the lines. */
+  note: field.text(500).optional(),
+  /** Of the stored draft, quote or order that this replaces. It is refused if someone has changed that since. */
+  revision: z.int32().positive().optional(),
   lines: z.array(lineInput).min(1).max(MAX_ECF_LINES),
   /** Each amount is what was handed over, so cash may exceed the total. */
   payments: z
@@ -60,7 +72,7 @@ export const invoiceInput = z.strictObject({
 });
 export type InvoiceInput = z.output<typeof invoiceInput>;
 
-const documentLine = z.object({
+export const documentLine = z.object({
   productId: z.string().nullable(),
   description: z.string(),
   kind: z.enum(ITEM_KINDS),
@@ -89,7 +101,8 @@ export type Payment = z.output<typeof payment>;
 /** What a sale says, before it has any number. */
 const invoiceBody = z.object({
   id: z.string(),
-  ecfType: z.enum(SALE_ECF_TYPES),
+  /** On a quote, order or delivery note, the type that its invoice will have. */
+  ecfType: z.enum([...SALE_ECF_TYPES, 'E34']),
   issuedAt: z.string(),
   dueOn: z.string().nullable(),
   issuer,
@@ -108,7 +121,7 @@ const invoiceBody = z.object({
   /** As given: the payments' change plus `rounding`, which may be negative. */
   change: z.string(),
   rounding: z.string(),
-  /** What is still owed. */
+  /** What is still owed; on a credit note, what the customer has not yet spent of it. */
   balance: z.string(),
 });
 export type InvoiceBody = z.output<typeof invoiceBody>;
@@ -116,11 +129,47 @@ export type InvoiceBody = z.output<typeof invoiceBody>;
 export const dgiiMessage = z.object({ code: z.string().nullable(), text: z.string() });
 export type DgiiMessage = z.output<typeof dgiiMessage>;
 
+/** What a credit note says of its invoice. The last three amounts add up to the note's total. */
+const modification = z.object({
+  invoiceId: z.string(),
+  number: z.number(),
+  encf: z.string().nullable(),
+  issuedOn: z.string(),
+  /** It takes back the whole invoice by itself. */
+  annuls: z.boolean(),
+  /** Issued after 30 days, so it returns no ITBIS. */
+  late: z.boolean(),
+  reason: z.string().nullable(),
+  restocked: z.boolean(),
+  debtLowered: z.string(),
+  refunded: z.string(),
+  kept: z.string(),
+});
+export type Modification = z.output<typeof modification>;
+
 export const document = invoiceBody.extend({
-  type: z.literal('invoice'),
-  /** The business's own consecutive number; null on a till's copy that the server has not seen. */
+  type: z.enum(DOCUMENT_TYPES),
+  status: z.enum(DOCUMENT_STATUSES),
+  revision: z.number(),
+  /** Consecutive in its type. Null on a draft, and on a till's copy that the server has not seen. */
   number: z.number().nullable(),
-  lines: z.array(documentLine.extend({ id: z.string() })),
+  /** Null on a till's copy. */
+  warehouseId: z.string().nullable(),
+  note: z.string().nullable(),
+  /** The documents that its lines carry on. */
+  sources: z.array(z.object({ id: z.string(), type: z.enum(DOCUMENT_TYPES), number: z.number() })),
+  modifies: modification.nullable(),
+  voided: z.object({ byName: z.string(), at: z.string() }).nullable(),
+  lines: z.array(
+    documentLine.extend({
+      id: z.string(),
+      source: lineLink.nullable(),
+      /** The quantity that later documents have carried on; on an invoice, that was returned. */
+      taken: z.string(),
+      /** The quantity that has reached an invoice, by whatever steps. */
+      billed: z.string(),
+    }),
+  ),
   /** On the server, the page that shows this document to anyone who has the link. */
   publicPath: z.string(),
   fiscalStatus: z.enum(FISCAL_STATUSES),
@@ -141,10 +190,14 @@ export const document = invoiceBody.extend({
   simulated: z.boolean(),
 });
 export type Document = z.output<typeof document>;
+export type StoredLine = Document['lines'][number];
+/** What an e-CF is made from. */
+export type EcfBody = InvoiceBody & { modifies?: Modification | null };
 
 export const documentSummary = document.pick({
   id: true,
   type: true,
+  status: true,
   number: true,
   ecfType: true,
   encf: true,

@@ -1,11 +1,12 @@
 import { z } from 'zod';
-import { FISCAL_STATUSES } from '../ecf';
 import { paymentsQueries } from '../payments/endpoints';
 import { purchasesQueries } from '../purchases/endpoints';
 import { spreadsheetsQueries } from '../spreadsheets/endpoints';
 import { stockQueries } from '../stock/endpoints';
 import { taxpayersQueries } from '../taxpayers/endpoints';
 import { business, PAPERS } from './business';
+import { documentListInput, proposal, proposalInput } from './composing';
+import { invoiceLookupInput } from './credit-notes';
 import { customer } from './customers';
 import { document, documentSummary } from './documents';
 import { email } from './emails';
@@ -78,8 +79,24 @@ export const queries = {
     path: 'documents',
     permission: 'documents.read',
     summary: 'Search documents by number, eNCF or buyer, newest first',
-    input: search.extend({ shiftId: field.optional(field.id), fiscalStatus: z.enum(FISCAL_STATUSES).optional() }),
+    input: documentListInput,
     output: field.page(documentSummary),
+  },
+  proposeDocument: {
+    method: 'GET',
+    path: 'document-proposal',
+    permission: 'invoices.compose',
+    summary: "What is left of some documents, as the lines of the next. An order's invoice includes its delivery notes",
+    input: proposalInput,
+    output: proposal,
+  },
+  findInvoice: {
+    method: 'GET',
+    path: 'invoice-lookup',
+    permission: 'creditNotes.issue',
+    summary: 'The invoice with a number or eNCF, for a return',
+    input: invoiceLookupInput,
+    output: document,
   },
   getDocument: {
     method: 'GET',

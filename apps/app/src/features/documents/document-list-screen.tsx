@@ -47,8 +47,8 @@ export function DocumentListScreen() {
     )
     .reverse();
   const title = shiftId ? t.shiftSales : places.documents;
-  const numberOf = ({ number }: DocumentSummary): string =>
-    number === null ? t.unnumbered : formatDocumentNumber(number);
+  const numberOf = ({ number, type }: DocumentSummary): string =>
+    number === null ? t.unnumbered : formatDocumentNumber(number, type);
   const buyerOf = ({ buyer }: DocumentSummary): string => buyer?.name ?? terms.anonymous;
   const filters = [
     { value: '' as const, label: terms.all },

@@ -44,7 +44,7 @@ function Receipt({ document, sold }: { document: Document; sold: string | undefi
   useHotkeys(sold ? { Enter: newSale, F2: newSale } : {});
 
   const leadsWithChange = sold && toCents(document.change) > 0;
-  const name = document.number === null ? t.receipt : formatDocumentNumber(document.number);
+  const name = document.number === null ? t.receipt : formatDocumentNumber(document.number, document.type);
   return (
     <Screen
       title={sold ? t.sold : name}

@@ -1,11 +1,15 @@
-import { allow, can, OWNED, permanent, stampUpdates, synced, VERSIONED } from './rules';
+import { allow, can, OWNED, permanent, permanentUnless, stampUpdates, synced, VERSIONED } from './rules';
 
 const ownShift = `cashier_id = app_user() and ${can('till.use')}`;
 /** Cash taken away from the till goes into someone's open shift. */
 const takesCash = `closed_at is null and ${can('drawers.use')}`;
+const composes = can('invoices.compose');
+const credits = can('creditNotes.issue');
+const ownOrAny = `(seller_id = app_user() or ${can('documents.readAll')})`;
+const deletable = (row: string): string => `(${row}.status = 'draft' or ${row}.type in ('quote', 'order'))`;
 const partOfDocument = (table: string): Record<'select' | 'insert', string> => ({
   select: `exists (select from documents d where d.business_id = ${table}.business_id and d.id = document_id)`,
-  insert: can('invoices.issue'),
+  insert: `${can('invoices.issue')} or ${credits}`,
 });
 
 export const sales = `
@@ -49,8 +53,12 @@ create function register_holder(register uuid) returns text language sql stable 
 create table documents (
   ${OWNED},
   id uuid not null,
-  type text not null check (type in ('invoice')),
-  number bigint not null,
+  type text not null check (type in ('quote', 'order', 'delivery', 'invoice', 'credit_note')),
+  status text not null default 'confirmed' check (status in ('draft', 'confirmed', 'converted', 'void')),
+  revision integer not null default 1,
+  number bigint check ((number is null) = (status = 'draft')),
+  -- Its place in lists.
+  position bigint not null default app_version(),
   ecf_type text not null,
   issued_at timestamptz not null,
   day date not null,
@@ -78,29 +86,43 @@ create table documents (
   fiscal_messages json not null default '[]',
   contingency boolean not null,
   undelivered boolean not null default false,
+  note text,
+  sources json not null default '[]',
+  modifies json check ((modifies is not null) = (type = 'credit_note')),
+  voided json,
   search_key text not null,
   public_token uuid not null,
   ${VERSIONED},
   primary key (business_id, id),
+  check (status in ('draft', 'confirmed') or type in ('quote', 'order', 'delivery')),
   unique (business_id, type, number),
   unique (business_id, public_token),
   foreign key (business_id, party_id) references parties,
   foreign key (business_id, shift_id) references shifts
 );
 create index documents_by_day on documents (business_id, day);
-create index documents_by_shift on documents (business_id, shift_id, number) where shift_id is not null;
+create index documents_in_order on documents (business_id, position);
+create index documents_by_shift on documents (business_id, shift_id, position) where shift_id is not null;
+create index documents_by_party on documents (business_id, party_id, position) where party_id is not null;
+-- Sales outnumber the rest by far, and pay for neither of these.
+create index documents_by_type on documents (business_id, type, position) where type <> 'invoice';
+create index documents_by_status on documents (business_id, status, position) where status <> 'confirmed';
 ${stampUpdates('documents')}
-${permanent(
+${permanentUnless(
   'documents',
-  'business_id, id, type, number, issued_at, day, issuer, seller_id, shift_id, warehouse_id, prices_include_tax, subtotal_cents, tax_cents, tip_cents, total_cents, rounding_cents, environment',
+  'business_id, id, type, number, issued_at, day, issuer, seller_id, shift_id, warehouse_id, prices_include_tax, subtotal_cents, tax_cents, tip_cents, total_cents, rounding_cents, environment, modifies',
+  deletable('old'),
 )}
 ${allow('documents', {
-  select: `${can('documents.readAll')} or seller_id = app_user() and ${can('documents.read')}`,
-  insert: `seller_id = app_user() and ${can('invoices.issue')}`,
-  update: `encf is null and ${can('sales.review')}`,
+  select: `${can('documents.read')} and ${ownOrAny} or type = 'invoice' and status = 'confirmed' and ${credits}
+    and (select cashier_returns from businesses where id = app_business())`,
+  insert: `${composes} and ${ownOrAny} and type <> 'credit_note' or seller_id = app_user() and status = 'confirmed'
+    and (type = 'invoice' and ${can('invoices.issue')} or type = 'credit_note' and ${credits})`,
+  update: `encf is null and ${can('sales.review')} or type in ('quote', 'order', 'delivery') and ${composes} and ${ownOrAny}`,
+  delete: `${deletable('documents')} and ${composes} and ${ownOrAny}`,
 })}
 revoke update on documents from pos_request;
-grant update (buyer_tax_id, buyer_name, search_key) on documents to pos_request;
+grant update (buyer_tax_id, buyer_name, search_key, status, voided) on documents to pos_request;
 
 create table document_lines (
   ${OWNED},
@@ -119,11 +141,55 @@ create table document_lines (
   tax text not null,
   subtotal_cents bigint not null,
   tax_cents bigint not null,
+  source_document_id uuid,
+  source_line_id uuid,
+  taken_hundredths bigint not null default 0 check (taken_hundredths >= 0),
+  billed_hundredths bigint not null default 0,
   primary key (business_id, document_id, position),
-  foreign key (business_id, document_id) references documents
+  foreign key (business_id, document_id) references documents on delete cascade
 );
-${permanent('document_lines')}
+create index document_lines_by_source on document_lines (business_id, source_document_id) where source_document_id is not null;
+${permanentUnless(
+  'document_lines',
+  'business_id, document_id, position, id, day, product_id, description, kind, unit, qty_hundredths, unit_price_cents, discount_cents, tax, subtotal_cents, tax_cents, source_document_id, source_line_id',
+  // Only with their document, whose foreign key deletes them from within a trigger.
+  'pg_trigger_depth() > 0',
+)}
 ${allow('document_lines', partOfDocument('document_lines'))}
+
+-- Counts a document's lines against their sources (sign 1), or takes them off again (-1). The counts stand on the source
+-- lines because whoever carries a document on may not be able to read the others that were made from it.
+create function carry_lines(carrier uuid, sign integer) returns void language plpgsql security definer set search_path = public as $$
+declare
+  bills boolean := (select type = 'invoice' from documents where business_id = app_business() and id = carrier);
+  sources uuid[] := array(select distinct source_document_id from document_lines
+                          where business_id = app_business() and document_id = carrier);
+begin
+  if not (app_can('invoices.compose') or app_can('creditNotes.issue')) then raise insufficient_privilege; end if;
+  with recursive chain as (
+    select source_document_id, source_line_id, qty_hundredths as qty, true as direct from document_lines
+    where business_id = app_business() and document_id = carrier
+    union all
+    select l.source_document_id, l.source_line_id, qty, false from chain join document_lines l
+      on l.business_id = app_business() and l.document_id = chain.source_document_id and l.id = chain.source_line_id
+    where bills
+  )
+  update document_lines l
+  set taken_hundredths = taken_hundredths + sign * taken, billed_hundredths = billed_hundredths + sign * billed
+  from (select source_document_id, source_line_id, sum(qty * direct::int) as taken, sum(qty * bills::int) as billed
+        from chain group by 1, 2) as carried
+  where l.business_id = app_business() and l.document_id = carried.source_document_id and l.id = carried.source_line_id;
+
+  perform from documents d join document_lines l on l.business_id = d.business_id and l.document_id = d.id
+  where d.business_id = app_business() and d.id = any(sources) and type <> 'quote' and taken_hundredths > qty_hundredths;
+  if found then raise exception 'More was taken from a line than it holds'; end if;
+
+  update documents d set status = (
+    select case when (type = 'quote' and bool_or(taken_hundredths > 0)) or bool_and(taken_hundredths >= qty_hundredths)
+      then 'converted' else 'confirmed' end
+    from document_lines l where l.business_id = d.business_id and l.document_id = d.id)
+  where business_id = app_business() and id = any(sources) and type <> 'invoice' and status <> 'void';
+end $$;
 
 create table payments (
   ${OWNED},

@@ -16,7 +16,7 @@ create table emails (
   due_at timestamptz not null,
   ${VERSIONED},
   primary key (business_id, id),
-  foreign key (business_id, document_id) references documents
+  foreign key (business_id, document_id) references documents on delete cascade
 );
 create index emails_by_document on emails (business_id, document_id);
 create index emails_queued on emails (due_at) where status = 'queued';

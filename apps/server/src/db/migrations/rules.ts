@@ -9,7 +9,7 @@ export const VERSIONED = 'version bigint not null default app_version()';
 /** Row-level security for requests: an action with no condition here is not granted at all. */
 export function allow(
   table: string,
-  conditions: Partial<Record<'select' | 'insert' | 'update', string>>,
+  conditions: Partial<Record<'select' | 'insert' | 'update' | 'delete', string>>,
   businessColumn = 'business_id',
 ): string {
   const rules = Object.entries(conditions).map(
@@ -35,3 +35,9 @@ export const synced = (table: string): string =>
 export const permanent = (table: string, columns?: string): string => `
   create trigger permanent before update ${columns ? `of ${columns}` : ''} or delete or truncate on ${table}
     for each statement execute function refuse_change();`;
+
+/** As `permanent`, except that rows which meet the condition may be deleted. */
+export const permanentUnless = (table: string, columns: string, condition: string): string => `
+  create trigger permanent before update of ${columns} or truncate on ${table}
+    for each statement execute function refuse_change();
+  create trigger kept before delete on ${table} for each row when (not (${condition})) execute function refuse_change();`;

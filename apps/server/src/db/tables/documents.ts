@@ -2,11 +2,14 @@ import type {
   Day,
   DgiiEnvironment,
   DgiiMessage,
+  Document,
+  DocumentStatus,
+  DocumentType,
   FiscalStatus,
   Issuer,
   ItemKind,
+  Modification,
   PaymentMethod,
-  SaleEcfType,
   Tax,
   Unit,
 } from '@pos/core';
@@ -15,9 +18,12 @@ import type { Entity, JsonArray, Owned } from './columns';
 
 export interface DocumentsTables {
   documents: Entity & {
-    type: 'invoice';
-    number: number;
-    ecf_type: SaleEcfType;
+    type: DocumentType;
+    status: DocumentStatus;
+    revision: number;
+    number: number | null;
+    position: Generated<number>;
+    ecf_type: Document['ecfType'];
     issued_at: Date;
     day: Day;
     due_on: Day | null;
@@ -44,6 +50,10 @@ export interface DocumentsTables {
     fiscal_messages: JsonArray<DgiiMessage>;
     contingency: boolean;
     undelivered: Generated<boolean>;
+    note: string | null;
+    sources: Document['sources'];
+    modifies: Modification | null;
+    voided: Document['voided'];
     search_key: string;
   };
   document_lines: Owned & {
@@ -61,6 +71,10 @@ export interface DocumentsTables {
     tax: Tax;
     subtotal_cents: number;
     tax_cents: number;
+    source_document_id: string | null;
+    source_line_id: string | null;
+    taken_hundredths: Generated<number>;
+    billed_hundredths: Generated<number>;
   };
   payments: Owned & {
     document_id: string;

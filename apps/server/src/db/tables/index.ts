@@ -180,7 +180,8 @@ export interface Tables
     id: Generated<number>;
     document_id: string;
     environment: DgiiEnvironment;
-    task: 'number' | 'deliver';
+    task: 'number' | 'follow' | 'deliver';
+    follows_id: string | null;
     due_at: Date;
     maybe_sent: Generated<boolean>;
     failures: Generated<number>;

@@ -24,7 +24,10 @@ export async function recordAnswer(tx: Tx, entry: Entry, answer: DgiiAnswer, now
       pending
         ? sql`update outbox set polls = polls + 1, failures = 0, held_by_outage = false, due_at = ${due} where ${thisEntry}`
         : sql`delete from outbox where ${thisEntry}`
-    })
+    }), followers as (
+      update outbox set task = 'deliver', follows_id = null
+      where business_id = ${entry.business_id} and follows_id = ${entry.document_id} and not ${pending}
+    )
     update documents
     set fiscal_status = ${pending ? 'sent' : state}, track_id = ${lost ? null : answer.trackId},
         fiscal_messages = ${JSON.stringify(answer.messages)}, contingency = false, undelivered = false

@@ -3,19 +3,35 @@ import type { RawBuilder } from 'kysely';
 import { insertRows } from '../../db/statements';
 import { PRODUCTION } from '../fiscal';
 
-type Numbered = Document & { number: number };
+type Searched = Pick<Document, 'type' | 'number' | 'encf' | 'buyer'>;
 
-export const documentSearchKey = ({ number, encf, buyer }: Pick<Document, 'number' | 'encf' | 'buyer'>): string =>
-  searchKey(number === null ? null : formatDocumentNumber(number), encf, buyer?.name ?? null, buyer?.taxId ?? null);
+export const documentSearchKey = ({ type, number, encf, buyer }: Searched): string =>
+  searchKey(
+    number === null ? null : formatDocumentNumber(number, type),
+    encf,
+    buyer?.name ?? null,
+    buyer?.taxId ?? null,
+  );
+
+export interface Filing {
+  warehouseId: string;
+  sellerId: string;
+  publicToken: string;
+}
 
 /** The writes that store a document with its own copy of every name, price and rate. */
-export function insertDocument(document: Numbered, warehouseId: string, publicToken: string): RawBuilder<unknown>[] {
+export function insertDocument(
+  document: Document,
+  { warehouseId, sellerId, publicToken }: Filing,
+): RawBuilder<unknown>[] {
   const day = dayOf(document.issuedAt);
   return [
     insertRows('documents', [
       {
         id: document.id,
         type: document.type,
+        status: document.status,
+        revision: document.revision,
         number: document.number,
         ecf_type: document.ecfType,
         issued_at: new Date(document.issuedAt),
@@ -25,6 +41,7 @@ export function insertDocument(document: Numbered, warehouseId: string, publicTo
         party_id: document.customerId,
         buyer_tax_id: document.buyer?.taxId ?? null,
         buyer_name: document.buyer?.name ?? null,
+        seller_id: sellerId,
         seller_name: document.sellerName,
         shift_id: document.shiftId,
         warehouse_id: warehouseId,
@@ -40,6 +57,9 @@ export function insertDocument(document: Numbered, warehouseId: string, publicTo
         encf: document.encf,
         fiscal_status: document.fiscalStatus,
         contingency: document.contingency,
+        note: document.note,
+        sources: document.sources,
+        modifies: document.modifies,
         search_key: documentSearchKey(document),
       },
     ]),
@@ -60,6 +80,8 @@ export function insertDocument(document: Numbered, warehouseId: string, publicTo
         tax: line.tax,
         subtotal_cents: toCents(line.subtotal),
         tax_cents: toCents(line.taxAmount),
+        source_document_id: line.source?.documentId ?? null,
+        source_line_id: line.source?.lineId ?? null,
       })),
     ),
     insertRows(

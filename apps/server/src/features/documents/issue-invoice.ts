@@ -2,34 +2,26 @@ import { randomUUID } from 'node:crypto';
 import {
   type AssessedSale,
   assessSale,
-  type Customer,
   can,
   type Document,
-  dayOf,
-  formatDocumentNumber,
   type InvoiceInput,
-  publicPathOf,
   type Refusal,
   toCents,
-  toHundredths,
   unnumberedDocument,
 } from '@pos/core';
 import type { RawBuilder } from 'kysely';
-import { nextNumber } from '../../db/series';
-import { together } from '../../db/statements';
 import type { Row } from '../../db/tables';
+import { demand } from '../../requests/actor';
 import type { CommandContext, CommandHandler } from '../../requests/handlers';
-import { isEnrolled } from '../../requests/offline';
 import { loadBusiness, mainWarehouseId, toBusiness } from '../business';
-import { findCustomer } from '../customers';
 import { enqueue, numberAndSign } from '../fiscal';
 import { postEntries } from '../ledger';
-import { productsForSale } from '../products';
 import { addToShift, findSellingShift, type SellingShift } from '../shifts';
 import { moveStock } from '../stock';
-import { approvedDiscount } from './approvals';
-import { insertDocument } from './insert-document';
+import { entryOf } from './account-entry';
+import { documentToChange, fileDocument, type Heritage, removeDocument } from './filing';
 import { withEcf } from './records';
+import { chosenWarehouse, loadSaleSetting, stockLeaving, withSources } from './sale-setting';
 
 /** Till sales need the cashier's own open shift, and cash always goes into one. */
 async function shiftOf(input: InvoiceInput, { tx, actor, object }: CommandContext): Promise<SellingShift | undefined> {
@@ -41,14 +33,10 @@ async function shiftOf(input: InvoiceInput, { tx, actor, object }: CommandContex
   return shift;
 }
 
-/** A customer created offline may have been refused as a duplicate; the sale then belongs to the existing one. */
-async function customerOf(
-  { customerId, buyer }: InvoiceInput,
-  { tx, offline }: CommandContext,
-): Promise<Customer | undefined> {
-  if (!customerId) return undefined;
-  const customer = await findCustomer(tx, 'id', customerId);
-  return !customer && offline && buyer?.taxId ? findCustomer(tx, 'tax_id', buyer.taxId) : customer;
+async function takeDraft({ id, revision }: InvoiceInput, context: CommandContext): Promise<Heritage | undefined> {
+  if (revision === undefined) return undefined;
+  const isDraft = ({ type, status }: Document): boolean => type === 'invoice' && status === 'draft';
+  return removeDocument(context.tx, await documentToChange({ id, revision }, isDraft, context));
 }
 
 /** Such a sale cannot be numbered until an administrator gives it a valid buyer. */
@@ -75,58 +63,27 @@ async function fiscalize(
 
 export const issueInvoice: CommandHandler<'issueInvoice'> = {
   async handle(input, context) {
-    const { tx, actor, services, at } = context;
+    const { tx, actor, at } = context;
+    if (input.warehouseId || input.revision) demand(actor, 'invoices.compose');
+    const replaces = await takeDraft(input, context);
     const business = await loadBusiness(tx, actor.businessId);
     const shift = await shiftOf(input, context);
-    const warehouseId = shift?.warehouse_id ?? (await mainWarehouseId(tx));
-    const products = await productsForSale(
-      tx,
-      input.lines.flatMap((line) => line.productId ?? []),
-      warehouseId,
-    );
-    const hasCap = business.cashier_discount_cap !== null || business.seller_discount_cap !== null;
-    const sale = assessSale(
-      { ...input, shiftId: shift?.id ?? null },
-      {
-        business: toBusiness(business, services),
-        role: actor.role,
-        sellerName: actor.name,
-        issuedAt: at,
-        approvedDiscount: hasCap ? await approvedDiscount(tx, input.id) : undefined,
-        customer: await customerOf(input, context),
-        product: (id) => products.get(id)?.product,
-        stock: (id) => products.get(id)?.stock ?? 0,
-      },
-    );
+    const warehouseId = input.warehouseId
+      ? await chosenWarehouse(tx, input.warehouseId)
+      : (shift?.warehouse_id ?? (await mainWarehouseId(tx)));
+    const setting = await loadSaleSetting({ ...input, type: 'invoice' }, { business, warehouseId }, context);
+    const sale = assessSale({ ...input, shiftId: shift?.id ?? null }, setting);
     for (const objection of sale.objections) context.object(objection);
 
-    const fiscal = await fiscalize(sale, business, context);
-    const number = await nextNumber(tx, 'invoice');
-    // A program's ids may follow a pattern, so its links get tokens of their own.
-    const publicToken = isEnrolled(actor) ? input.id : randomUUID();
-    const publicPath = publicPathOf(actor.businessId, publicToken);
-    const document = { ...fiscal.document, number, publicPath };
-    await together(...insertDocument(document, warehouseId, publicToken), ...fiscal.writes).execute(tx);
-
-    const moves = document.lines.flatMap(({ productId, qty }) =>
-      productId && products.get(productId)?.product.tracksStock
-        ? [{ productId, warehouseId, qty: -toHundredths(qty) }]
-        : [],
+    const { document: signed, writes } = await fiscalize(sale, business, context);
+    const document = await fileDocument(
+      withSources(signed, input, setting),
+      { warehouseId, replaces, writes },
+      context,
     );
-    await moveStock(tx, moves, { reason: 'sale', documentId: document.id, at });
+    await moveStock(tx, stockLeaving(document, setting), { reason: 'sale', documentId: document.id, at });
     if (shift) await addToShift(tx, shift, document);
-    await postEntries(tx, [
-      {
-        id: document.id,
-        partyId: document.customerId,
-        partyKind: 'customer',
-        kind: 'invoice',
-        label: document.encf ?? formatDocumentNumber(number),
-        day: dayOf(at),
-        dueOn: document.dueOn,
-        cents: toCents(document.balance),
-      },
-    ]);
+    await postEntries(tx, [entryOf(document, toCents(document.balance))]);
     return document;
   },
 };

@@ -1,17 +1,16 @@
-import { type Document, Refused } from '@pos/core';
+import { can, type Document, Refused } from '@pos/core';
 import { pdfFileName } from '@pos/receipts';
 import { renderPdf } from '@pos/receipts/pdf';
+import { sql } from 'kysely';
 import { z } from 'zod';
 import { matchesSearch, PAGE_FETCH, readCursor, toPage } from '../../db/paging';
 import { demand } from '../../requests/actor';
 import { found, type QueryContext, type QueryHandler } from '../../requests/handlers';
 import { publicLinkOf } from './public-receipt';
-import { loadDocuments, toSummary } from './records';
+import { findDocument, toSummary } from './records';
 
-async function documentById(id: string, { tx, services, actor }: QueryContext): Promise<Document> {
-  const [document] = await loadDocuments(tx, services, actor.businessId, [id]);
-  return found(document);
-}
+const documentById = async (id: string, context: QueryContext): Promise<Document> =>
+  found(await findDocument(id, context));
 
 export const getDocument: QueryHandler<'getDocument'> = ({ id }, context) => documentById(id, context);
 
@@ -31,11 +30,26 @@ export const getDocumentPdf: QueryHandler<'getDocumentPdf'> = async ({ id, paper
 };
 
 export const listDocuments: QueryHandler<'listDocuments'> = async (input, { tx, actor }) => {
-  const { search, after, shiftId, fiscalStatus } = input;
+  const { search, after, type, status, fiscalStatus, shiftId, customerId, sourceId, from, to } = input;
   if (!shiftId) demand(actor, 'documents.browse');
-  let query = tx.selectFrom('documents').selectAll().where('type', '=', 'invoice').where(matchesSearch(search));
+  let query = tx.selectFrom('documents').selectAll().where(matchesSearch(search));
+  // A cashier who takes returns can open any invoice by its number, but not page through them.
+  if (!can(actor.role, 'documents.browse')) query = query.where('seller_id', '=', actor.userId);
+  // Written out, so that a prepared statement can use the partial indexes.
+  if (type) query = query.where('type', '=', sql.lit(type));
+  if (status) query = query.where('status', '=', sql.lit(status));
+  if (fiscalStatus)
+    query = query.where('fiscal_status', '=', fiscalStatus).where('type', 'in', ['invoice', 'credit_note']);
   if (shiftId) query = query.where('shift_id', '=', shiftId);
-  if (fiscalStatus) query = query.where('fiscal_status', '=', fiscalStatus);
-  if (after) query = query.where('number', '<', readCursor(after, z.int()));
-  return toPage(await query.orderBy('number', 'desc').limit(PAGE_FETCH).execute(), (row) => row.number, toSummary);
+  if (customerId) query = query.where('party_id', '=', customerId);
+  if (sourceId)
+    query = query.where(
+      'id',
+      'in',
+      tx.selectFrom('document_lines').select('document_id').where('source_document_id', '=', sourceId),
+    );
+  if (from) query = query.where('day', '>=', from);
+  if (to) query = query.where('day', '<=', to);
+  if (after) query = query.where('position', '<', readCursor(after, z.int()));
+  return toPage(await query.orderBy('position', 'desc').limit(PAGE_FETCH).execute(), (row) => row.position, toSummary);
 };

@@ -11,6 +11,7 @@ import { qrUrl } from '@pos/dgii';
 import { sql } from 'kysely';
 import type { Tx } from '../../db/database';
 import type { Row } from '../../db/tables';
+import type { QueryContext } from '../../requests/handlers';
 import type { Services } from '../../services';
 import { PRODUCTION, type SignedEcf } from '../fiscal';
 
@@ -37,6 +38,7 @@ export function toSummary(row: Row<'documents'>): DocumentSummary {
   return {
     id: row.id,
     type: row.type,
+    status: row.status,
     number: row.number,
     ecfType: row.ecf_type,
     encf: row.encf,
@@ -63,6 +65,12 @@ const toLine = (row: Row<'document_lines'>): Document['lines'][number] => ({
   subtotal: fromCents(row.subtotal_cents),
   taxAmount: fromCents(row.tax_cents),
   total: fromCents(row.subtotal_cents + row.tax_cents),
+  source:
+    row.source_document_id && row.source_line_id
+      ? { documentId: row.source_document_id, lineId: row.source_line_id }
+      : null,
+  taken: fromHundredths(row.taken_hundredths),
+  billed: fromHundredths(row.billed_hundredths),
 });
 
 const toPayment = (row: Row<'payments'>): Payment => ({
@@ -77,6 +85,12 @@ function toDocument(row: FullRow, services: Services): Document {
   const payments = row.payments ?? [];
   const document: Document = {
     ...toSummary(row),
+    revision: row.revision,
+    warehouseId: row.warehouse_id,
+    note: row.note,
+    sources: row.sources,
+    modifies: row.modifies,
+    voided: row.voided,
     dueOn: row.due_on,
     issuer: row.issuer,
     customerId: row.party_id,
@@ -120,4 +134,9 @@ export async function loadDocuments(
     from documents d left join ecfs e on e.business_id = d.business_id and e.document_id = d.id
     where d.business_id = ${businessId} and d.id = any(${ids}::uuid[])`.execute(tx);
   return rows.map((row) => toDocument(row, services));
+}
+
+/** Undefined, too, for one that the person may not read. */
+export async function findDocument(id: string, { tx, services, actor }: QueryContext): Promise<Document | undefined> {
+  return (await loadDocuments(tx, services, actor.businessId, [id]))[0];
 }

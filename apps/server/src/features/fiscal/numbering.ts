@@ -1,4 +1,4 @@
-import { type Day, dayOf, formatEncf, type InvoiceBody, pickSequence, type Refusal, sequenceExpires } from '@pos/core';
+import { type Day, dayOf, type EcfBody, formatEncf, pickSequence, type Refusal, sequenceExpires } from '@pos/core';
 import { signInvoice } from '@pos/dgii';
 import { type RawBuilder, sql } from 'kysely';
 import type { Tx } from '../../db/database';
@@ -21,7 +21,9 @@ export async function numberAndSign(
   tx: Tx,
   services: Services,
   business: Row<'businesses'>,
-  body: InvoiceBody,
+  body: EcfBody,
+  /** A document still on its way to DGII, which must get there first. */
+  followsId: string | null = null,
 ): Promise<SignedEcf | { blocked: Refusal }> {
   const signedAt = services.now();
   const blocked = certificateBlock(business, signedAt);
@@ -42,10 +44,16 @@ export async function numberAndSign(
         where business_id = ${business.id} and id = ${range.id}`,
     sql`insert into ecfs (environment, encf, document_id, xml, security_code, signed_at, sequence_expires_on)
         values (${PRODUCTION}, ${numbering.encf}, ${body.id}, ${xml}, ${securityCode}, ${signedAt}, ${numbering.sequenceExpiresOn})`,
-    enqueue('deliver', body.id, signedAt),
+    enqueue(followsId ? 'follow' : 'deliver', body.id, signedAt, followsId),
   ];
   return { ...numbering, securityCode, writes };
 }
 
-export const enqueue = (task: Row<'outbox'>['task'], documentId: string, now: Date): RawBuilder<unknown> =>
-  sql`insert into outbox (document_id, environment, task, due_at) values (${documentId}, ${PRODUCTION}, ${task}, ${now})`;
+export const enqueue = (
+  task: Row<'outbox'>['task'],
+  documentId: string,
+  now: Date,
+  followsId: string | null = null,
+): RawBuilder<unknown> =>
+  sql`insert into outbox (document_id, environment, task, follows_id, due_at)
+      values (${documentId}, ${PRODUCTION}, ${task}, ${followsId}, ${now})`;

@@ -34,7 +34,7 @@ async function claimNext(tx: Tx, now: Date): Promise<Row<'emails'> | null | unde
 
 async function compose(services: Services, email: Row<'emails'>, document: Document): Promise<Message> {
   const shop = document.issuer.tradeName ?? document.issuer.legalName;
-  const name = document.encf ?? formatDocumentNumber(document.number ?? 0);
+  const name = document.encf ?? formatDocumentNumber(document.number ?? 0, document.type);
   const link = publicLinkOf(document, services);
   const lines = [
     `Adjuntamos su recibo ${name} por ${formatMoney(document.total)}.`,

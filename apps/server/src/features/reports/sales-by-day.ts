@@ -16,9 +16,11 @@ interface DayRow {
 
 async function salesBetween(tx: Tx, from: Day, to: Day): Promise<DayRow[]> {
   const { rows } = await sql<DayRow>`
-    select day, count(*), sum(subtotal_cents)::bigint as subtotal, sum(tax_cents)::bigint as tax,
-      sum(tip_cents)::bigint as tip
-    from documents where day between ${from} and ${to} and type = 'invoice' and environment = ${PRODUCTION}
+    select day, count(*) filter (where sign > 0), sum(sign * subtotal_cents)::bigint as subtotal,
+      sum(sign * tax_cents)::bigint as tax, sum(sign * tip_cents)::bigint as tip
+    from documents, lateral (select case type when 'invoice' then 1 else -1 end as sign) as signed
+    where day between ${from} and ${to} and type in ('invoice', 'credit_note') and status = 'confirmed'
+      and environment = ${PRODUCTION}
     group by day order by day`.execute(tx);
   return rows;
 }
@@ -36,7 +38,7 @@ function figuresOf(rows: DayRow[]): SalesReport['totals'] {
   };
 }
 
-/** Every sale counts, whatever its fiscal status: the money was taken. */
+/** Net of the returns made in the period. Every sale counts, whatever its fiscal status: the money was taken. */
 export const getSalesReport: QueryHandler<'getSalesReport'> =
   async ({ from, to }) =>
   async (slice) => {

@@ -1,3 +1,3 @@
-export { countStock, moveStock, toStockLevel } from './stock';
+export { countStock, moveStock, type StockMove, toStockLevel } from './stock';
 
 export const stockHandlers = { commands: {}, queries: {} };

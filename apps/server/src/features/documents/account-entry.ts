@@ -1,0 +1,16 @@
+import { type Cents, type Document, dayOf, formatDocumentNumber } from '@pos/core';
+import type { Entry } from '../ledger';
+
+export const nameOf = ({ encf, number, type }: Document): string => encf ?? formatDocumentNumber(number ?? 0, type);
+
+/** An invoice or credit note in its customer's account. */
+export const entryOf = (document: Document, cents: Cents): Entry => ({
+  id: document.id,
+  partyId: document.customerId,
+  partyKind: 'customer',
+  kind: document.type === 'invoice' ? 'invoice' : 'credit_note',
+  label: nameOf(document),
+  day: dayOf(document.issuedAt),
+  dueOn: document.dueOn,
+  cents,
+});

@@ -1,0 +1,67 @@
+import { randomUUID } from 'node:crypto';
+import { type Document, publicPathOf, Refused } from '@pos/core';
+import { type RawBuilder, sql } from 'kysely';
+import type { Tx } from '../../db/database';
+import { nextNumber } from '../../db/series';
+import { together } from '../../db/statements';
+import { type CommandContext, found } from '../../requests/handlers';
+import { isEnrolled } from '../../requests/offline';
+import { type Filing, insertDocument } from './insert-document';
+import { findDocument } from './records';
+
+/** Counts a document against the lines that it carries on, or with -1 takes it off them. */
+export async function carryLines(tx: Tx, document: Document, sign: 1 | -1): Promise<void> {
+  if (document.status === 'draft' || document.sources.length === 0) return;
+  await sql`select carry_lines(${document.id}, ${sign})::text`.execute(tx);
+}
+
+/** The stored document, provided that it is as the person last read it and its state allows the change. */
+export async function documentToChange(
+  { id, revision }: { id: string; revision: number },
+  allows: (document: Document) => boolean,
+  context: CommandContext,
+): Promise<Document> {
+  const document = found(await findDocument(id, context));
+  if (document.revision !== revision) throw new Refused({ code: 'document_changed' });
+  if (!allows(document)) throw new Refused({ code: 'document_locked' });
+  return document;
+}
+
+/** What an edit leaves as it was. */
+export type Heritage = Pick<Document, 'number' | 'revision' | 'sellerName'> & Omit<Filing, 'warehouseId'>;
+
+export async function removeDocument(tx: Tx, document: Document): Promise<Heritage> {
+  await carryLines(tx, document, -1);
+  const kept = await tx
+    .deleteFrom('documents')
+    .where('id', '=', document.id)
+    .returning(['seller_id as sellerId', 'public_token as publicToken'])
+    .executeTakeFirstOrThrow();
+  return { ...kept, number: document.number, revision: document.revision, sellerName: document.sellerName };
+}
+
+/** Gives a document its number and its link, and stores it, with any further writes. */
+export async function fileDocument(
+  made: Document,
+  {
+    warehouseId,
+    replaces,
+    writes = [],
+  }: { warehouseId: string; replaces?: Heritage | undefined; writes?: RawBuilder<unknown>[] },
+  { tx, actor }: CommandContext,
+): Promise<Document> {
+  // A program's ids may follow a pattern, so its links get tokens of their own.
+  const publicToken = replaces?.publicToken ?? (isEnrolled(actor) ? made.id : randomUUID());
+  const document = {
+    ...made,
+    warehouseId,
+    number: made.status === 'draft' ? null : (replaces?.number ?? (await nextNumber(tx, made.type))),
+    revision: (replaces?.revision ?? 0) + 1,
+    sellerName: replaces?.sellerName ?? made.sellerName,
+    publicPath: publicPathOf(actor.businessId, publicToken),
+  };
+  const sellerId = replaces?.sellerId ?? actor.userId;
+  await together(...insertDocument(document, { warehouseId, sellerId, publicToken }), ...writes).execute(tx);
+  await carryLines(tx, document, 1);
+  return document;
+}
