@@ -21,6 +21,12 @@ const envelope = z.strictObject({
 });
 export type CommandEnvelope = z.output<typeof envelope>;
 
+/** The ids of the commands that made the shift and the customer which this one names. */
+export const prerequisitesOf = ({ name, input }: CommandEnvelope): string[] =>
+  [name === 'closeShift' ? input.id : input.shiftId, input.customerId].flatMap((id) =>
+    typeof id === 'string' ? id.toLowerCase() : [],
+  );
+
 export const pushInput = z.strictObject({
   commands: z.array(envelope).min(1).max(MAX_PUSH_COMMANDS),
   /** For an administrator who sends what this other person completed offline on this device. */
@@ -40,7 +46,7 @@ const pushResult = z.discriminatedUnion('outcome', [
   z.object({ id: z.string(), outcome: z.literal('refused'), problem }),
   /** Completed offline but impossible to apply: the server keeps it whole for the administrator. */
   z.object({ id: z.string(), outcome: z.literal('parked'), problem }),
-  /** The server failed on it: send it again later. */
+  /** The server failed on it, or on one of its prerequisites: send it again later. */
   z.object({ id: z.string(), outcome: z.literal('failed') }),
 ]);
 export type PushResult = z.output<typeof pushResult>;

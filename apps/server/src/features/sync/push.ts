@@ -5,6 +5,7 @@ import {
   commands,
   fieldRefusal,
   type PushResult,
+  prerequisitesOf,
   push,
   Refused,
   withoutSecrets,
@@ -66,7 +67,7 @@ async function runEnvelope<Name extends CommandName>(
   }
 }
 
-/** Runs a device's commands in order. One that fails never holds up the rest. */
+/** Runs a device's commands in order. One that fails holds up only those that would be stored wrong without it. */
 export async function pushCommands(
   services: Services,
   handlers: Handlers['commands'],
@@ -80,7 +81,12 @@ export async function pushCommands(
   const caller = { ...sender, authorId };
   if (authorId) await enter(caller);
   const results: PushResult[] = [];
+  const hasFailed = (id: string): boolean => results.some((result) => result.id === id && result.outcome === 'failed');
   for (const envelope of envelopes) {
+    if (prerequisitesOf(envelope).some(hasFailed)) {
+      results.push({ id: envelope.id, outcome: 'failed' });
+      continue;
+    }
     try {
       results.push(await runEnvelope(services, handlers, caller, envelope));
     } catch (error) {

@@ -113,6 +113,30 @@ describe('what a till completed offline', () => {
     expect(await till.flags()).toEqual([[twin.id, true, 'invalid_input']]);
   });
 
+  test.each([
+    ['shifts', ['failed', 'done', 'failed', 'failed', 'failed', 'failed']],
+    ['parties', ['done', 'failed', 'failed', 'done', 'done', 'done']],
+  ])('a failure to write %s holds up only the commands that need the row', async (table, outcomes) => {
+    const till = await offlineTill();
+    const { shiftId } = till;
+    const customer = till.done('addCustomer', { id: randomUUID(), name: 'Taller Peña' });
+    const cashIn = { id: randomUUID(), shiftId, kind: 'cashIn', amount: '50', description: 'Menudo' };
+    const batch = [
+      ...[till.opening(), customer, till.sale({ customerId: customer.id }), till.sale()],
+      ...[till.done('recordShiftEvent', cashIn), till.closing()],
+    ];
+    await server.sql(`alter table ${table} add constraint outage check (business_id <> '${till.id}') not valid`);
+    const first = await till.push(...batch).finally(() => server.sql(`alter table ${table} drop constraint outage`));
+    expect(first.map(({ outcome }) => outcome)).toEqual(outcomes);
+    expect(server.errors.splice(0)).toHaveLength(1);
+
+    expect((await till.push(...batch))[2].result).toMatchObject({ shiftId, customerId: customer.id });
+    expect(await till.phone.call(queries.getShift, { id: shiftId })).toMatchObject({
+      totals: { salesCount: 2, cash: '200.00' },
+      difference: '-50.00',
+    });
+  });
+
   test('a shift opened on a register in use is kept beside the other', async () => {
     const till = await offlineTill();
     await till.openShift(till.admin);
