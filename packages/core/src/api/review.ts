@@ -13,8 +13,10 @@ export const reviewFlag = z.object({
   parked: z.boolean(),
   /** The command as the till sent it. */
   input: z.record(z.string(), z.unknown()),
-  /** The sale, if the server has one under the command's id. */
+  /** The sale, if the server has it; otherwise any other that landed under the command's id. */
   document: documentSummary.nullable(),
+  /** A parked sale that has since been recorded, by a retry or an administrator: `document` is this very sale. */
+  landed: z.boolean(),
   /** The sale has no number until it is given a valid buyer. */
   needsBuyer: z.boolean(),
   resolution: z.object({ at: z.string(), byName: z.string(), note: z.string().nullable() }).nullable(),
@@ -31,6 +33,8 @@ export const resolveFlagInput = z.strictObject({
   note: field.optional(field.text(500)),
   /** Required when the flag `needsBuyer`. */
   buyer: z.strictObject({ taxId: field.taxId, name: field.text(150) }).optional(),
-  /** Records a parked sale as charged, at its own time, with the administrator as its author. */
+  /** Records a parked sale as charged, at its own time, in its seller's name. One that has `landed` is left alone. */
   recordSale: z.boolean().optional(),
+  /** Required to record it when a different sale has its id: the customer paid both. */
+  secondSale: z.boolean().optional(),
 });

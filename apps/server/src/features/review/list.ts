@@ -1,4 +1,4 @@
-import type { ReviewFlag } from '@pos/core';
+import { type Document, documentSummary, type ReviewFlag } from '@pos/core';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Tx } from '../../db/database';
@@ -6,6 +6,7 @@ import { PAGE_FETCH, readCursor, toPage } from '../../db/paging';
 import type { Row } from '../../db/tables';
 import type { QueryHandler } from '../../requests/handlers';
 import { concernsBuyer, toSummary } from '../documents';
+import { findLanded } from './landed';
 
 export function documentsOf(tx: Tx, flags: Row<'review_flags'>[]): Promise<Row<'documents'>[]> {
   const ids = flags.map((flag) => flag.command_id);
@@ -22,7 +23,11 @@ export const needsBuyer = (
   !document.encf &&
   flag.problems.some(concernsBuyer);
 
-function toFlag(row: Row<'review_flags'>, document: Row<'documents'> | undefined): ReviewFlag {
+function toFlag(
+  row: Row<'review_flags'>,
+  document: Row<'documents'> | undefined,
+  landed: Document | undefined,
+): ReviewFlag {
   const { resolved_at: at, resolved_by_name: byName, note } = row;
   return {
     id: row.id,
@@ -32,13 +37,15 @@ function toFlag(row: Row<'review_flags'>, document: Row<'documents'> | undefined
     problems: row.problems,
     parked: row.parked,
     input: row.input,
-    document: document ? toSummary(document) : null,
+    document: landed ? documentSummary.parse(landed) : document ? toSummary(document) : null,
+    landed: landed !== undefined,
     needsBuyer: needsBuyer(row, document),
     resolution: at && byName ? { at: at.toISOString(), byName, note } : null,
   };
 }
 
-export const listReviewFlags: QueryHandler<'listReviewFlags'> = async ({ status, after }, { tx }) => {
+export const listReviewFlags: QueryHandler<'listReviewFlags'> = async ({ status, after }, context) => {
+  const { tx } = context;
   const flags = tx.selectFrom('review_flags');
   const rows = await flags
     .selectAll()
@@ -48,6 +55,8 @@ export const listReviewFlags: QueryHandler<'listReviewFlags'> = async ({ status,
     .limit(PAGE_FETCH)
     .execute();
   const documents = await documentsOf(tx, rows);
+  const landed = new Map<string, Document | undefined>();
+  for (const row of rows) landed.set(row.id, await findLanded(context, row));
   const open = await flags
     .select(sql<number>`count(*)`.as('count'))
     .where('resolved_at', 'is', null)
@@ -59,6 +68,7 @@ export const listReviewFlags: QueryHandler<'listReviewFlags'> = async ({ status,
       toFlag(
         row,
         documents.find(({ id }) => id === row.command_id),
+        landed.get(row.id),
       ),
   );
   return { ...page, openCount: open.count };

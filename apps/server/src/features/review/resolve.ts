@@ -1,12 +1,11 @@
-import { checkTaxId, commands, fieldRefusal, type Refusal, Refused } from '@pos/core';
+import { checkTaxId, fieldRefusal, Refused } from '@pos/core';
 import type { Row } from '../../db/tables';
-import { type CommandContext, type CommandHandler, found, parseInput } from '../../requests/handlers';
-import { flagForReview } from '../../requests/offline';
-import { contentHash, saveReceipt } from '../../requests/receipts';
+import { type CommandContext, type CommandHandler, found } from '../../requests/handlers';
 import { findCustomer } from '../customers';
-import { concernsBuyer, documentSearchKey, issueInvoice } from '../documents';
+import { documentSearchKey } from '../documents';
 import { enqueue } from '../fiscal';
 import { documentsOf, needsBuyer } from './list';
+import { recordParkedSale } from './record-sale';
 
 async function giveBuyer(
   { tx, at }: CommandContext,
@@ -26,34 +25,13 @@ async function giveBuyer(
   await enqueue('number', document.id, at).execute(tx);
 }
 
-/** Under its own id, so that the link on its slip works; or under the flag's, if another sale has that one. */
-async function recordParkedSale(context: CommandContext, flag: Row<'review_flags'>, idIsTaken: boolean): Promise<void> {
-  const name = 'issueInvoice';
-  if (!flag.parked || flag.command_name !== name) throw new Refused(fieldRefusal('recordSale', 'invalid'));
-  const input = parseInput(commands[name], { ...flag.input, id: idIsTaken ? flag.id : flag.command_id });
-  const objections: Refusal[] = [];
-  const completedAt = flag.completed_at;
-  const asCharged = {
-    ...context,
-    at: completedAt,
-    offline: true,
-    object: (refusal: Refusal) => objections.push(refusal),
-  };
-  const document = await issueInvoice.handle(input, asCharged, undefined);
-  await saveReceipt(context.tx, input.id, contentHash(name, input), document);
-  if (objections.some(concernsBuyer)) {
-    const again = { id: input.id, name, content: input, completedAt, objections, parked: false };
-    await flagForReview(context.tx, context.actor, again, context.at);
-  }
-}
-
 export const resolveFlag: CommandHandler<'resolveFlag'> = {
-  async handle({ id, note, buyer, recordSale }, context) {
+  async handle({ id, note, buyer, recordSale, secondSale }, context) {
     const { tx, actor, at } = context;
     const flag = found(await tx.selectFrom('review_flags').selectAll().where('id', '=', id).executeTakeFirst());
     if (flag.resolved_at) return {};
     const [document] = await documentsOf(tx, [flag]);
-    if (recordSale) await recordParkedSale(context, flag, document !== undefined);
+    if (recordSale) await recordParkedSale(context, flag, { idIsTaken: document !== undefined, secondSale });
     else if (needsBuyer(flag, document)) await giveBuyer(context, document, buyer);
     await tx
       .updateTable('review_flags')

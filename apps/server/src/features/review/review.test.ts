@@ -63,12 +63,56 @@ test('a parked sale is recorded once by the administrator, also when its id land
     { parked: true, document: { id: landed.id } },
     { parked: true, document: null },
   ]);
-  for (const { id } of [...items, ...items]) await shop.admin.call(commands.resolveFlag, { id, recordSale: true });
+  expect(await shop.admin.refusal(commands.resolveFlag, { id: items[0].id, recordSale: true })).toMatchObject({
+    code: 'id_reused',
+  });
+  // The same second sale, spelt another way.
+  const respelt = { ...other, payments: [{ method: 'card', amount: '1062.00' }] };
+  await (await shop.seller.onPhone()).call(push, { commands: [offline(respelt)] });
+  for (const { id } of [...items, ...(await flagsOf(shop)).items]) {
+    await shop.admin.call(commands.resolveFlag, { id, recordSale: true, secondSale: true });
+  }
   expect((await shop.admin.call(queries.listDocuments)).items.map(({ id }) => id)).toEqual([
     forbidden.id,
     items[0].id,
     landed.id,
   ]);
+});
+
+test('a parked sale whose retry has landed is shown as landed, and is not recorded again', async () => {
+  const shop = await createTestShop(server);
+  const sale = freeTextSale({ discount: '10', payments: [{ method: 'card', amount: '1050.20' }] });
+  const phone = await shop.cashier.onPhone();
+  await phone.call(push, { commands: [offline(sale)] });
+  await server.sql(
+    `update memberships set role = 'seller' where user_id = $1 and set_config('app.version', '1', true) = '1'`,
+    [shop.cashier.userId],
+  );
+  expect((await phone.call(push, { commands: [offline(sale)] })).results).toMatchObject([{ outcome: 'done' }]);
+  const { items } = await flagsOf(shop);
+  expect(items).toMatchObject([{ parked: true, landed: true, document: { id: sale.id, total: '1050.20' } }]);
+  await shop.admin.call(commands.resolveFlag, { id: items[0].id, recordSale: true, secondSale: true });
+  expect((await shop.admin.call(queries.listDocuments)).items).toHaveLength(1);
+  expect((await flagsOf(shop)).openCount).toBe(0);
+});
+
+test("a recorded parked sale is its seller's, and is flagged with what would have been refused", async () => {
+  const shop = await createTestShop(server, { allowNegativeStock: false });
+  const product = await shop.addProduct({ price: '100', tax: 'exempt', stock: 1 });
+  const shift = await shop.openShift();
+  const lines = [...freeTextSale().lines, { productId: product.id, qty: '2' }];
+  const sale = freeTextSale({ lines, payments: [{ method: 'cash', amount: '1262' }] });
+  const phone = await shop.cashier.onPhone();
+  await phone.call(push, { commands: [offline(sale)] });
+  await shop.admin.call(commands.resolveFlag, { id: (await flagsOf(shop)).items[0].id, recordSale: true });
+
+  const recorded = { id: sale.id, sellerName: shop.cashier.name, shiftId: shift.id, total: '1262.00' };
+  expect(await phone.call(queries.getDocument, { id: sale.id })).toMatchObject(recorded);
+  expect((await phone.call(push, { commands: [offline(sale)] })).results).toMatchObject([{ result: recorded }]);
+  expect((await flagsOf(shop)).items).toMatchObject([
+    { parked: false, authorName: shop.cashier.name, problems: [{ code: 'insufficient_stock' }] },
+  ]);
+  expect((await flagsOf(shop, 'resolved')).items).toMatchObject([{ resolution: { byName: shop.admin.name } }]);
 });
 
 test("an administrator at the device sends a deactivated cashier's queue, as that cashier", async () => {
