@@ -9,6 +9,7 @@ import { createOutbox, type Outbox } from './features/delivery';
 import { prepareDemo } from './features/demo';
 import { folderMailer, smtpMailer, startPostman } from './features/mail';
 import { createApp } from './http/app';
+import { closerOf } from './http/closing';
 import type { Services } from './services';
 import { checkKey, claimKind, loadInstallation } from './store/installation';
 import { OperatorError } from './store/operator-error';
@@ -87,7 +88,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
 
     const feed = await openChangeFeed(db.engine);
     const { app, routes } = await createApp(services, feed, options.webRoot);
-    closers.push(() => app.close());
+    closers.push(closerOf(app));
     await app.listen({ host: options.host, port: options.port }).catch((error: NodeJS.ErrnoException) => {
       throw new OperatorError(
         `Cannot listen on ${options.host}:${options.port} (${error.code}). Choose another --port or --host.`,

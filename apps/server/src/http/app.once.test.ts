@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { connect } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { commands } from '@pos/core';
@@ -56,4 +58,26 @@ test('any page of the app gets its shell, never cached; an unknown API route or 
   for (const path of ['/api/nothing', '/missing.js'])
     expect(await (await get(path)).json()).toMatchObject({ code: 'not_found' });
   expect(await (await get('/healthz')).json()).toEqual({ status: 'ok' });
+});
+
+test('stopping answers the request in progress, and waits for no connection that a browser leaves open', async () => {
+  const open = () => connect(Number(new URL(server.url).port), '127.0.0.1').setEncoding('utf8');
+  const [unused, busy] = [open(), open()];
+  const body = JSON.stringify({ name: 'Cemento' });
+  const head = [
+    `PUT /api/businesses/${shop.id}/categories/${randomUUID()} HTTP/1.1`,
+    'Host: localhost',
+    `Authorization: Bearer ${shop.admin.token}`,
+    'Content-Type: application/json',
+    `Content-Length: ${body.length}`,
+    'Expect: 100-continue',
+  ];
+  busy.write(`${head.join('\r\n')}\r\n\r\n`);
+  await once(busy, 'data');
+  const closed = [unused, busy].map((socket) => once(socket.resume(), 'close'));
+  const stopped = server.stop();
+  busy.write(body);
+  expect((await once(busy, 'data'))[0]).toMatch(/^HTTP\/1.1 200/);
+  await Promise.all([stopped, ...closed]);
+  await server.start();
 });

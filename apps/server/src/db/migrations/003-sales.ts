@@ -162,7 +162,7 @@ ${allow('document_lines', partOfDocument('document_lines'))}
 create function carry_lines(carrier uuid, sign integer) returns void language plpgsql security definer set search_path = public as $$
 declare
   bills boolean := (select type = 'invoice' from documents where business_id = app_business() and id = carrier);
-  sources uuid[] := array(select distinct source_document_id from document_lines
+  source_ids uuid[] := array(select distinct source_document_id from document_lines
                           where business_id = app_business() and document_id = carrier);
 begin
   if not (app_can('invoices.compose') or app_can('creditNotes.issue')) then raise insufficient_privilege; end if;
@@ -181,14 +181,14 @@ begin
   where l.business_id = app_business() and l.document_id = carried.source_document_id and l.id = carried.source_line_id;
 
   perform from documents d join document_lines l on l.business_id = d.business_id and l.document_id = d.id
-  where d.business_id = app_business() and d.id = any(sources) and type <> 'quote' and taken_hundredths > qty_hundredths;
+  where d.business_id = app_business() and d.id = any(source_ids) and type <> 'quote' and taken_hundredths > qty_hundredths;
   if found then raise exception 'More was taken from a line than it holds'; end if;
 
   update documents d set status = (
     select case when (type = 'quote' and bool_or(taken_hundredths > 0)) or bool_and(taken_hundredths >= qty_hundredths)
       then 'converted' else 'confirmed' end
     from document_lines l where l.business_id = d.business_id and l.document_id = d.id)
-  where business_id = app_business() and id = any(sources) and type <> 'invoice' and status <> 'void';
+  where business_id = app_business() and id = any(source_ids) and type <> 'invoice' and status <> 'void';
 end $$;
 
 create table payments (
