@@ -139,6 +139,7 @@ export function draftCustomer({ shop, at }: Scene, input: ParsedInputOf<typeof c
   demand(shop, commands.addCustomer.permission);
   const terms = {
     taxIdConfirmed: false,
+    taxIdConfirmation: null,
     emailInvalid: false,
     creditLimit: '0.00',
     balance: '0.00',

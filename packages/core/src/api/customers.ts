@@ -34,11 +34,16 @@ export const customerInput = z
   })
   .superRefine((value, context) => field.refineTaxId(context, 'taxId', value.taxId, value.taxIdConfirmed));
 
+/** Who vouched for an id that fails the check digit, and when. */
+export const taxIdConfirmation = z.object({ byName: z.string(), at: z.string() });
+export type TaxIdConfirmation = z.output<typeof taxIdConfirmation>;
+
 export const customer = z.object({
   id: z.string(),
   name: z.string(),
   taxId: z.string().nullable(),
   taxIdConfirmed: z.boolean(),
+  taxIdConfirmation: taxIdConfirmation.nullable(),
   phone: z.string().nullable(),
   email: z.string().nullable(),
   /** Mail to it was refused or bounced. Changing the address clears it. */

@@ -37,6 +37,7 @@ export const MARIA: Customer = {
     name: 'María Peña',
     taxId: '101000007',
     taxIdConfirmed: false,
+    taxIdConfirmation: null,
     emailInvalid: false,
     phone: '809-555-0123',
     email: null,

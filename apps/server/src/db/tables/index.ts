@@ -11,6 +11,7 @@ import type {
   ShiftEventKind,
   ShiftTotals,
   ShopTax,
+  TaxIdConfirmation,
 } from '@pos/core';
 import type { ColumnType, Generated, Selectable } from 'kysely';
 import type { Entity, JsonArray, Owned, Versioned } from './columns';
@@ -49,6 +50,7 @@ export interface Tables
     id: string;
     rnc: string;
     rnc_confirmed: boolean;
+    rnc_confirmation: TaxIdConfirmation | null;
     legal_name: string;
     trade_name: string | null;
     address: string;
@@ -63,6 +65,7 @@ export interface Tables
     cashier_discount_cap: string | null;
     seller_discount_cap: string | null;
     scale_decimals: ScaleDecimals | null;
+    logo_id: string | null;
     certificate_id: string | null;
     certificate_expires_at: Date | null;
     authorized_at: Date | null;
@@ -92,6 +95,7 @@ export interface Tables
     name: string;
     tax_id: string | null;
     tax_id_confirmed_by: string | null;
+    tax_id_confirmation: TaxIdConfirmation | null;
     phone: string | null;
     email: string | null;
     bounced_email: string | null;

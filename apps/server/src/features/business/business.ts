@@ -11,7 +11,7 @@ import type { Services } from '../../services';
 type BusinessInput = z.output<typeof businessInput>;
 type Profile = Omit<
   Row<'businesses'>,
-  'id' | `certificate_${string}` | `${string}_at` | 'dgii_unreachable' | 'version'
+  'id' | `certificate_${string}` | `${string}_at` | 'dgii_unreachable' | 'version' | 'rnc_confirmation' | 'logo_id'
 >;
 
 const toPercent = (stored: string | null): string | null => stored && fromHundredths(toHundredths(stored));

@@ -1,2 +1,3 @@
 export { addCustomer, saveCustomer } from './commands';
-export { findCustomer, listCustomers, selectCustomers, toCustomer } from './records';
+export { confirmationValues, contactValues, refuseSameTaxId, saveParty } from './parties';
+export { findCustomer, listCustomers, selectCustomers, selectParties, toCustomer } from './records';

@@ -1,4 +1,4 @@
-import { type Cents, type Customer, fromCents } from '@pos/core';
+import { type Cents, type Customer, fromCents, type PartyKind } from '@pos/core';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Tx } from '../../db/database';
 import { afterName, matchesSearch, nameKeyOf, PAGE_FETCH, toPage } from '../../db/paging';
@@ -12,8 +12,11 @@ const AGREED_COLUMN = sql<CustomerRow['agreed']>`(
   where a.business_id = parties.business_id and a.party_id = parties.id and price_cents is not null
 )`.as('agreed');
 
-export const selectCustomers = (tx: Tx): SelectQueryBuilder<Tables, 'parties', CustomerRow> =>
-  tx.selectFrom('parties').selectAll().select(AGREED_COLUMN).where('kind', '=', 'customer');
+type Selection = SelectQueryBuilder<Tables, 'parties', CustomerRow>;
+
+export const selectParties = (tx: Tx, kind: PartyKind): Selection =>
+  tx.selectFrom('parties').selectAll().select(AGREED_COLUMN).where('kind', '=', kind);
+export const selectCustomers = (tx: Tx): Selection => selectParties(tx, 'customer');
 
 export function toCustomer(row: CustomerRow): Customer {
   return {
@@ -21,6 +24,7 @@ export function toCustomer(row: CustomerRow): Customer {
     name: row.name,
     taxId: row.tax_id,
     taxIdConfirmed: row.tax_id_confirmed_by !== null,
+    taxIdConfirmation: row.tax_id_confirmation,
     phone: row.phone,
     email: row.email,
     emailInvalid: row.email !== null && row.email === row.bounced_email,
