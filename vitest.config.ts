@@ -2,12 +2,16 @@ import { defineConfig } from 'vitest/config';
 
 const serverTests = {
   include: ['apps/server/**/*.test.ts', 'simulation/*.test.ts'],
+  // Loading the server takes longer than most files' tests, and each file starts its own from it.
+  isolate: false,
   testTimeout: 120_000,
   hookTimeout: 120_000,
 };
 
 export default defineConfig({
   test: {
+    // By default a core is left idle, which on two is half the machine.
+    maxWorkers: '100%',
     projects: [
       {
         test: {
