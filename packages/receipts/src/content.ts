@@ -10,6 +10,7 @@ import {
   fromCents,
   fromHundredths,
   groupThousands,
+  type Issuer,
   LEGAL_TIP_PERCENT,
   lineValue,
   type PaymentMethod,
@@ -63,6 +64,9 @@ export interface Content extends Standing {
   notes: string[];
 }
 
+/** What stands at the top of any of the business's papers. */
+export type Heading = Pick<Content, 'issuer' | 'issued' | 'sale' | 'buyer' | Exclude<keyof Standing, 'stamp'>>;
+
 export const EXEMPT_MARK = 'E';
 export const HEADINGS = {
   quantity: 'Cant.',
@@ -74,7 +78,7 @@ export const HEADINGS = {
   value: 'Valor',
 } as const;
 
-const PAYMENT_NAMES: Record<PaymentMethod, string> = {
+export const PAYMENT_NAMES: Record<PaymentMethod, string> = {
   cash: 'Efectivo',
   card: 'Tarjeta',
   transfer: 'Transferencia',
@@ -83,38 +87,41 @@ const PAYMENT_NAMES: Record<PaymentMethod, string> = {
 
 export const pageLabel = (number: number, count: number): string => `Página ${number} de ${count}`;
 
-const figure = (cents: Cents): string => groupThousands(fromCents(cents));
-const amount = (decimal: string): string => figure(toCents(decimal));
-const unlessZero = (decimal: string): string | null => (toCents(decimal) === 0 ? null : amount(decimal));
+export const figure = (cents: Cents): string => groupThousands(fromCents(cents));
+export const amount = (decimal: string): string => figure(toCents(decimal));
+export const unlessZero = (decimal: string): string | null => (toCents(decimal) === 0 ? null : amount(decimal));
 
 /** The entries that have a value. */
-const present = (values: Record<string, string | null>): Entry[] =>
+export const present = (values: Record<string, string | null>): Entry[] =>
   Object.entries(values).flatMap(([label, value]) => (value ? [{ label, value }] : []));
+
+export function describeIssuer({ tradeName, legalName, rnc, address, phone }: Issuer): Content['issuer'] {
+  const name = tradeName ?? legalName;
+  return {
+    name,
+    details: [...(name === legalName ? [] : [legalName]), `RNC: ${rnc}`, address, ...(phone ? [`Tel.: ${phone}`] : [])],
+  };
+}
+
+export function describeParty(label: string, { name, taxId }: NonNullable<Document['buyer']>): Content['buyer'] {
+  return {
+    name: { label, value: name },
+    taxId: taxId ? { label: taxId.length === 11 ? 'Cédula' : 'RNC', value: taxId } : null,
+  };
+}
 
 export function describeDocument(document: Document, options: PrintOptions): Content {
   const { issuer, buyer, lines } = document;
-  const name = issuer.tradeName ?? issuer.legalName;
   return {
     ...standingOf(document, options),
-    issuer: {
-      name,
-      details: [
-        ...(name === issuer.legalName ? [] : [issuer.legalName]),
-        `RNC: ${issuer.rnc}`,
-        issuer.address,
-        ...(issuer.phone ? [`Tel.: ${issuer.phone}`] : []),
-      ],
-    },
+    issuer: describeIssuer(issuer),
     issued: { label: 'Fecha de emisión', value: formatDay(dayOf(document.issuedAt), '-') },
     sale: present({
       'Hora de emisión': timeOf(document.issuedAt),
       'No. interno': document.number === null ? null : formatDocumentNumber(document.number, document.type),
       Vendedor: document.sellerName,
     }),
-    buyer: buyer && {
-      name: { label: 'Cliente', value: buyer.name },
-      taxId: buyer.taxId ? { label: buyer.taxId.length === 11 ? 'Cédula' : 'RNC', value: buyer.taxId } : null,
-    },
+    buyer: buyer && describeParty('Cliente', buyer),
     lines: lines.map((line) => describeLine(line, document.pricesIncludeTax)),
     totals: totalsOf(lines, '', toCents(document.tip)),
     pageTotals: (start, end) => totalsOf(lines.slice(start, end), ' página'),

@@ -1,3 +1,4 @@
+export { layOutPayment, layOutStatement, paymentFileName, paymentTitle, statementFileName } from './accounts';
 export { pdfFileName } from './file-name';
 export { escapeHtml, PRINT_FONTS, pageToSvg, toPrintableHtml } from './html';
 export { layOutDocument } from './layout';

@@ -12,7 +12,7 @@ import {
   rule,
   stack,
 } from './blocks';
-import type { Content, Entry } from './content';
+import type { Entry, Heading } from './content';
 import { BODY, HAIRLINE, INK, MAHOGANY, SAND, SMALL, STRONG, TEXT } from './letter-style';
 import type { Notice } from './standing';
 
@@ -21,7 +21,7 @@ const RIGHT = inset(BODY, 282, 0);
 const LONG_NAME = 56;
 
 /** The issuer on the left and the document's identity on the right, as DGII places them; then the buyer. */
-export function letterHeader(content: Content): Block {
+export function letterHeader(content: Heading): Block {
   return stack([
     beside([issuer(content), identity(content)]),
     gap(10),
@@ -31,7 +31,7 @@ export function letterHeader(content: Content): Block {
   ]);
 }
 
-function issuer({ issuer: { name, details }, issued }: Content): Block {
+function issuer({ issuer: { name, details }, issued }: Heading): Block {
   return stack([
     paragraph(name, LEFT, bold(name.length > LONG_NAME ? 10 : 16, { color: INK })),
     gap(3),
@@ -40,7 +40,7 @@ function issuer({ issuer: { name, details }, issued }: Content): Block {
   ]);
 }
 
-function identity({ title, encf, sequenceExpiry }: Content): Block {
+function identity({ title, encf, sequenceExpiry }: Heading): Block {
   return stack([
     gap(4.5),
     oneLine(title, RIGHT, bold(11.5, { color: MAHOGANY, anchor: 'end' })),
@@ -50,7 +50,7 @@ function identity({ title, encf, sequenceExpiry }: Content): Block {
   ]);
 }
 
-function buyer({ buyer }: Content): Block {
+function buyer({ buyer }: Heading): Block {
   if (!buyer) return gap(0);
   return stack([
     oneLine(buyer.name.label, LEFT, SMALL),

@@ -25,10 +25,10 @@ interface TableColumn extends Column {
 }
 
 export const CELL_PADDING = 6;
-const CELL = regular(8.5, { color: INK });
+export const CELL = regular(8.5, { color: INK });
 const MARK = bold(8.5, { color: INK });
-const HEAD = bold(8, { color: QUIET });
-const GUTTER = 10;
+export const HEAD = bold(8, { color: QUIET });
+export const GUTTER = 10;
 const MARK_WIDTH = 10;
 /** Beyond `most`, a figure shrinks so that descriptions keep their room. */
 const FIGURE_WIDTH = { least: 44, most: 56 };
@@ -59,6 +59,10 @@ function columnsFor(lines: readonly LineContent[]): TableColumn[] {
   });
 }
 
+export const headRow = (cells: readonly Block[]): Block => filled(padded(beside(cells), 5), BODY, SAND);
+export const ruledRow = (cells: readonly Block[]): Block =>
+  stack([padded(beside(cells), 3.5), rule(BODY, 0.5, HAIRLINE)]);
+
 export function letterTable(lines: readonly LineContent[]): { head: Block; rows: Block[] } {
   const columns = columnsFor(lines);
   const markWidth = lines.some((line) => line.exempt) ? MARK_WIDTH : 0;
@@ -75,10 +79,5 @@ export function letterTable(lines: readonly LineContent[]): { head: Block; rows:
   const headings = columns.map((column) =>
     oneLine(HEADINGS[column.field], textOf(column), { ...HEAD, anchor: column.anchor }),
   );
-  return {
-    head: filled(padded(beside(headings), 5), BODY, SAND),
-    rows: lines.map((line) =>
-      stack([padded(beside(columns.map((column) => cell(line, column))), 3.5), rule(BODY, 0.5, HAIRLINE)]),
-    ),
-  };
+  return { head: headRow(headings), rows: lines.map((line) => ruledRow(columns.map((column) => cell(line, column)))) };
 }

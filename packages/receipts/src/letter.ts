@@ -22,7 +22,7 @@ import { qrBlock } from './qr';
 
 const ASIDE = inset(BODY, 0, 240);
 const SUMMARY = inset(BODY, 278, 0);
-const FIGURES = inset(SUMMARY, CELL_PADDING);
+export const FIGURES = inset(SUMMARY, CELL_PADDING);
 const LABEL = { ...TEXT, color: QUIET };
 /** Enough for a page's subtotals, which stand to the right of the QR. */
 const LEAST_FOOTER_HEIGHT = 70;
@@ -53,17 +53,21 @@ function stampBlock({ stamp }: Content): Block {
   return stack([qrBlock(stamp.url, ASIDE, 'start'), ...details]);
 }
 
-const figureRow = (entry: Entry): Block => padded(pair(entry, FIGURES, LABEL, TEXT), 1);
-const strongRow = (entry: Entry): Block => padded(pair(entry, FIGURES, STRONG), 1);
+export const figureRow = (entry: Entry): Block => padded(pair(entry, FIGURES, LABEL, TEXT), 1);
+export const strongRow = (entry: Entry): Block => padded(pair(entry, FIGURES, STRONG), 1);
 
 const pageTotals = ({ parts, total }: Totals): Block => stack([gap(3), ...parts.map(figureRow), strongRow(total)]);
 
-function closing({ totals, notes, payments, settlement }: Content): Block[] {
+export function letterTotals(totals: Totals, notes: readonly string[]): Block {
   const total = filled(padded(pair(totals.total, FIGURES, bold(12, { color: MAHOGANY })), 5), SUMMARY, SAND);
   const summary = stack([...totals.parts.map(figureRow), padded(total, 4, 6)]);
   const remarks = stack(notes.map((note) => paragraph(note, inset(ASIDE, CELL_PADDING), SMALL)));
+  return padded(beside([padded(remarks, 2), summary]), 8, 0);
+}
+
+function closing({ totals, notes, payments, settlement }: Content): Block[] {
   return [
-    padded(beside([padded(remarks, 2), summary]), 8, 0),
+    letterTotals(totals, notes),
     ...payments.map((payment) =>
       stack([figureRow(payment), paragraph(payment.reference, inset(FIGURES, 8, 0), SMALL)]),
     ),

@@ -35,9 +35,13 @@ interface Resources {
 }
 
 /** The same document gives the same bytes, wherever and whenever it is rendered. */
-export async function renderPdf(document: Document, paper: Paper, options: PrintOptions = {}): Promise<Uint8Array> {
+export function renderPdf(document: Document, paper: Paper, options: PrintOptions = {}): Promise<Uint8Array> {
+  return pagesToPdf(layOutDocument(document, paper, options), pdfFileName(document));
+}
+
+export async function pagesToPdf(pages: readonly Page[], fileName: string): Promise<Uint8Array> {
   const pdf = await PDFDocument.create({ updateMetadata: false });
-  pdf.setTitle(pdfFileName(document).replace(/\.pdf$/, ''));
+  pdf.setTitle(fileName.replace(/\.pdf$/, ''));
   pdf.setLanguage('es-DO');
   // A viewer that shrinks the page to fit its margins would take the QR under DGII's least size.
   pdf.catalog.getOrCreateViewerPreferences().setPrintScaling(PrintScaling.None);
@@ -46,8 +50,7 @@ export async function renderPdf(document: Document, paper: Paper, options: Print
     bold: pdf.embedStandardFont(StandardFonts.HelveticaBold),
   };
   const resources = { fonts, codes: new Map<string, PDFRef>() };
-  for (const page of layOutDocument(document, paper, options))
-    drawPage(pdf.addPage([page.width, page.height]), page, resources);
+  for (const page of pages) drawPage(pdf.addPage([page.width, page.height]), page, resources);
   return pdf.save();
 }
 

@@ -17,7 +17,7 @@ import {
   type Style,
   stack,
 } from './blocks';
-import { type Content, EXEMPT_MARK, HEADINGS, type LineContent, pageLabel, type Totals } from './content';
+import { type Content, EXEMPT_MARK, HEADINGS, type Heading, type LineContent, pageLabel, type Totals } from './content';
 import { BLACK, millimetres, type Page } from './page';
 import { paginate } from './pagination';
 import { qrBlock } from './qr';
@@ -29,29 +29,35 @@ const ROLLS = {
   '58mm': { paperMm: 58, printableMm: 48, size: 7.5 },
 };
 /** The tallest page that PDF allows. */
-const MAX_HEIGHT = 14_400;
+export const MAX_HEIGHT = 14_400;
 /** Kept free for the page's subtotals and number. */
 const PAGING_HEIGHT = 160;
-const MARGIN = millimetres(4);
+export const MARGIN = millimetres(4);
 const LONG_NAME = 48;
 
-interface Roll {
+export interface Roll {
+  width: number;
   column: Column;
   text: Style;
   strong: Style;
 }
 
-const centred = (style: Style, larger = 0): Style => ({ ...style, size: style.size + larger, anchor: 'middle' });
-const divider = ({ column }: Roll): Block => padded(rule(column, 0.5), 4);
+export const centred = (style: Style, larger = 0): Style => ({ ...style, size: style.size + larger, anchor: 'middle' });
+export const divider = ({ column }: Roll): Block => padded(rule(column, 0.5), 4);
 
-export function layOutRoll(content: Content, paper: keyof typeof ROLLS): Page[] {
+export function rollOf(paper: keyof typeof ROLLS): Roll {
   const { paperMm, printableMm, size } = ROLLS[paper];
   const width = millimetres(paperMm);
   const column = inset({ x: 0, width }, millimetres(paperMm - printableMm) / 2);
-  const roll = { column, text: regular(size), strong: bold(size) };
-  const top = header(content, roll);
+  return { width, column, text: regular(size), strong: bold(size) };
+}
+
+export function layOutRoll(content: Content, paper: keyof typeof ROLLS): Page[] {
+  const roll = rollOf(paper);
+  const { width, column } = roll;
+  const top = rollHeader(content, roll);
   const stamp = stampBlock(content, roll);
-  const markWidth = content.lines.some((line) => line.exempt) ? size * 1.2 : 0;
+  const markWidth = content.lines.some((line) => line.exempt) ? roll.text.size * 1.2 : 0;
   const head = tableHead(roll, markWidth);
   const lines = content.lines.map((line) => lineBlock(line, roll, markWidth));
   const room = MAX_HEIGHT - PAGING_HEIGHT - 2 * MARGIN - heightOf([top, head, stamp]);
@@ -70,7 +76,7 @@ export function layOutRoll(content: Content, paper: keyof typeof ROLLS): Page[] 
   });
 }
 
-function header(content: Content, roll: Roll): Block {
+export function rollHeader(content: Heading, roll: Roll): Block {
   const { column, text, strong } = roll;
   const { issuer, encf, sequenceExpiry, buyer } = content;
   const buyerLines = buyer && [
@@ -116,7 +122,7 @@ function lineBlock(line: LineContent, { column, text, strong }: Roll, markWidth:
   ]);
 }
 
-function totalsBlock({ parts, total }: Totals, roll: Roll, larger: number): Block {
+export function totalsBlock({ parts, total }: Totals, roll: Roll, larger: number): Block {
   const { column, text, strong } = roll;
   return stack([
     padded(rule(column, 0.5), 1, 4),

@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { PAPERS } from '../api/business';
+import { email } from '../api/emails';
 import type { BusinessEndpoint, Command } from '../api/endpoint';
 import * as field from '../api/fields';
 import { PARTY_KINDS } from '../ledger';
@@ -55,6 +57,24 @@ export const paymentsCommands = {
     summary: "Set a party's unspent credit against its open documents",
     input: creditApplicationInput,
     output: z.object({ applied: z.string() }),
+    createsOnce: true,
+  },
+  emailPayment: {
+    method: 'PUT',
+    path: 'payment-emails/:id',
+    permission: 'debts.collect',
+    summary: "Send a payment's receipt by e-mail",
+    input: z.strictObject({ id: field.id, paymentId: field.id, to: field.email }),
+    output: email,
+    createsOnce: true,
+  },
+  emailStatement: {
+    method: 'PUT',
+    path: 'statement-emails/:id',
+    permission: 'customers.read',
+    summary: "Send a party's statement by e-mail",
+    input: statementInput.extend({ partyId: field.id, to: field.email }),
+    output: email,
     createsOnce: true,
   },
 } as const satisfies Record<string, Command>;
@@ -123,5 +143,29 @@ export const paymentsQueries = {
     summary: "A payment with each document's part",
     input: field.byId,
     output: partyPayment,
+  },
+  getPaymentPdf: {
+    method: 'GET',
+    path: 'payments/:id/pdf',
+    permission: 'debts.collect',
+    summary: "A payment's receipt",
+    input: field.byId.extend({ paper: z.enum(PAPERS).default('letter') }),
+    output: 'application/pdf',
+  },
+  getStatementPdf: {
+    method: 'GET',
+    path: 'accounts/:id/statement/pdf',
+    permission: 'customers.read',
+    summary: 'The statement in print',
+    input: statementInput,
+    output: 'application/pdf',
+  },
+  listAccountEmails: {
+    method: 'GET',
+    path: 'account-emails/:id',
+    permission: 'customers.read',
+    summary: "The latest e-mails of a payment's receipt or of a party's statement",
+    input: field.byId,
+    output: z.object({ items: z.array(email) }),
   },
 } as const satisfies Record<string, BusinessEndpoint>;

@@ -6,7 +6,7 @@ import { COUNTED_METHODS } from '../shifts';
 import { MAX_OPEN_ITEMS } from './accounts';
 import { ISR_TYPES } from './withholding';
 
-const allocation = z.strictObject({
+export const allocationInput = z.strictObject({
   /** The id of the invoice, purchase or other charge. */
   entryId: field.id,
   /** Money only: what is withheld settles the document on top of it. */
@@ -15,7 +15,7 @@ const allocation = z.strictObject({
   isrWithheld: field.amount.default('0.00'),
   isrType: field.optional(z.enum(ISR_TYPES)),
 });
-export type Allocation = z.output<typeof allocation>;
+export type Allocation = z.output<typeof allocationInput>;
 
 const eachOnce = <Item extends z.ZodType<{ entryId: string }>>(item: Item): z.ZodOptional<z.ZodArray<Item>> =>
   z
@@ -41,7 +41,7 @@ export const paymentInput = z.strictObject({
   /** The money that changed hands. What no document takes stays as credit. */
   amount: field.amount,
   /** Left out, the oldest documents are paid first. Empty, it is all an advance. */
-  allocations: eachOnce(allocation),
+  allocations: eachOnce(allocationInput),
 });
 export type PaymentInput = z.output<typeof paymentInput>;
 

@@ -1,10 +1,26 @@
-import type { CountedMethod, Day, Email, EntryKind, IsrType, Issuer, PartyKind, PartyPaymentKind } from '@pos/core';
+import type {
+  CountedMethod,
+  Day,
+  Email,
+  EntryKind,
+  IsrType,
+  Issuer,
+  PartyKind,
+  PartyPayment,
+  PartyPaymentKind,
+  Statement,
+} from '@pos/core';
 import type { Generated } from 'kysely';
 import type { Entity, Owned } from './columns';
 
+/** Kept with its e-mail, so that the PDF says what the person saw when they sent it. */
+export type Enclosure = { payment: PartyPayment } | { statement: Statement };
+
 export interface PaymentsTables {
   emails: Entity & {
-    document_id: string;
+    document_id: string | null;
+    record_id: string | null;
+    enclosure: Enclosure | null;
     author_id: Generated<string>;
     address: string;
     status: Email['status'];

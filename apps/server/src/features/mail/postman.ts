@@ -1,15 +1,11 @@
-import { type Document, formatDocumentNumber, formatMoney } from '@pos/core';
-import { pdfFileName } from '@pos/receipts';
-import { renderPdf } from '@pos/receipts/pdf';
 import { lockBusiness } from '../../db/business-lock';
 import type { ChangeFeed } from '../../db/change-feed';
 import type { Tx } from '../../db/database';
 import type { Row } from '../../db/tables';
 import type { Services } from '../../services';
-import { loadDocuments, publicLinkOf } from '../documents';
-import { messageIdOf } from './bounces';
 import { recordStatus } from './emails';
-import type { Mailer, Message } from './mailer';
+import type { Mailer } from './mailer';
+import { composeMessage } from './messages';
 
 /** A message whose sender died is taken up again after this long. */
 const CLAIM_MS = 5 * 60_000;
@@ -32,28 +28,6 @@ async function claimNext(tx: Tx, now: Date): Promise<Row<'emails'> | null | unde
   return claimed ?? null;
 }
 
-async function compose(services: Services, email: Row<'emails'>, document: Document): Promise<Message> {
-  const shop = document.issuer.tradeName ?? document.issuer.legalName;
-  const name = document.encf ?? formatDocumentNumber(document.number ?? 0, document.type);
-  const link = publicLinkOf(document, services);
-  const lines = [
-    `Adjuntamos su recibo ${name} por ${formatMoney(document.total)}.`,
-    link && `También puede verlo en ${link}`,
-    `Gracias por su compra.\n${shop}`,
-  ];
-  return {
-    messageId: messageIdOf(services, email.business_id, email.id),
-    senderName: shop,
-    to: email.address,
-    subject: `Su recibo ${name} de ${shop}`,
-    text: lines.filter(Boolean).join('\n\n'),
-    attachment: {
-      filename: pdfFileName(document),
-      content: Buffer.from(await renderPdf(document, 'letter', { link })),
-    },
-  };
-}
-
 /** Sends queued e-mails until the returned function is called. A failure is shown to the person, who may send again. */
 export function startPostman(services: Services, mailer: Mailer, feed: ChangeFeed): () => Promise<void> {
   const { db } = services;
@@ -61,15 +35,12 @@ export function startPostman(services: Services, mailer: Mailer, feed: ChangeFee
   let stopped = false;
 
   async function deliver(email: Row<'emails'>): Promise<void> {
-    const [document] = await db.transaction(
-      (tx) => loadDocuments(tx, services, email.business_id, [email.document_id]),
-      'background',
-    );
-    if (!document) throw new Error(`Document ${email.document_id} is missing`);
-    const status = await mailer.send(await compose(services, email, document)).catch((error: unknown) => {
-      services.logError(error, 'sending an e-mail');
-      return 'failed' as const;
-    });
+    const status = await composeMessage(services, email)
+      .then((message) => mailer.send(message))
+      .catch((error: unknown) => {
+        services.logError(error, 'sending an e-mail');
+        return 'failed' as const;
+      });
     await db.transaction((tx) => recordStatus(tx, email.business_id, email.id, status), 'background');
   }
 

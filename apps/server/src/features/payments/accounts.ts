@@ -11,7 +11,7 @@ import {
   fieldRefusal,
   fromCents,
   type Issuer,
-  issuer,
+  issuerOf,
   MAX_OPEN_ITEMS,
   MAX_STATEMENT_LINES,
   Refused,
@@ -33,8 +33,8 @@ const ageingOfEntries = (entries: readonly AccountEntry[], today: Day): Ageing =
     today,
   );
 
-export const issuerOf = async ({ tx, actor, services }: QueryContext): Promise<Issuer> =>
-  issuer.parse(toBusiness(await loadBusiness(tx, actor.businessId), services));
+export const loadIssuer = async ({ tx, actor, services }: QueryContext): Promise<Issuer> =>
+  issuerOf(toBusiness(await loadBusiness(tx, actor.businessId), services));
 
 export const getAccount: QueryHandler<'getAccount'> = async ({ id }, { tx, services }) => {
   const party = found(await findParty(tx, id));
@@ -91,7 +91,7 @@ export async function getStatement(input: { id: string; from: Day | null }, cont
   if (rows.length > MAX_STATEMENT_LINES) throw new Refused(fieldRefusal('from', 'too_many_moves'));
   const { charges, credits } = await openItemsOf(tx, party);
   return {
-    issuer: await issuerOf(context),
+    issuer: await loadIssuer(context),
     party: toParty(party),
     ageing: ageingOfEntries([...charges, ...credits], today),
     from,

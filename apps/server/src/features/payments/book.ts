@@ -21,7 +21,7 @@ import { demand } from '../../requests/actor';
 import type { CommandContext } from '../../requests/handlers';
 import { type Entry, postEntries } from '../ledger';
 import { moveInDrawer } from '../shifts';
-import { issuerOf } from './accounts';
+import { loadIssuer } from './accounts';
 import { findParty } from './entries';
 
 export async function partyOf(tx: Tx, partyId: string): Promise<Row<'parties'>> {
@@ -79,7 +79,7 @@ export async function book(context: CommandContext, booking: Booking): Promise<{
       id,
       kind,
       number,
-      issuer: await issuerOf(context),
+      issuer: await loadIssuer(context),
       party_id: party.id,
       party_kind: party.kind,
       party_name: party.name,

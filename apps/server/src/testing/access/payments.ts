@@ -16,6 +16,11 @@ export const routes = {
   'GET accounts/:id': ALL,
   'GET accounts/:id/moves': ALL,
   'GET accounts/:id/statement': ALL,
+  'GET payments/:id/pdf': COLLECTING,
+  'PUT payment-emails/:id': COLLECTING,
+  'GET accounts/:id/statement/pdf': ALL,
+  'PUT statement-emails/:id': ALL,
+  'GET account-emails/:id': ALL,
   'GET settlements/:id': ALL,
 };
 

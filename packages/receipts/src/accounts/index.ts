@@ -1,0 +1,2 @@
+export { layOutPayment, paymentFileName, paymentTitle } from './payment';
+export { layOutStatement, statementFileName } from './statement';
