@@ -11,7 +11,7 @@ import { checkTaxId } from './tax-id';
 import { availableCredit, roundToPeso, settleTenders, tenderedBy } from './tenders';
 import { type Amounts, legalTipOn, sumAmounts } from './totals';
 
-const DEFAULT_CREDIT_DAYS = 30;
+export const DEFAULT_CREDIT_DAYS = 30;
 
 export interface AssessedSale {
   body: InvoiceBody;

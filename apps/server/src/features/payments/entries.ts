@@ -46,9 +46,11 @@ const toOpenItem = (row: OpenRow): OpenItem => ({
 /** A party's unpaid charges and unspent credits, oldest first. An opening balance is older than its day says. */
 export async function openItemsOf(tx: Tx, party: Row<'parties'>): Promise<Record<'charges' | 'credits', OpenItem[]>> {
   const { rows } = await sql<OpenRow>`
-    select ${ENTRY_COLUMNS}, d.subtotal_cents as net, d.tax_cents as itbis, withheld.*
+    select ${ENTRY_COLUMNS}, coalesce(d.subtotal_cents, b.goods_cents + b.services_cents) as net,
+      coalesce(d.tax_cents, b.tax_cents) as itbis, withheld.*
     from account_entries e
     left join documents d on d.business_id = e.business_id and d.id = e.id
+    left join purchases b on b.business_id = e.business_id and b.id = e.id
     cross join lateral (
       select coalesce(sum(itbis_withheld_cents), 0)::bigint as itbis_withheld,
         coalesce(sum(isr_withheld_cents), 0)::bigint as isr_withheld

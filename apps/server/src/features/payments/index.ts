@@ -8,6 +8,7 @@ import { getPayment, listPayments } from './records';
 import { reversePayment } from './reverse-payment';
 
 export { recordPayment } from './record-payment';
+export { reversePayment };
 
 export const paymentsHandlers = {
   commands: {

@@ -1,1 +1,9 @@
-export const purchasesHandlers = { commands: {}, queries: {} };
+import { getSupplier, listSuppliers, saveSupplier } from '../suppliers';
+import { getPurchase, listPurchases } from './queries';
+import { correctSupplierNote, recordSupplierNote } from './save-note';
+import { correctPurchase, recordPurchase, voidPurchase } from './save-purchase';
+
+export const purchasesHandlers = {
+  commands: { saveSupplier, recordPurchase, correctPurchase, voidPurchase, recordSupplierNote, correctSupplierNote },
+  queries: { listSuppliers, getSupplier, listPurchases, getPurchase },
+};

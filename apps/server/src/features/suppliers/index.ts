@@ -1,0 +1,1 @@
+export { findSupplierRow, getSupplier, listSuppliers, saveSupplier } from './suppliers';
