@@ -21,7 +21,11 @@ const sourcesOf = (...folders) => ['package-lock.json', 'scripts/build.mjs', ...
 async function buildServer() {
   await build({
     absWorkingDir: root,
-    entryPoints: { main: 'apps/server/src/cli/main.ts', 'embedded-worker': 'apps/server/src/db/embedded-worker.ts' },
+    entryPoints: {
+      main: 'apps/server/src/cli/main.ts',
+      'embedded-worker': 'apps/server/src/db/embedded-worker.ts',
+      'sheet-worker': 'apps/server/src/features/spreadsheets/sheet-worker.ts',
+    },
     outdir: out,
     bundle: true,
     platform: 'node',

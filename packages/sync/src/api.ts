@@ -55,16 +55,17 @@ export interface Api {
 export function createApi({ baseUrl, fetch, token = () => null, clock = systemClock }: ApiOptions): Api {
   return {
     async call(endpoint, input, { businessId, userId, idempotencyKey, timeoutMs = DEFAULT_TIMEOUT_MS } = {}) {
-      const { method, url, body } = toHttpRequest(endpoint, input, businessId);
+      const { method, url, body, file } = toHttpRequest(endpoint, input, businessId);
       const bearer = token();
       const headers: Record<string, string> = {};
       if (body) headers['content-type'] = 'application/json';
+      if (file) headers['content-type'] = 'application/octet-stream';
       if (bearer) headers.authorization = `Bearer ${bearer}`;
       if (userId) headers[EXPECTED_USER_HEADER] = userId;
       if (idempotencyKey) headers['idempotency-key'] = idempotencyKey;
 
       const abort = new AbortController();
-      const request = { method, headers, body: body && JSON.stringify(body), signal: abort.signal };
+      const request = { method, headers, body: body ? JSON.stringify(body) : file, signal: abort.signal };
       const exchange = fetch(baseUrl.replace(/\/+$/, '') + url, request)
         .then((reply) => readReply(endpoint, reply))
         .catch((error: unknown) => {

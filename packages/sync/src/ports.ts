@@ -49,7 +49,12 @@ export interface FetchReply {
 
 export type Fetch = (
   url: string,
-  request: { method: string; headers: Record<string, string>; body?: string; signal: AbortSignal },
+  request: {
+    method: string;
+    headers: Record<string, string>;
+    body?: string | Uint8Array<ArrayBuffer>;
+    signal: AbortSignal;
+  },
 ) => Promise<FetchReply>;
 
 export interface SocketListener {

@@ -17,7 +17,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { ChangeFeed } from '../db/change-feed';
 import { handlers } from '../features/registry';
 import { createSocketHub, pushCommands } from '../features/sync';
-import type { Caller } from '../requests/actor';
+import { type Caller, enterBusiness } from '../requests/actor';
 import type { File } from '../requests/handlers';
 import { runCommand } from '../requests/run-command';
 import { runQuery } from '../requests/run-query';
@@ -53,7 +53,33 @@ export function addBusinessRoutes(
     return { sessionId, businessId };
   }
 
+  /** Takes the body as it comes, whatever type it claims: programs label a spreadsheet in many ways. */
+  function addUpload(endpoint: BusinessEndpoint, bodyLimit: number, run: Run): void {
+    app.register(async (scope) => {
+      scope.removeAllContentTypeParsers();
+      scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
+      scope.route({
+        method: endpoint.method,
+        url: routeOf(endpoint),
+        bodyLimit,
+        async onRequest(request) {
+          const caller = await callerOf(request);
+          await services.db.snapshot((tx) => enterBusiness(tx, caller, endpoint.permission, services.now()));
+          if (request.headers['content-type']?.startsWith('multipart/')) {
+            throw new Refused({ code: 'malformed_request', reason: 'Send the file itself as the body, not a form' });
+          }
+        },
+        handler: async (request, reply) =>
+          run(await callerOf(request), { ...(request.query as object), file: request.body }, request, reply),
+      });
+    });
+  }
+
   function add(endpoint: BusinessEndpoint, run: Run): void {
+    if (endpoint.maxFileBytes) {
+      addUpload(endpoint, endpoint.maxFileBytes, run);
+      return;
+    }
     const callers = new WeakMap<FastifyRequest, Caller>();
     app.route({
       method: endpoint.method,

@@ -23,9 +23,10 @@ const problem = {
 function operationOf(operationId: string, endpoint: AccountEndpoint | BusinessEndpoint): object {
   const inPath = [...routeOf(endpoint).matchAll(/:(\w+)/g)].map(([, name]) => name);
   const input = z.toJSONSchema(endpoint.input, { io: 'input' });
-  const fields = Object.entries(input.properties ?? {}).filter(([name]) => !inPath.includes(name));
+  const elsewhere = endpoint.maxFileBytes ? [...inPath, 'file'] : inPath;
+  const fields = Object.entries(input.properties ?? {}).filter(([name]) => !elsewhere.includes(name));
   const required = (input.required ?? []).filter((name) => !inPath.includes(name));
-  const isGet = endpoint.method === 'GET';
+  const inQuery = endpoint.method === 'GET' || endpoint.maxFileBytes !== undefined;
   const body = { type: 'object', properties: Object.fromEntries(fields), required, additionalProperties: false };
   const { output } = endpoint;
   return {
@@ -35,11 +36,12 @@ function operationOf(operationId: string, endpoint: AccountEndpoint | BusinessEn
     ...('access' in endpoint && endpoint.access === 'public' && { security: [] }),
     parameters: [
       ...inPath.map((name) => ({ name, in: 'path', required: true, schema: { type: 'string', format: 'uuid' } })),
-      ...(isGet
+      ...(inQuery
         ? fields.map(([name, schema]) => ({ name, in: 'query', required: required.includes(name), schema }))
         : []),
     ],
-    ...(!isGet &&
+    ...(endpoint.maxFileBytes && { requestBody: { required: true, content: { 'application/octet-stream': {} } } }),
+    ...(!inQuery &&
       fields.length > 0 && { requestBody: { required: true, content: { 'application/json': { schema: body } } } }),
     responses: {
       200: {

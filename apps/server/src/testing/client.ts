@@ -3,7 +3,7 @@ import { toHttpRequest } from '@pos/core';
 /** A program that uses the API as one signed-in person. */
 export function createClient(url, token?, businessId?) {
   function send(endpoint, input = {}, headers = {}) {
-    const { method, url: path, body } = toHttpRequest(endpoint, input, businessId);
+    const { method, url: path, body, file } = toHttpRequest(endpoint, input, businessId);
     return fetch(url + path, {
       method,
       headers: {
@@ -11,7 +11,7 @@ export function createClient(url, token?, businessId?) {
         ...(body && { 'content-type': 'application/json' }),
         ...headers,
       },
-      body: body && JSON.stringify(body),
+      body: body ? JSON.stringify(body) : file,
     });
   }
   return {

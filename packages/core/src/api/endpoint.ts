@@ -1,6 +1,8 @@
 import type { z } from 'zod';
 import type { Permission } from '../permissions';
 
+export const XLSX = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+
 /**
  * One operation of the API. Its input is a single object: `:name` parts of the path come from it, and the rest
  * travels as the query string of a GET or as the JSON body.
@@ -10,8 +12,10 @@ export interface Endpoint {
   path: string;
   summary: string;
   input: z.ZodType<object, object>;
+  /** The input's `file` is the body, of at most this many bytes, and the rest travels as the query string. */
+  maxFileBytes?: number;
   /** A media type stands for a file. */
-  output: z.ZodType | 'application/pdf' | 'application/xml';
+  output: z.ZodType | 'application/pdf' | 'application/xml' | typeof XLSX;
 }
 
 /** Its path is under /api/. */
@@ -51,6 +55,7 @@ export interface HttpRequest {
   /** From the server's root, with its query string. */
   url: string;
   body?: Record<string, unknown>;
+  file?: Uint8Array<ArrayBuffer>;
 }
 
 export function toHttpRequest(
@@ -64,11 +69,12 @@ export function toHttpRequest(
     rest[name] = undefined;
     return value;
   });
-  const fields = Object.entries(rest).filter(([, value]) => value !== undefined);
+  const file = endpoint.maxFileBytes ? (rest.file as HttpRequest['file']) : undefined;
+  const fields = Object.entries(rest).filter(([, value]) => value !== undefined && value !== file);
   const { method } = endpoint;
-  if (method !== 'GET') return { method, url: path, body: Object.fromEntries(fields) };
+  if (method !== 'GET' && !file) return { method, url: path, body: Object.fromEntries(fields) };
   const query = fields
     .filter(([, value]) => value !== null)
     .map(([name, value]) => `${name}=${encodeURIComponent(String(value))}`);
-  return { method, url: query.length > 0 ? `${path}?${query.join('&')}` : path };
+  return { method, url: query.length > 0 ? `${path}?${query.join('&')}` : path, ...(file && { file }) };
 }

@@ -1,5 +1,55 @@
-import type { BusinessEndpoint, Command } from '../api/endpoint';
+import { z } from 'zod';
+import { type BusinessEndpoint, type Command, XLSX } from '../api/endpoint';
+import type { Permission } from '../permissions';
+import { importReport } from './import-report';
+import { IMPORT_KINDS, type ImportKind, importOptions } from './imports';
+import { MAX_IMPORT_BYTES } from './refusals';
+
+const file = z.any().refine((value) => value instanceof Uint8Array, 'required') as z.ZodType<Uint8Array, Uint8Array>;
+
+/** Not a command: it saves in many short transactions, and importing a file again is what makes it safe to repeat. */
+const importOf = <Kind extends ImportKind>(kind: Kind) =>
+  ({
+    method: 'POST',
+    path: `imports/${kind}`,
+    permission: 'imports.run',
+    summary: `Create and update ${kind} from an .xlsx or .csv file`,
+    input: importOptions.extend({ file }),
+    maxFileBytes: MAX_IMPORT_BYTES,
+    output: importReport,
+  }) as const;
+
+/** `filters` are those of the list's own query. */
+const exportOf = <Filters extends z.ZodRawShape>(list: string, permission: Permission, filters: Filters) =>
+  ({
+    method: 'GET',
+    path: `exports/${list}`,
+    permission,
+    summary: `The list of ${list.replace('-', ' ')} as .xlsx`,
+    input: z.strictObject({ ...filters, language: z.enum(['es', 'en']).default('es') }),
+    output: XLSX,
+  }) as const;
+
+const exportQueries = {
+  exportProducts: exportOf('products', 'products.read', {}),
+  exportCustomers: exportOf('customers', 'customers.read', {}),
+  exportSuppliers: exportOf('suppliers', 'purchases.write', {}),
+};
+export type ExportName = keyof typeof exportQueries;
 
 export const spreadsheetsCommands = {} as const satisfies Record<string, Command>;
 
-export const spreadsheetsQueries = {} as const satisfies Record<string, BusinessEndpoint>;
+export const spreadsheetsQueries = {
+  importProducts: importOf('products'),
+  importCustomers: importOf('customers'),
+  importSuppliers: importOf('suppliers'),
+  getImportProgress: {
+    method: 'GET',
+    path: 'imports/progress',
+    permission: 'imports.run',
+    summary: "How many rows a list's latest import has saved; both are 0 while its file is being read",
+    input: z.strictObject({ kind: z.enum(IMPORT_KINDS) }),
+    output: z.object({ done: z.number(), total: z.number() }),
+  },
+  ...exportQueries,
+} as const satisfies Record<string, BusinessEndpoint>;

@@ -1,1 +1,4 @@
+export type { ExportName } from './endpoints';
+export * from './import-report';
+export * from './imports';
 export * from './refusals';

@@ -1,1 +1,15 @@
-export const spreadsheetsHandlers = { commands: {}, queries: {} };
+import { exportParties, exportProducts } from './export-list';
+import { getImportProgress, importHandler } from './run-import';
+
+export const spreadsheetsHandlers = {
+  commands: {},
+  queries: {
+    importProducts: importHandler('products'),
+    importCustomers: importHandler('customers'),
+    importSuppliers: importHandler('suppliers'),
+    getImportProgress,
+    exportProducts,
+    exportCustomers: exportParties('customer'),
+    exportSuppliers: exportParties('supplier'),
+  },
+};

@@ -1,0 +1,83 @@
+import { dayOf, type ExportName, foldText, type ImportKind, type InputOf, type queries, XLSX } from '@pos/core';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useCan } from '@/data';
+import { currentLanguage, errorText, useText } from '@/i18n';
+import { spreadsheetsText } from '@/i18n/spreadsheets';
+import { shareFile } from '@/platform/files';
+import { type Action, Button, IconButton, type IconName, ListRow, Sheet, toast, useIsWide } from '@/ui';
+import { LISTS, useLongCall } from './calls';
+
+type ExportEndpoint = (typeof queries)[ExportName];
+
+interface ExportProps<E extends ExportEndpoint> {
+  endpoint: E;
+  /** Names the file. */
+  title: string;
+  /** Those of the list on screen. */
+  filters: InputOf<E>;
+}
+
+export function useExport<E extends ExportEndpoint>({
+  endpoint,
+  title,
+  filters,
+}: ExportProps<E>): Action & { icon: IconName } {
+  const t = useText(spreadsheetsText);
+  const call = useLongCall();
+  const [loading, setLoading] = useState(false);
+  async function run(): Promise<void> {
+    setLoading(true);
+    try {
+      const bytes = (await call(endpoint, { ...filters, language: currentLanguage() })) as Uint8Array;
+      const name = `${foldText(title).replace(/\W+/g, '-')}-${dayOf(new Date())}.xlsx`;
+      await shareFile({ name, mimeType: XLSX, bytes });
+    } catch (error) {
+      toast(errorText(error), { tone: 'error' });
+    } finally {
+      setLoading(false);
+    }
+  }
+  return { label: t.export, icon: 'tray-arrow-down', loading, onPress: () => void run() };
+}
+
+export function ExportButton<E extends ExportEndpoint>(props: ExportProps<E>) {
+  const action = useExport(props);
+  return useIsWide() ? (
+    <Button variant="secondary" {...action} />
+  ) : (
+    <IconButton {...action} disabled={action.loading} />
+  );
+}
+
+/** A phone's header has room for one button, which opens both. */
+export function ImportExportButtons({ kind }: { kind: ImportKind }) {
+  const t = useText(spreadsheetsText);
+  const [mayImport, isWide] = [useCan('imports.run'), useIsWide()];
+  const [isOpen, setIsOpen] = useState(false);
+  const list = { endpoint: LISTS[kind].exporting, title: t.kinds[kind], filters: {} };
+  const exporting = useExport(list);
+  const toImport = (): void => router.push(`/import?kind=${kind}`);
+  if (!mayImport) return <ExportButton {...list} />;
+  if (isWide) {
+    return (
+      <>
+        <Button variant="secondary" icon="tray-arrow-up" label={t.import} onPress={toImport} />
+        <Button variant="secondary" {...exporting} />
+      </>
+    );
+  }
+  const closing = (then: () => void) => () => {
+    setIsOpen(false);
+    then();
+  };
+  return (
+    <>
+      <IconButton icon="table-large" label={t.both} disabled={exporting.loading} onPress={() => setIsOpen(true)} />
+      <Sheet visible={isOpen} title={t.both} onClose={() => setIsOpen(false)} padded={false}>
+        <ListRow icon="tray-arrow-up" title={t.importLong} onPress={closing(toImport)} />
+        <ListRow icon="tray-arrow-down" title={t.exportLong} onPress={closing(exporting.onPress)} />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,2 @@
+export { ExportButton, ImportExportButtons } from './buttons';
+export { ImportScreen } from './import-screen';

@@ -1,0 +1,86 @@
+import { randomUUID } from 'node:crypto';
+import { describeImportProblem, type ImportKind, type ImportOptions, type ImportReport, Refused } from '@pos/core';
+import type { Change } from '@pos/sheets';
+import { lockBusiness } from '../../db/business-lock';
+import type { Tx } from '../../db/database';
+import type { SqlFault } from '../../db/engine';
+import type { QueryContext, QueryHandler, RequestContext, Slice } from '../../requests/handlers';
+import { PARTY_OF, readShop, recordPages } from './records';
+import { runJob } from './run-job';
+import { saveParties } from './save-parties';
+import { saveProducts } from './save-products';
+import { upsertRows } from './upsert';
+
+const PROBLEMS_WORDED = 10;
+/** The class of SQL errors for a broken constraint. */
+const VIOLATION = '23';
+
+type ImportHandler = (
+  input: ImportOptions & { file: Uint8Array },
+  context: QueryContext,
+) => Promise<(slice: Slice) => Promise<ImportReport>>;
+
+interface Run extends RequestContext {
+  id: string;
+  kind: ImportKind;
+  slice: Slice;
+}
+
+/** Stops any earlier import of the list at its next slice, so that two at once cannot create a record twice. */
+const takeOver = ({ id, kind, slice, actor }: Run): Promise<void> =>
+  slice(async (tx) => {
+    await lockBusiness(tx, actor.businessId);
+    await upsertRows(tx, 'imports', 'kind', [{ kind, run_id: id, total: 0, done: 0 }]);
+  });
+
+/** False if another import has taken over. */
+async function advance(tx: Tx, { id, kind }: Run, progress: { done: number; total: number }): Promise<boolean> {
+  const update = tx.updateTable('imports').set(progress).where('kind', '=', kind).where('run_id', '=', id);
+  return (await update.executeTakeFirstOrThrow()).numUpdatedRows > 0;
+}
+
+async function savePages(run: Run, pages: string[], total: number): Promise<void> {
+  const { kind, slice, actor, services } = run;
+  let done = 0;
+  const interrupted = (): Refused => new Refused({ code: 'import_interrupted', done, total });
+  for (const page of pages) {
+    const changes = JSON.parse(page) as Change[];
+    await slice(async (tx) => {
+      await lockBusiness(tx, actor.businessId);
+      if (!(await advance(tx, run, { done: done + changes.length, total }))) throw interrupted();
+      if (kind === 'products') await saveProducts(tx, changes, services.now());
+      else await saveParties(tx, PARTY_OF[kind], changes, services.now());
+    }).catch((error: SqlFault) => {
+      throw error.code?.startsWith(VIOLATION) ? interrupted() : error;
+    });
+    done += changes.length;
+  }
+}
+
+function problemsRefusal(report: ImportReport): Refused {
+  const worded = report.problems.slice(0, PROBLEMS_WORDED).map(describeImportProblem).join('. ');
+  const advice = report.blocked ? '' : `. Rows with problems: ${report.skipped}; skip=true saves the others`;
+  return new Refused({ code: 'import_problems', report, summary: worded + advice });
+}
+
+export const importHandler =
+  (kind: ImportKind): ImportHandler =>
+  async ({ file, ...options }, { tx, actor, services }) => {
+    const shop = await readShop(tx);
+    return async (slice) => {
+      const run: Run = { id: randomUUID(), kind, slice, actor, services };
+      if (!options.preview) await takeOver(run);
+      const known: string[] = [];
+      for await (const page of recordPages(slice, kind)) known.push(JSON.stringify(page));
+      const { report, pages } = await runJob('plan', { kind, bytes: file, options, shop, pages: known });
+      if (options.preview) return report;
+      if (report.blocked || (report.skipped > 0 && !options.skip)) throw problemsRefusal(report);
+      await savePages(run, pages, report.created + report.updated);
+      return { ...report, saved: true };
+    };
+  };
+
+export const getImportProgress: QueryHandler<'getImportProgress'> = async ({ kind }, { tx }) => {
+  const progress = await tx.selectFrom('imports').select(['done', 'total']).where('kind', '=', kind).executeTakeFirst();
+  return progress ?? { done: 0, total: 0 };
+};

@@ -1,0 +1,29 @@
+import type { TableColumn, TableRow } from '../files/write-xlsx';
+
+export type Language = 'es' | 'en';
+export type Words = readonly [es: string, en: string];
+
+/** `value` may give words, to be put in the export's language. */
+export type ListColumn<Item> = [
+  heading: Words,
+  type: TableColumn['type'],
+  value: (item: Item) => string | Words | null | undefined,
+];
+
+export interface ListFormat<Item> {
+  name: Words;
+  columns: ListColumn<Item>[];
+}
+
+export const inLanguage = ([es, en]: Words, language: Language): string => (language === 'es' ? es : en);
+
+export const yesOrNo = (value: unknown): Words => (value ? ['Sí', 'Yes'] : ['No', 'No']);
+
+export const toTableColumns = <Item>({ columns }: ListFormat<Item>, language: Language): TableColumn[] =>
+  columns.map(([heading, type]) => ({ heading: inLanguage(heading, language), type }));
+
+export const toTableRow = <Item>({ columns }: ListFormat<Item>, item: Item, language: Language): TableRow =>
+  columns.map(([, , read]) => {
+    const value = read(item) ?? null;
+    return value === null || typeof value === 'string' ? value : inLanguage(value, language);
+  });
