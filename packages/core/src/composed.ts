@@ -2,7 +2,7 @@ import type { ComposedInput } from './api/composing';
 import { dayOf } from './calendar';
 import { fieldRefusal, type Refusal } from './refusals';
 import { type AssessedSale, priceSale, unpaidBody } from './sale';
-import type { SaleContext } from './sale-context';
+import { ecfTypeFor, type SaleContext } from './sale-context';
 
 /** A draft promises nothing, so it is kept whatever is wrong with it, short of naming what does not exist. */
 function stands(objection: Refusal, { type, draft }: ComposedInput): boolean {
@@ -13,7 +13,10 @@ function stands(objection: Refusal, { type, draft }: ComposedInput): boolean {
 /** Prices and checks a quote, an order, a delivery note or a draft. */
 export function assessComposed(input: ComposedInput, context: SaleContext): AssessedSale {
   const priced = priceSale(input, context);
-  const body = { ...unpaidBody(input, priced, context), dueOn: input.dueOn };
+  const body = {
+    ...unpaidBody({ ...input, ecfType: ecfTypeFor(input.ecfType, context.customer) }, priced, context),
+    dueOn: input.dueOn,
+  };
   const { objections } = priced;
   if (input.customerId && !context.customer) objections.push({ code: 'unknown_customer' });
   if (input.type !== 'quote' && !body.buyer) objections.push(fieldRefusal('customerId', 'required'));

@@ -2,6 +2,7 @@ import type { Proposal, ProposedLine } from './api/composing';
 import type { Document, InvoiceInput, LineLink, StoredLine } from './api/documents';
 import { shareOf } from './decimal';
 import { COMPOSED_TYPES, type ComposedType, DOCUMENT_TYPES, type DocumentType, isBilling } from './document-types';
+import { SALE_ECF_TYPES } from './ecf';
 import { type Cents, fromCents, fromHundredths, type Hundredths, toCents, toHundredths } from './money';
 import { Refused } from './refusals';
 import { lineGross } from './totals';
@@ -72,7 +73,7 @@ export function propose(type: ComposedType, sources: readonly Document[]): Propo
   if (!first || lines.length === 0) throw new Refused({ code: 'nothing_left' });
   checkAlike(usable, first);
   const { customerId, buyer, pricesIncludeTax, warehouseId, note } = first;
-  const ecfType = first.ecfType === 'E31' ? 'E31' : 'E32';
+  const ecfType = SALE_ECF_TYPES.find((type) => type === first.ecfType) ?? 'E32';
   const legalTip = toCents(first.tip) > 0;
   return { customerId, buyer, pricesIncludeTax, warehouseId, note, ecfType, legalTip, sources: linksTo(usable), lines };
 }

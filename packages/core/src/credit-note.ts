@@ -4,7 +4,7 @@ import type { Document, DocumentLine, Modification, Payment, StoredLine } from '
 import { type Day, dayOf, daysBetween } from './calendar';
 import { linksTo, qtyLeft } from './conversion';
 import { multiplyDivide } from './decimal';
-import { amountsByTax, lineValue, unnumberedDocument } from './documents';
+import { amountsByTax, fiscalDayOf, isVoidedByDgii, lineValue, referenceTo, unnumberedDocument } from './documents';
 import { type Cents, fromCents, fromHundredths, type Hundredths, sumOf, toCents, toHundredths } from './money';
 import { can, type Role } from './permissions';
 import { fieldRefusal, type Refusal, Refused } from './refusals';
@@ -20,10 +20,14 @@ export const mayTakeReturns = (role: Role, business: Pick<Business, 'cashierRetu
 
 /** Why nothing of this document can be returned, if so. */
 export function creditObstacle(invoice: Document): Refusal | null {
+  return noteObstacle(invoice) ?? (invoice.lines.some((line) => qtyLeft(line) > 0) ? null : { code: 'nothing_left' });
+}
+
+/** Why no note of either kind can refer to this document, if so. */
+export function noteObstacle(invoice: Document): Refusal | null {
   if (invoice.type !== 'invoice' || invoice.status !== 'confirmed') return fieldRefusal('invoiceId', 'not_found');
-  if (invoice.fiscalStatus === 'rejected' && !invoice.undelivered) return { code: 'invoice_rejected' };
-  if (invoice.fiscalStatus !== 'not_fiscal' && !invoice.encf) return { code: 'invoice_unnumbered' };
-  return invoice.lines.some((line) => qtyLeft(line) > 0) ? null : { code: 'nothing_left' };
+  if (isVoidedByDgii(invoice)) return { code: 'invoice_rejected' };
+  return invoice.fiscalStatus !== 'not_fiscal' && !invoice.encf ? { code: 'invoice_unnumbered' } : null;
 }
 
 /** What the first `qty` of a line comes to. A note takes the difference of two of these, so the last takes the remainder. */
@@ -77,7 +81,7 @@ export interface PricedCreditNote extends Amounts {
 /** At the invoice's own prices, discounts and rates. */
 export function priceCreditNote(invoice: Document, returned: CreditNoteInput['lines'], today: Day): PricedCreditNote {
   const { pricesIncludeTax } = invoice;
-  const late = daysBetween(dayOf(invoice.issuedAt), today) > ITBIS_REFUND_DAYS;
+  const late = daysBetween(fiscalDayOf(invoice), today) > ITBIS_REFUND_DAYS;
   const sold = new Map(invoice.lines.map((line) => [line.id, line]));
   const lines = returned.map(({ lineId, qty }, index) => {
     const line = sold.get(lineId);
@@ -148,12 +152,9 @@ export function creditNoteOf(
         ? [{ method, amount: refunded, tendered: refunded, change: '0.00', reference: null }]
         : [],
     balance: kept,
+    reference: referenceTo(invoice, annuls ? 'annuls' : 'amounts', input.reason),
     modifies: {
-      invoiceId: invoice.id,
-      number: invoice.number ?? 0,
-      encf: invoice.encf,
-      issuedOn: dayOf(invoice.issuedAt),
-      ...{ annuls, late, reason: input.reason, restocked: input.restock },
+      ...{ invoiceId: invoice.id, number: invoice.number ?? 0, late, restocked: input.restock },
       ...{ debtLowered: fromCents(debtLowered), refunded, kept },
     },
   };

@@ -1,5 +1,13 @@
-/** In the order in which one leads to the next. */
-export const DOCUMENT_TYPES = ['quote', 'order', 'delivery', 'invoice', 'credit_note'] as const;
+/** In the order in which one leads to the next. An `expense` is the e-CF that the business issues for a purchase. */
+export const DOCUMENT_TYPES = [
+  'quote',
+  'order',
+  'delivery',
+  'invoice',
+  'credit_note',
+  'debit_note',
+  'expense',
+] as const;
 export type DocumentType = (typeof DOCUMENT_TYPES)[number];
 /** Those that the editor writes. */
 export const COMPOSED_TYPES = ['quote', 'order', 'delivery', 'invoice'] as const;
@@ -15,11 +23,14 @@ const NUMBER_PREFIXES: Record<DocumentType, string> = {
   delivery: 'CON',
   invoice: 'F',
   credit_note: 'NC',
+  debit_note: 'ND',
+  expense: 'CG',
 };
 
 /** The business's own number, as printed: "F-000123". */
 export const formatDocumentNumber = (number: number, type: DocumentType): string =>
   `${NUMBER_PREFIXES[type]}-${String(number).padStart(6, '0')}`;
 
-/** Whether it records a sale or its return, and so may be an e-CF. */
-export const isBilling = (type: DocumentType): boolean => type === 'invoice' || type === 'credit_note';
+/** Whether it records money owed or paid, and so may be an e-CF. */
+export const isBilling = (type: DocumentType): boolean =>
+  DOCUMENT_TYPES.indexOf(type) >= DOCUMENT_TYPES.indexOf('invoice');

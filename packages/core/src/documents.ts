@@ -1,5 +1,7 @@
 import type { Business, Issuer } from './api/business';
-import type { Document, DocumentLine, InvoiceBody } from './api/documents';
+import type { Document, DocumentLine, EcfBody, InvoiceBody, Reference } from './api/documents';
+import { type Day, dayOf } from './calendar';
+import type { ModificationKind } from './ecf';
 import { sumOf, toCents } from './money';
 import { type Amounts, TAXES, type Tax } from './totals';
 
@@ -14,6 +16,16 @@ export const issuerOf = ({ rnc, legalName, tradeName, address, phone }: Issuer):
   tradeName,
   address,
   phone,
+});
+
+export const fiscalDayOf = (body: Pick<EcfBody, 'issuedAt' | 'ecfIssuedOn'>): Day =>
+  body.ecfIssuedOn ?? dayOf(body.issuedAt);
+
+export const referenceTo = (original: Document, kind: ModificationKind, reason: string | null = null): Reference => ({
+  kind,
+  ncf: original.encf,
+  issuedOn: fiscalDayOf(original),
+  reason,
 });
 
 export const publicPathOf = (businessId: string, token: string): string => `/r/${businessId}/${token}`;
@@ -37,6 +49,8 @@ export function unnumberedDocument(
     note: null,
     sources: [],
     modifies: null,
+    reference: null,
+    ecfIssuedOn: null,
     voided: null,
     publicPath: publicPathOf(business.id, body.id),
     lines: body.lines.map((line) => ({ id: newId(), ...line, source: null, taken: '0', billed: '0' })),
@@ -68,3 +82,17 @@ export function amountsByTax(lines: readonly DocumentLine[]): (Amounts & { tax: 
 /** Quantity times price less discount: the line's value in the XML and in print. */
 export const lineValue = (line: Pick<DocumentLine, 'subtotal' | 'total'>, pricesIncludeTax: boolean): string =>
   pricesIncludeTax ? line.total : line.subtotal;
+
+/** Only DGII's own verdict voids an e-CF: one that could not be delivered is still valid. */
+export const isVoidedByDgii = (document: Pick<Document, 'fiscalStatus' | 'undelivered'>): boolean =>
+  document.fiscalStatus === 'rejected' && !document.undelivered;
+
+export const isValidAtDgii = ({ fiscalStatus }: Pick<Document, 'fiscalStatus'>): boolean =>
+  fiscalStatus === 'accepted' || fiscalStatus === 'conditional';
+
+/** Whether its buyer can be given an E31 in its place, as far as the document itself shows. */
+export const isUpgradable = (document: Document): boolean =>
+  document.ecfType === 'E32' &&
+  document.type === 'invoice' &&
+  isValidAtDgii(document) &&
+  document.lines.every(({ taken }) => taken === '0');

@@ -3,8 +3,38 @@ import type { Cents } from './money';
 
 export const ECF_TYPES = ['E31', 'E32', 'E33', 'E34', 'E41', 'E43', 'E44', 'E45', 'E46', 'E47'] as const;
 export type EcfType = (typeof ECF_TYPES)[number];
-export const SALE_ECF_TYPES = ['E31', 'E32'] as const;
+export const TILL_ECF_TYPES = ['E31', 'E32'] as const;
+export const SALE_ECF_TYPES = [...TILL_ECF_TYPES, 'E44', 'E45', 'E46'] as const;
 export type SaleEcfType = (typeof SALE_ECF_TYPES)[number];
+/** The business issues these for its own purchases. */
+export const EXPENSE_ECF_TYPES = ['E41', 'E43', 'E47'] as const;
+export type ExpenseEcfType = (typeof EXPENSE_ECF_TYPES)[number];
+
+/** The one rate that every line of these types has. */
+export const FIXED_TAXES: Partial<Record<EcfType, 'exempt' | '0'>> = {
+  E43: 'exempt',
+  E44: 'exempt',
+  E46: '0',
+  E47: 'exempt',
+};
+
+/** Why an e-CF names another receipt, with DGII's code and the words that it requires in print. */
+export const MODIFICATIONS = {
+  annuls: { code: '1', words: 'Anula el NCF modificado' },
+  amounts: { code: '3', words: 'Corrige montos del NCF modificado' },
+  paper: { code: '4', words: 'Reemplazo NCF emitido en contingencia' },
+  consumer: { code: '5', words: 'Referencia Factura Consumo Electrónica' },
+} as const;
+export type ModificationKind = keyof typeof MODIFICATIONS;
+
+/** The paper series of a contingency, and the e-CF that replaces each. */
+export const PAPER_TYPES: Partial<Record<string, SaleEcfType>> = {
+  B01: 'E31',
+  B02: 'E32',
+  B14: 'E44',
+  B15: 'E45',
+  B16: 'E46',
+};
 
 /** The names that DGII requires in print. */
 export const ECF_TYPE_NAMES: Record<EcfType, string> = {
@@ -35,8 +65,19 @@ export const MAX_SEQUENCE_NUMBER = 9_999_999_999;
 export const CONSUMER_INVOICE_LIMIT: Cents = 25_000_000;
 
 export const goesAsSummary = (type: EcfType, total: Cents): boolean => type === 'E32' && total < CONSUMER_INVOICE_LIMIT;
-/** A credit note repeats its invoice's buyer, if that had one. */
-export const needsBuyer = (type: EcfType, total: Cents): boolean => type !== 'E34' && !goesAsSummary(type, total);
+
+/** Whether a buyer is identified as the type demands. A note repeats its invoice's buyer, if that had one. */
+export function hasRequiredBuyer(
+  type: EcfType,
+  total: Cents,
+  buyer: { taxId: string | null; foreignId?: string | undefined } | null,
+): boolean {
+  if (type === 'E31' || type === 'E41' || type === 'E45') return Boolean(buyer?.taxId);
+  if (type === 'E44' || (type === 'E32' && !goesAsSummary(type, total)))
+    return Boolean(buyer?.taxId ?? buyer?.foreignId);
+  return type !== 'E46' || buyer !== null;
+}
+
 /** DGII grants E32 and E34 ranges without an expiry. */
 export const sequenceExpires = (type: EcfType): boolean => type !== 'E32' && type !== 'E34';
 

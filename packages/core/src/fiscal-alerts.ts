@@ -1,7 +1,7 @@
 import type { Business } from './api/business';
 import type { Sequence } from './api/fiscal';
 import { type Day, dayOf, daysBetween } from './calendar';
-import { type EcfType, numbersLeft, SALE_ECF_TYPES, sequenceState } from './ecf';
+import { ECF_TYPES, type EcfType, numbersLeft, sequenceState, TILL_ECF_TYPES } from './ecf';
 import { sumOf } from './money';
 import type { Refusal } from './refusals';
 
@@ -55,7 +55,9 @@ export function fiscalAlerts(
 ): FiscalAlert[] {
   if (business.certStatus !== 'authorized' || !business.certificateExpiresAt) return [{ code: 'not_enabled' }];
   const today = dayOf(now);
-  const alerts = SALE_ECF_TYPES.flatMap((type) => sequenceAlerts(sequences, type, today));
+  // A shop needs no range of a type that it never issues.
+  const inUse = new Set<EcfType>([...TILL_ECF_TYPES, ...sequences.map(({ ecfType }) => ecfType)]);
+  const alerts = ECF_TYPES.filter((type) => inUse.has(type)).flatMap((type) => sequenceAlerts(sequences, type, today));
   const expiresOn = dayOf(business.certificateExpiresAt);
   if (new Date(business.certificateExpiresAt) <= now) return [{ code: 'certificate_expired', expiresOn }, ...alerts];
   return daysBetween(today, expiresOn) <= WARNING_DAYS

@@ -6,6 +6,7 @@ export const ENTRY_KINDS = [
   'opening',
   'invoice',
   'credit_note',
+  'debit_note',
   'purchase',
   'supplier_note',
   'payment',

@@ -31,6 +31,11 @@ const GRANTS = {
   'invoices.compose': ['seller'],
   /** A cashier also needs the business's `cashierReturns`. */
   'creditNotes.issue': ['cashier', 'accountant'],
+  'debitNotes.issue': ['accountant'],
+  /** Give an E31 for an E32 that one may read. */
+  'ecf.upgrade': ['seller', 'cashier', 'accountant'],
+  /** See where every e-CF stands, send again, correct and reissue, and download the archive. */
+  'fiscal.follow': ['accountant'],
   /** Put cash into, or take it from, someone else's open shift, on record. */
   'drawers.use': ['seller', 'accountant'],
   'debts.collect': ['cashier', 'accountant'],

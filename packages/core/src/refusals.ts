@@ -1,9 +1,13 @@
 import { type FieldError, fieldErrorMessages } from './api/field-errors';
 import type { Day } from './calendar';
+import { type CertificationRefusals, certificationRefusals } from './certification/refusals';
 import type { EcfType } from './ecf';
+import { type ExpensesRefusals, expensesRefusals } from './expenses/refusals';
+import { type IssuingRefusals, issuingRefusals } from './issuing/refusals';
 import { type PaymentsRefusals, paymentsRefusals } from './payments/refusals';
 import type { Permission } from './permissions';
 import { type PurchasesRefusals, purchasesRefusals } from './purchases/refusals';
+import { type ReceivingRefusals, receivingRefusals } from './receiving/refusals';
 import type { Descriptions, NoFacts } from './refusal-types';
 import { type SpreadsheetsRefusals, spreadsheetsRefusals } from './spreadsheets/refusals';
 import { type StockRefusals, stockRefusals } from './stock/refusals';
@@ -11,7 +15,11 @@ import { type TaxpayersRefusals, taxpayersRefusals } from './taxpayers/refusals'
 
 /** Every reason for which the server says no, with the facts that explain it. Amounts are decimal strings. */
 export interface RefusalFacts
-  extends StockRefusals,
+  extends IssuingRefusals,
+    CertificationRefusals,
+    ReceivingRefusals,
+    ExpensesRefusals,
+    StockRefusals,
     PurchasesRefusals,
     PaymentsRefusals,
     SpreadsheetsRefusals,
@@ -66,6 +74,9 @@ export interface RefusalFacts
   invoice_rejected: NoFacts;
   invoice_unnumbered: NoFacts;
   invoice_not_found: NoFacts;
+  not_rejected: NoFacts;
+  verdict_pending: NoFacts;
+  not_upgradable: NoFacts;
   not_fiscal: NoFacts;
   too_many_emails: NoFacts;
   certificate_missing: NoFacts;
@@ -83,6 +94,10 @@ export type Refusal = { [Code in RefusalCode]: { code: Code } & RefusalFacts[Cod
 const onLine = (facts: { line: number }, text: string): string => `lines.${facts.line}: ${text}`;
 
 const DESCRIPTIONS: Descriptions<RefusalFacts> = {
+  ...issuingRefusals,
+  ...certificationRefusals,
+  ...receivingRefusals,
+  ...expensesRefusals,
   ...stockRefusals,
   ...purchasesRefusals,
   ...paymentsRefusals,
@@ -125,7 +140,7 @@ const DESCRIPTIONS: Descriptions<RefusalFacts> = {
   author_not_on_device: [403, 'authorId: no member with that id has signed in on this device'],
   total_too_large: [422, 'lines: the total exceeds 9999999999.99'],
   unknown_customer: [422, 'customerId: there is no such customer'],
-  buyer_required: [422, 'buyer: an E31, and an E32 from 250000.00, need a name and a valid RNC or cédula'],
+  buyer_required: [422, ({ ecfType }) => `buyer: this ${ecfType} needs the buyer's name and identification`],
   underpaid: [422, ({ missing }) => `payments: ${missing} is still to pay`],
   only_cash_may_overpay: [422, ({ excess }) => `payments: ${excess} over the total; only cash may overpay`],
   credit_needs_customer: [422, 'customerId: a sale on credit needs a customer'],
@@ -143,6 +158,9 @@ const DESCRIPTIONS: Descriptions<RefusalFacts> = {
   invoice_rejected: [422, 'invoiceId: DGII rejected the invoice, so no note can refer to it'],
   invoice_unnumbered: [422, 'invoiceId: the invoice is still waiting for its eNCF'],
   invoice_not_found: [404, 'number: no invoice has this number'],
+  not_rejected: [409, 'Only an e-CF that DGII has rejected can be reissued'],
+  verdict_pending: [409, 'DGII has not accepted the E32 yet'],
+  not_upgradable: [422, 'Only an E32 with no notes against it can be replaced by an E31'],
   not_fiscal: [404, 'The document has no e-CF'],
   certificate_missing: [422, 'Upload the digital certificate first'],
   certificate_expired: [422, ({ expiresOn }) => `The digital certificate expired on ${expiresOn}. Upload a new one`],

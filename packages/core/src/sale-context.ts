@@ -1,9 +1,13 @@
 import type { Business } from './api/business';
 import type { Customer } from './api/customers';
+import type { InvoiceBody } from './api/documents';
 import type { Product } from './api/products';
 import type { SourceFinder } from './conversion';
-import type { Cents, Hundredths } from './money';
+import { multiplyDivide } from './decimal';
+import { FIXED_TAXES, type SaleEcfType } from './ecf';
+import { type Cents, fromCents, type Hundredths, toCents } from './money';
 import type { Role } from './permissions';
+import { taxPercent } from './totals';
 
 export type SaleProduct = Pick<Product, 'id' | 'name' | 'kind' | 'unit' | 'price' | 'tax' | 'tracksStock' | 'active'>;
 export type SaleCustomer = Omit<Customer, 'phone' | 'email' | 'emailInvalid' | 'active'>;
@@ -30,4 +34,30 @@ export function priceFor(
   customer: Pick<Customer, 'agreedPrices'> | undefined,
 ): string {
   return customer?.agreedPrices.find((agreed) => agreed.productId === product.id)?.price ?? product.price;
+}
+
+export const ecfTypeFor = (
+  given: SaleEcfType | undefined,
+  customer: Pick<Customer, 'ecfType'> | undefined,
+): SaleEcfType => given ?? customer?.ecfType ?? 'E32';
+
+export function buyerOf({
+  taxId,
+  foreignId,
+  name,
+}: Pick<Customer, 'taxId' | 'foreignId' | 'name'>): InvoiceBody['buyer'] {
+  return foreignId && !taxId ? { taxId, foreignId, name } : { taxId, name };
+}
+
+/** What a product costs on a receipt of this type. One that carries no ITBIS takes it out of a shelf price. */
+export function priceOnReceipt(
+  product: Pick<Product, 'id' | 'price' | 'tax'>,
+  customer: Pick<Customer, 'agreedPrices'> | undefined,
+  ecfType: SaleEcfType,
+  { pricesIncludeTax }: Pick<Business, 'pricesIncludeTax'>,
+): string {
+  const price = priceFor(product, customer);
+  return pricesIncludeTax && FIXED_TAXES[ecfType]
+    ? fromCents(multiplyDivide(toCents(price), 100, 100 + taxPercent(product.tax)))
+    : price;
 }

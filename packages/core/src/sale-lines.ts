@@ -1,7 +1,7 @@
 import type { DocumentLine, InvoiceInput } from './api/documents';
 import { multiplyDivide } from './decimal';
 import { discountAllowance, spread } from './discounts';
-import { isSoldByMeasure } from './ecf';
+import { FIXED_TAXES, isSoldByMeasure, type SaleEcfType } from './ecf';
 import {
   type Cents,
   fromCents,
@@ -13,11 +13,14 @@ import {
   toHundredths,
 } from './money';
 import { can } from './permissions';
-import { type Refusal, Refused } from './refusals';
-import { priceFor, type SaleContext } from './sale-context';
+import { fieldRefusal, type Refusal, Refused } from './refusals';
+import { ecfTypeFor, priceOnReceipt, type SaleContext } from './sale-context';
 import { type LineTerms, lineAmounts, lineGross } from './totals';
 
-export type Cart = Pick<InvoiceInput, 'lines' | 'pricesIncludeTax' | 'discount' | 'legalTip' | 'roundChange'>;
+export type Cart = Pick<
+  InvoiceInput,
+  'ecfType' | 'lines' | 'pricesIncludeTax' | 'discount' | 'legalTip' | 'roundChange'
+>;
 
 interface ResolvedLine extends LineTerms, Pick<DocumentLine, 'productId' | 'description' | 'kind' | 'unit'> {
   /** The product's or the agreed price; for free text, the line's own. */
@@ -30,6 +33,7 @@ interface ResolvedLine extends LineTerms, Pick<DocumentLine, 'productId' | 'desc
 function resolveLine(
   given: InvoiceInput['lines'][number],
   index: number,
+  ecfType: SaleEcfType,
   context: SaleContext,
   objections: Refusal[],
 ): ResolvedLine {
@@ -43,10 +47,12 @@ function resolveLine(
     );
   }
   const source = context.sourceOf?.(given.source);
-  const listPrice = source?.unitPrice ?? (product && priceFor(product, context.customer));
+  const listPrice =
+    source?.unitPrice ?? (product && priceOnReceipt(product, context.customer, ecfType, context.business));
   const description = (composes ? given.description : undefined) ?? product?.name;
   const unitPrice = given.unitPrice ?? listPrice;
-  const tax = given.tax ?? source?.tax ?? product?.tax;
+  const tax = FIXED_TAXES[ecfType] ?? given.tax ?? source?.tax ?? product?.tax;
+  if (tax === '0' && ecfType !== 'E46') throw new Refused(fieldRefusal(`lines.${index}.tax`, 'exports_only'));
   if (!description || !unitPrice || !tax) throw new Refused({ code: 'unknown_product', line: index });
   const about = { line: index, description };
   if (given.productId && !product) objections.push({ code: 'unknown_product', line: index });
@@ -105,7 +111,11 @@ export function priceLines(
   if (usesOurPrices && pricesIncludeTax !== context.business.pricesIncludeTax) {
     objections.push({ code: 'price_mode_changed' });
   }
-  const resolved = input.lines.map((line, index) => resolveLine(line, index, context, objections));
+  const ecfType = ecfTypeFor(input.ecfType, context.customer);
+  if (!composes && ecfType !== 'E31' && ecfType !== 'E32')
+    throw new Refused({ code: 'forbidden', permission: 'invoices.compose' });
+  if (input.legalTip && ecfType === 'E46') throw new Refused(fieldRefusal('legalTip', 'invalid'));
+  const resolved = input.lines.map((line, index) => resolveLine(line, index, ecfType, context, objections));
   const lines = withTicketDiscount(resolved, toCents(input.discount ?? '0'));
   objections.push(...capObjections(lines, context));
   return lines.map((line) => {

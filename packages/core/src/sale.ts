@@ -2,10 +2,10 @@ import type { Customer } from './api/customers';
 import type { DocumentLine, InvoiceBody, InvoiceInput, Payment } from './api/documents';
 import { addDays, dayOf } from './calendar';
 import { amountsByTax, issuerOf } from './documents';
-import { needsBuyer } from './ecf';
+import { hasRequiredBuyer } from './ecf';
 import { type Cents, fromCents, MAX_CENTS, toCents } from './money';
 import { fieldRefusal, type Refusal, Refused } from './refusals';
-import type { SaleContext, SaleCustomer } from './sale-context';
+import { buyerOf, ecfTypeFor, type SaleContext, type SaleCustomer } from './sale-context';
 import { type Cart, priceLines, stockShortages } from './sale-lines';
 import { checkTaxId } from './tax-id';
 import { availableCredit, roundToPeso, settleTenders, tenderedBy } from './tenders';
@@ -62,7 +62,7 @@ export function unpaidBody(
     dueOn: null,
     issuer: issuerOf(business),
     customerId: customer?.id ?? null,
-    buyer: input.buyer ?? (customer ? { taxId: customer.taxId, name: customer.name } : null),
+    buyer: input.buyer ?? (customer ? buyerOf(customer) : null),
     sellerName,
     shiftId: null,
     pricesIncludeTax: priced.pricesIncludeTax,
@@ -83,9 +83,9 @@ export function assessSale(input: InvoiceInput, context: SaleContext): AssessedS
   const { customer } = context;
   const priced = priceSale(input, context);
   const { total, objections } = priced;
-  const unpaid = unpaidBody(input, priced, context);
+  const unpaid = unpaidBody({ ...input, ecfType: ecfTypeFor(input.ecfType, customer) }, priced, context);
   if (input.customerId && !customer) objections.push({ code: 'unknown_customer' });
-  objections.push(...buyerObjections(input, unpaid.buyer, total, customer));
+  objections.push(...buyerObjections(unpaid, unpaid.buyer, total, customer));
 
   const { payments, change: exactChange, credit } = settle(input, total);
   const change = input.roundChange ? roundToPeso(exactChange) : exactChange;
@@ -112,7 +112,8 @@ export function buyerObjections(
   total: Cents,
   customer: SaleCustomer | undefined,
 ): Refusal[] {
-  if (!buyer?.taxId) return needsBuyer(ecfType, total) ? [{ code: 'buyer_required', ecfType }] : [];
+  if (!hasRequiredBuyer(ecfType, total, buyer)) return [{ code: 'buyer_required', ecfType }];
+  if (!buyer?.taxId) return [];
   const confirmed = customer?.taxIdConfirmed && customer.taxId === buyer.taxId;
   const { problem } = checkTaxId(buyer.taxId);
   return problem && !confirmed ? [fieldRefusal('buyer.taxId', problem)] : [];

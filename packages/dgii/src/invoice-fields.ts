@@ -2,8 +2,8 @@ import {
   amountsByTax,
   type Day,
   type DocumentLine,
-  dayOf,
   type EcfBody,
+  fiscalDayOf,
   formatDay,
   formatFiscalTime,
   fromCents,
@@ -11,9 +11,9 @@ import {
   type ItemKind,
   LEGAL_TIP_PERCENT,
   lineValue,
+  MODIFICATIONS,
   PAYMENT_METHODS,
   type PaymentMethod,
-  sequenceExpires,
   sumOf,
   type Tax,
   tenderedBy,
@@ -32,16 +32,19 @@ const TAX_CODES: Record<Tax, string> = { '18': '1', '16': '2', '0': '3', exempt:
 const KIND_CODES: Record<ItemKind, string> = { goods: '1', service: '2' };
 const PAYMENT_CODES: Record<PaymentMethod, string> = { cash: '1', transfer: '2', card: '3', credit: '4' };
 const TERMS_CODES = { paid: '1', credit: '2', free: '3' };
-const MODIFICATION_CODES = { annuls: '1', correctsAmounts: '3' };
+const WITHHOLDING_AGENT = '1';
 const LEGAL_TIP_CODE = '001';
 const INCOME_FROM_OPERATIONS = '01';
 /** The schemas require a buyer element even on an anonymous sale, and DGII refuses an empty one. */
 const ANONYMOUS_BUYER = 'CONSUMIDOR FINAL';
 
 const fiscalDate = (day: Day): string => formatDay(day, '-');
-export const issueDate = (body: InvoiceBody): string => fiscalDate(dayOf(body.issuedAt));
+export const issueDate = (body: EcfBody): string => fiscalDate(fiscalDayOf(body));
 
-function paymentFields({ payments, dueOn, total }: InvoiceBody): Fields {
+function paymentFields(body: EcfBody): Fields {
+  const { payments, total } = body;
+  // A replacement may be issued after the sale fell due, and DGII refuses a due date before the issue.
+  const dueOn = body.dueOn && body.dueOn < fiscalDayOf(body) ? fiscalDayOf(body) : body.dueOn;
   const netOfChange = payments.map(({ method, amount }) => ({ method, amount: toCents(amount) }));
   return {
     TipoPago: TERMS_CODES[dueOn ? 'credit' : toCents(total) === 0 ? 'free' : 'paid'],
@@ -91,6 +94,12 @@ function itemFields(line: DocumentLine, index: number, { pricesIncludeTax, tip }
   return {
     NumeroLinea: String(index + 1),
     IndicadorFacturacion: TAX_CODES[line.tax],
+    ...(line.withheld && {
+      IndicadorAgenteRetencionoPercepcion: WITHHOLDING_AGENT,
+      MontoITBISRetenido: line.withheld.itbis,
+      // Income tax is withheld only on services.
+      MontoISRRetenido: line.kind === 'service' ? line.withheld.isr : null,
+    }),
     NombreItem: line.description,
     IndicadorBienoServicio: KIND_CODES[line.kind],
     CantidadItem: line.qty,
@@ -103,17 +112,23 @@ function itemFields(line: DocumentLine, index: number, { pricesIncludeTax, tip }
   };
 }
 
-/** A credit note names its invoice, and has no table of payments. */
-function referenceFields({ modifies }: EcfBody): Fields {
-  if (!modifies) return {};
+function referenceFields({ reference, modifies }: EcfBody): Fields {
+  if (!reference) return {};
   return {
-    IndicadorNotaCredito: modifies.late ? '1' : '0',
-    FormaDePago: [],
-    NCFModificado: modifies.encf,
-    FechaNCFModificado: fiscalDate(modifies.issuedOn),
-    CodigoModificacion: MODIFICATION_CODES[modifies.annuls ? 'annuls' : 'correctsAmounts'],
-    RazonModificacion: modifies.reason,
+    IndicadorNotaCredito: modifies?.late ? '1' : '0',
+    NCFModificado: reference.ncf,
+    FechaNCFModificado: fiscalDate(reference.issuedOn),
+    CodigoModificacion: MODIFICATIONS[reference.kind].code,
+    RazonModificacion: reference.reason,
   };
+}
+
+function withholdingFields({ lines }: InvoiceBody): Fields {
+  const withheld = lines.flatMap((line) => line.withheld ?? []);
+  const sum = (tax: 'itbis' | 'isr'): string => fromCents(sumOf(withheld, (amounts) => toCents(amounts[tax])));
+  if (withheld.length === 0) return {};
+  const hasServices = lines.some(({ kind }) => kind === 'service');
+  return { TotalITBISRetenido: sum('itbis'), TotalISRRetencion: hasServices ? sum('isr') : null };
 }
 
 /** What an invoice and its summary have in common. */
@@ -131,6 +146,7 @@ export function headerFields(body: InvoiceBody, encf: string): Fields {
     TelefonoEmisor: issuer.phone,
     FechaEmision: issueDate(body),
     RNCComprador: buyer?.taxId ?? null,
+    IdentificadorExtranjero: buyer?.foreignId ?? null,
     RazonSocialComprador: buyer?.name ?? ANONYMOUS_BUYER,
     ...paymentFields(body),
     ...totalFields(body),
@@ -138,12 +154,13 @@ export function headerFields(body: InvoiceBody, encf: string): Fields {
   };
 }
 
+/** Everything that the document can say. Its type's layout takes what that type admits. */
 export function invoiceFields(body: EcfBody, { encf, sequenceExpiresOn, signedAt }: Numbering): Fields {
   return {
     ...headerFields(body, encf),
     ...referenceFields(body),
-    FechaVencimientoSecuencia:
-      sequenceExpiresOn && sequenceExpires(body.ecfType) ? fiscalDate(sequenceExpiresOn) : null,
+    ...withholdingFields(body),
+    FechaVencimientoSecuencia: sequenceExpiresOn && fiscalDate(sequenceExpiresOn),
     Item: body.lines.map((line, index) => itemFields(line, index, body)),
     FechaHoraFirma: formatFiscalTime(signedAt),
   };

@@ -18,7 +18,7 @@ export function qrUrl(
   }
   return serviceUrl(hosts.ecf, environment, 'consultatimbre', {
     rncemisor: body.issuer.rnc,
-    rnccomprador: body.buyer?.taxId ?? null,
+    rnccomprador: body.ecfType === 'E43' || body.ecfType === 'E47' ? null : (body.buyer?.taxId ?? null),
     encf,
     fechaemision: issueDate(body),
     montototal: body.total,

@@ -1,6 +1,6 @@
-import { type EcfBody, goesAsSummary, type InvoiceBody, needsBuyer, sequenceExpires, toCents } from '@pos/core';
+import { type EcfBody, goesAsSummary, hasRequiredBuyer, type InvoiceBody, sequenceExpires, toCents } from '@pos/core';
 import { headerFields, invoiceFields, type Numbering } from './invoice-fields';
-import { ECF_LAYOUT, RFCE_LAYOUT } from './layouts';
+import { ECF_LAYOUTS, RFCE_LAYOUT } from './layouts';
 import { envelop, type Signer, signatureOf } from './signature';
 import { addDgiiEscapes, type Fields, type Layout, writeCanonicalXml } from './xml';
 
@@ -28,11 +28,12 @@ export async function signInvoice(body: EcfBody, numbering: Numbering, signer: S
   if (sequenceExpires(ecfType) && !numbering.sequenceExpiresOn) {
     throw new RangeError(`${encf} needs the expiry of its range`);
   }
-  if (needsBuyer(ecfType, toCents(body.total)) && !body.buyer?.taxId) {
+  if (!hasRequiredBuyer(ecfType, toCents(body.total), body.buyer)) {
     throw new RangeError(`${encf} needs the buyer's RNC or cédula`);
   }
-  if (ecfType === 'E34' && !body.modifies?.encf) throw new RangeError(`${encf} needs the eNCF of its invoice`);
-  return signDocument(ECF_LAYOUT, invoiceFields(body, numbering), signer);
+  if ((ecfType === 'E33' || ecfType === 'E34') && !body.reference?.ncf)
+    throw new RangeError(`${encf} needs the eNCF of its invoice`);
+  return signDocument(ECF_LAYOUTS[ecfType], invoiceFields(body, numbering), signer);
 }
 
 /** The RFCE, which DGII takes in place of a small consumer invoice. The security code is that invoice's. */

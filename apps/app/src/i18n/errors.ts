@@ -1,8 +1,12 @@
 import { formatDateTime, formatDay, formatMoney as money, type Refusal, type RefusalFacts, Refused } from '@pos/core';
 import { StoreFailed, Unreachable } from '@pos/sync';
 import { fieldErrorText } from './field-errors';
+import { certificationRefusalText } from './refusals/certification';
+import { expensesRefusalText } from './refusals/expenses';
+import { issuingRefusalText } from './refusals/issuing';
 import { paymentsRefusalText } from './refusals/payments';
 import { purchasesRefusalText } from './refusals/purchases';
+import { receivingRefusalText } from './refusals/receiving';
 import { spreadsheetsRefusalText } from './refusals/spreadsheets';
 import { stockRefusalText } from './refusals/stock';
 import { taxpayersRefusalText } from './refusals/taxpayers';
@@ -16,6 +20,10 @@ const fieldErrors = ({ errors }: RefusalFacts['invalid_input']): string =>
 
 const wording: Catalogue<Wording> = {
   es: {
+    ...issuingRefusalText.es,
+    ...certificationRefusalText.es,
+    ...receivingRefusalText.es,
+    ...expensesRefusalText.es,
     ...stockRefusalText.es,
     ...purchasesRefusalText.es,
     ...paymentsRefusalText.es,
@@ -83,6 +91,9 @@ const wording: Catalogue<Wording> = {
     invoice_rejected: 'La DGII rechazó esta factura, así que no admite notas de crédito.',
     invoice_unnumbered: 'Esta factura aún espera su eNCF. Haga la nota cuando lo tenga.',
     invoice_not_found: 'No hay una factura con ese número. Escríbalo como aparece en el recibo.',
+    not_rejected: 'Solo se reemite un comprobante que la DGII haya rechazado.',
+    verdict_pending: 'La DGII aún no ha aceptado esta factura de consumo. Inténtelo cuando la acepte.',
+    not_upgradable: 'Solo se cambia por crédito fiscal una factura de consumo sin notas de crédito ni de débito.',
     not_fiscal: 'Este documento no tiene e-CF.',
     certificate_missing: 'Primero suba el certificado digital.',
     certificate_expired: ({ expiresOn }) =>
@@ -96,6 +107,10 @@ const wording: Catalogue<Wording> = {
     dgii_unreachable: ({ reason }) => `No se pudo conectar con la DGII: «${reason}». Inténtelo más tarde.`,
   },
   en: {
+    ...issuingRefusalText.en,
+    ...certificationRefusalText.en,
+    ...receivingRefusalText.en,
+    ...expensesRefusalText.en,
     ...stockRefusalText.en,
     ...purchasesRefusalText.en,
     ...paymentsRefusalText.en,
@@ -161,6 +176,9 @@ const wording: Catalogue<Wording> = {
     invoice_rejected: 'DGII rejected this invoice, so it takes no credit notes.',
     invoice_unnumbered: 'This invoice is still waiting for its eNCF. Make the note once it has one.',
     invoice_not_found: 'No invoice has that number. Type it as it is on the receipt.',
+    not_rejected: 'Only a receipt that DGII has rejected can be reissued.',
+    verdict_pending: 'DGII has not accepted this consumer invoice yet. Try once it has.',
+    not_upgradable: 'Only a consumer invoice with no credit or debit notes can become a tax-credit invoice.',
     not_fiscal: 'This document has no e-CF.',
     certificate_missing: 'Upload the digital certificate first.',
     certificate_expired: ({ expiresOn }) =>

@@ -1,7 +1,11 @@
 import type { FieldErrorCode } from '@pos/core';
 import { currentLanguage, type Language } from './language';
+import { certificationFieldText } from './refusals/certification';
+import { expensesFieldText } from './refusals/expenses';
+import { issuingFieldText } from './refusals/issuing';
 import { paymentsFieldText } from './refusals/payments';
 import { purchasesFieldText } from './refusals/purchases';
+import { receivingFieldText } from './refusals/receiving';
 import { spreadsheetsFieldText } from './refusals/spreadsheets';
 import { stockFieldText } from './refusals/stock';
 import { taxpayersFieldText } from './refusals/taxpayers';
@@ -9,6 +13,10 @@ import { defineText } from './text';
 
 const fieldErrors = defineText<Record<FieldErrorCode, string>>({
   es: {
+    ...issuingFieldText.es,
+    ...certificationFieldText.es,
+    ...receivingFieldText.es,
+    ...expensesFieldText.es,
     ...stockFieldText.es,
     ...purchasesFieldText.es,
     ...paymentsFieldText.es,
@@ -43,6 +51,10 @@ const fieldErrors = defineText<Record<FieldErrorCode, string>>({
     tax_id_placeholder: 'Ese número es de relleno. Escriba el RNC o la cédula real.',
     rnc_locked: 'El RNC no se puede cambiar con el negocio ya autorizado.',
     exports_only: 'El 0 % es solo para exportaciones. Elija «Exento».',
+    one_id_only: 'Escriba el RNC o cédula, o el documento extranjero, no los dos.',
+    paper_ncf_format: 'Debe ser B01, B02, B14, B15 o B16 y ocho dígitos.',
+    paper_type: 'No es el tipo que reemplaza a ese comprobante de papel.',
+    paper_date: 'Debe estar entre el día de la autorización y hoy.',
     service_has_no_stock: 'Un servicio no lleva inventario.',
     range_reversed: 'No puede ser menor que el próximo número.',
     range_overlaps: 'Se cruza con otra secuencia de este tipo.',
@@ -55,6 +67,10 @@ const fieldErrors = defineText<Record<FieldErrorCode, string>>({
     certificate_not_yet_valid: 'El certificado todavía no está vigente.',
   },
   en: {
+    ...issuingFieldText.en,
+    ...certificationFieldText.en,
+    ...receivingFieldText.en,
+    ...expensesFieldText.en,
     ...stockFieldText.en,
     ...purchasesFieldText.en,
     ...paymentsFieldText.en,
@@ -89,6 +105,10 @@ const fieldErrors = defineText<Record<FieldErrorCode, string>>({
     tax_id_placeholder: 'That number is a placeholder. Enter the real RNC or cédula.',
     rnc_locked: 'The RNC cannot change once the business is authorized.',
     exports_only: '0 % is for exports only. Choose “Exempt”.',
+    one_id_only: 'Give the RNC or cédula, or the foreign id, not both.',
+    paper_ncf_format: 'It must be B01, B02, B14, B15 or B16 and eight digits.',
+    paper_type: 'It is not the type that replaces that paper receipt.',
+    paper_date: 'It must be from the day of the authorisation to today.',
     service_has_no_stock: 'A service has no stock.',
     range_reversed: 'It cannot be below the next number.',
     range_overlaps: 'It overlaps another range of this type.',

@@ -1,6 +1,7 @@
 import type { Handlers } from '../requests/handlers';
 import { checkPin, setPin } from './accounts';
 import { getBusiness, saveBusiness } from './business';
+import { certificationHandlers } from './certification';
 import { addCustomer, listCustomers, saveCustomer } from './customers';
 import {
   approveDiscount,
@@ -10,18 +11,24 @@ import {
   getDocumentPdf,
   getDocumentXml,
   issueCreditNote,
+  issueDebitNote,
   issueInvoice,
   listApprovers,
   listDocuments,
   proposeDocument,
+  reissueDocument,
   saveDocument,
+  upgradeInvoice,
   voidDocument,
 } from './documents';
+import { expensesHandlers } from './expenses';
 import { getCertificate, listSequences, recordAuthorization, saveCertificate, saveSequence } from './fiscal';
+import { issuingHandlers } from './issuing';
 import { emailDocument, listEmails } from './mail';
 import { paymentsHandlers } from './payments';
 import { listProducts, saveCategory, saveProduct } from './products';
 import { purchasesHandlers } from './purchases';
+import { receivingHandlers } from './receiving';
 import { getSalesReport } from './reports';
 import { listReviewFlags, resolveFlag } from './review';
 import { closeShift, getShift, listDrawers, listShiftEvents, listShifts, openShift, recordShiftEvent } from './shifts';
@@ -33,6 +40,10 @@ import { taxpayersHandlers } from './taxpayers';
 /** The handler of each command and query that `core` declares. A missing one is a type error. */
 export const handlers: Handlers = {
   commands: {
+    ...issuingHandlers.commands,
+    ...certificationHandlers.commands,
+    ...receivingHandlers.commands,
+    ...expensesHandlers.commands,
     ...stockHandlers.commands,
     ...purchasesHandlers.commands,
     ...paymentsHandlers.commands,
@@ -54,6 +65,9 @@ export const handlers: Handlers = {
     deleteDocument,
     voidDocument,
     issueCreditNote,
+    issueDebitNote,
+    reissueDocument,
+    upgradeInvoice,
     recordShiftEvent,
     checkPin,
     approveDiscount,
@@ -61,6 +75,10 @@ export const handlers: Handlers = {
     emailDocument,
   },
   queries: {
+    ...issuingHandlers.queries,
+    ...certificationHandlers.queries,
+    ...receivingHandlers.queries,
+    ...expensesHandlers.queries,
     ...stockHandlers.queries,
     ...purchasesHandlers.queries,
     ...paymentsHandlers.queries,

@@ -6,8 +6,12 @@ import { afterAll, describe, expect, test } from 'vitest';
 import { lockBusiness } from '../db/business-lock';
 import { postEntries, settle } from '../features/ledger';
 import { createTestShop, freeTextSale, PIN, startTestServer } from '../testing';
+import * as certification from '../testing/access/certification';
+import * as expenses from '../testing/access/expenses';
+import * as issuing from '../testing/access/issuing';
 import * as payments from '../testing/access/payments';
 import * as purchases from '../testing/access/purchases';
+import * as receiving from '../testing/access/receiving';
 import { ADMIN, ALL, NOBODY, OFFICE, SELLING, TILL } from '../testing/access/roles';
 import * as spreadsheets from '../testing/access/spreadsheets';
 import * as stock from '../testing/access/stock';
@@ -15,7 +19,7 @@ import * as taxpayers from '../testing/access/taxpayers';
 import { enterBusiness } from './actor';
 
 // The rules here are written out by hand, apart from the permission table, so that a change to either shows.
-const AREAS = [stock, purchases, payments, spreadsheets, taxpayers];
+const AREAS = [stock, purchases, payments, spreadsheets, taxpayers, issuing, certification, receiving, expenses];
 const ofAreas = (part) => Object.assign({}, ...AREAS.map((area) => area[part]));
 
 const OPEN_ROUTES = [
@@ -65,6 +69,9 @@ const BUSINESS_ROUTES = {
   'POST documents/:id/void': 'admin seller',
   'GET document-proposal': 'admin seller',
   'PUT credit-notes/:id': 'admin cashier accountant',
+  'PUT debit-notes/:id': OFFICE,
+  'POST documents/:id/reissue': OFFICE,
+  'POST documents/:id/upgrade': ALL,
   'GET invoice-lookup': 'admin cashier accountant',
   'GET documents/:id/xml': ALL,
   'GET documents/:id/pdf': ALL,

@@ -1,5 +1,9 @@
+import { certificationCommands } from '../certification/endpoints';
+import { expensesCommands } from '../expenses/endpoints';
+import { issuingCommands } from '../issuing/endpoints';
 import { paymentsCommands } from '../payments/endpoints';
 import { purchasesCommands } from '../purchases/endpoints';
+import { receivingCommands } from '../receiving/endpoints';
 import { spreadsheetsCommands } from '../spreadsheets/endpoints';
 import { stockCommands } from '../stock/endpoints';
 import { taxpayersCommands } from '../taxpayers/endpoints';
@@ -8,17 +12,23 @@ import { business, businessInput } from './business';
 import { composedInput, revisionInput } from './composing';
 import { creditNoteInput } from './credit-notes';
 import { customer, customerInput, quickCustomerInput } from './customers';
+import { debitNoteInput } from './debit-notes';
 import { discountApprovalInput, document, invoiceInput } from './documents';
 import { email, emailInput } from './emails';
 import type { BusinessEndpoint, Command } from './endpoint';
 import { nothing } from './fields';
 import { certificate, certificateInput, sequence, sequenceInput } from './fiscal';
 import { category, categoryInput, product, productInput } from './products';
+import { reissueInput, upgradeInput } from './reissues';
 import { resolveFlagInput } from './review';
 import { closeShiftInput, openShiftInput, shift, shiftEvent, shiftEventInput } from './shifts';
 import { pushInput, pushOutput } from './sync';
 
 export const commands = {
+  ...issuingCommands,
+  ...certificationCommands,
+  ...receivingCommands,
+  ...expensesCommands,
   ...stockCommands,
   ...purchasesCommands,
   ...paymentsCommands,
@@ -162,6 +172,31 @@ export const commands = {
     input: creditNoteInput,
     output: document,
     createsOnce: true,
+  },
+  issueDebitNote: {
+    method: 'PUT',
+    path: 'debit-notes/:id',
+    permission: 'debitNotes.issue',
+    summary: 'Add charges to an invoice, with an E33 if that was fiscal',
+    input: debitNoteInput,
+    output: document,
+    createsOnce: true,
+  },
+  reissueDocument: {
+    method: 'POST',
+    path: 'documents/:id/reissue',
+    permission: 'fiscal.follow',
+    summary: 'Give a corrected e-CF to a document that DGII rejected',
+    input: reissueInput,
+    output: document,
+  },
+  upgradeInvoice: {
+    method: 'POST',
+    path: 'documents/:id/upgrade',
+    permission: 'ecf.upgrade',
+    summary: 'Give an E31 in place of an accepted E32',
+    input: upgradeInput,
+    output: document,
   },
   recordShiftEvent: {
     method: 'PUT',

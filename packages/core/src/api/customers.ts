@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { SALE_ECF_TYPES } from '../ecf';
 import { formatTaxId } from '../tax-id';
 import { searchKey } from '../text';
 import * as field from './fields';
@@ -23,6 +24,10 @@ export const customerInput = z
     ...contact,
     /** Set, by someone who may, for a real id that fails the check digit. */
     taxIdConfirmed: z.boolean().default(false),
+    /** For a customer with no RNC or cédula: a passport or foreign tax id. */
+    foreignId: field.optional(field.text(20)),
+    /** What their invoices are unless another type is chosen; null for E32. */
+    ecfType: z.enum(SALE_ECF_TYPES).nullable().default(null),
     /** Null means unlimited. */
     creditLimit: field.optional(field.amount),
     agreedPrices: z
@@ -43,6 +48,8 @@ export const customer = z.object({
   name: z.string(),
   taxId: z.string().nullable(),
   taxIdConfirmed: z.boolean(),
+  foreignId: z.string().nullable(),
+  ecfType: z.enum(SALE_ECF_TYPES).nullable(),
   taxIdConfirmation: taxIdConfirmation.nullable(),
   phone: z.string().nullable(),
   email: z.string().nullable(),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { DOCUMENT_STATUSES, DOCUMENT_TYPES } from '../document-types';
-import { FISCAL_STATUSES, ITEM_KINDS, MAX_ECF_LINES, SALE_ECF_TYPES, UNIT_KEYS } from '../ecf';
+import { ECF_TYPES, FISCAL_STATUSES, ITEM_KINDS, MAX_ECF_LINES, SALE_ECF_TYPES, UNIT_KEYS } from '../ecf';
 import { PAYMENT_METHODS } from '../tenders';
 import { TAXES } from '../totals';
 import { issuer } from './business';
@@ -26,24 +26,30 @@ const lineInput = z
     source: lineLink.optional(),
   })
   .superRefine((line, context) => {
-    if (line.tax === '0') context.addIssue({ code: 'custom', path: ['tax'], message: 'exports_only' });
     if (line.productId) return;
     for (const name of ['description', 'unitPrice', 'tax'] as const) {
       if (line[name] === undefined) context.addIssue({ code: 'custom', path: [name], message: 'required' });
     }
   });
 
+export const buyerInput = z
+  .strictObject({
+    taxId: field.optional(field.taxId),
+    /** A passport or foreign tax id, in place of an RNC or cédula. */
+    foreignId: field.text(20).optional(),
+    name: field.text(150),
+  })
+  .refine(({ taxId, foreignId }) => !(taxId && foreignId), { path: ['foreignId'], error: 'one_id_only' });
+
 export const invoiceInput = z.strictObject({
   id: field.id,
-  ecfType: z.enum(SALE_ECF_TYPES).default('E32'),
+  /** Defaults to the customer's usual type, or E32. The lines of an E44 are exempt, and those of an E46 at 0 %. */
+  ecfType: z.enum(SALE_ECF_TYPES).optional(),
   /** Defaults to the author's own open shift when cash is taken or the author sells only at the till. */
   shiftId: field.optional(field.id),
   customerId: field.optional(field.id),
   /** The buyer as printed. Defaults to the customer's record. */
-  buyer: z
-    .strictObject({ taxId: field.optional(field.taxId), name: field.text(150) })
-    .nullable()
-    .default(null),
+  buyer: buyerInput.nullable().default(null),
   pricesIncludeTax: z.boolean().optional(),
   /** For a sale on credit; by default in 30 days. */
   dueOn: field.optional(field.day),
@@ -58,6 +64,17 @@ export const invoiceInput = z.strictObject({
   note: field.text(500).optional(),
   /** Of the stored draft, quote or order that this replaces. It is refused if someone has changed that since. */
   revision: z.int32().positive().optional(),
+  /** The paper receipt, handed over in a declared contingency, that this invoice records and replaces. */
+  paper: z
+    .strictObject({
+      ncf: z
+        .string()
+        .trim()
+        .toUpperCase()
+        .regex(/^B(01|02|14|15|16)\d{8}$/, 'paper_ncf_format'),
+      issuedOn: field.day,
+    })
+    .optional(),
   lines: z.array(lineInput).min(1).max(MAX_ECF_LINES),
   /** Each amount is what was handed over, so cash may exceed the total. */
   payments: z
@@ -85,6 +102,8 @@ export const documentLine = z.object({
   subtotal: z.string(),
   taxAmount: z.string(),
   total: z.string(),
+  /** On an E41 or E47: what the business keeps back from its supplier. It does not lower the total. */
+  withheld: z.object({ itbis: z.string(), isr: z.string() }).optional(),
 });
 export type DocumentLine = z.output<typeof documentLine>;
 
@@ -102,12 +121,12 @@ export type Payment = z.output<typeof payment>;
 const invoiceBody = z.object({
   id: z.string(),
   /** On a quote, order or delivery note, the type that its invoice will have. */
-  ecfType: z.enum([...SALE_ECF_TYPES, 'E34']),
+  ecfType: z.enum(ECF_TYPES),
   issuedAt: z.string(),
   dueOn: z.string().nullable(),
   issuer,
   customerId: z.string().nullable(),
-  buyer: z.object({ taxId: z.string().nullable(), name: z.string() }).nullable(),
+  buyer: z.object({ taxId: z.string().nullable(), foreignId: z.string().optional(), name: z.string() }).nullable(),
   sellerName: z.string(),
   shiftId: z.string().nullable(),
   pricesIncludeTax: z.boolean(),
@@ -129,17 +148,22 @@ export type InvoiceBody = z.output<typeof invoiceBody>;
 export const dgiiMessage = z.object({ code: z.string().nullable(), text: z.string() });
 export type DgiiMessage = z.output<typeof dgiiMessage>;
 
-/** What a credit note says of its invoice. The last three amounts add up to the note's total. */
+/** The receipt that an e-CF modifies or replaces. */
+const reference = z.object({
+  kind: z.enum(['annuls', 'amounts', 'paper', 'consumer']),
+  /** Null when that one is non-fiscal. */
+  ncf: z.string().nullable(),
+  issuedOn: z.string(),
+  reason: z.string().nullable(),
+});
+export type Reference = z.output<typeof reference>;
+
+/** What a credit note does to its invoice. The last three amounts add up to the note's total. */
 const modification = z.object({
   invoiceId: z.string(),
   number: z.number(),
-  encf: z.string().nullable(),
-  issuedOn: z.string(),
-  /** It takes back the whole invoice by itself. */
-  annuls: z.boolean(),
   /** Issued after 30 days, so it returns no ITBIS. */
   late: z.boolean(),
-  reason: z.string().nullable(),
   restocked: z.boolean(),
   debtLowered: z.string(),
   refunded: z.string(),
@@ -159,6 +183,9 @@ export const document = invoiceBody.extend({
   /** The documents that its lines carry on. */
   sources: z.array(z.object({ id: z.string(), type: z.enum(DOCUMENT_TYPES), number: z.number() })),
   modifies: modification.nullable(),
+  reference: reference.nullable(),
+  /** The e-CF's date of issue, where it replaces a receipt of an earlier day. The sale still counts at `issuedAt`. */
+  ecfIssuedOn: z.string().nullable(),
   voided: z.object({ byName: z.string(), at: z.string() }).nullable(),
   lines: z.array(
     documentLine.extend({
@@ -192,7 +219,7 @@ export const document = invoiceBody.extend({
 export type Document = z.output<typeof document>;
 export type StoredLine = Document['lines'][number];
 /** What an e-CF is made from. */
-export type EcfBody = InvoiceBody & { modifies?: Modification | null };
+export type EcfBody = InvoiceBody & Partial<Pick<Document, 'modifies' | 'reference' | 'ecfIssuedOn'>>;
 
 export const documentSummary = document.pick({
   id: true,

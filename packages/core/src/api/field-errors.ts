@@ -1,12 +1,20 @@
 import { z } from 'zod';
+import { certificationFieldErrors } from '../certification/refusals';
+import { expensesFieldErrors } from '../expenses/refusals';
+import { issuingFieldErrors } from '../issuing/refusals';
 import { paymentsFieldErrors } from '../payments/refusals';
 import { purchasesFieldErrors } from '../purchases/refusals';
+import { receivingFieldErrors } from '../receiving/refusals';
 import { spreadsheetsFieldErrors } from '../spreadsheets/refusals';
 import { stockFieldErrors } from '../stock/refusals';
 import { taxpayersFieldErrors } from '../taxpayers/refusals';
 
 /** What can be wrong with one field. Schemas use the code as their message, and the app words it. */
 export const fieldErrorMessages = {
+  ...issuingFieldErrors,
+  ...certificationFieldErrors,
+  ...receivingFieldErrors,
+  ...expensesFieldErrors,
   ...stockFieldErrors,
   ...purchasesFieldErrors,
   ...paymentsFieldErrors,
@@ -41,6 +49,10 @@ export const fieldErrorMessages = {
   tax_id_placeholder: 'is a placeholder, not a real RNC or cédula',
   rnc_locked: 'cannot change once the business is authorized',
   exports_only: 'is 0 %, which exists only on exports; use "exempt"',
+  one_id_only: 'cannot be given with an RNC or cédula',
+  paper_ncf_format: 'must be B01, B02, B14, B15 or B16 and eight digits',
+  paper_type: 'is not of the type that replaces this paper receipt',
+  paper_date: 'must be from the day of the authorisation to today',
   service_has_no_stock: 'cannot be on for a service',
   range_reversed: 'is below the next number',
   range_overlaps: 'overlaps another range of this type',

@@ -1,6 +1,10 @@
 import { z } from 'zod';
+import { certificationQueries } from '../certification/endpoints';
+import { expensesQueries } from '../expenses/endpoints';
+import { issuingQueries } from '../issuing/endpoints';
 import { paymentsQueries } from '../payments/endpoints';
 import { purchasesQueries } from '../purchases/endpoints';
+import { receivingQueries } from '../receiving/endpoints';
 import { spreadsheetsQueries } from '../spreadsheets/endpoints';
 import { stockQueries } from '../stock/endpoints';
 import { taxpayersQueries } from '../taxpayers/endpoints';
@@ -21,6 +25,10 @@ import { drawer, shift, shiftEvent } from './shifts';
 import { pullInput, pullOutput } from './sync';
 
 export const queries = {
+  ...issuingQueries,
+  ...certificationQueries,
+  ...receivingQueries,
+  ...expensesQueries,
   ...stockQueries,
   ...purchasesQueries,
   ...paymentsQueries,

@@ -1,4 +1,4 @@
-import { commands, dayOf, formatDay, pickSequence, SALE_ECF_TYPES } from '@pos/core';
+import { commands, dayOf, formatDay, pickSequence, TILL_ECF_TYPES } from '@pos/core';
 import { useBusiness, useCall, useShop, useShopState, useTask } from '@/data';
 import { useText } from '@/i18n';
 import { settingsText } from '@/i18n/settings';
@@ -10,7 +10,7 @@ function AuthorizationSection() {
   const t = useText(settingsText);
   const [{ certStatus, authorizedAt }, call, task, shop] = [useBusiness(), useCall(), useTask(), useShop()];
   const sequences = useShopState((snapshot) => snapshot.sequences).values();
-  const missing = SALE_ECF_TYPES.filter((type) => 'blocked' in pickSequence(sequences, type, dayOf(shop.now())));
+  const missing = TILL_ECF_TYPES.filter((type) => 'blocked' in pickSequence(sequences, type, dayOf(shop.now())));
   async function authorize(): Promise<void> {
     if (await confirm({ title: t.authorize, message: t.authorizeQuestion, confirmLabel: t.authorize })) {
       await task.run(() => call(commands.recordAuthorization, {}));

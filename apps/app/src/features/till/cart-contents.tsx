@@ -1,4 +1,4 @@
-import { formatMoney, formatTaxId, SALE_ECF_TYPES } from '@pos/core';
+import { formatMoney, formatTaxId, TILL_ECF_TYPES } from '@pos/core';
 import { useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useBusiness } from '@/data';
@@ -48,7 +48,7 @@ export function CartContents({ bill, onAction }: { bill: Bill; onAction(action: 
   const shown = useRef(0);
   const { customer, lines } = bill;
   const isEmpty = lines.length === 0;
-  const types = [...SALE_ECF_TYPES].reverse().map((value) => ({ value, label: `${terms.ecfTypes[value]} ${value}` }));
+  const types = [...TILL_ECF_TYPES].reverse().map((value) => ({ value, label: `${terms.ecfTypes[value]} ${value}` }));
   const isWide = useIsWide();
   const list = isEmpty ? (
     <EmptyState icon="cart-outline" title={t.emptyCart} message={t.emptyCartHelp} />

@@ -10,6 +10,11 @@ import { purchases } from './009-purchases';
 import { payments } from './010-payments';
 import { spreadsheets } from './011-spreadsheets';
 import { taxpayers } from './012-taxpayers';
+import { ecfTypes } from './013-ecf-types';
+import { issuing } from './014-issuing';
+import { certification } from './015-certification';
+import { receiving } from './016-receiving';
+import { expenses } from './017-expenses';
 
 /** In order. A released migration is never edited, and its SQL must suit PostgreSQL 15. */
 export const MIGRATIONS: Record<string, string> = {
@@ -25,4 +30,9 @@ export const MIGRATIONS: Record<string, string> = {
   '010-payments': payments,
   '011-spreadsheets': spreadsheets,
   '012-taxpayers': taxpayers,
+  '013-ecf-types': ecfTypes,
+  '014-issuing': issuing,
+  '015-certification': certification,
+  '016-receiving': receiving,
+  '017-expenses': expenses,
 };

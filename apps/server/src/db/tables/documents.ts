@@ -30,6 +30,11 @@ export interface DocumentsTables {
     issuer: Issuer;
     party_id: string | null;
     buyer_tax_id: string | null;
+    buyer_foreign_id: string | null;
+    reference: Document['reference'];
+    ecf_issued_on: Day | null;
+    paper_ncf: string | null;
+    number_spent: Generated<boolean>;
     buyer_name: string | null;
     seller_id: Generated<string>;
     seller_name: string;
@@ -71,6 +76,8 @@ export interface DocumentsTables {
     tax: Tax;
     subtotal_cents: number;
     tax_cents: number;
+    itbis_withheld_cents: number | null;
+    isr_withheld_cents: number | null;
     source_document_id: string | null;
     source_line_id: string | null;
     taken_hundredths: Generated<number>;

@@ -2,11 +2,15 @@ import type {
   CountedMethod,
   Day,
   DgiiEnvironment,
+  DgiiMessage,
   EcfType,
+  FiscalStatus,
+  Issuer,
   Paper,
   PartyKind,
   Problem,
   Role,
+  SaleEcfType,
   ScaleDecimals,
   ShiftEventKind,
   ShiftTotals,
@@ -14,11 +18,15 @@ import type {
   TaxIdConfirmation,
 } from '@pos/core';
 import type { ColumnType, Generated, Selectable } from 'kysely';
+import type { CertificationTables } from './certification';
 import type { Entity, JsonArray, Owned, Versioned } from './columns';
 import type { DocumentsTables } from './documents';
+import type { ExpensesTables } from './expenses';
+import type { IssuingTables } from './issuing';
 import type { LedgerTables } from './ledger';
 import type { PaymentsTables } from './payments';
 import type { PurchasesTables } from './purchases';
+import type { ReceivingTables } from './receiving';
 import type { SpreadsheetsTables } from './spreadsheets';
 import type { StockTables } from './stock';
 import type { TaxpayersTables } from './taxpayers';
@@ -29,7 +37,11 @@ export type InstallationKind = 'live' | 'simulated' | 'demo';
 export type DeviceKind = 'browser' | 'phone' | 'program';
 
 export interface Tables
-  extends DocumentsTables,
+  extends IssuingTables,
+    CertificationTables,
+    ReceivingTables,
+    ExpensesTables,
+    DocumentsTables,
     LedgerTables,
     StockTables,
     PurchasesTables,
@@ -98,6 +110,8 @@ export interface Tables
     tax_id_confirmation: TaxIdConfirmation | null;
     phone: string | null;
     email: string | null;
+    foreign_id: string | null;
+    ecf_type: SaleEcfType | null;
     bounced_email: string | null;
     search_key: string;
     credit_limit_cents: number | null;
@@ -179,6 +193,11 @@ export interface Tables
     signed_at: Date;
     sequence_expires_on: Day | null;
     summary_xml: string | null;
+    /** Null while it is in force. `freed`: rejected, and its number given to the next. */
+    ending: 'rejected' | 'freed' | 'replaced' | null;
+    ended_at: Date | null;
+    verdict: { status: FiscalStatus; trackId: string | null; messages: DgiiMessage[] } | null;
+    issuer: Issuer | null;
   };
   outbox: Owned & {
     id: Generated<number>;

@@ -25,6 +25,8 @@ export function toCustomer(row: CustomerRow): Customer {
     taxId: row.tax_id,
     taxIdConfirmed: row.tax_id_confirmed_by !== null,
     taxIdConfirmation: row.tax_id_confirmation,
+    foreignId: row.foreign_id,
+    ecfType: row.ecf_type,
     phone: row.phone,
     email: row.email,
     emailInvalid: row.email !== null && row.email === row.bounced_email,

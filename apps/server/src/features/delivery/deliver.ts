@@ -34,7 +34,7 @@ async function dueEntries(tx: Tx, businessId: string, now: Date): Promise<Entry[
       order by id limit ${sql.lit(BATCH_SIZE)}
     ) as o, lateral (
       select encf, security_code, xml, summary_xml from ecfs
-      where business_id = o.business_id and document_id = o.document_id limit 1
+      where business_id = o.business_id and document_id = o.document_id and ending is null limit 1
     ) as e
     order by o.id`.execute(tx);
   return rows;
@@ -94,7 +94,7 @@ async function prepareBatch(services: Services, businessId: string): Promise<Bat
         )
         update ecfs set summary_xml = given.xml
         from json_to_recordset(${JSON.stringify(summaries)}) as given (document_id uuid, xml text)
-        where business_id = ${businessId} and ecfs.document_id = given.document_id`.execute(tx);
+        where business_id = ${businessId} and ecfs.document_id = given.document_id and ending is null`.execute(tx);
     }, 'background');
   }
   return { issuer, items };

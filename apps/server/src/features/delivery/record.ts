@@ -30,7 +30,8 @@ export async function recordAnswer(tx: Tx, entry: Entry, answer: DgiiAnswer, now
     )
     update documents
     set fiscal_status = ${pending ? 'sent' : state}, track_id = ${lost ? null : answer.trackId},
-        fiscal_messages = ${JSON.stringify(answer.messages)}, contingency = false, undelivered = false
+        fiscal_messages = ${JSON.stringify(answer.messages)}, contingency = false, undelivered = false,
+        number_spent = ${state !== 'rejected' || answer.numberSpent}
     where business_id = ${entry.business_id} and id = ${entry.document_id}`.execute(tx);
 }
 

@@ -13,20 +13,21 @@ import {
   toCents,
   toHundredths,
 } from '@pos/core';
+import { sql } from 'kysely';
 import type { Tx } from '../../db/database';
-import type { Row } from '../../db/tables';
 import type { Actor } from '../../requests/actor';
 import type { CommandContext, CommandHandler, QueryHandler } from '../../requests/handlers';
 import { loadBusiness, mainWarehouseId, toBusiness } from '../business';
-import { numberAndSign, PRODUCTION, type SignedEcf } from '../fiscal';
+import { PRODUCTION } from '../fiscal';
 import { postEntries, settle } from '../ledger';
 import { productsForSale } from '../products';
 import { findSellingShift, moveInDrawer, type SellingShift } from '../shifts';
 import { moveStock } from '../stock';
 import { entryOf, nameOf } from './account-entry';
 import { fileDocument } from './filing';
-import { findDocument, withEcf } from './records';
+import { findDocument } from './records';
 import { chosenWarehouse, isActiveWarehouse } from './sale-setting';
+import { afterVerdictOn, signOrRefuse } from './signing';
 
 function demandReturns(actor: Actor, business: Business): void {
   if (!mayTakeReturns(actor.role, business)) throw new Refused({ code: 'forbidden', permission: 'creditNotes.issue' });
@@ -43,18 +44,6 @@ async function tillShiftOf({ tx, actor }: CommandContext): Promise<SellingShift 
 async function warehouseFor(tx: Tx, input: CreditNoteInput, usual: string | null): Promise<string> {
   if (input.warehouseId) return chosenWarehouse(tx, input.warehouseId);
   return usual && (await isActiveWarehouse(tx, usual)) ? usual : mainWarehouseId(tx);
-}
-
-async function sign(
-  note: Document,
-  invoice: Document,
-  business: Row<'businesses'>,
-  { tx, services }: CommandContext,
-): Promise<SignedEcf> {
-  const isOnRecord = invoice.fiscalStatus === 'accepted' || invoice.fiscalStatus === 'conditional';
-  const signed = await numberAndSign(tx, services, business, note, isOnRecord ? null : invoice.id);
-  if ('blocked' in signed) throw new Refused(signed.blocked);
-  return signed;
 }
 
 async function restock(note: Document, warehouseId: string, { tx, at }: CommandContext): Promise<void> {
@@ -96,9 +85,8 @@ export const issueCreditNote: CommandHandler<'issueCreditNote'> = {
         description: nameOf(invoice),
       }));
     const unsigned = { ...made, shiftId: shiftId ?? tillShift?.id ?? null };
-    const ecf = invoice.encf ? await sign(unsigned, invoice, row, context) : undefined;
-    const signed = ecf ? withEcf({ ...unsigned, contingency: row.dgii_unreachable }, ecf, services) : unsigned;
-    const note = await fileDocument(signed, { warehouseId, writes: ecf?.writes ?? [] }, context);
+    const { document, writes } = await signOrRefuse(unsigned, row, context, afterVerdictOn(invoice));
+    const note = await fileDocument(document, { warehouseId, writes }, context);
 
     if (input.restock) await restock(note, warehouseId, context);
     await postEntries(tx, [entryOf(note, -toCents(debtLowered) - toCents(kept))]);
@@ -112,7 +100,12 @@ async function invoiceIdOf(tx: Tx, typed: string): Promise<string | undefined> {
   const number = /^(?:F-?)?(\d{1,12})$/.exec(text)?.[1];
   const query = number
     ? tx.selectFrom('documents').select('id').where('type', '=', 'invoice').where('number', '=', Number(number))
-    : tx.selectFrom('ecfs').select('document_id as id').where('environment', '=', PRODUCTION).where('encf', '=', text);
+    : tx
+        .selectFrom('ecfs')
+        .select('document_id as id')
+        .where('environment', '=', PRODUCTION)
+        .where('encf', '=', text)
+        .where(sql<boolean>`ending is distinct from 'freed'`);
   return (await query.executeTakeFirst())?.id;
 }
 

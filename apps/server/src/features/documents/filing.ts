@@ -11,7 +11,7 @@ import { findDocument } from './records';
 
 /** Counts a document against the lines that it carries on, or with -1 takes it off them. */
 export async function carryLines(tx: Tx, document: Document, sign: 1 | -1): Promise<void> {
-  if (document.status === 'draft' || document.sources.length === 0) return;
+  if (document.status === 'draft' || !document.lines.some(({ source }) => source)) return;
   await sql`select carry_lines(${document.id}, ${sign})::text`.execute(tx);
 }
 

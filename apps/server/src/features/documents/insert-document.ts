@@ -1,17 +1,31 @@
 import { type Document, dayOf, formatDocumentNumber, searchKey, toCents, toHundredths } from '@pos/core';
 import type { RawBuilder } from 'kysely';
 import { insertRows } from '../../db/statements';
+import type { Row } from '../../db/tables';
 import { PRODUCTION } from '../fiscal';
 
-type Searched = Pick<Document, 'type' | 'number' | 'encf' | 'buyer'>;
-
-export const documentSearchKey = ({ type, number, encf, buyer }: Searched): string =>
+export const documentSearchKey = ({ type, number, encf, buyer, reference }: Document): string =>
   searchKey(
     number === null ? null : formatDocumentNumber(number, type),
     encf,
+    reference?.ncf ?? null,
     buyer?.name ?? null,
     buyer?.taxId ?? null,
   );
+
+/** What a document's next e-CF may say otherwise than the last. */
+export const ecfColumns = (document: Document) =>
+  ({
+    ecf_type: document.ecfType,
+    encf: document.encf,
+    reference: document.reference,
+    ecf_issued_on: document.ecfIssuedOn,
+    buyer_tax_id: document.buyer?.taxId ?? null,
+    buyer_foreign_id: document.buyer?.foreignId ?? null,
+    buyer_name: document.buyer?.name ?? null,
+    contingency: document.contingency,
+    search_key: documentSearchKey(document),
+  }) satisfies Partial<Row<'documents'>>;
 
 export interface Filing {
   warehouseId: string;
@@ -33,14 +47,11 @@ export function insertDocument(
         status: document.status,
         revision: document.revision,
         number: document.number,
-        ecf_type: document.ecfType,
         issued_at: new Date(document.issuedAt),
         day,
         due_on: document.dueOn,
         issuer: document.issuer,
         party_id: document.customerId,
-        buyer_tax_id: document.buyer?.taxId ?? null,
-        buyer_name: document.buyer?.name ?? null,
         seller_id: sellerId,
         seller_name: document.sellerName,
         shift_id: document.shiftId,
@@ -54,13 +65,12 @@ export function insertDocument(
         total_cents: toCents(document.total),
         balance_cents: toCents(document.balance),
         environment: PRODUCTION,
-        encf: document.encf,
         fiscal_status: document.fiscalStatus,
-        contingency: document.contingency,
         note: document.note,
         sources: document.sources,
         modifies: document.modifies,
-        search_key: documentSearchKey(document),
+        paper_ncf: document.reference?.kind === 'paper' ? document.reference.ncf : null,
+        ...ecfColumns(document),
       },
     ]),
     insertRows(
@@ -80,6 +90,8 @@ export function insertDocument(
         tax: line.tax,
         subtotal_cents: toCents(line.subtotal),
         tax_cents: toCents(line.taxAmount),
+        itbis_withheld_cents: line.withheld ? toCents(line.withheld.itbis) : null,
+        isr_withheld_cents: line.withheld ? toCents(line.withheld.isr) : null,
         source_document_id: line.source?.documentId ?? null,
         source_line_id: line.source?.lineId ?? null,
       })),

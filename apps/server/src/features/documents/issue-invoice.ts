@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import {
-  type AssessedSale,
   assessSale,
   can,
   type Document,
@@ -20,12 +19,14 @@ import { addToShift, findSellingShift, type SellingShift } from '../shifts';
 import { moveStock } from '../stock';
 import { entryOf } from './account-entry';
 import { documentToChange, fileDocument, type Heritage, removeDocument } from './filing';
+import { onPaperDay, refuseSamePaper, replacingPaper } from './paper';
 import { withEcf } from './records';
 import { chosenWarehouse, loadSaleSetting, stockLeaving, withSources } from './sale-setting';
 
 /** Till sales need the cashier's own open shift, and cash always goes into one. */
 async function shiftOf(input: InvoiceInput, { tx, actor, object }: CommandContext): Promise<SellingShift | undefined> {
-  const takesCash = input.payments.some(({ method }) => method === 'cash');
+  // Cash taken on paper is in no shift unless one is named.
+  const takesCash = !input.paper && input.payments.some(({ method }) => method === 'cash');
   if (!input.shiftId && !takesCash && can(actor.role, 'invoices.compose')) return undefined;
   const shift = await findSellingShift(tx, input.shiftId);
   if (!shift) object({ code: 'shift_required' });
@@ -46,27 +47,29 @@ export const concernsBuyer = (objection: Refusal): boolean =>
 
 /** Numbers and signs the sale if it is fiscal. One completed offline that cannot be numbered waits, queued. */
 async function fiscalize(
-  { body, objections }: AssessedSale,
+  document: Document,
+  objections: Refusal[],
   business: Row<'businesses'>,
   { tx, services, object }: CommandContext,
 ): Promise<{ document: Document; writes: RawBuilder<unknown>[] }> {
-  const document = unnumberedDocument(body, toBusiness(business, services), randomUUID);
   if (document.fiscalStatus === 'not_fiscal' || objections.some(concernsBuyer)) return { document, writes: [] };
-  const signed = await numberAndSign(tx, services, business, body);
+  const signed = await numberAndSign(tx, services, business, document);
   if ('blocked' in signed) {
     object(signed.blocked);
-    return { document, writes: [enqueue('number', body.id, services.now())] };
+    return { document, writes: [enqueue('number', document.id, services.now())] };
   }
   const issued = { ...document, contingency: business.dgii_unreachable };
   return { document: withEcf(issued, signed, services), writes: signed.writes };
 }
 
 export const issueInvoice: CommandHandler<'issueInvoice'> = {
-  async handle(input, context) {
-    const { tx, actor, at } = context;
-    if (input.warehouseId || input.revision) demand(actor, 'invoices.compose');
-    const replaces = await takeDraft(input, context);
+  async handle(given, request) {
+    const { tx, actor, services } = request;
+    if (given.warehouseId || given.revision || given.paper) demand(actor, 'invoices.compose');
     const business = await loadBusiness(tx, actor.businessId);
+    const [input, context] = onPaperDay(given, business, request);
+    const { at } = context;
+    const replaces = await takeDraft(input, context);
     const shift = await shiftOf(input, context);
     const warehouseId = input.warehouseId
       ? await chosenWarehouse(tx, input.warehouseId)
@@ -75,12 +78,17 @@ export const issueInvoice: CommandHandler<'issueInvoice'> = {
     const sale = assessSale({ ...input, shiftId: shift?.id ?? null }, setting);
     for (const objection of sale.objections) context.object(objection);
 
-    const { document: signed, writes } = await fiscalize(sale, business, context);
+    const made = replacingPaper(
+      unnumberedDocument(sale.body, toBusiness(business, services), randomUUID),
+      input,
+      request.at,
+    );
+    const { document: signed, writes } = await fiscalize(made, sale.objections, business, context);
     const document = await fileDocument(
       withSources(signed, input, setting),
       { warehouseId, replaces, writes },
       context,
-    );
+    ).catch(refuseSamePaper);
     await moveStock(tx, stockLeaving(document, setting), { reason: 'sale', documentId: document.id, at });
     if (shift) await addToShift(tx, shift, document);
     await postEntries(tx, [entryOf(document, toCents(document.balance))]);

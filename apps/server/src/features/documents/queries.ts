@@ -1,4 +1,4 @@
-import { can, type Document, Refused } from '@pos/core';
+import { can, DOCUMENT_TYPES, type Document, isBilling, Refused } from '@pos/core';
 import { pdfFileName } from '@pos/receipts';
 import { renderPdf } from '@pos/receipts/pdf';
 import { sql } from 'kysely';
@@ -16,7 +16,12 @@ export const getDocument: QueryHandler<'getDocument'> = ({ id }, context) => doc
 
 export const getDocumentXml: QueryHandler<'getDocumentXml'> = async ({ id }, context) => {
   const { issuer, encf } = await documentById(id, context);
-  const ecf = await context.tx.selectFrom('ecfs').select('xml').where('document_id', '=', id).executeTakeFirst();
+  const ecf = await context.tx
+    .selectFrom('ecfs')
+    .select('xml')
+    .where('document_id', '=', id)
+    .where('ending', 'is', null)
+    .executeTakeFirst();
   if (!ecf) throw new Refused({ code: 'not_fiscal' });
   return { name: `${issuer.rnc}${encf}.xml`, content: ecf.xml };
 };
@@ -37,17 +42,17 @@ export const listDocuments: QueryHandler<'listDocuments'> = async (input, { tx, 
   if (!can(actor.role, 'documents.browse')) query = query.where('seller_id', '=', actor.userId);
   // Written out, so that a prepared statement can use the partial indexes.
   if (type) query = query.where('type', '=', sql.lit(type));
+  else query = query.where('type', '<>', 'expense');
   if (status) query = query.where('status', '=', sql.lit(status));
   if (fiscalStatus)
-    query = query.where('fiscal_status', '=', fiscalStatus).where('type', 'in', ['invoice', 'credit_note']);
+    query = query.where('fiscal_status', '=', fiscalStatus).where('type', 'in', DOCUMENT_TYPES.filter(isBilling));
   if (shiftId) query = query.where('shift_id', '=', shiftId);
   if (customerId) query = query.where('party_id', '=', customerId);
-  if (sourceId)
-    query = query.where(
-      'id',
-      'in',
-      tx.selectFrom('document_lines').select('document_id').where('source_document_id', '=', sourceId),
-    );
+  if (sourceId) {
+    query = query.where(sql<boolean>`id in (
+      select document_id from document_lines where source_document_id = ${sourceId}
+      union select id from documents where type = 'debit_note' and sources -> 0 ->> 'id' = ${sourceId})`);
+  }
   if (from) query = query.where('day', '>=', from);
   if (to) query = query.where('day', '<=', to);
   if (after) query = query.where('position', '<', readCursor(after, z.int()));

@@ -1,4 +1,5 @@
 import {
+  buyerOf,
   type Document,
   type DocumentSummary,
   fromCents,
@@ -19,6 +20,7 @@ type FullRow = Row<'documents'> & {
   lines: Row<'document_lines'>[];
   payments: Row<'payments'>[] | null;
   security_code: string | null;
+  signed_issuer: Document['issuer'] | null;
   signed_at: Date | null;
   sequence_expires_on: string | null;
 };
@@ -45,7 +47,10 @@ export function toSummary(row: Row<'documents'>): DocumentSummary {
     fiscalStatus: row.fiscal_status,
     undelivered: row.undelivered,
     issuedAt: row.issued_at.toISOString(),
-    buyer: row.buyer_name === null ? null : { taxId: row.buyer_tax_id, name: row.buyer_name },
+    buyer:
+      row.buyer_name === null
+        ? null
+        : buyerOf({ taxId: row.buyer_tax_id, foreignId: row.buyer_foreign_id, name: row.buyer_name }),
     sellerName: row.seller_name,
     total: fromCents(row.total_cents),
     balance: fromCents(row.balance_cents),
@@ -69,6 +74,9 @@ const toLine = (row: Row<'document_lines'>): Document['lines'][number] => ({
     row.source_document_id && row.source_line_id
       ? { documentId: row.source_document_id, lineId: row.source_line_id }
       : null,
+  ...(row.itbis_withheld_cents !== null && {
+    withheld: { itbis: fromCents(row.itbis_withheld_cents), isr: fromCents(row.isr_withheld_cents ?? 0) },
+  }),
   taken: fromHundredths(row.taken_hundredths),
   billed: fromHundredths(row.billed_hundredths),
 });
@@ -90,9 +98,11 @@ function toDocument(row: FullRow, services: Services): Document {
     note: row.note,
     sources: row.sources,
     modifies: row.modifies,
+    reference: row.reference,
+    ecfIssuedOn: row.ecf_issued_on,
     voided: row.voided,
     dueOn: row.due_on,
-    issuer: row.issuer,
+    issuer: row.signed_issuer ?? row.issuer,
     customerId: row.party_id,
     shiftId: row.shift_id,
     pricesIncludeTax: row.prices_include_tax,
@@ -126,12 +136,12 @@ export async function loadDocuments(
   ids: string[],
 ): Promise<Document[]> {
   const { rows } = await sql<FullRow>`
-    select d.*, e.security_code, e.signed_at, e.sequence_expires_on,
+    select d.*, e.security_code, e.signed_at, e.sequence_expires_on, e.issuer as signed_issuer,
       (select json_agg(l order by position) from document_lines l
        where l.business_id = d.business_id and l.document_id = d.id) as lines,
       (select json_agg(p order by position) from payments p
        where p.business_id = d.business_id and p.document_id = d.id) as payments
-    from documents d left join ecfs e on e.business_id = d.business_id and e.document_id = d.id
+    from documents d left join ecfs e on e.business_id = d.business_id and e.document_id = d.id and e.ending is null
     where d.business_id = ${businessId} and d.id = any(${ids}::uuid[])`.execute(tx);
   return rows.map((row) => toDocument(row, services));
 }

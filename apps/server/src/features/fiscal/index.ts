@@ -6,5 +6,6 @@ export {
   recordAuthorization,
   saveCertificate,
 } from './certificates';
+export type { SigningTerms } from './numbering';
 export { enqueue, numberAndSign, type SignedEcf } from './numbering';
 export { listSequences, saveSequence, toSequence } from './sequences';

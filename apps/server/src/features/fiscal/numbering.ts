@@ -1,4 +1,13 @@
-import { type Day, dayOf, type EcfBody, formatEncf, pickSequence, type Refusal, sequenceExpires } from '@pos/core';
+import {
+  type Day,
+  dayOf,
+  type EcfBody,
+  formatEncf,
+  pickSequence,
+  type Refusal,
+  type Sequence,
+  sequenceExpires,
+} from '@pos/core';
 import { signInvoice } from '@pos/dgii';
 import { type RawBuilder, sql } from 'kysely';
 import type { Tx } from '../../db/database';
@@ -16,34 +25,54 @@ export interface SignedEcf {
   writes: RawBuilder<unknown>[];
 }
 
+export interface SigningTerms {
+  /** A document still on its way to DGII, which must get there first. */
+  followsId?: string | undefined;
+  /** A number that DGII freed in rejecting it. It is used again while its range is in force. */
+  freedEncf?: string | undefined;
+  /** The body's issuer is not the one stored with the document. */
+  hasNewIssuer?: boolean;
+}
+
+function rangeHolding(sequences: Sequence[], encf: string, today: Day): Sequence | undefined {
+  const number = Number(encf.slice(3));
+  return sequences.find(
+    ({ ecfType, start, next, expiresOn }) =>
+      encf.startsWith(ecfType) && start <= number && number < next && (expiresOn ?? today) >= today,
+  );
+}
+
 /** Takes the next number and signs. The business's lock keeps anyone else from taking the same one. */
 export async function numberAndSign(
   tx: Tx,
   services: Services,
   business: Row<'businesses'>,
   body: EcfBody,
-  /** A document still on its way to DGII, which must get there first. */
-  followsId: string | null = null,
+  { followsId, freedEncf, hasNewIssuer }: SigningTerms = {},
 ): Promise<SignedEcf | { blocked: Refusal }> {
   const signedAt = services.now();
   const blocked = certificateBlock(business, signedAt);
   if (blocked) return { blocked };
-  const picked = pickSequence((await loadSequences(tx, business.id)).map(toSequence), body.ecfType, dayOf(signedAt));
+  const sequences = (await loadSequences(tx, business.id)).map(toSequence);
+  const earlier = freedEncf?.startsWith(body.ecfType) ? rangeHolding(sequences, freedEncf, dayOf(signedAt)) : undefined;
+  const picked = earlier ? { range: earlier } : pickSequence(sequences, body.ecfType, dayOf(signedAt));
   if ('blocked' in picked) return picked;
 
   const { range } = picked;
   const numbering = {
-    encf: formatEncf(body.ecfType, range.next),
+    encf: (earlier && freedEncf) ?? formatEncf(body.ecfType, range.next),
     sequenceExpiresOn: sequenceExpires(body.ecfType) ? range.expiresOn : null,
     signedAt,
   };
   const { signer } = await issuerOf(tx, services, business, PRODUCTION);
   const { xml, securityCode } = await signInvoice(body, numbering, signer);
+  const spend = sql`update sequences set last_used = next_number, next_number = next_number + 1
+                    where business_id = ${business.id} and id = ${range.id}`;
   const writes = [
-    sql`update sequences set last_used = next_number, next_number = next_number + 1
-        where business_id = ${business.id} and id = ${range.id}`,
-    sql`insert into ecfs (environment, encf, document_id, xml, security_code, signed_at, sequence_expires_on)
-        values (${PRODUCTION}, ${numbering.encf}, ${body.id}, ${xml}, ${securityCode}, ${signedAt}, ${numbering.sequenceExpiresOn})`,
+    ...(earlier ? [] : [spend]),
+    sql`insert into ecfs (environment, encf, document_id, xml, security_code, signed_at, sequence_expires_on, issuer)
+        values (${PRODUCTION}, ${numbering.encf}, ${body.id}, ${xml}, ${securityCode}, ${signedAt},
+                ${numbering.sequenceExpiresOn}, ${hasNewIssuer ? body.issuer : null})`,
     enqueue(followsId ? 'follow' : 'deliver', body.id, signedAt, followsId),
   ];
   return { ...numbering, securityCode, writes };

@@ -16,10 +16,10 @@ interface DayRow {
 
 async function salesBetween(tx: Tx, from: Day, to: Day): Promise<DayRow[]> {
   const { rows } = await sql<DayRow>`
-    select day, count(*) filter (where sign > 0), sum(sign * subtotal_cents)::bigint as subtotal,
+    select day, count(*) filter (where type = 'invoice'), sum(sign * subtotal_cents)::bigint as subtotal,
       sum(sign * tax_cents)::bigint as tax, sum(sign * tip_cents)::bigint as tip
-    from documents, lateral (select case type when 'invoice' then 1 else -1 end as sign) as signed
-    where day between ${from} and ${to} and type in ('invoice', 'credit_note') and status = 'confirmed'
+    from documents, lateral (select case type when 'credit_note' then -1 else 1 end as sign) as signed
+    where day between ${from} and ${to} and type in ('invoice', 'credit_note', 'debit_note') and status = 'confirmed'
       and environment = ${PRODUCTION}
     group by day order by day`.execute(tx);
   return rows;

@@ -1,0 +1,1 @@
+export type CertificationTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type IssuingTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type ReceivingTables = Record<never, never>;
