@@ -139,6 +139,8 @@ export function draftCustomer({ shop, at }: Scene, input: ParsedInputOf<typeof c
   demand(shop, commands.addCustomer.permission);
   const terms = {
     taxIdConfirmed: false,
+    foreignId: null,
+    ecfType: null,
     taxIdConfirmation: null,
     emailInvalid: false,
     creditLimit: '0.00',

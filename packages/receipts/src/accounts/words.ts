@@ -4,6 +4,7 @@ const ENTRY_NAMES: Record<EntryKind, string> = {
   opening: 'Saldo inicial',
   invoice: 'Factura',
   credit_note: 'Nota de crédito',
+  debit_note: 'Nota de débito',
   purchase: 'Factura',
   supplier_note: 'Nota de crédito',
   payment: 'Pago',

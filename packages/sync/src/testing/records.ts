@@ -37,6 +37,8 @@ export const MARIA: Customer = {
     name: 'María Peña',
     taxId: '101000007',
     taxIdConfirmed: false,
+    foreignId: null,
+    ecfType: null,
     taxIdConfirmation: null,
     emailInvalid: false,
     phone: '809-555-0123',

@@ -1,5 +1,6 @@
 import {
   buyerObjections,
+  buyerOf,
   type Cents,
   fieldRefusal,
   fromCents,
@@ -101,8 +102,8 @@ export function billOf(cart: Cart, context: SaleContext): Bill {
   const bill = { lines, customer, input, discounts: ticketDiscount + sumOf(priced, ({ discount }) => discount) };
   try {
     if (lines.length > MAX_ECF_LINES) throw new Refused(fieldRefusal('lines', 'too_many'));
-    const { subtotal, taxAmount, tip, total, objections } = priceSale(input, context);
-    const [objection] = [...buyerObjections(cart, customer ?? null, total, customer), ...objections];
+    const { subtotal, taxAmount, tip, total, objections } = priceSale({ ...input, ecfType: cart.ecfType }, context);
+    const [objection] = [...buyerObjections(cart, customer ? buyerOf(customer) : null, total, customer), ...objections];
     return { ...bill, subtotal, taxAmount, tip, total, objection };
   } catch (error) {
     if (!(error instanceof Refused)) throw error;

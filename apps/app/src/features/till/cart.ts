@@ -1,4 +1,4 @@
-import { type Hundredths, MAX_QUANTITY, SALE_ECF_TYPES } from '@pos/core';
+import { type Hundredths, MAX_QUANTITY, TILL_ECF_TYPES } from '@pos/core';
 import { z } from 'zod';
 
 /** An amount is in cents, and a percentage in hundredths. */
@@ -20,7 +20,7 @@ export const cart = z.object({
   saleId: z.string().nullable(),
   lines: z.array(line),
   customerId: z.string().nullable(),
-  ecfType: z.enum(SALE_ECF_TYPES),
+  ecfType: z.enum(TILL_ECF_TYPES),
   discount,
   waivesTip: z.boolean(),
 });

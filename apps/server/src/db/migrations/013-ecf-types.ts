@@ -24,7 +24,7 @@ update documents set reference = json_build_object(
 where type = 'credit_note';
 alter table document_lines add itbis_withheld_cents bigint, add isr_withheld_cents bigint;
 alter table account_entries drop constraint account_entries_kind_check, add check (kind in
-  ('opening', 'invoice', 'credit_note', 'debit_note', 'purchase', 'supplier_note', 'payment', 'withholding', 'reversal'));
+  ('opening', 'invoice', 'credit_note', 'debit_note', 'purchase', 'supplier_note', 'payment', 'withholding', 'refund', 'reversal'));
 
 -- A document has one e-CF in force. Those before it stay, each with how it ended and what DGII said of it.
 alter table ecfs

@@ -71,6 +71,8 @@ export async function saveParty(
     ...contactValues(kind, input),
     ...confirmationValues(input.taxId, stored, context),
     credit_limit_cents: input.creditLimit === null ? null : toCents(input.creditLimit),
+    foreign_id: input.foreignId,
+    ecf_type: input.ecfType,
     active: input.active,
   };
   const saved = await tx

@@ -84,7 +84,7 @@ test('a note issued right after its invoice is sent only once DGII has accepted 
   await deliverAll();
   await deliverAll();
   await deliverAll();
-  expect(await shop.read(note)).toMatchObject({ fiscalStatus: 'accepted', modifies: { annuls: true } });
+  expect(await shop.read(note)).toMatchObject({ fiscalStatus: 'accepted', reference: { kind: 'annuls' } });
 });
 
 test('two notes at once cannot together exceed the invoice, or spend a number for nothing', async () => {

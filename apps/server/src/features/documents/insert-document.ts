@@ -4,7 +4,9 @@ import { insertRows } from '../../db/statements';
 import type { Row } from '../../db/tables';
 import { PRODUCTION } from '../fiscal';
 
-export const documentSearchKey = ({ type, number, encf, buyer, reference }: Document): string =>
+type Searched = Pick<Document, 'type' | 'number' | 'encf' | 'buyer' | 'reference'>;
+
+export const documentSearchKey = ({ type, number, encf, buyer, reference }: Searched): string =>
   searchKey(
     number === null ? null : formatDocumentNumber(number, type),
     encf,

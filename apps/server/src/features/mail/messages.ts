@@ -40,6 +40,8 @@ const DOCUMENT_NAMES: Record<DocumentType, string> = {
   delivery: 'conduce',
   invoice: 'recibo',
   credit_note: 'nota de crédito',
+  debit_note: 'nota de débito',
+  expense: 'comprobante',
 };
 
 async function documentLetter(document: Document, services: Services): Promise<Letter> {
