@@ -14,7 +14,7 @@ export {
   systemClock,
   type TabNotifier,
 } from './ports';
-export { findByBarcode, type SearchOptions, searchCustomers, searchProducts } from './search';
+export { findByBarcode, findByCode, type SearchOptions, searchCustomers, searchProducts } from './search';
 export { type Outcome, openShop, type SaleInput, type Shop, type ShopOptions } from './shop';
 export type { InterruptedSale, ShopSnapshot, ShopStatus, TroubledCommand } from './snapshot';
 export type { Table } from './table';

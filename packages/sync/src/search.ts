@@ -78,3 +78,11 @@ export function findByBarcode(products: Table<Product>, barcode: string): Produc
   }
   return undefined;
 }
+
+/** The active product with this barcode or, failing that, this SKU. */
+export function findByCode(products: Table<Product>, code: string): Product | undefined {
+  return (
+    findByBarcode(products, code) ??
+    searchProducts(products, code).find(({ sku }) => sku?.toLowerCase() === code.toLowerCase())
+  );
+}

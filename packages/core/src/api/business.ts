@@ -70,5 +70,5 @@ export type Business = z.output<typeof business>;
 export const warehouse = z.object({ id: z.string(), name: z.string(), active: z.boolean(), main: z.boolean() });
 export type Warehouse = z.output<typeof warehouse>;
 
-export const register = z.object({ id: z.string(), name: z.string(), warehouseId: z.string() });
+export const register = z.object({ id: z.string(), name: z.string(), warehouseId: z.string(), active: z.boolean() });
 export type Register = z.output<typeof register>;

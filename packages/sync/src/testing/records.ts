@@ -5,7 +5,7 @@ export const newId = () => `00000000-0000-4000-8000-${String(++idCount).padStart
 
 export const ANA = { id: newId(), name: 'Ana' };
 export const WAREHOUSE = { id: newId(), name: 'Principal', active: true, main: true };
-export const REGISTER = { id: newId(), name: 'Caja 1', warehouseId: WAREHOUSE.id };
+export const REGISTER = { id: newId(), name: 'Caja 1', warehouseId: WAREHOUSE.id, active: true };
 
 export const BUSINESS: Business = {
   id: newId(),

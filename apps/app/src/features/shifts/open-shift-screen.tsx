@@ -14,7 +14,9 @@ export function OpenShiftScreen() {
   const t = useText(shiftsText);
   const terms = useText(termsText);
   const [shop, owner, { membership, session }] = [useShop(), useOwnerKey(), useWorkplace()];
-  const registers = useShopState((snapshot) => snapshot.registers).values();
+  const registers = useShopState((snapshot) => snapshot.registers)
+    .values()
+    .filter(({ active }) => active);
   const [lastShift] = [...useShopState(({ shifts }) => shifts).values()].sort(
     (a, b) => Date.parse(b.openedAt) - Date.parse(a.openedAt),
   );

@@ -1,16 +1,9 @@
 import { type Product, readScaleLabel } from '@pos/core';
-import { findByBarcode, searchProducts, type Table } from '@pos/sync';
+import { findByCode } from '@pos/sync';
 import { useState } from 'react';
 import { useBusiness, useShop } from '@/data';
 import { addProduct, type CartLine } from './cart';
 import { useCartStore } from './cart-store';
-
-function findByCode(products: Table<Product>, code: string): Product | undefined {
-  return (
-    findByBarcode(products, code) ??
-    searchProducts(products, code).find(({ sku }) => sku?.toLowerCase() === code.toLowerCase())
-  );
-}
 
 export interface CodeReader {
   /** Adds the product with this barcode, SKU or scale label, and says whether there was one. */

@@ -71,6 +71,9 @@ create table stock_levels (
   product_id uuid not null,
   warehouse_id uuid not null,
   qty_hundredths bigint not null,
+  -- The latest count applied here, and the moment that it describes.
+  count_id uuid,
+  counted_at timestamptz,
   ${VERSIONED},
   primary key (business_id, product_id, warehouse_id),
   foreign key (business_id, product_id) references products,
@@ -85,6 +88,8 @@ create table stock_moves (
   product_id uuid not null,
   warehouse_id uuid not null,
   qty_hundredths bigint not null,
+  -- The warehouse's level once this move was recorded.
+  level_hundredths bigint not null,
   reason text not null check (reason in ('sale', 'delivery', 'purchase', 'adjust', 'transfer', 'credit_note')),
   document_id uuid,
   author_id uuid not null default app_user(),
@@ -92,6 +97,7 @@ create table stock_moves (
   ${VERSIONED},
   primary key (business_id, product_id, id)
 );
+create index stock_moves_by_time on stock_moves (business_id, product_id, moved_at);
 ${permanent('stock_moves')}
 ${allow('stock_moves', {
   select: can('stock.read'),

@@ -23,8 +23,6 @@ import type { SpreadsheetsTables } from './spreadsheets';
 import type { StockTables } from './stock';
 import type { TaxpayersTables } from './taxpayers';
 
-export type { StockReason } from './stock';
-
 export type InstallationKind = 'live' | 'simulated' | 'demo';
 export type DeviceKind = 'browser' | 'phone' | 'program';
 

@@ -1,2 +1,2 @@
 export { createBusiness, getBusiness, loadBusiness, saveBusiness, toBusiness } from './business';
-export { mainWarehouseId, toRegister, toWarehouse } from './places';
+export { mainWarehouseId, saveRegister, saveWarehouse, toRegister, toWarehouse } from './places';

@@ -11,10 +11,10 @@ export const openShift: CommandHandler<'openShift', void> = {
   },
   async handle(input, { tx, actor, at, object }) {
     const own = await findSellingShift(tx, null);
-    const { rows } = await sql<{
-      holder: string | null;
-    }>`select register_holder(${input.registerId}) as holder`.execute(tx);
+    const { rows } = await sql<{ holder: string | null; active: boolean }>`
+      select register_holder(id) as holder, active from registers where id = ${input.registerId}`.execute(tx);
     const holder = rows[0]?.holder;
+    if (rows[0]?.active === false) object(fieldRefusal('registerId', 'not_found'));
     if (own) object({ code: 'shift_already_open' });
     else if (holder) object({ code: 'register_in_use', cashierName: holder });
     const row = await tx
