@@ -45,8 +45,8 @@ export function useCall(): Call {
 const SWR_OPTIONS = { revalidateOnFocus: false, revalidateOnReconnect: false, shouldRetryOnError: false };
 
 /** Reads again whenever the business's data changes or the connection returns, while the screen is in front. */
-function useLive(refresh: () => unknown): void {
-  const moment = useShopState(({ version, status }) => (status.online ? version : null));
+function useLive(refresh: () => unknown, followsChanges = true): void {
+  const moment = useShopState(({ version, status }) => (status.online ? followsChanges && version : null));
   const seen = useRef(moment);
   useFocusEffect(
     useCallback(() => {
@@ -56,10 +56,11 @@ function useLive(refresh: () => unknown): void {
   );
 }
 
-/** With `input` null, nothing is asked. */
+/** With `input` null, nothing is asked. With `live` off, it is not read again each time the business changes. */
 export function useQuery<E extends BusinessEndpoint>(
   endpoint: E,
   input: InputOf<E> | null,
+  { live = true } = {},
 ): SWRResponse<OutputOf<E>, unknown> {
   const call = useCall();
   const response = useSWR(
@@ -67,7 +68,7 @@ export function useQuery<E extends BusinessEndpoint>(
     ([, given]) => call(endpoint, given),
     SWR_OPTIONS,
   );
-  useLive(response.mutate);
+  useLive(response.mutate, live);
   return response;
 }
 

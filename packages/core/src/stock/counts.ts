@@ -1,4 +1,5 @@
-import type { Hundredths } from '../money';
+import { multiplyDivide } from '../decimal';
+import { type Cents, type Hundredths, toCostUnits } from '../money';
 
 export interface CountFacts {
   counted: Hundredths;
@@ -22,3 +23,7 @@ export function reconcileCount({ counted, level, movedSince, superseded }: Count
   const difference = superseded ? 0 : counted - expected;
   return { expected, difference, resulting: level + difference };
 }
+
+/** An unknown cost counts as nothing. */
+export const costOfStock = (qty: Hundredths, cost: string | null): Cents =>
+  cost === null ? 0 : multiplyDivide(qty, toCostUnits(cost), 10_000);

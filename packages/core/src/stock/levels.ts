@@ -51,7 +51,7 @@ export const stockMove = z.object({
   /** In that warehouse, once this move was recorded. */
   level: z.string(),
   /** The document or purchase behind it; null if there is none that this person may open. */
-  source: z.object({ kind: z.enum(['document', 'purchase']), id: z.string(), label: z.string() }).nullable(),
+  source: z.object({ kind: z.enum(['document', 'purchase']), id: z.string(), label: z.string().nullable() }).nullable(),
   entry: stockEntry.nullable(),
 });
 export type StockMove = z.output<typeof stockMove>;

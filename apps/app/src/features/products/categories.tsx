@@ -15,6 +15,7 @@ import {
   SearchField,
   TextField,
 } from '@/ui';
+import { RepriceButton } from './reprice-button';
 
 /** The active ones, by name. */
 export function useCategoryOptions(): Option<string>[] {
@@ -96,6 +97,7 @@ export function CategoriesScreen() {
       back="/products"
       width="form"
       scroll={false}
+      actions={<RepriceButton />}
       toolbar={<SearchField value={search} onChange={setSearch} />}
       primaryAction={{ label: t.newCategory, icon: 'plus', onPress: () => setEdited('new') }}
     >

@@ -20,7 +20,14 @@ import { ScannerSheet } from '../scanner';
 import { CategorySheet, useCategoryOptions } from './categories';
 import type { ProductValues } from './product-values';
 
-export function ProductFields({ form, disabled }: { form: UseFormReturn<ProductValues>; disabled: boolean }) {
+interface ProductFieldsProps {
+  form: UseFormReturn<ProductValues>;
+  disabled: boolean;
+  /** Only to start with: later changes are adjustments, which have a reason, or counts. */
+  asksStock: boolean;
+}
+
+export function ProductFields({ form, disabled, asksStock }: ProductFieldsProps) {
   const t = useText(productsText);
   const [terms, { scan }] = [useText(termsText), useText(scannerText)];
   const [{ pricesIncludeTax }, seesCosts] = [useBusiness(), useCan('costs.read')];
@@ -116,6 +123,7 @@ export function ProductFields({ form, disabled }: { form: UseFormReturn<ProductV
         <Section>
           <SwitchField {...bound} name="tracksStock" label={t.tracksStock} helper={t.tracksStockHelp} />
           {tracksStock &&
+            asksStock &&
             stock.map(({ warehouseId }, index) => (
               <TextField
                 {...bound}
@@ -127,6 +135,16 @@ export function ProductFields({ form, disabled }: { form: UseFormReturn<ProductV
                 helper={disabled ? undefined : t.stockHelp}
               />
             ))}
+          {tracksStock && (
+            <TextField
+              {...bound}
+              name="minStock"
+              kind="quantity"
+              suffix={terms.units[unit]}
+              label={t.minStock}
+              helper={t.minStockHelp}
+            />
+          )}
         </Section>
       )}
       {sheet === 'category' && (

@@ -8,6 +8,7 @@ import { productsText } from '@/i18n/products';
 import { shellText } from '@/i18n/shell';
 import { Amount, Button, DataList, EmptyState, IconButton, Screen, SearchField, Tabs, useIsWide } from '@/ui';
 import { useCategoryOptions } from './categories';
+import { RepriceButton } from './reprice-button';
 
 const INACTIVE = 'inactive';
 
@@ -54,7 +55,12 @@ export function ProductListScreen() {
       back="/"
       scroll={false}
       actions={
-        mayWrite && (isWide ? <Button variant="secondary" {...toCategories} /> : <IconButton {...toCategories} />)
+        mayWrite && (
+          <>
+            <RepriceButton categoryId={categories.get(tab)?.id} />
+            {isWide ? <Button variant="secondary" {...toCategories} /> : <IconButton {...toCategories} />}
+          </>
+        )
       }
       primaryAction={mayWrite ? { label: t.add, icon: 'plus', onPress: () => router.push('/products/new') } : undefined}
       toolbar={

@@ -16,8 +16,9 @@ import { commonText, useText } from '@/i18n';
 import { productsText } from '@/i18n/products';
 import { newId } from '@/platform/ids';
 import { Button, goBack, Screen, toast, useLeaveGuard } from '@/ui';
+import { StockSection } from '../stock';
 import { ProductFields } from './product-fields';
-import { toInput, toValues } from './product-values';
+import { toInput, toValues, withoutUntouched } from './product-values';
 
 function ProductForm({ product, barcode }: { product: Product | undefined; barcode: string | undefined }) {
   const t = useText(productsText);
@@ -36,8 +37,9 @@ function ProductForm({ product, barcode }: { product: Product | undefined; barco
     schema: productInput,
     defaultValues,
     toInput: (values) => toInput(id, values),
-    async submit(input): Promise<void> {
-      const { name, tax, categoryId, unit } = await call(commands.saveProduct, input);
+    async submit(input, values): Promise<void> {
+      const edits = withoutUntouched(input, values, defaultValues, shop.getSnapshot().products.get(id));
+      const { name, tax, categoryId, unit } = await call(commands.saveProduct, edits);
       toast(t.saved(name), { tone: 'success' });
       if (addsAnother.current) {
         const nextId = newId();
@@ -65,7 +67,8 @@ function ProductForm({ product, barcode }: { product: Product | undefined; barco
       footer={mayWrite && notice}
       primaryAction={mayWrite ? saveAction(common.save, false) : undefined}
     >
-      <ProductFields form={form} disabled={!mayWrite} />
+      {product?.tracksStock && <StockSection product={product} />}
+      <ProductFields form={form} disabled={!mayWrite} asksStock={!product?.tracksStock} />
       {!product && <Button variant="secondary" icon="plus" {...saveAction(t.saveAndAdd, true)} />}
     </Screen>
   );

@@ -10,7 +10,7 @@ import { type ShopSnapshot, stockOf } from '@pos/sync';
 
 export interface ProductValues
   extends Pick<Product, 'name' | 'kind' | 'unit' | 'price' | 'tax' | 'tracksStock' | 'active'>,
-    Record<'sku' | 'barcode' | 'categoryId' | 'cost', string> {
+    Record<'sku' | 'barcode' | 'categoryId' | 'cost' | 'minStock', string> {
   /** `shown` is the level when the form was opened. */
   countedStock: { warehouseId: string; qty: string; shown: string }[];
 }
@@ -32,20 +32,44 @@ export function toValues(
     barcode: product.barcode ?? '',
     categoryId: product.categoryId ?? '',
     cost: product.cost ?? '',
+    minStock: product.minStock ?? '',
   };
   return { name, kind, unit, price, tax, tracksStock, active, ...optional, countedStock };
 }
 
-/** A level that was left alone is not sent, or saving a price would undo the sales made meanwhile. */
-export function toInput(id: string, values: ProductValues): InputOf<typeof commands.saveProduct> {
+type Input = InputOf<typeof commands.saveProduct>;
+
+const isCounted = ({ qty, shown }: ProductValues['countedStock'][number]): boolean => qty.trim() !== shown;
+
+/** For validation: every level keeps its position, so that an error shows beside its own field. */
+export function toInput(id: string, values: ProductValues): Input {
   const tracksStock = values.tracksStock && values.kind === 'goods';
-  const changed = values.countedStock.filter(({ qty, shown }) => tracksStock && qty.trim() !== shown);
   return {
     ...values,
     id,
     tracksStock,
     price: normalizeTypedNumber(values.price),
     cost: normalizeTypedNumber(values.cost),
-    countedStock: changed.map(({ warehouseId, qty }) => ({ warehouseId, qty: normalizeTypedNumber(qty) })),
+    minStock: tracksStock ? normalizeTypedNumber(values.minStock) : null,
+    countedStock: (tracksStock ? values.countedStock : []).map((level) => ({
+      warehouseId: level.warehouseId,
+      qty: isCounted(level) ? normalizeTypedNumber(level.qty) : '0',
+    })),
+  };
+}
+
+/** A level, cost or price that was left alone must not undo the sales, purchases or repricing made while the form was open. */
+export function withoutUntouched(
+  input: Input,
+  values: ProductValues,
+  opened: ProductValues,
+  current: Product | undefined,
+): Input {
+  const counted = new Set(values.countedStock.filter(isCounted).map(({ warehouseId }) => warehouseId));
+  return {
+    ...input,
+    keepCost: values.cost === opened.cost,
+    price: current && values.price === opened.price ? current.price : input.price,
+    countedStock: input.countedStock?.filter(({ warehouseId }) => counted.has(warehouseId)),
   };
 }

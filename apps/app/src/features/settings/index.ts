@@ -2,4 +2,5 @@ export { BusinessFields, NEW_BUSINESS } from './business-fields';
 export { BusinessScreen } from './business-screen';
 export { FiscalBanner } from './fiscal-banner';
 export { FiscalScreen } from './fiscal-screen';
+export { PlacesScreen } from './places-screen';
 export { SettingsScreen } from './settings-screen';

@@ -4,10 +4,12 @@ import { useText } from '@/i18n';
 import { reviewText } from '@/i18n/review';
 import { settingsText } from '@/i18n/settings';
 import { shellText } from '@/i18n/shell';
+import { warehousesText } from '@/i18n/warehouses';
 import { ListRow, Screen, Section } from '@/ui';
 
 export function SettingsScreen() {
   const t = useText(settingsText);
+  const places = useText(warehousesText);
   const review = useText(reviewText);
   return (
     <Screen title={useText(shellText).places.settings} back="/" width="form">
@@ -23,6 +25,12 @@ export function SettingsScreen() {
           title={t.fiscal}
           subtitle={t.certStatuses[useBusiness().certStatus]}
           onPress={() => router.push('/settings/fiscal')}
+        />
+        <ListRow
+          icon="warehouse"
+          title={places.title}
+          subtitle={places.about}
+          onPress={() => router.push('/settings/warehouses')}
         />
         <ListRow
           icon="flag-outline"

@@ -7,13 +7,21 @@ import { toEntry } from './entries';
 
 type Source = NonNullable<StockMove['source']>;
 
-/** Row-level security leaves out the documents that this person may not open. */
+/** Row-level security leaves out the documents and purchases that this person may not open. */
 async function sourcesOf({ tx }: QueryContext, ids: string[]): Promise<Map<string, Source>> {
   const among = sql<boolean>`id = any(${ids}::uuid[])`;
   const documents = await tx.selectFrom('documents').select(['id', 'type', 'number', 'encf']).where(among).execute();
-  const sources = documents.map(
-    ({ id, number, encf }): Source => ({ kind: 'document', id, label: encf ?? formatDocumentNumber(number) }),
-  );
+  const purchases = await tx.selectFrom('purchases').select(['id', 'ncf']).where(among).execute();
+  const sources = [
+    ...documents.map(
+      ({ id, type, number, encf }): Source => ({
+        kind: 'document',
+        id,
+        label: encf ?? (number === null ? null : formatDocumentNumber(number, type)),
+      }),
+    ),
+    ...purchases.map(({ id, ncf }): Source => ({ kind: 'purchase', id, label: ncf })),
+  ];
   return new Map(sources.map((source) => [source.id, source]));
 }
 

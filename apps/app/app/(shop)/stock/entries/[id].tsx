@@ -1,0 +1,4 @@
+import { backOffice } from '@/data';
+import { EntryScreen } from '@/features/stock';
+
+export default backOffice('stock.read', EntryScreen);

@@ -1,0 +1,13 @@
+import { router } from 'expo-router';
+import { useText } from '@/i18n';
+import { repricingText } from '@/i18n/repricing';
+import { Button, IconButton, useIsWide } from '@/ui';
+
+export function RepriceButton({ categoryId }: { categoryId?: string | undefined }) {
+  const action = {
+    icon: 'percent-outline',
+    label: useText(repricingText).title,
+    onPress: () => router.push({ pathname: '/products/reprice', params: categoryId ? { categoryId } : {} }),
+  } as const;
+  return useIsWide() ? <Button variant="secondary" {...action} /> : <IconButton {...action} />;
+}

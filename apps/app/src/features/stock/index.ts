@@ -1,0 +1,9 @@
+export { AdjustScreen } from './adjust-screen';
+export { CountReviewScreen } from './count-review-screen';
+export { CountScreen } from './count-screen';
+export { EntryListScreen } from './entry-list-screen';
+export { EntryScreen } from './entry-screen';
+export { MovesScreen } from './moves-screen';
+export { StockScreen } from './stock-screen';
+export { StockSection } from './stock-section';
+export { TransferScreen } from './transfer-screen';

@@ -1,0 +1,148 @@
+import { isLowStock, type Product } from '@pos/core';
+import { searchProducts } from '@pos/sync';
+import { router } from 'expo-router';
+import { useMemo, useState } from 'react';
+import { useCan, useShopState } from '@/data';
+import { commonText, termsText, useText } from '@/i18n';
+import { productsText } from '@/i18n/products';
+import { stockText } from '@/i18n/stock';
+import {
+  Button,
+  type DataColumn,
+  DataList,
+  EmptyState,
+  FormRow,
+  IconButton,
+  Screen,
+  SearchField,
+  SelectInput,
+  Tabs,
+  useIsWide,
+} from '@/ui';
+import { useWarehouseOptions } from '../pickers';
+import { useCount } from './count-store';
+import { formatQty, LowChip } from './figures';
+import { useLevels } from './levels';
+import { StockActions } from './stock-actions';
+
+const MOST_WAREHOUSE_COLUMNS = 3;
+
+export function StockScreen() {
+  const [t, words] = [useText(stockText), useText(productsText)];
+  const [common, terms] = [useText(commonText), useText(termsText)];
+  const [mayWrite, isWide, levelOf, warehouses] = [
+    useCan('stock.write'),
+    useIsWide(),
+    useLevels(),
+    useWarehouseOptions(),
+  ];
+  const products = useShopState((snapshot) => snapshot.products);
+  const isCounting = useCount().count.lines.length > 0;
+  const [search, setSearch] = useState('');
+  const [warehouseId, setWarehouseId] = useState('');
+  const [tab, setTab] = useState<'low' | 'all'>('low');
+
+  const low = useMemo(() => {
+    const keep = (product: Product): boolean => {
+      const qty = product.minStock === null ? undefined : levelOf(product.id, warehouseId);
+      return qty !== undefined && isLowStock(product, qty);
+    };
+    return searchProducts(products, search, { keep });
+  }, [products, search, levelOf, warehouseId]);
+  const all = useMemo(() => {
+    const keep = ({ id, active, tracksStock }: Product): boolean => tracksStock && (active || levelOf(id) !== 0);
+    return tab === 'all' ? searchProducts(products, search, { keep, includeInactive: true }) : [];
+  }, [products, search, levelOf, tab]);
+
+  const qtyOf = ({ id }: Product, where = warehouseId): string => formatQty(levelOf(id, where) ?? 0);
+  const chip = (product: Product) => <LowChip product={product} qty={levelOf(product.id, warehouseId)} />;
+  const hasColumns = warehouses.length > 1 && warehouses.length <= MOST_WAREHOUSE_COLUMNS;
+  const byWarehouse = (hasColumns ? warehouses : []).filter(({ value }) => value !== warehouseId);
+  const figure = (title: string, cell: DataColumn<Product>['cell']): DataColumn<Product> => ({
+    title,
+    cell,
+    numeric: true,
+  });
+  const toEntries = { icon: 'history', label: t.entries, onPress: () => router.push('/stock/entries') } as const;
+  const count = { icon: 'barcode-scan', label: isCounting ? t.resumeCount : t.count } as const;
+  const actions = mayWrite && <StockActions warehouseId={warehouseId} />;
+  const tabs = [
+    { value: 'low', label: t.lowTab(low.length) },
+    { value: 'all', label: t.allTab },
+  ] as const;
+  return (
+    <Screen
+      title={t.title}
+      back="/"
+      scroll={false}
+      actions={
+        isWide ? (
+          <>
+            <Button variant="text" {...toEntries} />
+            {actions}
+          </>
+        ) : (
+          <IconButton {...toEntries} />
+        )
+      }
+      footer={!isWide && actions}
+      primaryAction={mayWrite ? { ...count, onPress: () => router.push('/stock/count') } : undefined}
+      toolbar={
+        <>
+          <FormRow>
+            <SearchField label={words.search} value={search} onChange={setSearch} />
+            {warehouses.length > 1 && (
+              <SelectInput
+                hideLabel
+                label={t.warehouse}
+                options={[{ value: '', label: t.allWarehouses }, ...warehouses]}
+                value={warehouseId}
+                onChange={setWarehouseId}
+              />
+            )}
+          </FormRow>
+          <Tabs label={t.view} options={tabs} value={tab} onChange={setTab} />
+        </>
+      }
+    >
+      <DataList
+        label={t.title}
+        items={tab === 'low' ? low : all}
+        keyOf={({ id }) => id}
+        onPress={({ id }) => router.push(`/stock/moves/${id}`)}
+        columns={[
+          { title: words.product, flex: 2.6, cell: ({ name }) => name },
+          { title: words.sku, cell: ({ sku }) => sku },
+          { title: terms.status, width: 120, cell: chip },
+          ...byWarehouse.map(({ value, label }) => figure(label, (product) => qtyOf(product, value))),
+          figure(warehouses.find(({ value }) => value === warehouseId)?.label ?? words.stock, (product) =>
+            qtyOf(product),
+          ),
+          figure(t.minimum, ({ minStock }) => minStock && formatQty(minStock)),
+        ]}
+        row={(product) => ({
+          title: product.name,
+          subtitle: [product.sku, product.minStock && t.minimumOf(formatQty(product.minStock))]
+            .filter(Boolean)
+            .join(' · '),
+          value: qtyOf(product),
+          trailing: chip(product),
+        })}
+        empty={
+          search ? (
+            <EmptyState
+              icon="magnify"
+              title={common.noMatches}
+              message={terms.searchHelp}
+              action={tab === 'low' ? { label: t.searchAll, onPress: () => setTab('all') } : undefined}
+            />
+          ) : tab === 'low' ? (
+            <EmptyState icon="check" tone="success" title={t.noneLow} message={t.noneLowHelp} />
+          ) : (
+            <EmptyState icon="warehouse" title={t.noneTracked} message={t.noneTrackedHelp} />
+          )
+        }
+      />
+    </Screen>
+  );
+}
