@@ -1,3 +1,4 @@
+export { accountOf } from './accounts';
 export { createClient } from './client';
 export { runProgram } from './program';
 export { startTestServer } from './test-server';
