@@ -49,7 +49,7 @@ async function savePages(run: Run, pages: string[], total: number): Promise<void
       await lockBusiness(tx, actor.businessId);
       if (!(await advance(tx, run, { done: done + changes.length, total }))) throw interrupted();
       if (kind === 'products') await saveProducts(tx, changes, services.now());
-      else await saveParties(tx, PARTY_OF[kind], changes, services.now());
+      else await saveParties(tx, PARTY_OF[kind], changes, actor, services.now());
     }).catch((error: SqlFault) => {
       throw error.code?.startsWith(VIOLATION) ? interrupted() : error;
     });

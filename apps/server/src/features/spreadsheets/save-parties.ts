@@ -1,15 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import { type Customer, customerSearchKey, dayOf, type PartyKind, toCents } from '@pos/core';
+import { type Customer, dayOf, type PartyKind, toCents } from '@pos/core';
 import type { Change } from '@pos/sheets';
 import { sql } from 'kysely';
 import type { Tx } from '../../db/database';
+import type { Actor } from '../../requests/actor';
+import { confirmationValues, contactValues } from '../customers';
 import { setOpeningBalances } from '../ledger';
 import { upsertRows } from './upsert';
 
 type Contact = Pick<Customer, 'name' | 'taxId' | 'phone' | 'email' | 'active'>;
 
 /** Applies the changes to the parties as they are now, so that an edit made since the file was read is kept. */
-export async function saveParties(tx: Tx, kind: PartyKind, changes: Change[], at: Date): Promise<void> {
+export async function saveParties(tx: Tx, kind: PartyKind, changes: Change[], actor: Actor, at: Date): Promise<void> {
   const current = await tx
     .selectFrom('parties')
     .selectAll()
@@ -23,13 +25,8 @@ export async function saveParties(tx: Tx, kind: PartyKind, changes: Change[], at
     const contact = { name, taxId, phone, email, active, ...values } as Contact;
     return {
       id,
-      kind,
-      name: contact.name,
-      tax_id: contact.taxId,
-      phone: contact.phone,
-      email: contact.email,
-      search_key: customerSearchKey(contact),
-      tax_id_confirmed_by: values.taxId ? null : (old?.tax_id_confirmed_by ?? null),
+      ...contactValues(kind, contact),
+      ...confirmationValues(contact.taxId, old, { actor, at }),
       credit_limit_cents: values.creditLimit ? toCents(String(values.creditLimit)) : (old?.credit_limit_cents ?? null),
       active: contact.active,
     };
