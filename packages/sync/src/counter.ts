@@ -1,8 +1,9 @@
 import { type CommandName, commands, type Problem, type PushResult, Refused, withoutSecrets } from '@pos/core';
 import { toRefused, Unreachable } from './api';
-import { type Effect, ENTRY_FORMAT, type Entry, isUndecided } from './entry';
+import { type Effect, ENTRY_FORMAT, type Entry, isUndecided, sameContent } from './entry';
 import { accessAfter } from './link';
 import { type Clock, StoreFailed, within } from './ports';
+import type { Revise } from './replica';
 import { answered, type Channel, fetchLanded, sendQueue } from './send';
 
 /** How long a cashier waits for the server before the device completes the command itself. */
@@ -25,6 +26,10 @@ export interface Draft {
   /** A check that only the server's absence calls for. Throws `Refused`. */
   checkOffline?: () => Promise<void>;
 }
+
+/** The customer may have paid for an undecided sale, so no other content takes its place. */
+const isOtherSale = (stored: Entry, next: Entry): boolean =>
+  stored.name === 'issueInvoice' && isUndecided(stored) && !sameContent(stored, next);
 
 /** The one path of a till's command: save it, push it, wait a moment, and otherwise complete it here. */
 export class Counter {
@@ -70,12 +75,13 @@ export class Counter {
       state: 'deciding',
       effect: draft.effect,
     };
+    const withdraw: Revise = (now) => (now && isUndecided(now) && !isOtherSale(now, entry) ? undefined : now);
     try {
       const decided = link.status.online ? await this.askServer(entry, draft) : undefined;
       if (decided) return decided;
       await draft.checkOffline?.();
     } catch (error) {
-      if (error instanceof Refused) await replica.revise([[id, (now) => (now && isUndecided(now) ? undefined : now)]]);
+      if (error instanceof Refused) await replica.revise([[id, withdraw]]);
       throw error;
     }
     return this.record({ ...entry, state: 'unsent', completedOfflineAt: draft.at.toISOString() });
@@ -122,6 +128,7 @@ export class Counter {
       [
         next.id,
         (current) => {
+          if (current && isOtherSale(current, next)) throw new Refused({ code: 'id_reused' });
           stored = !current || isUndecided(current) ? next : current;
           return stored;
         },

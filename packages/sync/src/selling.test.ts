@@ -2,7 +2,7 @@ import { expectedInShift } from '@pos/core';
 import { expect, test } from 'vitest';
 import { StoreFailed, Unreachable } from './index';
 import { settle } from './testing/fake-clock';
-import { CEMENT, cart, creditCart, MARIA, newId } from './testing/records';
+import { ANA, CEMENT, cart, creditCart, MARIA, newId } from './testing/records';
 import { bagsLeft, down, losingReplies, onPush, opening, openTill, silent, World, working } from './testing/world';
 
 test('a sale online comes back numbered, and lowers the stock once', async () => {
@@ -204,6 +204,51 @@ test('an interrupted sale is discarded only on the word of the server', async ()
   world.network = working;
   expect(await shop.discardInterrupted(id)).toBe('discarded');
   expect(shop.getSnapshot().interrupted).toEqual([]);
+});
+
+test.each([
+  ['online', working],
+  ['offline', down],
+])('another cart with the id of an interrupted sale does not replace it, %s', async (_, network) => {
+  const { world, shop, id } = await crashWhileCharging(down);
+  world.network = network;
+  await shop.pull();
+  expect(await shop.sell({ ...cart(5), id })).toMatchObject({ outcome: 'refused' });
+  expect(shop.getSnapshot().interrupted).toMatchObject([{ id, document: { total: '200.00' } }]);
+  expect(world.server.documents.size).toBe(0);
+});
+
+test('a sale being charged in one tab is listed in another, which cannot replace it', async () => {
+  const { world, shop, clock } = await openTill();
+  const other = await world.openTab();
+  world.network = onPush(silent);
+  const sale = cart(2);
+  shop.sell(sale);
+  await settle();
+  expect(await other.sell({ ...cart(5), id: sale.id })).toMatchObject({ outcome: 'refused' });
+  expect(other.getSnapshot().deciding).toEqual([sale.id]);
+  await clock.advance(3000);
+  expect([shop.getSnapshot().deciding, shop.unsentSales()]).toMatchObject([[], [{ total: '200.00' }]]);
+});
+
+test("someone else at the device settles the sales that a cashier's crash left undecided", async () => {
+  const { world, shop, server, clock } = await openTill();
+  const [paid, unpaid] = [cart(2), cart(1)];
+  world.network = onPush(silent);
+  shop.sell(paid);
+  shop.sell(unpaid);
+  await settle();
+  shop.kill();
+  world.network = working;
+  const user = { id: newId(), name: 'Luis' };
+  server.signedIn = user.id;
+  const admin = await world.openTab({ user });
+  expect(await admin.interruptedOfOthers()).toEqual([]);
+  await clock.advance(5000);
+  expect(await admin.interruptedOfOthers()).toMatchObject([paid, unpaid].map(({ id }) => ({ id, authorId: ANA.id })));
+  expect(await admin.discardInterrupted(unpaid.id, ANA.id)).toBe('discarded');
+  await admin.keepInterrupted(paid.id, ANA.id);
+  expect([[...server.documents.keys()], await admin.interruptedOfOthers()]).toEqual([[paid.id], []]);
 });
 
 test('an interrupted sale that did land is shown as such, and counted once', async () => {

@@ -29,11 +29,12 @@ import {
 } from './drafts';
 import { Engine, type EngineOptions } from './engine';
 import { chargedDocument, type Entry, landedDocument } from './entry';
+import { discardInterrupted, interruptedOfOthers, keepInterrupted } from './interrupted';
 import { keysOf } from './keys';
 import { systemClock } from './ports';
 import { Replica } from './replica';
-import { fetchLanded, sendQueue } from './send';
-import type { ShopSnapshot } from './snapshot';
+import { type Channel, sendQueue } from './send';
+import type { InterruptedSale, ShopSnapshot } from './snapshot';
 
 export interface ShopOptions
   extends Omit<EngineOptions, 'clock' | 'random'>,
@@ -69,6 +70,8 @@ export interface Shop {
   approveDiscount(input: InputOf<typeof commands.approveDiscount>): Promise<void>;
   /** For an administrator: sends what another person completed on this device. Throws `Refused` or `Unreachable`. */
   sendQueueOf(authorId: string): Promise<{ left: number }>;
+  /** For an administrator: the sales that other people left undecided on this device. */
+  interruptedOfOthers(): Promise<InterruptedSale[]>;
   saleContext(sale?: { id?: string; customerId?: string | null; shiftId?: string | null }): SaleContext;
   /** Totals and objections from the cache. Throws `Refused` as `assessSale` does. */
   assess(input: SaleInput): AssessedSale;
@@ -76,10 +79,13 @@ export interface Shop {
   localDocument(id: string): Promise<Document | undefined>;
   /** Oldest first. */
   unsentSales(): Document[];
-  /** The customer paid for an interrupted sale, or the cashier has seen that it landed. */
-  keepInterrupted(id: string): Promise<void>;
+  /**
+   * The customer paid for an interrupted sale, or the cashier has seen that it landed. Another person's is then sent
+   * as by `sendQueueOf`.
+   */
+  keepInterrupted(id: string, authorId?: string): Promise<void>;
   /** Forgets an interrupted sale if the server confirms not having it. Throws `Unreachable` if it cannot be asked. */
-  discardInterrupted(id: string): Promise<'discarded' | 'landed'>;
+  discardInterrupted(id: string, authorId?: string): Promise<'discarded' | 'landed'>;
   /** Takes a parked or conflicting command off `troubled`. It stays in the device's history. */
   dismissTroubled(id: string): Promise<void>;
   /** Sends the queue and pulls. Never rejects: false means that it did not get through, and the status says why. */
@@ -116,7 +122,7 @@ const documentOf = (entry: Entry): Document | undefined => landedDocument(entry)
 
 /** Reads the store and starts syncing in the background. Rejects with `StoreFailed` if the store cannot be read. */
 export async function openShop(options: ShopOptions): Promise<Shop> {
-  const { user, newId, checkPinOffline, clock = systemClock, random = Math.random } = options;
+  const { businessId, store, user, newId, checkPinOffline, clock = systemClock, random = Math.random } = options;
   const engine = new Engine({ ...options, clock, random });
   const { counter, link, replica, scheduler } = engine;
   const now = (): Date => new Date(link.serverNow());
@@ -124,8 +130,12 @@ export async function openShop(options: ShopOptions): Promise<Shop> {
   const scene = (): Scene => ({ shop: engine.snapshot, user, at: now(), approvals });
   const shiftOf = ({ result }: Entry, id: string): Shift =>
     present(commands.openShift.output.safeParse(result).data ?? engine.snapshot.shifts.get(id));
-  const reviseInterrupted = (id: string, revise: (entry: Entry) => Entry | undefined): Promise<void> =>
-    replica.revise([[id, (entry) => (entry?.state === 'interrupted' ? revise(entry) : entry)]]);
+  async function channelOf(authorId: string | undefined): Promise<Channel> {
+    if (!authorId) return engine;
+    const theirs = new Replica(store, keysOf({ businessId, userId: authorId }), () => {});
+    await theirs.refresh();
+    return { link, replica: theirs, authorId };
+  }
   await engine.start();
 
   return {
@@ -179,12 +189,12 @@ export async function openShop(options: ShopOptions): Promise<Shop> {
       approvals.set(input.id, toCents(input.discount));
     },
     async sendQueueOf(authorId) {
-      const theirs = new Replica(options.store, keysOf({ businessId: options.businessId, userId: authorId }), () => {});
-      await theirs.refresh();
-      await sendQueue({ link, replica: theirs, authorId });
+      const theirs = await channelOf(authorId);
+      await sendQueue(theirs);
       void scheduler.request();
-      return { left: theirs.queue.filter(({ state }) => state === 'unsent').length };
+      return { left: theirs.replica.queue.filter(({ state }) => state === 'unsent').length };
     },
+    interruptedOfOthers: () => interruptedOfOthers(store, { businessId, userId: user.id }, clock.now()),
     saleContext: (sale = {}) => saleContextOf(scene(), sale),
     assess(given) {
       const input = parseInput(commands.issueInvoice, given);
@@ -195,19 +205,13 @@ export async function openShop(options: ShopOptions): Promise<Shop> {
       return entry && entry.state !== 'deciding' ? documentOf(entry) : undefined;
     },
     unsentSales: () => replica.queue.flatMap((entry) => (entry.state === 'unsent' && chargedDocument(entry)) || []),
-    async keepInterrupted(id) {
-      await reviseInterrupted(id, (entry) =>
-        entry.result
-          ? { ...entry, state: 'done' }
-          : { ...entry, state: 'unsent', completedOfflineAt: chargedDocument(entry)?.issuedAt ?? now().toISOString() },
-      );
+    async keepInterrupted(id, authorId) {
+      const channel = await channelOf(authorId);
+      await keepInterrupted(channel, id, now());
+      if (authorId) await sendQueue(channel);
       scheduler.request();
     },
-    async discardInterrupted(id) {
-      const result = await fetchLanded(link, id);
-      await reviseInterrupted(id, (entry) => result && { ...entry, result });
-      return result ? 'landed' : 'discarded';
-    },
+    discardInterrupted: async (id, authorId) => discardInterrupted(await channelOf(authorId), id),
     dismissTroubled: (id) => replica.dismiss(id, link.serverNow()),
     pull: () => scheduler.request(),
     now,

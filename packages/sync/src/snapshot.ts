@@ -19,6 +19,8 @@ export interface ShopStatus extends LinkStatus {
 /** A sale that was being charged when the app stopped. */
 export interface InterruptedSale {
   id: string;
+  /** Set if it is another person's. */
+  authorId?: string;
   input: InvoiceInput;
   /** The server's if `landed`. */
   document: Document;
@@ -47,6 +49,8 @@ export interface ShopSnapshot extends Omit<Tables, 'business'> {
   business: Business | undefined;
   /** The person's own. */
   openShift: Shift | undefined;
+  /** The ids of the sales being charged, here or in another tab, or cut short too lately to be `interrupted`. */
+  deciding: readonly string[];
   interrupted: readonly InterruptedSale[];
   troubled: readonly TroubledCommand[];
 }
@@ -78,6 +82,7 @@ export function snapshotBuilder(): (replica: Replica, link: LinkStatus) => ShopS
   const customers = memoOverlay(overlay.affectsCustomers, overlay.overlayCustomers);
   const shifts = memoOverlay(overlay.affectsShifts, overlay.overlayShifts);
   const statusMemo = memo<ShopStatus>();
+  const decidingMemo = memo<string[]>();
   const interruptedMemo = memo<InterruptedSale[]>();
   const troubledMemo = memo<TroubledCommand[]>();
   const snapshotMemo = memo<ShopSnapshot>();
@@ -86,6 +91,9 @@ export function snapshotBuilder(): (replica: Replica, link: LinkStatus) => ShopS
     const { tables, head } = cache;
     const effects = overlay.pendingEffects(queue, cache);
     const unsent = queue.filter(({ state }) => state === 'unsent');
+    const deciding = queue.flatMap(({ id, name, state }) =>
+      state === 'deciding' && name === 'issueInvoice' ? id : [],
+    );
     const interrupted = queue.filter(({ state }) => state === 'interrupted');
     const troubled = queue.filter((entry) => entry.problem && entry.completedOfflineAt);
     const status: ShopStatus = {
@@ -106,6 +114,7 @@ export function snapshotBuilder(): (replica: Replica, link: LinkStatus) => ShopS
       customers: customers(tables.customers, effects),
       shifts: ownShifts,
       openShift: latestOpen(ownShifts.values()),
+      deciding: decidingMemo(deciding, () => deciding),
       interrupted: interruptedMemo(interrupted, () => interrupted.flatMap(asInterrupted)),
       troubled: troubledMemo(troubled, () => troubled.flatMap(asTroubled)),
     };
@@ -117,7 +126,7 @@ export function snapshotBuilder(): (replica: Replica, link: LinkStatus) => ShopS
 const latestOpen = (shifts: readonly Shift[]): Shift | undefined =>
   shifts.filter(({ status }) => status === 'open').sort((a, b) => Date.parse(b.openedAt) - Date.parse(a.openedAt))[0];
 
-function asInterrupted(entry: Entry): InterruptedSale[] {
+export function asInterrupted(entry: Entry): InterruptedSale[] {
   const landed = landedDocument(entry);
   const document = landed ?? chargedDocument(entry);
   return document ? [{ id: entry.id, input: entry.input as InvoiceInput, document, landed: Boolean(landed) }] : [];
