@@ -76,6 +76,7 @@ test('check 5: an agreed price of 420 applies and goes with its customer; credit
   await shot('payment-credit');
   await till.tender('Crédito', '300');
   await button(page, 'Agregar pago').click();
+  await till.tender('Efectivo');
   await till.confirm();
   await expect(main(page).getByRole('status')).toContainText('Aceptado');
   expect(await salesOf(shop)).toMatchObject([{ encf: 'E310000000001', total: '495.60', balance: '300.00' }]);
@@ -239,7 +240,7 @@ test("a discount over the cap needs an administrator's PIN; parking, removals, c
   await field(page, 'Motivo').fill('Hielo');
   await shot('cash-out');
   await button(page, 'Guardar').click();
-  await till.choose('Bloquear caja');
+  await till.lockFirstTime(PIN);
   await page.reload();
   await page.getByLabel('PIN', { exact: true }).fill('1111');
   await button(page, 'Desbloquear').click();
@@ -331,8 +332,7 @@ test('a sale needs only a keyboard and a scanner, which also reads scale labels 
   await expect(dialog(page, 'Atajos de teclado')).toBeHidden();
   await page.keyboard.press('F2');
   await expect(field(page, 'Recibido')).toHaveValue('357.00');
-  await page.keyboard.type('500');
-  await page.keyboard.press('Enter');
+  await till.type('500');
   await expect(main(page)).toContainText(/Devuelta\s*RD\$143\.00/);
   await page.keyboard.press('Enter');
   await expect(till.tile('Pala')).toBeVisible();

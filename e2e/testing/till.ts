@@ -8,6 +8,18 @@ export const main = (page) => page.getByRole('main');
 /** A label with its figure. */
 export const row = (scope, label) => scope.getByText(label, { exact: true }).filter({ visible: true }).locator('../..');
 
+/** The keys carry their own times, so a slow machine changes nothing. */
+async function enter(page, text, gapSeconds) {
+  const session = await page.context().newCDPSession(page);
+  const start = Date.now() / 1000;
+  for (const [index, key] of [...text, 'Enter'].entries()) {
+    const event = { key, text: key === 'Enter' ? '\r' : key, timestamp: start + index * gapSeconds };
+    await session.send('Input.dispatchKeyEvent', { type: 'keyDown', ...event });
+    await session.send('Input.dispatchKeyEvent', { type: 'keyUp', key });
+  }
+  await session.detach();
+}
+
 /** The till's steps, the same at both widths. */
 export function tillOf(page, isPhone) {
   const sheet = dialog(page, 'Carrito');
@@ -56,22 +68,24 @@ export function tillOf(page, isPhone) {
     },
     async closeShift(cash) {
       await till.choose('Cerrar turno');
+      await till.countAndClose(cash);
+    },
+    async countAndClose(cash) {
       await field(page, 'Efectivo').fill(cash);
       await button(page, 'Cerrar turno').click();
       await button(dialog(page, 'Cerrar turno'), 'Cerrar turno').click();
       await expect(page.getByRole('heading', { name: 'Cuadre de caja' })).toBeVisible();
     },
-    /** As a USB scanner does. The keys carry their own times, so a slow machine changes nothing. */
-    async scan(code) {
-      const session = await page.context().newCDPSession(page);
-      const start = Date.now() / 1000;
-      for (const [index, key] of [...code, 'Enter'].entries()) {
-        const event = { key, text: key === 'Enter' ? '\r' : key, timestamp: start + index * 0.005 };
-        await session.send('Input.dispatchKeyEvent', { type: 'keyDown', ...event });
-        await session.send('Input.dispatchKeyEvent', { type: 'keyUp', key });
-      }
-      await session.detach();
+    async lockFirstTime(pin) {
+      await till.choose('Bloquear caja');
+      await page.getByLabel('PIN', { exact: true }).fill(pin);
+      await button(dialog(page, 'Bloquear caja'), 'Bloquear caja').click();
+      await expect(dialog(page, 'Caja bloqueada')).toBeVisible();
     },
+    /** As a USB scanner does. */
+    scan: (code) => enter(page, code, 0.005),
+    /** As a person does, Enter included. */
+    type: (text) => enter(page, text, 0.12),
   };
   return till;
 }

@@ -1,7 +1,7 @@
 export { type ApiForm, completed, fieldError, type Task, useApiForm, useTask } from './forms';
 export { backOffice, guarded, NotFound, Pending, useSaveNotice } from './guards';
 export { deviceStore, openShopOnDevice } from './open-shop';
-export { checkPinOffline, rememberPin } from './pins';
+export { checkPinOffline, knowsPin, rememberPin } from './pins';
 export { useCall, usePagedQuery, useQuery } from './queries';
 export { api, chooseBusiness, leaveBusiness, refreshSession, setUp, signIn, signOut, useSessionStore } from './session';
 export {

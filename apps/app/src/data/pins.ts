@@ -21,6 +21,8 @@ export async function rememberPin(owner: string, pin: string): Promise<void> {
   tryToStore(preferences, `pin/${owner}`, { salt, hash: await hashOf(pin, salt), misses: 0, forgottenAt: 0 });
 }
 
+export const knowsPin = (owner: string): boolean => readStored(preferences, `pin/${owner}`, pinCheck) !== undefined;
+
 export async function checkPinOffline(owner: string, pin = ''): Promise<Refusal | null> {
   const check = readStored(preferences, `pin/${owner}`, pinCheck);
   if (!check) return { code: 'pin_not_set' };

@@ -46,6 +46,12 @@ export const tillText = defineText({
     menu: 'Opciones de caja',
     shiftSales: 'Ventas de este turno',
     lock: 'Bloquear caja',
+    lockNeedsPin: 'Escriba su PIN una vez en este equipo. Así podrá desbloquearlo aunque no haya conexión.',
+    lockNeedsServer: 'Este equipo aún no conoce su PIN y no podría desbloquearse. Bloquéelo cuando vuelva la conexión.',
+    unsoldAtClosing: (count: number, total: string) =>
+      count === 1
+        ? `Queda 1 venta sin cobrar, de ${total}. Al cerrar se borra y aparece en el cuadre como abandonada.`
+        : `Quedan ${count} ventas sin cobrar, por ${total}. Al cerrar se borran y aparecen en el cuadre como abandonadas.`,
     shortcuts: 'Atajos de teclado',
     shortcutsHint: 'F1 atajos · F2 cobrar',
     keys: {
@@ -68,6 +74,9 @@ export const tillText = defineText({
     missing: 'Falta',
     rounded: (exact: string) => `Redondeada; exacta ${exact}`,
     addPayment: 'Agregar pago',
+    alreadyPaid: 'Ya pagado',
+    giveBack: (amount: string) => `Devuelva al cliente los ${amount} que ya pagó.`,
+    lastLinePaid: 'Esta venta ya tiene un pago. Agregue otro producto antes de quitar este, o vacíe el carrito.',
     removePayment: (method: string) => `Quitar pago: ${method}`,
     creditLeft: (amount: string) => `Crédito disponible: ${amount}`,
     creditUnlimited: 'Este cliente no tiene límite de crédito.',
@@ -79,6 +88,9 @@ export const tillText = defineText({
     approvalOf: (amount: string) => `Autoriza ${amount} de descuento, solo en esta venta.`,
     noApprovers: 'Ningún administrador tiene PIN. Lo elige al abrir su primer turno, o en Cuenta.',
     interrupted: (total: string) => `Se interrumpió una venta de ${total} al cobrarla.`,
+    interruptedTitle: 'Venta sin terminar',
+    stillDeciding: 'Comprobando el último cobro…',
+    answerLater: 'Responder más tarde y seguir',
     interruptedAsk: '¿El cliente pagó?',
     interruptedLanded: 'Sí quedó registrada.',
     wasPaid: 'Sí, registrarla',
@@ -133,6 +145,12 @@ export const tillText = defineText({
     menu: 'Till options',
     shiftSales: "This shift's sales",
     lock: 'Lock the till',
+    lockNeedsPin: 'Type your PIN once on this device, so that you can unlock it without a connection.',
+    lockNeedsServer: 'This device does not know your PIN yet, so it could not be unlocked. Lock it once it is online.',
+    unsoldAtClosing: (count, total) =>
+      count === 1
+        ? `1 ticket of ${total} is still uncharged. Closing removes it and reports it as abandoned.`
+        : `${count} tickets worth ${total} are still uncharged. Closing removes them and reports them as abandoned.`,
     shortcuts: 'Keyboard shortcuts',
     shortcutsHint: 'F1 shortcuts · F2 charge',
     keys: {
@@ -155,6 +173,9 @@ export const tillText = defineText({
     missing: 'Still to pay',
     rounded: (exact) => `Rounded; exactly ${exact}`,
     addPayment: 'Add payment',
+    alreadyPaid: 'Already paid',
+    giveBack: (amount) => `Give the customer back the ${amount} already paid.`,
+    lastLinePaid: 'This sale already has a payment. Add another product before removing this one, or empty the cart.',
     removePayment: (method) => `Remove payment: ${method}`,
     creditLeft: (amount) => `Credit available: ${amount}`,
     creditUnlimited: 'This customer has no credit limit.',
@@ -166,6 +187,9 @@ export const tillText = defineText({
     approvalOf: (amount) => `Approves ${amount} of discount, on this sale only.`,
     noApprovers: 'No administrator has a PIN. They choose it when opening their first shift, or under Account.',
     interrupted: (total) => `A sale of ${total} was interrupted while being charged.`,
+    interruptedTitle: 'Unfinished sale',
+    stillDeciding: 'Checking the last charge…',
+    answerLater: 'Answer later and go on',
     interruptedAsk: 'Did the customer pay?',
     interruptedLanded: 'It was recorded.',
     wasPaid: 'Yes, record it',

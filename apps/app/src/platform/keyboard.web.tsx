@@ -1,6 +1,6 @@
 import { useNavigation } from 'expo-router';
 import { useLayoutEffect, useRef } from 'react';
-import type { Hotkeys, ScannerCatcherProps } from './types';
+import type { GuardedField, Hotkeys, ScannerCatcherProps } from './types';
 
 export const HAS_HOTKEYS = true;
 
@@ -63,7 +63,7 @@ function restoreFields({ before }: Burst): void {
 }
 
 /** Tells a USB or Bluetooth scanner from a typist by its speed, and takes its code back out of the field that it went into. */
-export function ScannerCatcher({ onCode }: ScannerCatcherProps): null {
+export function ScannerCatcher({ anyLength, onCode }: ScannerCatcherProps): null {
   const burst = useRef<Burst | null>(null);
   const silence = useRef<ReturnType<typeof setTimeout>>(undefined);
   function finish(scanned: Burst): void {
@@ -82,12 +82,22 @@ export function ScannerCatcher({ onCode }: ScannerCatcherProps): null {
       const next = { code: (current?.code ?? '') + event.key, at: event.timeStamp, before };
       burst.current = next;
       // Some scanners send no key after the code.
-      if (/^\d{8,}$/.test(next.code)) silence.current = setTimeout(() => finish(next), SILENCE_MS);
-    } else if (current && current.code.length >= SHORTEST_CODE && (event.key === 'Enter' || event.key === 'Tab')) {
+      if ((anyLength ? /^.{4,}$/ : /^\d{8,}$/).test(next.code))
+        silence.current = setTimeout(() => finish(next), SILENCE_MS);
+    } else if (
+      current &&
+      (anyLength || current.code.length >= SHORTEST_CODE) &&
+      (event.key === 'Enter' || event.key === 'Tab')
+    ) {
       event.preventDefault();
       event.stopPropagation();
       finish(current);
     }
   });
   return null;
+}
+
+/** Here the ScannerCatcher hears the keys that go to any field. */
+export function useScanGuard(value: string, onChange: (text: string) => void, _onScan: () => void): GuardedField {
+  return { value, onChange };
 }

@@ -8,3 +8,7 @@ export const preferences: Preferences = {
 
 /** A phone has one window. */
 export const windowMemory: Preferences = preferences;
+
+export function onChangeInOtherTab(_key: string, _listener: () => void): () => void {
+  return () => {};
+}

@@ -35,5 +35,14 @@ export interface Connection {
 export type Hotkeys = Partial<Record<string, () => void>>;
 
 export interface ScannerCatcherProps {
+  /** For screens on which a typist taken for a scanner loses less than a short code taken for typing. */
+  anyLength?: boolean;
   onCode(code: string): void;
+}
+
+/** The props of a text field that a scanner must not fill. */
+export interface GuardedField {
+  value: string;
+  onChange(text: string): void;
+  onSubmitEditing?(): void;
 }

@@ -23,6 +23,7 @@ import {
 import { ReviewNotices } from '../review';
 import { FiscalBanner } from '../settings';
 import { DeviceNotices, type Place, usePlaces } from '../shell';
+import { InterruptedSalesOfOthers } from '../till';
 
 function TillTile({ place }: { place: Place }) {
   const t = useText(shellText);
@@ -90,6 +91,7 @@ export function HomeScreen() {
       <FiscalBanner />
       <DeviceNotices />
       {mayReview && <ReviewNotices />}
+      {mayReview && <InterruptedSalesOfOthers />}
       {update && (
         <Notice tone="info" icon="update" message={t.updateReady} action={{ label: t.update, onPress: update }} />
       )}

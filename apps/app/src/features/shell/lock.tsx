@@ -1,6 +1,7 @@
 import { commands, Refused } from '@pos/core';
 import { Unreachable } from '@pos/sync';
-import { createContext, useContext, useState } from 'react';
+import { createContext, useContext, useEffect, useState } from 'react';
+import { Modal } from 'react-native';
 import { z } from 'zod';
 import {
   checkPinOffline,
@@ -17,7 +18,8 @@ import {
 } from '@/data';
 import { termsText, useText } from '@/i18n';
 import { shellText } from '@/i18n/shell';
-import { preferences } from '@/platform/preferences';
+import { connection } from '@/platform/connection';
+import { onChangeInOtherTab, preferences } from '@/platform/preferences';
 import { Button, Notice, Text, TextField } from '@/ui';
 import { Entrance, SignOutButton } from '../session';
 
@@ -26,10 +28,13 @@ export const LockContext = createContext<() => void>(() => {});
 /** Hides the whole app until its person types their PIN. */
 export const useLockTill = (): (() => void) => useContext(LockContext);
 
-/** The lock outlives a reload or a restart. */
+const readLock = (key: string): boolean => readStored(preferences, key, z.boolean()) ?? false;
+
+/** The lock outlives a reload or a restart, and holds in every tab. */
 export function useLockState(): [isLocked: boolean, setLocked: (isLocked: boolean) => void] {
   const key = lockKey(useOwnerKey());
-  const [isLocked, setIsLocked] = useState(() => readStored(preferences, key, z.boolean()) ?? false);
+  const [isLocked, setIsLocked] = useState(() => readLock(key));
+  useEffect(() => onChangeInOtherTab(key, () => setIsLocked(readLock(key))), [key]);
   const setLocked = (next: boolean): void => {
     tryToStore(preferences, key, next);
     setIsLocked(next);
@@ -63,7 +68,7 @@ export function LockScreen({ onUnlock }: { onUnlock: () => void }) {
       onUnlock();
     },
   });
-  return (
+  const screen = (
     <Entrance title={t.locked}>
       <Text color="onSurfaceVariant">{session.user.name}</Text>
       <TextField
@@ -82,4 +87,6 @@ export function LockScreen({ onUnlock }: { onUnlock: () => void }) {
       <SignOutButton unsentCount={useShopState(({ status }) => status.unsentCount)} />
     </Entrance>
   );
+  // Another tab can lock this one while a sheet is open here, and only a modal covers a sheet.
+  return connection.tabs ? <Modal aria-label={t.locked}>{screen}</Modal> : screen;
 }

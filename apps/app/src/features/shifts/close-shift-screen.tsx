@@ -11,6 +11,7 @@ import {
   shiftCount,
 } from '@pos/core';
 import { Redirect, router } from 'expo-router';
+import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { completed, useApiForm, useCall, useShop, useWorkplace } from '@/data';
 import { termsText, useText } from '@/i18n';
@@ -22,7 +23,13 @@ import { WithShift } from './with-shift';
 
 type Count = Record<CountedMethod, string>;
 
-function CloseShift({ shift }: { shift: Shift }) {
+interface CloseShiftProps {
+  notices?: ReactNode;
+  /** Runs once the person has confirmed. If it fails, the shift stays open. */
+  beforeClosing?(): Promise<void>;
+}
+
+function CloseShift({ shift, notices, beforeClosing }: CloseShiftProps & { shift: Shift }) {
   const t = useText(shiftsText);
   const terms = useText(termsText);
   const [shop, call, { session }] = [useShop(), useCall(), useWorkplace()];
@@ -43,6 +50,7 @@ function CloseShift({ shift }: { shift: Shift }) {
     async submit(input) {
       const message = t.closeQuestion(formatMoney(reconcileShift(shift, input.counted).difference));
       if (!(await confirm({ title: t.close, message, confirmLabel: t.close }))) return;
+      await beforeClosing?.();
       if (shift.cashierId === session.user.id) completed(await shop.closeShift(input));
       else await call(commands.closeShift, input);
       guard.allowLeaving();
@@ -64,6 +72,7 @@ function CloseShift({ shift }: { shift: Shift }) {
       primaryAction={{ label: t.close, loading: saving, onPress: submit }}
       footer={error && <Notice tone="error" message={error} />}
     >
+      {notices}
       <Section title={t.counted} description={t.closeHelp}>
         {COUNTED_METHODS.map((method) => (
           <TextField
@@ -101,6 +110,6 @@ function CloseShift({ shift }: { shift: Shift }) {
   );
 }
 
-export function CloseShiftScreen() {
-  return <WithShift title={useText(shiftsText).close}>{(shift) => <CloseShift shift={shift} />}</WithShift>;
+export function CloseShiftScreen(props: CloseShiftProps) {
+  return <WithShift title={useText(shiftsText).close}>{(shift) => <CloseShift shift={shift} {...props} />}</WithShift>;
 }

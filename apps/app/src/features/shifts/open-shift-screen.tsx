@@ -1,6 +1,6 @@
 import { formatDateTime, normalizeTypedNumber, openShiftInput } from '@pos/core';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { completed, rememberPin, useApiForm, useOwnerKey, useShop, useShopState, useWorkplace } from '@/data';
 import { termsText, useText } from '@/i18n';
 import { shiftsText } from '@/i18n/shifts';
@@ -10,7 +10,7 @@ import { DenominationCount } from './denomination-count';
 import { PinSheet } from './pin-sheet';
 import { Verdict } from './verdict';
 
-export function OpenShiftScreen() {
+export function OpenShiftScreen({ notices }: { notices?: ReactNode }) {
   const t = useText(shiftsText);
   const terms = useText(termsText);
   const [shop, owner, { membership, session }] = [useShop(), useOwnerKey(), useWorkplace()];
@@ -36,6 +36,7 @@ export function OpenShiftScreen() {
       width="form"
       primaryAction={{ label: t.open, loading: saving, onPress: submit }}
     >
+      {notices}
       <Section>
         <SelectField
           control={control}

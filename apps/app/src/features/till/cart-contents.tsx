@@ -20,7 +20,7 @@ import {
 } from '@/ui';
 import type { Bill } from './bill';
 import { CartLines } from './cart-lines';
-import { useCart, useCartStore } from './cart-store';
+import { useAlreadyPaid, useCart, useCartStore } from './cart-store';
 
 export type CartAction = 'customer' | 'discount' | 'park' | 'clear' | { line: number };
 
@@ -128,10 +128,13 @@ export function CartContents({ bill, onAction }: { bill: Bill; onAction(action: 
 
 /** Always in view, above the button that charges. */
 export function CartTotal({ bill: { total, objection } }: { bill: Bill }) {
+  const t = useText(tillText);
+  const paid = useAlreadyPaid();
   return (
     <>
       {objection && <Notice tone="warning" message={refusalText(objection)} />}
       <SummaryRow emphasis="total" label={useText(termsText).total} value={formatMoney(total)} />
+      {paid > 0 && <SummaryRow label={t.alreadyPaid} value={formatMoney(paid)} />}
     </>
   );
 }

@@ -5,18 +5,16 @@ import { termsText, useText } from '@/i18n';
 import { tillText } from '@/i18n/till';
 import { Amount, IconButton, Row, sizes, spacing, Text, Touchable, useAppTheme } from '@/ui';
 import type { BillLine } from './bill';
-import { byQuantity, changeLine } from './cart';
-import { useCartStore } from './cart-store';
-import { useRemovals } from './use-bill';
+import { byQuantity } from './cart';
+import { useRemovals } from './use-removals';
 
 function Line({ billed, onEdit }: { billed: BillLine; onEdit(): void }) {
   const t = useText(tillText);
   const { units } = useText(termsText);
   const { colors } = useAppTheme();
-  const [store, { removeLine }, { allowNegativeStock }] = [useCartStore(), useRemovals(), useBusiness()];
-  const { line, product, qty, unitPrice, discount, value, shortOf } = billed;
-  const setQuantity = (next: number): void =>
-    store.change((cart) => changeLine(cart, line.key, { measure: byQuantity(next) }));
+  const [{ setMeasure, removeLine }, { allowNegativeStock }] = [useRemovals(), useBusiness()];
+  const { product, qty, unitPrice, discount, value, shortOf } = billed;
+  const setQuantity = (next: number): void => setMeasure(billed, byQuantity(next));
   const isLast = qty <= 100;
   return (
     <Row role="listitem" gap="xs" style={[styles.line, { borderColor: colors.outlineVariant }]}>

@@ -24,10 +24,11 @@ import {
 } from '@/ui';
 import { CustomerPicker } from '../customers';
 import { type CartAction, CartContents, CartTotal } from './cart-contents';
-import { useCartStore } from './cart-store';
+import { useAlreadyPaid, useCartStore } from './cart-store';
 import { TicketDiscountSheet } from './discount-input';
 import { LineSheet } from './line-sheet';
-import { useBill, useRemovals } from './use-bill';
+import { useBill } from './use-bill';
+import { useRemovals } from './use-removals';
 
 /** Beside the grid on a computer; on a phone, a bar at the thumb that opens into a sheet. */
 export function CartPane({ onResume }: { onResume(): void }) {
@@ -35,6 +36,7 @@ export function CartPane({ onResume }: { onResume(): void }) {
   const { colors } = useAppTheme();
   const isWide = useIsWide();
   const [shop, store, bill, { abandon }] = [useShop(), useCartStore(), useBill(), useRemovals()];
+  const paid = useAlreadyPaid();
   const [isOpen, setIsOpen] = useState(false);
   const [action, setAction] = useState<CartAction | null>(null);
   const { lines, total, objection } = bill;
@@ -84,7 +86,7 @@ export function CartPane({ onResume }: { onResume(): void }) {
         visible={action === 'clear'}
         danger
         title={t.clear}
-        message={t.clearQuestion}
+        message={paid > 0 ? `${t.giveBack(formatMoney(paid))} ${t.clearQuestion}` : t.clearQuestion}
         confirmLabel={t.short.clear}
         onConfirm={clear}
         onCancel={close}

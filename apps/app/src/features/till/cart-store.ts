@@ -1,3 +1,4 @@
+import { type Cents, sumOf } from '@pos/core';
 import { z } from 'zod';
 import { createStore, type StoreApi, useStore } from 'zustand';
 import { readStored, tryToStore, useOwnerKey } from '@/data';
@@ -60,3 +61,5 @@ export function useCartStore(): CartStore {
 }
 
 export const useCart = <Value>(select: (current: Cart) => Value): Value => useStore(useCartStore(), select);
+
+export const useAlreadyPaid = (): Cents => useCart(({ payments }) => sumOf(payments, ({ amount }) => amount));

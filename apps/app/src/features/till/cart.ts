@@ -1,4 +1,4 @@
-import { type Hundredths, MAX_QUANTITY, SALE_ECF_TYPES } from '@pos/core';
+import { type Hundredths, MAX_QUANTITY, PAYMENT_METHODS, SALE_ECF_TYPES } from '@pos/core';
 import { z } from 'zod';
 
 /** An amount is in cents, and a percentage in hundredths. */
@@ -15,6 +15,9 @@ const line = z.object({
 });
 export type CartLine = z.output<typeof line>;
 
+const tender = z.object({ method: z.enum(PAYMENT_METHODS), amount: z.int(), reference: z.string() });
+export type TillTender = z.output<typeof tender>;
+
 export const cart = z.object({
   /** Given at the first attempt to charge, and kept through every later one, so that a late request cannot double it. */
   saleId: z.string().nullable(),
@@ -23,6 +26,8 @@ export const cart = z.object({
   ecfType: z.enum(SALE_ECF_TYPES),
   discount,
   waivesTip: z.boolean(),
+  /** Part payments. A card may already have been charged, so they last as long as the cart. */
+  payments: z.array(tender).default([]),
 });
 export type Cart = z.output<typeof cart>;
 
@@ -33,6 +38,7 @@ export const EMPTY_CART: Cart = {
   ecfType: 'E32',
   discount: null,
   waivesTip: false,
+  payments: [],
 };
 
 export const byQuantity = (qty: Hundredths): CartLine['measure'] => ({

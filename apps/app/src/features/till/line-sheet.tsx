@@ -9,12 +9,13 @@ import { type CartLine, changeLine } from './cart';
 import { useCartStore } from './cart-store';
 import { DiscountInput, useDiscountDraft } from './discount-input';
 import { readTyped } from './typed';
-import { priceCart, useRemovals } from './use-bill';
+import { priceCart } from './use-bill';
+import { useRemovals } from './use-removals';
 
 export function LineSheet({ billed, onClose }: { billed: BillLine; onClose(): void }) {
   const t = useText(tillText);
   const terms = useText(termsText);
-  const [shop, store, { removeLine }] = [useShop(), useCartStore(), useRemovals()];
+  const [shop, store, { setMeasure, removeLine }] = [useShop(), useCartStore(), useRemovals()];
   const { line, product } = billed;
   const [by, setBy] = useState<'quantity' | 'total'>(line.measure.by === 'total' ? 'total' : 'quantity');
   const [text, setText] = useState(by === 'total' ? fromCents(line.measure.value) : fromHundredths(billed.qty));
@@ -30,7 +31,8 @@ export function LineSheet({ billed, onClose }: { billed: BillLine; onClose(): vo
   function apply(): void {
     const { discount } = draft;
     if (problem || discount === undefined) return;
-    store.change((cart) => changeLine(cart, line.key, { measure, discount }));
+    setMeasure(billed, measure);
+    store.change((cart) => changeLine(cart, line.key, { discount }));
     onClose();
   }
   function remove(): void {

@@ -1,19 +1,11 @@
-import {
-  formatMoney,
-  fromCents,
-  PAYMENT_METHODS,
-  type PaymentMethod,
-  roundToPeso,
-  settleTenders,
-  toCents,
-} from '@pos/core';
+import { formatMoney, fromCents, PAYMENT_METHODS, type PaymentMethod, roundToPeso, settleTenders } from '@pos/core';
 import { Redirect, router } from 'expo-router';
 import { useRef, useState } from 'react';
 import { type TextInput as NativeInput, StyleSheet, View } from 'react-native';
 import { completed, useBusiness, useShop, useTask } from '@/data';
 import { commonText, fieldErrorText, refusalText, termsText, useText } from '@/i18n';
 import { tillText } from '@/i18n/till';
-import { ScannerCatcher, useHotkeys } from '@/platform/keyboard';
+import { ScannerCatcher, useHotkeys, useScanGuard } from '@/platform/keyboard';
 import {
   Amount,
   Button,
@@ -30,9 +22,12 @@ import {
 } from '@/ui';
 import { CustomerPicker } from '../customers';
 import { ApprovalSheet } from './approval-sheet';
-import { useCartStore } from './cart-store';
+import type { TillTender } from './cart';
+import { useCart, useCartStore } from './cart-store';
+import { useIsCartHeld } from './charged-cart';
+import { isSaleOf } from './same-sale';
 import { CreditCustomer, MethodPicker, QuickCash } from './tender-inputs';
-import { exactAmount, judgeTenders, type TillTender } from './tendering';
+import { exactAmount, judgeTenders } from './tendering';
 import { readTyped } from './typed';
 import { useBill } from './use-bill';
 
@@ -45,16 +40,20 @@ interface Entry {
 
 const entryOf = (method: PaymentMethod): Entry => ({ method, typed: null, reference: '' });
 
+/** After a part payment nothing is assumed about the rest, or a second tap would confirm it as cash. */
+const NOTHING_YET: Entry = { ...entryOf('cash'), typed: '' };
+
 export function PaymentScreen() {
   const t = useText(tillText);
   const [common, terms] = [useText(commonText), useText(termsText)];
   const [shop, store, task, { roundChange }] = [useShop(), useCartStore(), useTask(), useBusiness()];
-  const liveBill = useBill();
+  const live = { bill: useBill(), added: useCart(({ payments }) => payments) };
+  const isHeld = useIsCartHeld();
   // While it is being charged, the sale's own stock and debt must not count against it on this screen.
-  const [chargedBill, setChargedBill] = useState<typeof liveBill | null>(null);
-  const bill = chargedBill ?? liveBill;
-  const [added, setAdded] = useState<TillTender[]>([]);
-  const [entry, setEntry] = useState(entryOf('cash'));
+  const [charged, setCharged] = useState<typeof live | null>(null);
+  const { bill, added } = charged ?? live;
+  const setAdded = (payments: TillTender[]): void => store.setState({ payments });
+  const [entry, setEntry] = useState(added.length > 0 ? NOTHING_YET : entryOf('cash'));
   const [sheet, setSheet] = useState<'customer' | 'approval' | null>(null);
   const [wasScanned, setWasScanned] = useState(false);
   const amountField = useRef<NativeInput>(null);
@@ -72,7 +71,7 @@ export function PaymentScreen() {
     const { ecfType } = store.getState();
     const payments = tenders.map((tender) => ({ ...tender, amount: fromCents(tender.amount) }));
     const shiftId = shop.getSnapshot().openShift?.id;
-    setChargedBill(bill);
+    setCharged(live);
     try {
       const { document } = completed(
         await shop.sell({
@@ -85,17 +84,17 @@ export function PaymentScreen() {
         }),
       );
       store.clear();
-      router.replace(`/documents/${document.id}?sold=${toCents(document.total) === bill.total ? '1' : 'earlier'}`);
+      router.replace(`/documents/${document.id}?sold=${isSaleOf(document, bill, ecfType, tenders) ? '1' : 'earlier'}`);
     } catch (error) {
-      setChargedBill(null);
+      setCharged(null);
       throw error;
     }
   }
   function goOn(): void {
-    if (!canGoOn) return;
+    if (!canGoOn || task.isRunning) return;
     if (missing === 0) return void task.run(sell);
     setAdded(tenders);
-    setEntry(entryOf('cash'));
+    setEntry(NOTHING_YET);
     amountField.current?.blur();
   }
   const stepMethod = (step: number) => (): void => {
@@ -113,7 +112,11 @@ export function PaymentScreen() {
     F4: () => setSheet('customer'),
     typing: () => amountField.current?.focus(),
   });
-  if (bill.lines.length === 0) return <Redirect href="/till" />;
+  const onScan = (): void => setWasScanned(true);
+  const amountInput = useScanGuard(text, (typed) => setEntry({ ...entry, typed }), onScan);
+  const referenceInput = useScanGuard(reference, (next) => setEntry({ ...entry, reference: next }), onScan);
+  const isHeldElsewhere = isHeld && !task.isRunning && !task.error;
+  if (bill.lines.length === 0 || isHeldElsewhere) return <Redirect href="/till" />;
 
   const given = roundChange ? roundToPeso(change) : change;
   const approval =
@@ -150,7 +153,7 @@ export function PaymentScreen() {
         </>
       }
     >
-      <ScannerCatcher onCode={() => setWasScanned(true)} />
+      <ScannerCatcher anyLength onCode={onScan} />
       <Section gap="xs">
         <Column gap="xs" accessible>
           <Text variant="tableHead">{t.toPay}</Text>
@@ -171,6 +174,7 @@ export function PaymentScreen() {
             <IconButton
               icon="close"
               label={t.removePayment(terms.methods[tender.method])}
+              disabled={task.isRunning}
               onPress={() => setAdded(added.filter((other) => other !== tender))}
             />
           </Row>
@@ -182,20 +186,13 @@ export function PaymentScreen() {
         kind="amount"
         size="large"
         label={method === 'cash' ? t.received : terms.amount}
-        value={text}
         error={problem ? fieldErrorText(problem) : undefined}
-        onChange={(typed) => setEntry({ ...entry, typed })}
+        {...amountInput}
       />
       {method === 'cash' && <QuickCash exact={exact} onPick={(typed) => setEntry({ ...entry, typed })} />}
       {method === 'credit' && <CreditCustomer customer={bill.customer} onPress={() => setSheet('customer')} />}
       {(method === 'card' || method === 'transfer') && (
-        <TextInput
-          kind="code"
-          maxLength={40}
-          label={t.reference}
-          value={reference}
-          onChange={(next) => setEntry({ ...entry, reference: next })}
-        />
+        <TextInput kind="code" maxLength={40} label={t.reference} {...referenceInput} />
       )}
       {wasScanned && <Notice tone="info" message={t.scanIgnored} />}
       {sheet === 'customer' && (

@@ -8,13 +8,9 @@ import {
   type SaleCustomer,
   type Settlement,
   settleTenders,
-  type Tender,
   tenderedBy,
 } from '@pos/core';
-
-export interface TillTender extends Tender {
-  reference: string;
-}
+import type { TillTender } from './cart';
 
 /** What a customer is likely to hand over: the amount, rounded up to each note. */
 export function quickCash(due: Cents): Cents[] {

@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { router, useIsFocused } from 'expo-router';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useShop, useShopState } from '@/data';
+import { knowsPin, useOwnerKey, useShopState } from '@/data';
 import { useText } from '@/i18n';
 import { shiftsText } from '@/i18n/shifts';
 import { tillText } from '@/i18n/till';
@@ -23,25 +23,13 @@ import { CashMoveSheet, OpenShiftScreen } from '../shifts';
 import { CartPane } from './cart-pane';
 import { useCart, useCartStore } from './cart-store';
 import { CataloguePane } from './catalogue-pane';
+import { useClearSoldCart, useIsCartHeld } from './charged-cart';
+import { AnswerFirst, InterruptedSales } from './interrupted-sales';
+import { LockSheet } from './lock-sheet';
 import { ParkedSheet } from './parked-sheet';
 import { TillNotices } from './till-notices';
 
-type Panel = 'menu' | 'parked' | 'shortcuts' | 'cashIn' | 'cashOut';
-
-/** A cart that was sold just before the app stopped, or in a duplicated tab, must not serve the next customer. */
-function useClearSoldCart(): void {
-  const [shop, store] = [useShop(), useCartStore()];
-  useEffect(() => {
-    async function clearIfSold(): Promise<void> {
-      const { saleId } = store.getState();
-      if (!saleId || !(await shop.localDocument(saleId).catch(() => undefined))) return;
-      const isUndecided = shop.getSnapshot().interrupted.some(({ id }) => id === saleId);
-      if (!isUndecided && store.getState().saleId === saleId) store.clear();
-    }
-    void clearIfSold();
-    return shop.subscribe(clearIfSold);
-  }, [shop, store]);
-}
+type Panel = 'menu' | 'parked' | 'shortcuts' | 'cashIn' | 'cashOut' | 'lock';
 
 function ParkedButton({ onPress }: { onPress(): void }) {
   const t = useText(tillText);
@@ -62,15 +50,15 @@ function ParkedButton({ onPress }: { onPress(): void }) {
   );
 }
 
-function Till({ shiftId, registerId }: { shiftId: string; registerId: string }) {
+const Till = memo(function Till({ shiftId, registerId }: { shiftId: string; registerId: string }) {
   const t = useText(tillText);
   const shifts = useText(shiftsText);
   const isWide = useIsWide();
-  const lock = useLockTill();
+  const [lockNow, owner] = [useLockTill(), useOwnerKey()];
   const registerName = useShopState(({ registers }) => registers.get(registerId)?.name ?? '');
   const [panel, setPanel] = useState<Panel | null>(null);
   const close = (): void => setPanel(null);
-  useClearSoldCart();
+  const lock = (): void => (knowsPin(owner) ? lockNow() : setPanel('lock'));
   useHotkeys({ F1: () => setPanel('shortcuts'), F9: lock });
 
   const option = (icon: IconName, title: string, choose: () => void) => (
@@ -126,16 +114,22 @@ function Till({ shiftId, registerId }: { shiftId: string; registerId: string }) 
           <SummaryRow key={keys} label={effect} value={keys} />
         ))}
       </Sheet>
+      {panel === 'lock' && <LockSheet onClose={close} />}
       {panel === 'parked' && <ParkedSheet onClose={close} />}
       {(panel === 'cashIn' || panel === 'cashOut') && <CashMoveSheet kind={panel} shiftId={shiftId} onClose={close} />}
     </Screen>
   );
-}
+});
 
 export function TillScreen() {
   const shiftId = useShopState(({ openShift }) => openShift?.id);
   const registerId = useShopState(({ openShift }) => openShift?.registerId);
-  return shiftId && registerId ? <Till shiftId={shiftId} registerId={registerId} /> : <OpenShiftScreen />;
+  const [store, isHeld, isInFront] = [useCartStore(), useIsCartHeld(), useIsFocused()];
+  useClearSoldCart();
+  if (!shiftId || !registerId) return <OpenShiftScreen notices={<InterruptedSales />} />;
+  // Every sale is held while it is charged; the till behind the payment screen need not be rebuilt for that.
+  if (isHeld && isInFront) return <AnswerFirst onLater={store.clear} />;
+  return <Till shiftId={shiftId} registerId={registerId} />;
 }
 
 const styles = StyleSheet.create({

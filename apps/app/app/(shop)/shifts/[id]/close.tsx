@@ -1,4 +1,4 @@
 import { guarded } from '@/data';
-import { CloseShiftScreen } from '@/features/shifts';
+import { CloseTillScreen } from '@/features/till';
 
-export default guarded('till.use', CloseShiftScreen);
+export default guarded('till.use', CloseTillScreen);
