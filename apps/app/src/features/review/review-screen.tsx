@@ -15,14 +15,16 @@ export function ReviewScreen() {
   const [status, setStatus] = useState<(typeof STATUSES)[number]>('open');
   const [opened, setOpened] = useState<ReviewFlag>();
   const { items, isLoading, error, retry, loadMore, loadingMore } = usePagedQuery(queries.listReviewFlags, { status });
+  // A sale may land while its flag is open.
+  const shown = items.find(({ id }) => id === opened?.id) ?? opened;
   const reasons = ({ problems }: ReviewFlag): string => [...new Set(problems.map(reasonOf))].join('. ');
-  const total = ({ document, parked }: ReviewFlag): string | undefined =>
-    document && !parked ? formatMoney(document.total) : undefined;
-  const chip = ({ parked, needsBuyer }: ReviewFlag) =>
+  const total = ({ document, parked, landed }: ReviewFlag): string | undefined =>
+    document && (landed || !parked) ? formatMoney(document.total) : undefined;
+  const chip = ({ parked, landed, needsBuyer }: ReviewFlag) =>
     status === 'open' && (
       <StatusChip
-        tone={parked || needsBuyer ? 'error' : 'warning'}
-        label={parked ? t.parked : needsBuyer ? t.needsBuyer : t.applied}
+        tone={(parked && !landed) || needsBuyer ? 'error' : 'warning'}
+        label={parked && !landed ? t.parked : needsBuyer ? t.needsBuyer : t.applied}
       />
     );
   const filters = STATUSES.map((value) => ({ value, label: t.filters[value] }));
@@ -63,7 +65,7 @@ export function ReviewScreen() {
           )
         }
       />
-      {opened && <FlagSheet flag={opened} onClose={() => setOpened(undefined)} />}
+      {shown && <FlagSheet flag={shown} onClose={() => setOpened(undefined)} />}
     </Screen>
   );
 }

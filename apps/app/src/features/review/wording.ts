@@ -12,19 +12,9 @@ export function reasonOf(problem: Problem): string {
 export const operationOf = ({ commandName }: ReviewFlag): string =>
   (textOf(reviewText).commands as Record<string, string>)[commandName] ?? commandName;
 
-/** A parked command's content, as labels and values. */
+/** The content of a parked command other than a sale, as labels and values. */
 export function contentOf({ commandName, input }: ReviewFlag): [label: string, value: string][] {
   const { methods, name, phone } = textOf(termsText);
-  const sale = commandName === 'issueInvoice' && commands.issueInvoice.input.safeParse(input).data;
-  if (sale) {
-    return [
-      ...sale.lines.map(({ qty, description, unitPrice }): [string, string] => [
-        `${qty} × ${description ?? ''}`,
-        formatMoney(unitPrice ?? '0.00'),
-      ]),
-      ...sale.payments.map(({ method, amount }): [string, string] => [methods[method], formatMoney(amount)]),
-    ];
-  }
   const count = commandName === 'closeShift' && commands.closeShift.input.safeParse(input).data?.counted;
   if (count)
     return (['cash', 'card', 'transfer'] as const).map((method) => [methods[method], formatMoney(count[method])]);
