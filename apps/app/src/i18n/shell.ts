@@ -27,6 +27,9 @@ export const shellText = defineText({
     online: 'En línea',
     offline: 'Sin conexión',
     unsent: (count: number) => (count === 1 ? '1 venta sin enviar' : `${count} ventas sin enviar`),
+    stuck: (count: number) => (count === 1 ? '1 operación retenida' : `${count} operaciones retenidas`),
+    unreadable: (count: number) =>
+      `Este equipo guarda ${count === 1 ? '1 operación' : `${count} operaciones`} que esta versión no puede leer ni enviar. Actualice la aplicación, no borre sus datos y avise a un administrador.`,
     noAccess: 'Sin acceso',
     noAccessHelp: 'Su rol no permite ver esta pantalla.',
     tooLongOffline: 'Van más de 12 horas sin conexión. La caja sigue vendiendo; esta pantalla vuelve al conectarse.',
@@ -66,6 +69,9 @@ export const shellText = defineText({
     online: 'Online',
     offline: 'Offline',
     unsent: (count) => (count === 1 ? '1 sale unsent' : `${count} sales unsent`),
+    stuck: (count) => (count === 1 ? '1 operation held' : `${count} operations held`),
+    unreadable: (count) =>
+      `This device keeps ${count === 1 ? '1 operation' : `${count} operations`} that this version cannot read or send. Update the app, do not clear its data, and tell an administrator.`,
     noAccess: 'No access',
     noAccessHelp: 'Your role does not allow this screen.',
     tooLongOffline:

@@ -8,8 +8,13 @@ function useConnection(): { isOnline: boolean; isSettled: boolean; words: string
   const t = useText(shellText);
   const isOnline = useShopState(({ status }) => status.online);
   const unsent = useShopState(({ status }) => status.unsentSalesCount);
-  const words = [isOnline ? t.online : t.offline, ...(unsent > 0 ? [t.unsent(unsent)] : [])].join(' · ');
-  return { isOnline, isSettled: isOnline && unsent === 0, words };
+  const unreadable = useShopState(({ status }) => status.unreadableCount);
+  const words = [
+    isOnline ? t.online : t.offline,
+    ...(unsent > 0 ? [t.unsent(unsent)] : []),
+    ...(unreadable > 0 ? [t.stuck(unreadable)] : []),
+  ].join(' · ');
+  return { isOnline, isSettled: isOnline && unsent + unreadable === 0, words };
 }
 
 /** In every header, while all is well. */

@@ -10,9 +10,11 @@ export function DeviceNotices() {
   const t = useText(shellText);
   const isClockWrong = useShopState(({ status }) => Math.abs(status.clockOffsetMs) > CLOCK_TOLERANCE_MS);
   const storeFailed = useShopState(({ status }) => status.storeFailed);
+  const unreadable = useShopState(({ status }) => status.unreadableCount);
   return (
     <>
       {storeFailed && <Notice tone="error" message={errorText(new StoreFailed(null))} />}
+      {unreadable > 0 && <Notice tone="error" message={t.unreadable(unreadable)} />}
       {isClockWrong && <Notice tone="warning" icon="clock-alert-outline" message={t.wrongClock} />}
     </>
   );
