@@ -23,7 +23,7 @@ test('check 9: a sale in airplane mode is queued, and is accepted after reconnec
   await till.sell('Cemento');
   await expect(main(page).getByRole('status')).toContainText('En cola');
   await expect(page.getByText('Sin conexión · 1 venta sin enviar').filter({ visible: true })).toBeVisible();
-  await expect(page.getByRole('region')).toContainText(/Recibo provisional.*\/r\//);
+  await expect(page.getByRole('region')).toContainText(/Recibo provisional.*Pida su comprobante/);
   await shot('receipt-queued');
   expect(await documentsOf(shop)).toEqual([]);
   await context.setOffline(false);

@@ -24,6 +24,7 @@ export * from './ecf';
 export * from './fiscal-alerts';
 export * from './money';
 export * from './permissions';
+export * from './public-link';
 export * from './refusals';
 export * from './sale';
 export * from './sale-context';

@@ -9,7 +9,7 @@ const [KICK, CUT] = ['\x1bp\x00', '\x1dV'];
 const cash = {
   payments: [{ method: 'cash', amount: '1062.00', tendered: '1062.00', change: '0.00', reference: null }],
 };
-const encoded = (changes, paper = '80mm', options = {}) =>
+const encoded = (changes, paper = '80mm', options = { drawer: true }) =>
   Buffer.from(encodeReceipt(invoice(changes), paper, options)).toString('latin1');
 
 test('a printer gets the name intact in its code page, the QR, the drawer kick and one cut', () => {
@@ -23,6 +23,12 @@ test('a copy says so and leaves the drawer shut, as does a sale with no cash', (
   const copy = encoded(cash, '58mm', { copy: true });
   expect([copy.includes('COPIA'), copy.includes(KICK)]).toEqual([true, false]);
   expect(encoded({ payments: [{ ...cash.payments[0], method: 'card' }] })).not.toContain(KICK);
+});
+
+test('a provisional slip says where its e-CF will be, with a link or without', () => {
+  const slip = { encf: null, fiscalStatus: 'queued' };
+  expect(encoded(slip, '80mm', { link: 'https://tienda.example.com/r/1' })).toContain('https://tienda.example.com/r/1');
+  expect(encoded(slip)).toContain('Pida su comprobante fiscal en el negocio');
 });
 
 test("people's text is never a printer command or markup", () => {

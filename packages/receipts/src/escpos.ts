@@ -9,8 +9,12 @@ const QR_MODULE_DOTS = 5;
 /** The cutter sits a few lines past the head. */
 const LINES_BEFORE_CUT = 4;
 
-/** The receipt as ESC/POS, with a cut. The original of a cash sale also opens the drawer. */
-export function encodeReceipt(document: Document, paper: keyof typeof COLUMNS, options: PrintOptions = {}): Uint8Array {
+/** The receipt as ESC/POS, with a cut. With `drawer`, a cash sale also opens the drawer. */
+export function encodeReceipt(
+  document: Document,
+  paper: keyof typeof COLUMNS,
+  options: PrintOptions & { drawer?: boolean } = {},
+): Uint8Array {
   const content = describeDocument(document, options);
   const columns = COLUMNS[paper];
   // The two code pages that every such printer has, with all of Spanish between them.
@@ -36,7 +40,7 @@ export function encodeReceipt(document: Document, paper: keyof typeof COLUMNS, o
   }
 
   printer.initialize().codepage('auto');
-  if (!options.copy && document.payments.some(({ method }) => method === 'cash')) printer.pulse();
+  if (options.drawer && document.payments.some(({ method }) => method === 'cash')) printer.pulse();
   printer.align('center');
   bold(() => line(content.issuer.name));
   content.issuer.details.forEach(line);

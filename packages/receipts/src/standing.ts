@@ -38,8 +38,8 @@ export function standingOf(document: Document, { copy, link }: PrintOptions): St
   const unnumbered = { encf: null, sequenceExpiry: null, stamp: null };
   if (document.fiscalStatus === 'not_fiscal') return { ...unnumbered, title: 'Recibo no fiscal', notices: marks };
   if (!document.encf) {
-    const whereabouts: Notice[] = link ? [{ kind: 'legend', text: `Su comprobante fiscal estará en ${link}` }] : [];
-    return { ...unnumbered, title: 'Recibo provisional', notices: [...marks, PROVISIONAL, ...whereabouts] };
+    const text = link ? `Su comprobante fiscal estará en ${link}` : 'Pida su comprobante fiscal en el negocio';
+    return { ...unnumbered, title: 'Recibo provisional', notices: [...marks, PROVISIONAL, { kind: 'legend', text }] };
   }
 
   const stamp = stampOf(document);

@@ -5,6 +5,13 @@ import { type Keys, type Owner, QUEUES } from './keys';
 import type { Store, StoreRecords } from './ports';
 
 const KEPT_DAYS = 30;
+/** Enough for a busy shift, without reading a month of sales. */
+const RECENT_COMMANDS = 500;
+
+/** What a sale gives only once: its unmarked receipt, and the opening of the cash drawer. */
+const CLAIMS = ['original', 'drawer'] as const;
+export type Claim = (typeof CLAIMS)[number];
+export const claimKey = (keys: Keys, id: string, claim: Claim): string => `${keys.claims}${id}/${claim}`;
 
 /** Moves a command out of the queue. The dated marker lets it expire without the history being read. */
 export const retire = (keys: Keys, retired: Entry, serverNow: number): StoreRecords => ({
@@ -18,14 +25,34 @@ export async function findRetired(store: Store, keys: Keys, id: string): Promise
   return parseJson(entry, (await store.read([key])).get(key));
 }
 
+/** Newest day first. */
+async function markers(store: Store, keys: Keys): Promise<{ key: string; day: string; id: string }[]> {
+  return [...(await store.read([keys.expiry])).keys()]
+    .sort()
+    .reverse()
+    .map((key) => {
+      const [day = '', id = ''] = key.slice(keys.expiry.length).split('/');
+      return { key, day, id };
+    });
+}
+
+/** The latest days' commands. Days are whole, since a marker has no time. */
+export async function recentlyRetired(store: Store, keys: Keys): Promise<Entry[]> {
+  const all = await markers(store, keys);
+  const firstDay = all[RECENT_COMMANDS - 1]?.day ?? '';
+  const recent = all.filter(({ day }) => day >= firstDay).map(({ id }) => keys.history + id);
+  const stored = await store.read(recent.length === all.length ? [keys.history] : recent);
+  return [...stored.values()].flatMap((text) => parseJson(entry, text) ?? []);
+}
+
 export async function dropExpired(store: Store, keys: Keys, serverNow: number): Promise<void> {
   const oldestKept = addDays(dayOf(serverNow), -KEPT_DAYS);
   const removals: Record<string, null> = {};
-  for (const marker of (await store.read([keys.expiry])).keys()) {
-    const [day = '', id] = marker.slice(keys.expiry.length).split('/');
+  for (const { key, day, id } of await markers(store, keys)) {
     if (day >= oldestKept) continue;
-    removals[marker] = null;
+    removals[key] = null;
     removals[keys.history + id] = null;
+    for (const claim of CLAIMS) removals[claimKey(keys, id, claim)] = null;
   }
   if (Object.keys(removals).length > 0) await store.write(removals);
 }

@@ -5,7 +5,7 @@ export interface Owner {
 
 export const QUEUES = 'queue/';
 
-export type Keys = Record<'queue' | 'history' | 'expiry' | 'head' | 'blocks' | 'contact', string>;
+export type Keys = Record<'queue' | 'history' | 'claims' | 'expiry' | 'head' | 'blocks' | 'contact', string>;
 
 /** Where one person's records for one business are kept. Each ends in a slash, so none is a prefix of another's. */
 export function keysOf({ businessId, userId }: Owner): Keys {
@@ -13,6 +13,7 @@ export function keysOf({ businessId, userId }: Owner): Keys {
   return {
     queue: QUEUES + owner,
     history: `history/${owner}`,
+    claims: `claims/${owner}`,
     expiry: `expiry/${owner}`,
     head: `cache/${owner}head/`,
     blocks: `cache/${owner}blocks/`,

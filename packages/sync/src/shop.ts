@@ -29,6 +29,7 @@ import {
 } from './drafts';
 import { Engine, type EngineOptions } from './engine';
 import { chargedDocument, type Entry, landedDocument } from './entry';
+import { type Claim, claimKey, recentlyRetired } from './history';
 import { discardInterrupted, interruptedOfOthers, keepInterrupted } from './interrupted';
 import { keysOf } from './keys';
 import { systemClock } from './ports';
@@ -79,6 +80,12 @@ export interface Shop {
   localDocument(id: string): Promise<Document | undefined>;
   /** Oldest first. */
   unsentSales(): Document[];
+  /** The last days' sales made here, newest first, as the server acknowledged them. */
+  acknowledgedSales(): Promise<Document[]>;
+  /** True only once, across tabs and restarts, and only for a sale made here. */
+  claim(saleId: string, claim: Claim): Promise<boolean>;
+  /** Gives back a claim that is known to have come to nothing. */
+  release(saleId: string, claim: Claim): Promise<void>;
   /**
    * The customer paid for an interrupted sale, or the cashier has seen that it landed. Another person's is then sent
    * as by `sendQueueOf`.
@@ -125,6 +132,7 @@ export async function openShop(options: ShopOptions): Promise<Shop> {
   const { businessId, store, user, newId, checkPinOffline, clock = systemClock, random = Math.random } = options;
   const engine = new Engine({ ...options, clock, random });
   const { counter, link, replica, scheduler } = engine;
+  const keys = keysOf({ businessId, userId: user.id });
   const now = (): Date => new Date(link.serverNow());
   const approvals = new Map<string, Cents>();
   const scene = (): Scene => ({ shop: engine.snapshot, user, at: now(), approvals });
@@ -205,6 +213,21 @@ export async function openShop(options: ShopOptions): Promise<Shop> {
       return entry && entry.state !== 'deciding' ? documentOf(entry) : undefined;
     },
     unsentSales: () => replica.queue.flatMap((entry) => (entry.state === 'unsent' && chargedDocument(entry)) || []),
+    async acknowledgedSales() {
+      // The queue is read first, so that a sale retired meanwhile is in both rather than in neither.
+      const entries = [...replica.queue, ...(await recentlyRetired(store, keys))];
+      const sales = [...new Map(entries.map((entry) => [entry.id, entry])).values()].flatMap(
+        (entry) => landedDocument(entry) ?? [],
+      );
+      return sales.sort((a, b) => (b.number ?? 0) - (a.number ?? 0));
+    },
+    async claim(saleId, claim) {
+      const key = claimKey(keys, saleId, claim);
+      return (await replica.find(saleId)) !== undefined && store.write({ [key]: 'taken' }, { [key]: null });
+    },
+    async release(saleId, claim) {
+      await store.write({ [claimKey(keys, saleId, claim)]: null });
+    },
     async keepInterrupted(id, authorId) {
       const channel = await channelOf(authorId);
       await keepInterrupted(channel, id, now());

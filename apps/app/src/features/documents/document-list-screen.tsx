@@ -7,13 +7,15 @@ import {
   formatMoney,
   queries,
 } from '@pos/core';
+import { Unreachable } from '@pos/sync';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { Pending, usePagedQuery, useShop, useShopState } from '@/data';
+import { Pending, usePagedQuery, useShopState } from '@/data';
 import { commonText, termsText, useText } from '@/i18n';
 import { documentsText } from '@/i18n/documents';
 import { shellText } from '@/i18n/shell';
-import { DataList, EmptyState, Screen, SearchField, Tabs } from '@/ui';
+import { DataList, EmptyState, Notice, Screen, SearchField, Tabs } from '@/ui';
+import { useDeviceSales } from './device-sales';
 import { FiscalChip } from './fiscal-status';
 
 const TYPING_PAUSE_MS = 250;
@@ -35,17 +37,14 @@ export function DocumentListScreen() {
     fiscalStatus: status || undefined,
   });
 
-  useShopState((snapshot) => snapshot.status.unsentSalesCount);
-  const unsent = useShop()
-    .unsentSales()
-    .filter(
-      (sale) =>
-        !search &&
-        [sale.shiftId, undefined].includes(shiftId) &&
-        [sale.fiscalStatus, ''].includes(status) &&
-        !items.some(({ id }) => id === sale.id),
-    )
-    .reverse();
+  const isOffline = useShopState((snapshot) => !snapshot.status.online) || error instanceof Unreachable;
+  // The last search's rows would pass for this one's.
+  const fetched = error && (search || status) ? [] : items;
+  const onDevice = useDeviceSales({ search, shiftId, status }, isOffline).filter(
+    (sale) => !fetched.some(({ id }) => id === sale.id),
+  );
+  const rank = ({ number }: DocumentSummary): number => number ?? Number.MAX_SAFE_INTEGER;
+  const documents = [...onDevice, ...fetched].sort((a, b) => rank(b) - rank(a));
   const title = shiftId ? t.shiftSales : places.documents;
   const numberOf = ({ number }: DocumentSummary): string =>
     number === null ? t.unnumbered : formatDocumentNumber(number);
@@ -68,13 +67,13 @@ export function DocumentListScreen() {
         <>
           <SearchField label={t.search} maxLength={100} value={typed} onChange={setTyped} />
           <Tabs<FiscalStatus | ''> label={terms.status} options={filters} value={status} onChange={setStatus} />
+          {isOffline && documents.length > 0 && <Notice tone="info" message={t.fromDevice} />}
         </>
       }
     >
       <DataList<DocumentSummary>
         label={title}
-        // The last search's rows would pass for this one's.
-        items={error && (search || status) ? unsent : [...unsent, ...items]}
+        items={documents}
         keyOf={({ id }) => id}
         onPress={({ id }) => router.push(`/documents/${id}`)}
         onEndReached={loadMore}

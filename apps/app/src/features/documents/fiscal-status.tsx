@@ -23,12 +23,13 @@ export function FiscalChip({ document }: { document: DocumentSummary }) {
   return <StatusChip {...LOOKS[status]} label={useText(documentsText).statuses[status]} />;
 }
 
-export function FiscalNotice({ document }: { document: Document }) {
+export function FiscalNotice({ document, hasLink }: { document: Document; hasLink: boolean }) {
   const { about, statuses } = useText(documentsText);
   const status = statusOf(document);
+  const slip = hasLink ? about.slip : about.slipWithoutLink;
   let meaning = about[status];
   if (status === 'queued' && document.contingency) meaning = about.contingency;
-  if (status === 'queued' && !document.encf) meaning = document.number === null ? about.slip : about.unnumbered;
+  if (status === 'queued' && !document.encf) meaning = document.number === null ? slip : about.unnumbered;
   const lines = [
     ...(document.number === null ? [about.onDevice] : []),
     meaning,

@@ -68,7 +68,7 @@ function Receipt({ document, sold }: { document: Document; sold: string | undefi
               <SummaryRow label={`${t.encf} · ${terms.ecfTypes[document.ecfType]}`} value={document.encf} />
             )}
           </Section>
-          <FiscalNotice document={document} />
+          <FiscalNotice document={document} hasLink={link !== undefined} />
           <Handover document={document} paper={paper} isFresh={Boolean(sold)} />
         </Column>
         <Column role="region" aria-label={t.preview} style={isWide && styles.fill}>

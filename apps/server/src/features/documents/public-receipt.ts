@@ -1,10 +1,10 @@
-import { type Document, field } from '@pos/core';
+import { type Document, field, publicLink } from '@pos/core';
 import { escapeHtml, layOutDocument, pageToSvg } from '@pos/receipts';
 import type { Services } from '../../services';
 import { loadDocuments } from './records';
 
-export const publicLinkOf = ({ publicPath }: Document, { publicUrl }: Services): string | undefined =>
-  publicUrl ? publicUrl + publicPath : undefined;
+export const publicLinkOf = (document: Document, { publicUrl }: Services): string | undefined =>
+  publicLink(publicUrl, document);
 
 /** The token is the only credential, so this reads the one document that has it and nothing else. */
 export async function findPublicDocument(
