@@ -32,6 +32,7 @@ export * from './ledger';
 export * from './money';
 export * from './payments';
 export * from './permissions';
+export * from './public-link';
 export * from './purchases';
 export * from './refusals';
 export * from './sale';

@@ -21,6 +21,7 @@ const SHOP = business.parse({
   receiptPaper: '80mm',
   roundChange: true,
   legalTip: true,
+  cashierReturns: false,
   cashierDiscountCap: null,
   sellerDiscountCap: null,
   scaleDecimals: null,
