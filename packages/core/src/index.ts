@@ -38,6 +38,7 @@ export * from './ledger';
 export * from './money';
 export * from './payments';
 export * from './permissions';
+export * from './public-link';
 export * from './purchases';
 export * from './receiving';
 export * from './refusals';

@@ -8,6 +8,10 @@ const PLACES = [
   { name: 'customers', icon: 'account-multiple-outline', permission: 'customers.write' },
   // A cashier sees products at the till, and has no need of their list.
   { name: 'products', icon: 'package-variant-closed', permission: 'documents.browse' },
+  { name: 'stock', icon: 'warehouse', permission: 'stock.read' },
+  { name: 'purchases', icon: 'cart-arrow-down', permission: 'purchases.write' },
+  { name: 'suppliers', icon: 'truck-outline', permission: 'purchases.write' },
+  { name: 'accounts', icon: 'hand-coin-outline', permission: 'accounts.manage' },
   { name: 'shifts', icon: 'cash-clock', permission: 'shifts.readAll' },
   { name: 'reports', icon: 'chart-bar', permission: 'reports.read' },
   { name: 'settings', icon: 'cog-outline', permission: 'business.manage' },

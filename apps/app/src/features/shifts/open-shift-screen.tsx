@@ -1,6 +1,6 @@
 import { formatDateTime, normalizeTypedNumber, openShiftInput } from '@pos/core';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { completed, rememberPin, useApiForm, useOwnerKey, useShop, useShopState, useWorkplace } from '@/data';
 import { termsText, useText } from '@/i18n';
 import { shiftsText } from '@/i18n/shifts';
@@ -10,11 +10,13 @@ import { DenominationCount } from './denomination-count';
 import { PinSheet } from './pin-sheet';
 import { Verdict } from './verdict';
 
-export function OpenShiftScreen() {
+export function OpenShiftScreen({ notices }: { notices?: ReactNode }) {
   const t = useText(shiftsText);
   const terms = useText(termsText);
   const [shop, owner, { membership, session }] = [useShop(), useOwnerKey(), useWorkplace()];
-  const registers = useShopState((snapshot) => snapshot.registers).values();
+  const registers = useShopState((snapshot) => snapshot.registers)
+    .values()
+    .filter(({ active }) => active);
   const [lastShift] = [...useShopState(({ shifts }) => shifts).values()].sort(
     (a, b) => Date.parse(b.openedAt) - Date.parse(a.openedAt),
   );
@@ -36,6 +38,7 @@ export function OpenShiftScreen() {
       width="form"
       primaryAction={{ label: t.open, loading: saving, onPress: submit }}
     >
+      {notices}
       <Section>
         <SelectField
           control={control}
