@@ -14,6 +14,8 @@ import { type Amounts, legalTipOn, lineGross, sumAmounts, taxPercent } from './t
 
 /** Reglamento 293-11: after this many days a return no longer lowers ITBIS. */
 const ITBIS_REFUND_DAYS = 30;
+export const isLateCreditNote = (invoiceDay: Day, day: Day): boolean =>
+  daysBetween(invoiceDay, day) > ITBIS_REFUND_DAYS;
 
 export const mayTakeReturns = (role: Role, business: Pick<Business, 'cashierReturns'>): boolean =>
   can(role, 'creditNotes.issue') && (role !== 'cashier' || business.cashierReturns);
@@ -77,7 +79,7 @@ export interface PricedCreditNote extends Amounts {
 /** At the invoice's own prices, discounts and rates. */
 export function priceCreditNote(invoice: Document, returned: CreditNoteInput['lines'], today: Day): PricedCreditNote {
   const { pricesIncludeTax } = invoice;
-  const late = daysBetween(dayOf(invoice.issuedAt), today) > ITBIS_REFUND_DAYS;
+  const late = isLateCreditNote(dayOf(invoice.issuedAt), today);
   const sold = new Map(invoice.lines.map((line) => [line.id, line]));
   const lines = returned.map(({ lineId, qty }, index) => {
     const line = sold.get(lineId);

@@ -37,10 +37,21 @@ export const billedTotal = (parts: Record<BilledPart, Cents>): Cents => sumOf(BI
 export const subtotalOfKind = (lines: readonly Pick<CostedLine, 'kind' | 'subtotal'>[], kind: ItemKind): Cents =>
   sumOf(lines, (line) => (line.kind === kind ? line.subtotal : 0));
 
+export const mapParts = <From, To>(
+  parts: Record<BilledPart, From>,
+  convert: (value: From) => To,
+): Record<BilledPart, To> =>
+  Object.fromEntries(BILLED_PARTS.map((part) => [part, convert(parts[part])])) as Record<BilledPart, To>;
+
 export function mapFigures<From, To>(
   figures: Record<keyof PurchaseFigures, From>,
   convert: (value: From) => To,
 ): Record<keyof PurchaseFigures, To> {
-  const names = [...BILLED_PARTS, 'taxToCost', 'taxProrated', 'total'] as const;
-  return Object.fromEntries(names.map((name) => [name, convert(figures[name])])) as Record<keyof PurchaseFigures, To>;
+  const { taxToCost, taxProrated, total } = figures;
+  return {
+    ...mapParts(figures, convert),
+    taxToCost: convert(taxToCost),
+    taxProrated: convert(taxProrated),
+    total: convert(total),
+  };
 }

@@ -13,11 +13,9 @@ import {
 } from './figures';
 import { exceedsItbis, type Priced } from './pricing';
 
-export interface SupplierNoteTerms extends Omit<Record<BilledPart, Cents>, 'tax'> {
-  /** With lines, `goods` and `services` come from them. */
+/** Amounts are as the supplier printed them. With lines, null goods, services or ITBIS are the lines' own. */
+export interface SupplierNoteTerms extends Record<BilledPart, Cents | null> {
   lines: { lineId: string; qty: Hundredths }[];
-  /** As the supplier printed it. Null takes the lines' own. */
-  tax: Cents | null;
   returnsStock: boolean;
 }
 
@@ -32,12 +30,29 @@ export const partLeftToCredit = (part: BilledPart, purchase: Costed, notes: read
 
 /** The line's share of all that is credited so far, less that of the earlier notes: the last one takes the remainder. */
 function creditLine(line: CostedLine, qty: Hundredths, notes: readonly Costed[]): CostedLine {
-  const earlier = creditedLines(notes, line.id);
   const before = line.qty - qtyLeftToCredit(line, notes);
-  const upTo = (amount: Cents, credited: Hundredths): Cents => multiplyDivide(amount, credited, line.qty);
-  const share = (amount: Cents): Cents => upTo(amount, before + qty) - upTo(amount, before);
-  const subtotal = Math.max(0, upTo(line.subtotal, before + qty) - sumOf(earlier, (credited) => credited.subtotal));
-  return { ...line, qty, discount: share(line.discount), subtotal, taxAmount: share(line.taxAmount) };
+  const share = (amount: Cents): Cents =>
+    multiplyDivide(amount, before + qty, line.qty) - multiplyDivide(amount, before, line.qty);
+  return {
+    ...line,
+    qty,
+    discount: share(line.discount),
+    subtotal: share(line.subtotal),
+    taxAmount: share(line.taxAmount),
+  };
+}
+
+/** Shares an amount among the lines of one kind. Their ITBIS changes in proportion. */
+function worth(lines: readonly CostedLine[], kind: CostedLine['kind'], amount: Cents): CostedLine[] {
+  const shares = spread(
+    amount,
+    lines.map((line) => (line.kind === kind ? line.subtotal : 0)),
+  );
+  return lines.map((line, index) => {
+    if (line.kind !== kind || line.subtotal === 0) return line;
+    const subtotal = shares[index] ?? 0;
+    return { ...line, subtotal, taxAmount: multiplyDivide(line.taxAmount, subtotal, line.subtotal) };
+  });
 }
 
 /** A note's ITBIS is carried to cost, or prorated, in the same shares as its purchase's. */
@@ -57,29 +72,28 @@ export function priceSupplierNote(terms: SupplierNoteTerms, purchase: Costed, no
     else return [{ ...creditLine(line, qty, notes), stocked: line.stocked && terms.returnsStock }];
     return [];
   });
-  const taxes = computed.map(({ taxAmount }) => taxAmount);
-  const ownTax = Math.min(
-    sumOf(taxes, (tax) => tax),
-    partLeftToCredit('tax', purchase, notes),
-  );
-  const tax = terms.tax ?? ownTax;
+  const amountOf = (part: BilledPart, ofLines = 0): Cents =>
+    terms[part] ?? Math.min(ofLines, partLeftToCredit(part, purchase, notes));
+  const goods = amountOf('goods', subtotalOfKind(computed, 'goods'));
+  const services = amountOf('services', subtotalOfKind(computed, 'service'));
+  const valued = worth(worth(computed, 'goods', goods), 'service', services);
+  const taxes = valued.map(({ taxAmount }) => taxAmount);
+  const tax = amountOf('tax', sumOf(taxes, Number));
   const shares = spread(tax, taxes);
-  const lines = computed.map((line, index) => ({ ...line, taxAmount: shares[index] ?? 0 }));
-  const isByLines = terms.lines.length > 0;
-  const { excise, otherTaxes, tip } = terms;
-  const goods = isByLines ? subtotalOfKind(lines, 'goods') : terms.goods;
-  const services = isByLines ? subtotalOfKind(lines, 'service') : terms.services;
-  const figures = withTaxShares({ goods, services, tax, excise, otherTaxes, tip }, purchase.figures);
+  const lines = valued.map((line, index) => ({ ...line, taxAmount: shares[index] ?? 0 }));
+  const others = { excise: amountOf('excise'), otherTaxes: amountOf('otherTaxes'), tip: amountOf('tip') };
+  const figures = withTaxShares({ goods, services, tax, ...others }, purchase.figures);
   if (errors.length > 0) return { figures, lines, errors };
 
+  const isByLines = lines.length > 0;
   for (const part of BILLED_PARTS) {
-    const field = isByLines && (part === 'goods' || part === 'services') ? 'lines' : part;
-    if (figures[part] > partLeftToCredit(part, purchase, notes)) errors.push({ field, code: 'exceeds_purchase' });
+    if (figures[part] > partLeftToCredit(part, purchase, notes)) errors.push({ field: part, code: 'exceeds_purchase' });
   }
   // A note after 30 days returns no ITBIS, so by amount neither it nor its absence is assumed.
   if (!isByLines && terms.tax === null && purchase.figures.tax > 0) errors.push({ field: 'tax', code: 'required' });
   if (goods + services === 0) errors.push({ field: isByLines ? 'lines' : 'goods', code: 'purchase_amount_missing' });
-  else if (exceedsItbis(figures, lines.length)) errors.push({ field: 'tax', code: 'itbis_too_high' });
+  else if (errors.length === 0 && exceedsItbis(figures, lines.length))
+    errors.push({ field: 'tax', code: 'itbis_too_high' });
   return { figures, lines, errors };
 }
 

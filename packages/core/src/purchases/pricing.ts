@@ -8,7 +8,7 @@ import { NCF_RULES, type NcfType } from './ncf';
 
 export const GENERAL_ITBIS_PERCENT = 18;
 /** DGII lets an issuer's ITBIS differ from the arithmetic by a peso a line. */
-const TAX_TOLERANCE_PER_LINE: Cents = 100;
+export const taxTolerance = (lineCount: number): Cents => 100 * Math.max(1, lineCount);
 
 export type PurchaseLineTerms = Omit<CostedLine, 'subtotal' | 'taxAmount'>;
 
@@ -56,7 +56,7 @@ export function exceedsItbis(
   lineCount: number,
 ): boolean {
   const base = Math.max(0, goods + services + excise + otherTaxes);
-  return tax > generalItbisOn(base) + TAX_TOLERANCE_PER_LINE * Math.max(1, lineCount);
+  return tax > generalItbisOn(base) + taxTolerance(lineCount);
 }
 
 function errorsOf(terms: PurchaseTerms, { figures, lines }: Costed): FieldError[] {
@@ -107,3 +107,8 @@ export function pricePurchase(terms: PurchaseTerms): Priced {
 
 /** Above this, a payment in cash supports neither the expense nor its ITBIS (Norma 06-10). */
 export const CASH_PURCHASE_LIMIT: Cents = 5_000_000;
+
+/** DGII refuses a paid line of the 606 with no ITBIS withheld on a person's services, or on a B11 or E41. */
+export function mustWithholdItbis(type: NcfType, taxId: string | null, { services, tax }: PurchaseFigures): boolean {
+  return NCF_RULES[type].reported && tax > 0 && (type === 'informal' || (services > 0 && taxId?.length === 11));
+}

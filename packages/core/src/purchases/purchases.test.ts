@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { sumOf } from '../money';
 import { costAfter, intakesOf, replayCosts } from './average-cost';
-import { BILLED_PARTS } from './figures';
+import { BILLED_PARTS, mapParts } from './figures';
 import { ncfField } from './ncf';
 import { priceSupplierNote } from './notes';
 import { pricePurchase } from './pricing';
@@ -31,7 +31,11 @@ const price = (changes) =>
     ...changes,
   });
 const credit = (changes, purchase, notes = []) =>
-  priceSupplierNote({ ...NO_AMOUNTS, lines: [], returnsStock: true, ...changes }, purchase, notes);
+  priceSupplierNote(
+    { ...mapParts(NO_AMOUNTS, () => null), lines: [], returnsStock: true, ...changes },
+    purchase,
+    notes,
+  );
 
 describe("a supplier's NCF", () => {
   const field = ncfField('invoice', 'debit_note');
@@ -82,6 +86,19 @@ describe('pricing', () => {
     [{ lines: [line(), line({ discount: 380_001 })] }, 'lines.1.discount', 'too_large'],
     [{ lines: [line({ qty: 99_999_999, unitCost: 999_999_999_999 })] }, 'lines', 'too_large'],
   ])('%j is refused at %s', (terms, field, code) => expect(price(terms).errors).toEqual([{ field, code }]));
+
+  test('a return is credited at what the supplier printed, and after a rebate at no more than is left', () => {
+    const purchase = price({ lines: [line()] });
+    const half = credit({ lines: [{ lineId: 'a', qty: 500 }], goods: 171_000 }, purchase);
+    expect(half).toMatchObject({
+      errors: [],
+      figures: { goods: 171_000, tax: 30_780 },
+      lines: [{ subtotal: 171_000 }],
+    });
+    const rebate = credit({ goods: 38_000, tax: 6_840 }, purchase);
+    const all = credit({ lines: [{ lineId: 'a', qty: 1000 }] }, purchase, [rebate]);
+    expect(all).toMatchObject({ errors: [], figures: { goods: 342_000, tax: 61_560 } });
+  });
 
   test('credit notes that take every unit add up to the purchase, whatever the steps', () => {
     const steps = fc.array(fc.integer({ min: 100, max: 900 }), { minLength: 1, maxLength: 6 });

@@ -47,7 +47,7 @@ const shared = {
   description: field.optional(field.text(200)),
   /** By default the main one; for a credit note, its purchase's. */
   warehouseId: field.optional(field.id),
-  /** Without lines: the amounts before all taxes. */
+  /** Before all taxes. A purchase with lines takes them from those; a note does unless they are given. */
   goods: optionalAmount,
   services: optionalAmount,
   /** As the supplier printed it. With lines it may be left out, and is then theirs. */
@@ -59,10 +59,8 @@ const shared = {
 
 type Amounts = Record<'goods' | 'services', string | null> & { lines: unknown[] };
 
-function refineAmounts(value: Amounts, context: z.RefinementCtx): void {
-  const given = (['goods', 'services'] as const).filter((name) => value[name] !== null);
-  if (value.lines.length > 0) for (const name of given) fail(context, name, 'purchase_amount_with_lines');
-  else if (given.length === 0) fail(context, 'goods', 'purchase_amount_missing');
+function refineAmounts({ lines, goods, services }: Amounts, context: z.RefinementCtx): void {
+  if (lines.length === 0 && goods === null && services === null) fail(context, 'goods', 'purchase_amount_missing');
 }
 
 /** It pays all that is open, on the purchase's date. What is withheld comes off the money. */
@@ -103,6 +101,9 @@ export type PurchaseInput = z.output<typeof purchaseContent>;
 
 function refinePurchase(value: PurchaseInput, context: z.RefinementCtx): void {
   refineAmounts(value, context);
+  for (const name of ['goods', 'services'] as const) {
+    if (value.lines.length > 0 && value[name] !== null) fail(context, name, 'purchase_amount_with_lines');
+  }
   const isDebitNote = ncfTypeOf(value.ncf) === 'debitNote';
   if (isDebitNote !== (value.modifiedNcf !== null)) {
     fail(context, 'modifiedNcf', isDebitNote ? 'required' : 'not_on_this_ncf');

@@ -1,7 +1,7 @@
 import type { Product } from '../api/products';
 import { parseDecimal } from '../decimal';
 import { COST_PLACES, fromCents, fromCostUnits, fromHundredths, toCents, toCostUnits, toHundredths } from '../money';
-import { type BilledPart, type Costed, type CostedLine, mapFigures } from './figures';
+import { type BilledPart, type Costed, type CostedLine, mapFigures, mapParts } from './figures';
 import { governingNcfType } from './ncf';
 import type { SupplierNoteTerms } from './notes';
 import type { PurchaseLineTerms, PurchaseTerms } from './pricing';
@@ -11,16 +11,7 @@ import type { PurchaseInput, PurchaseLineInput, SupplierNoteInput } from './sche
 /** Forms price what is typed before it is valid, so anything unreadable counts as nothing. */
 const read = (text: string | null, places = 2): number => Math.max(0, parseDecimal(text ?? '', places) ?? 0);
 
-function billedTermsOf(input: Record<BilledPart, string | null>): Omit<SupplierNoteTerms, 'lines' | 'returnsStock'> {
-  return {
-    goods: read(input.goods),
-    services: read(input.services),
-    tax: input.tax ? read(input.tax) : null,
-    excise: read(input.excise),
-    otherTaxes: read(input.otherTaxes),
-    tip: read(input.tip),
-  };
-}
+const readIfGiven = (text: string | null): number | null => (text ? read(text) : null);
 
 export type LineProduct = Pick<Product, 'name' | 'kind' | 'tax' | 'tracksStock'>;
 
@@ -45,7 +36,8 @@ type PricedFields = BilledPart | 'ncf' | 'modifiedNcf' | 'costsIncludeTax' | 'ta
 
 export function purchaseTermsOf(input: Pick<PurchaseInput, PricedFields>, lines: PurchaseLineTerms[]): PurchaseTerms {
   return {
-    ...billedTermsOf(input),
+    ...mapParts(input, read),
+    tax: readIfGiven(input.tax),
     type: governingNcfType(input.ncf, input.modifiedNcf) ?? 'taxCredit',
     lines,
     costsIncludeTax: input.costsIncludeTax,
@@ -58,7 +50,7 @@ export function supplierNoteTermsOf(
   input: Pick<SupplierNoteInput, BilledPart | 'lines' | 'returnsStock'>,
 ): SupplierNoteTerms {
   const lines = input.lines.map(({ lineId, qty }) => ({ lineId, qty: read(qty) }));
-  return { ...billedTermsOf(input), lines, returnsStock: input.returnsStock };
+  return { ...mapParts(input, readIfGiven), lines, returnsStock: input.returnsStock };
 }
 
 export const toPurchaseLine = (line: CostedLine): PurchaseLine => ({

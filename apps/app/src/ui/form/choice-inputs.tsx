@@ -58,29 +58,44 @@ function OptionSheet<Value>({
   );
 }
 
-export function SelectInput<Value>(props: SelectInputProps<Value>) {
+interface PickerInputProps extends FieldProps {
+  /** What is chosen, if anything is. */
+  text: string | undefined;
+  placeholder?: string;
+  isOpen: boolean;
+  onPress(): void;
+}
+
+/** The closed face of a choice. Whoever uses it opens the sheet. */
+export function PickerInput({ text, placeholder, isOpen, onPress, ...field }: PickerInputProps) {
   const t = useText(commonText);
+  const box = useFieldBox(field);
+  return (
+    <FieldFrame {...field}>
+      <Touchable
+        role="combobox"
+        aria-label={field.label}
+        aria-expanded={isOpen}
+        accessibilityValue={{ text }}
+        disabled={field.disabled}
+        onPress={() => onPress()}
+        style={[box, styles.select]}
+      >
+        <Text color={text === undefined ? 'onSurfaceVariant' : 'onSurface'} numberOfLines={2} style={styles.fill}>
+          {text ?? placeholder ?? t.choose}
+        </Text>
+        <Icon name="chevron-down" />
+      </Touchable>
+    </FieldFrame>
+  );
+}
+
+export function SelectInput<Value>(props: SelectInputProps<Value>) {
   const [isOpen, setIsOpen] = useState(false);
-  const box = useFieldBox(props);
   const chosen = props.options.find((option) => option.value === props.value);
   return (
     <View>
-      <FieldFrame {...props}>
-        <Touchable
-          role="combobox"
-          aria-label={props.label}
-          aria-expanded={isOpen}
-          accessibilityValue={{ text: chosen?.label }}
-          disabled={props.disabled}
-          onPress={() => setIsOpen(true)}
-          style={[box, styles.select]}
-        >
-          <Text color={chosen ? 'onSurface' : 'onSurfaceVariant'} numberOfLines={2} style={styles.fill}>
-            {chosen?.label ?? props.placeholder ?? t.choose}
-          </Text>
-          <Icon name="chevron-down" />
-        </Touchable>
-      </FieldFrame>
+      <PickerInput {...props} text={chosen?.label} isOpen={isOpen} onPress={() => setIsOpen(true)} />
       {isOpen && <OptionSheet {...props} onClose={() => setIsOpen(false)} />}
     </View>
   );

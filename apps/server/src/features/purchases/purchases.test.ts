@@ -401,6 +401,15 @@ describe('correcting and voiding', () => {
     ]);
   });
 
+  test('a payment that follows is for the whole invoice, though a note came after it', async () => {
+    const { buy, credit, correct, owed } = await open();
+    const payment = { method: 'transfer' };
+    const wrong = await buy({ payment });
+    await credit(wrong, { goods: '1000', tax: '180' });
+    const right = await correct(wrong, { goods: '9000', tax: '1620', payment, undoPayment: {} });
+    expect([right.payment.amount, await owed()]).toEqual(['10620.00', '-1180.00']);
+  });
+
   test('it cannot lose what a payment withheld, nor move after a payment', async () => {
     const { buy, correction, voiding, codeOf, owed, void: voidIt } = await open();
     const fee = await buy({ day: daysAgo(5), payment: { method: 'transfer', itbisWithheld: '540' } });

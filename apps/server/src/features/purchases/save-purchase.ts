@@ -3,6 +3,7 @@ import {
   addDays,
   coversNotes,
   DEFAULT_CREDIT_DAYS,
+  dayOf,
   fieldRefusal,
   GOODS_FOR_RESALE,
   type LineProduct,
@@ -22,6 +23,7 @@ import { sql } from 'kysely';
 import type { Tx } from '../../db/database';
 import type { CommandContext, CommandHandler } from '../../requests/handlers';
 import { findSupplierRow } from '../suppliers';
+import { spendOwnCredits } from './balance';
 import { ownPaymentOf, payAtOnce, refuseAgainstPayments, undoOwnPayment } from './paying';
 import { loadPurchase } from './queries';
 import { figureColumns, figuresOf, isCreditNote, labelOf, notesOf, type Stored, toCosted } from './rows';
@@ -119,6 +121,8 @@ async function save(input: PurchaseInput, old: Stored | undefined, context: Comm
   await store(context, old, next);
   const paymentId = input.payment && (await payAtOnce(context, next, input.payment));
   if (paymentId) await tx.updateTable('purchases').set({ payment_id: paymentId }).where('id', '=', next.id).execute();
+  // After the payment, which was made before any note could lower it.
+  if (old) await spendOwnCredits(tx, next, dayOf(context.at));
   return loadPurchase(tx, next.id);
 }
 

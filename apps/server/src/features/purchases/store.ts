@@ -82,5 +82,5 @@ export async function store(
   await followCosts(tx, purchase);
   await followStock(context, old, next);
   await followBalance(tx, !old, next, today);
-  if (old || isCreditNote(next)) await spendOwnCredits(tx, purchase, old ? today : next.day);
+  if (isCreditNote(next)) await spendOwnCredits(tx, purchase, old ? today : next.day);
 }
