@@ -3,6 +3,7 @@ export { backOffice, guarded, NotFound, Pending, useSaveNotice } from './guards'
 export { deviceStore, openShopOnDevice } from './open-shop';
 export { checkPinOffline, knowsPin, rememberPin } from './pins';
 export { useCall, usePagedQuery, useQuery } from './queries';
+export { useSearch } from './search';
 export { api, chooseBusiness, leaveBusiness, refreshSession, setUp, signIn, signOut, useSessionStore } from './session';
 export {
   useBusiness,

@@ -1,0 +1,41 @@
+import { commands, type PartyPayment, queries, reversalInput, toCents } from '@pos/core';
+import { useState } from 'react';
+import { useApiForm, useCall, useQuery, useSaveNotice } from '@/data';
+import { useText } from '@/i18n';
+import { paymentsText } from '@/i18n/payments';
+import { newId } from '@/platform/ids';
+import { FormSheet, Text, TextField } from '@/ui';
+import { DrawerSelect } from '../pickers';
+
+export function ReverseSheet({ payment, onClose }: { payment: PartyPayment; onClose(): void }) {
+  const t = useText(paymentsText);
+  const call = useCall();
+  const [id] = useState(newId);
+  const [picked, setPicked] = useState<string | null>(null);
+  const drawers = useQuery(queries.listDrawers, {}).data?.items;
+  const movesCash = payment.method === 'cash' && toCents(payment.amount) > 0;
+  const shiftId = picked ?? drawers?.find((drawer) => drawer.id === payment.shiftId)?.id ?? null;
+  const { form, control, submit, saving, error } = useApiForm({
+    schema: reversalInput,
+    defaultValues: { reason: '' },
+    toInput: ({ reason }) => ({ id, paymentId: payment.id, reason, shiftId }),
+    async submit(input) {
+      await call(commands.reversePayment, input);
+      onClose();
+    },
+  });
+  return (
+    <FormSheet
+      visible
+      isDirty={form.formState.isDirty}
+      title={t.reverseTitle(payment.number)}
+      onClose={onClose}
+      footer={useSaveNotice(error)}
+      primaryAction={{ label: t.reverseTitle(payment.number), icon: 'cancel', loading: saving, onPress: submit }}
+    >
+      <Text>{payment.kind === 'refund' ? t.reverseRefundHelp : t.reverseHelp}</Text>
+      <TextField control={control} name="reason" autoFocus label={t.reason} />
+      {movesCash && drawers && <DrawerSelect value={shiftId} onChange={setPicked} />}
+    </FormSheet>
+  );
+}

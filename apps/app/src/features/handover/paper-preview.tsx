@@ -1,0 +1,58 @@
+import { PAPERS, type Paper } from '@pos/core';
+import type { Page } from '@pos/receipts';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { termsText, useText } from '@/i18n';
+import { documentsText } from '@/i18n/documents';
+import { Column, Notice, Segmented, spacing, useIsWide } from '@/ui';
+import { PagePreview } from '../documents';
+
+const PREVIEWED_PAGES = 3;
+
+/** `onPaper` is given where there is a choice of paper. */
+export function PaperPreview({
+  pages,
+  paper,
+  onPaper,
+}: {
+  pages: Page[];
+  paper?: Paper;
+  onPaper?(paper: Paper): void;
+}) {
+  const [t, terms] = [useText(documentsText), useText(termsText)];
+  return (
+    <Column role="region" aria-label={t.preview}>
+      {onPaper && (
+        <Segmented
+          label={t.paper}
+          options={PAPERS.map((value) => ({ value, label: terms.papers[value] }))}
+          value={paper}
+          onChange={onPaper}
+        />
+      )}
+      {pages.slice(0, PREVIEWED_PAGES).map((page, index) => (
+        // biome-ignore lint/suspicious/noArrayIndexKey: a page is known by its number
+        <PagePreview key={index} page={page} />
+      ))}
+      {pages.length > PREVIEWED_PAGES && <Notice tone="info" message={t.morePages(pages.length - PREVIEWED_PAGES)} />}
+    </Column>
+  );
+}
+
+/** The facts and actions beside the preview when wide, and above it on a phone. */
+export function FactsAndPaper({ preview, children }: { preview: ReactNode; children: ReactNode }) {
+  const isWide = useIsWide();
+  return (
+    <View style={[styles.halves, isWide && styles.sideBySide]}>
+      <Column style={isWide && styles.facts}>{children}</Column>
+      <View style={isWide && styles.fill}>{preview}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  halves: { gap: spacing.xl },
+  sideBySide: { flexDirection: 'row', alignItems: 'flex-start' },
+  facts: { width: 440 },
+});
