@@ -28,7 +28,9 @@ test('the demo is an authorized shop with months of accepted trade, made once, a
   expect(changes.sequences.map(({ ecfType }) => ecfType).sort()).toEqual(ECF_TYPES);
   expect(changes.stock.filter(({ qty }) => Number(qty) <= 0)).toEqual([]);
   const history = () =>
-    server.sql('select fiscal_status, count(distinct day) > 60 as months from documents group by 1');
+    server.sql(
+      "select fiscal_status, count(distinct day) > 60 as months from documents where type in ('invoice', 'credit_note') group by 1",
+    );
   await expect.poll(history, { timeout: 60_000 }).toEqual([{ fiscal_status: 'accepted', months: true }]);
   expect(await people.admin.call(commands.issueInvoice, freeTextSale())).toMatchObject({
     encf: expect.stringMatching(/^E32/),
