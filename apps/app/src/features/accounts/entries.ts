@@ -13,6 +13,7 @@ const PLACES: Record<EntryKind, Place | null> = {
   opening: null,
   invoice: DOCUMENTS,
   credit_note: DOCUMENTS,
+  debit_note: DOCUMENTS,
   purchase: PURCHASES,
   supplier_note: PURCHASES,
   payment: PAYMENTS,
