@@ -5,27 +5,25 @@ import {
   type DocumentLine,
   dayOf,
   formatDay,
-  formatDocumentNumber,
   formatMoney,
-  fromCents,
   fromHundredths,
   groupThousands,
   type Issuer,
+  isBilling,
   LEGAL_TIP_PERCENT,
   lineValue,
-  type PaymentMethod,
   sumOf,
   timeOf,
   toCents,
   toHundredths,
   UNITS,
 } from '@pos/core';
+import { type Closing, closingOf } from './closing';
+import { amount, type Entry, figure, present, unlessZero } from './figures';
+import { ownNumberOf } from './names';
 import { type PrintOptions, type Standing, standingOf } from './standing';
 
-export interface Entry {
-  label: string;
-  value: string;
-}
+export type { Entry };
 
 export interface LineContent {
   quantity: string;
@@ -38,34 +36,29 @@ export interface LineContent {
   value: string;
 }
 
-export interface PaymentContent extends Entry {
-  reference: string | null;
-}
-
 export interface Totals {
   parts: Entry[];
   total: Entry;
 }
 
 /** Everything that a document says, already worded, and nothing about where it goes on paper. */
-export interface Content extends Standing {
+export interface Content extends Standing, Closing {
+  logo: PrintOptions['logo'];
   issuer: { name: string; details: string[] };
   issued: Entry;
   /** The time, the shop's own number and the seller. */
   sale: Entry[];
   buyer: { name: Entry; taxId: Entry | null } | null;
   lines: LineContent[];
-  totals: Totals;
+  /** Null on a delivery note, which shows no money at all: it travels with the driver. */
+  totals: Totals | null;
   /** Of the lines from `start` up to `end`, for a page that is not the last. */
-  pageTotals(start: number, end: number): Totals;
-  payments: PaymentContent[];
-  /** Change, balance and due date. */
-  settlement: Entry[];
+  pageTotals(start: number, end: number): Totals | null;
   notes: string[];
 }
 
 /** What stands at the top of any of the business's papers. */
-export type Heading = Pick<Content, 'issuer' | 'issued' | 'sale' | 'buyer' | Exclude<keyof Standing, 'stamp'>>;
+export type Heading = Pick<Content, 'logo' | 'issuer' | 'issued' | 'sale' | 'buyer' | Exclude<keyof Standing, 'stamp'>>;
 
 export const EXEMPT_MARK = 'E';
 export const HEADINGS = {
@@ -78,22 +71,9 @@ export const HEADINGS = {
   value: 'Valor',
 } as const;
 
-export const PAYMENT_NAMES: Record<PaymentMethod, string> = {
-  cash: 'Efectivo',
-  card: 'Tarjeta',
-  transfer: 'Transferencia',
-  credit: 'A crédito',
-};
+export const SIGNATURE_CAPTION = 'Nombre, firma y fecha';
 
 export const pageLabel = (number: number, count: number): string => `Página ${number} de ${count}`;
-
-export const figure = (cents: Cents): string => groupThousands(fromCents(cents));
-export const amount = (decimal: string): string => figure(toCents(decimal));
-export const unlessZero = (decimal: string): string | null => (toCents(decimal) === 0 ? null : amount(decimal));
-
-/** The entries that have a value. */
-export const present = (values: Record<string, string | null>): Entry[] =>
-  Object.entries(values).flatMap(([label, value]) => (value ? [{ label, value }] : []));
 
 export function describeIssuer({ tradeName, legalName, rnc, address, phone }: Issuer): Content['issuer'] {
   const name = tradeName ?? legalName;
@@ -111,42 +91,37 @@ export function describeParty(label: string, { name, taxId }: NonNullable<Docume
 }
 
 export function describeDocument(document: Document, options: PrintOptions): Content {
-  const { issuer, buyer, lines } = document;
+  const { issuer, buyer, lines, type } = document;
+  const priced = type !== 'delivery';
   return {
     ...standingOf(document, options),
+    ...closingOf(document),
+    logo: options.logo,
     issuer: describeIssuer(issuer),
     issued: { label: 'Fecha de emisión', value: formatDay(dayOf(document.issuedAt), '-') },
     sale: present({
       'Hora de emisión': timeOf(document.issuedAt),
-      'No. interno': document.number === null ? null : formatDocumentNumber(document.number, document.type),
-      Vendedor: document.sellerName,
+      'No. interno': isBilling(type) ? ownNumberOf(document) : null,
+      [type === 'credit_note' ? 'Emitida por' : 'Vendedor']: document.sellerName,
     }),
     buyer: buyer && describeParty('Cliente', buyer),
-    lines: lines.map((line) => describeLine(line, document.pricesIncludeTax)),
-    totals: totalsOf(lines, '', toCents(document.tip)),
-    pageTotals: (start, end) => totalsOf(lines.slice(start, end), ' página'),
-    payments: document.payments.map(({ method, tendered, reference }) => ({
-      label: PAYMENT_NAMES[method],
-      value: amount(tendered),
-      reference: reference && `Ref.: ${reference}`,
-    })),
-    settlement: present({
-      Redondeo: unlessZero(document.rounding),
-      Devuelta: unlessZero(document.change),
-      'Saldo pendiente': document.dueOn ? amount(document.balance) : unlessZero(document.balance),
-      'Fecha límite de pago': document.dueOn && formatDay(document.dueOn, '-'),
-    }),
-    notes: [
-      ...(document.pricesIncludeTax ? ['Los precios incluyen ITBIS.'] : []),
-      ...(lines.some((line) => line.tax === 'exempt') ? [`${EXEMPT_MARK} = exento de ITBIS.`] : []),
-    ],
+    lines: lines.map((line) => describeLine(line, document.pricesIncludeTax, priced)),
+    totals: priced ? totalsOf(lines, '', toCents(document.tip)) : null,
+    pageTotals: (start, end) => (priced ? totalsOf(lines.slice(start, end), ' página') : null),
+    notes: priced ? notesOf(document) : [],
   };
 }
 
-function describeLine(line: DocumentLine, pricesIncludeTax: boolean): LineContent {
+const notesOf = ({ pricesIncludeTax, lines, modifies }: Document): string[] => [
+  ...(pricesIncludeTax ? ['Los precios incluyen ITBIS.'] : []),
+  ...(modifies?.late ? ['Emitida a más de 30 días de la factura: no devuelve ITBIS.'] : []),
+  ...(lines.some((line) => line.tax === 'exempt') ? [`${EXEMPT_MARK} = exento de ITBIS.`] : []),
+];
+
+function describeLine(line: DocumentLine, pricesIncludeTax: boolean, priced: boolean): LineContent {
   return {
     quantity: groupThousands(fromHundredths(toHundredths(line.qty))),
-    exempt: line.tax === 'exempt',
+    exempt: priced && line.tax === 'exempt',
     description: line.description,
     unit: UNITS[line.unit].name,
     price: amount(line.unitPrice),

@@ -1,6 +1,6 @@
 import ReceiptPrinterEncoder from '@point-of-sale/receipt-printer-encoder';
 import { cleanText, type Document } from '@pos/core';
-import { describeDocument, type Entry, EXEMPT_MARK, HEADINGS } from './content';
+import { describeDocument, type Entry, EXEMPT_MARK, HEADINGS, type LineContent, SIGNATURE_CAPTION } from './content';
 import type { PrintOptions } from './standing';
 
 const COLUMNS = { '80mm': 48, '58mm': 32 };
@@ -8,6 +8,7 @@ const COLUMNS = { '80mm': 48, '58mm': 32 };
 const QR_MODULE_DOTS = 5;
 /** The cutter sits a few lines past the head. */
 const LINES_BEFORE_CUT = 4;
+const SIGNATURE_LINES = 3;
 
 /** The receipt as ESC/POS, with a cut. With `drawer`, a cash sale also opens the drawer. */
 export function encodeReceipt(
@@ -46,29 +47,42 @@ export function encodeReceipt(
   content.issuer.details.forEach(line);
   printer.rule();
   bold(() => line(content.title));
-  for (const entry of [content.encf, content.sequenceExpiry]) if (entry) labelled(entry);
+  for (const entry of [content.number, ...content.references]) if (entry) labelled(entry);
   for (const { kind, text } of content.notices) kind === 'warning' ? bold(() => line(text)) : line(text);
   printer.align('left').rule();
   for (const entry of [content.issued, ...content.sale, content.buyer?.name, content.buyer?.taxId])
     if (entry) labelled(entry);
   printer.rule();
-  for (const item of content.lines) {
+  function pricedLine(item: LineContent): void {
     bold(() => line(item.exempt ? `${EXEMPT_MARK} ${item.description}` : item.description));
     pair({ label: `${item.quantity} ${item.unit} x ${item.price}`, value: item.value });
     if (item.discount) line(`${HEADINGS.discount} ${item.discount}`);
     if (!item.exempt) line(`${HEADINGS.itbis} ${item.itbis}`);
   }
+  const { totals } = content;
+  for (const item of content.lines) {
+    if (totals) pricedLine(item);
+    else pair({ label: item.description, value: `${item.quantity} ${item.unit}` });
+  }
   printer.rule();
-  content.totals.parts.forEach(pair);
-  bold(() => pair(content.totals.total));
-  printer.rule();
+  if (totals) {
+    totals.parts.forEach(pair);
+    bold(() => pair(totals.total));
+    printer.rule();
+  }
   for (const payment of content.payments) {
     pair(payment);
     if (payment.reference) line(payment.reference);
   }
   content.settlement.forEach(pair);
+  content.remarks.forEach(labelled);
   printer.align('center');
   content.notes.forEach(line);
+  for (const role of content.signatures) {
+    printer.newline(SIGNATURE_LINES).rule();
+    bold(() => line(role));
+    line(SIGNATURE_CAPTION);
+  }
   if (content.stamp) {
     printer.newline().qrcode(content.stamp.url, { size: QR_MODULE_DOTS, errorlevel: 'm' });
     content.stamp.details.forEach(labelled);

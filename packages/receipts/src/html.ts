@@ -1,3 +1,4 @@
+import { logoUri } from '@pos/core';
 import type { Page, Shape } from './page';
 
 /** Each has Helvetica's widths, which the layout was measured with. */
@@ -7,6 +8,9 @@ export const escapeHtml = (text: string): string =>
   text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 
 function toSvg(shape: Shape): string {
+  if (shape.kind === 'image') {
+    return `<image x="${shape.x}" y="${shape.y}" width="${shape.width}" height="${shape.height}" href="${escapeHtml(logoUri(shape.image))}"/>`;
+  }
   const { x, y, color } = shape;
   const box = (top: number, width: number, height: number): string =>
     `<rect x="${x}" y="${top}" width="${width}" height="${height}" fill="${color}"/>`;

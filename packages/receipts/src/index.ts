@@ -1,7 +1,7 @@
 export { layOutPayment, layOutStatement, paymentFileName, paymentTitle, statementFileName } from './accounts';
-export { pdfFileName } from './file-name';
 export { escapeHtml, PRINT_FONTS, pageToSvg, toPrintableHtml } from './html';
 export { layOutDocument } from './layout';
+export { documentName, ownNumberOf, pdfFileName } from './names';
 export type { Anchor, BoxShape, Page, QrShape, RuleShape, Shape, TextShape, Weight } from './page';
 export { leftEdge } from './page';
 export type { PrintOptions } from './standing';

@@ -24,6 +24,8 @@ interface TableColumn extends Column {
   anchor: Anchor;
 }
 
+const UNPRICED_FIELDS: Field[] = ['quantity', 'description', 'unit'];
+
 export const CELL_PADDING = 6;
 export const CELL = regular(8.5, { color: INK });
 const MARK = bold(8.5, { color: INK });
@@ -43,9 +45,9 @@ function measure(field: Field, lines: readonly LineContent[]): number {
 }
 
 /** Each column is as wide as its cells, and the description takes the rest. */
-function columnsFor(lines: readonly LineContent[]): TableColumn[] {
+function columnsFor(lines: readonly LineContent[], priced: boolean): TableColumn[] {
   const discounted = lines.some((line) => line.discount);
-  const sized = (Object.keys(HEADINGS) as Field[])
+  const sized = (priced ? (Object.keys(HEADINGS) as Field[]) : UNPRICED_FIELDS)
     .filter((field) => field !== 'discount' || discounted)
     .map((field) => ({ field, width: field === 'description' ? 0 : measure(field, lines) }));
   const table = inset(BODY, CELL_PADDING);
@@ -63,8 +65,8 @@ export const headRow = (cells: readonly Block[]): Block => filled(padded(beside(
 export const ruledRow = (cells: readonly Block[]): Block =>
   stack([padded(beside(cells), 3.5), rule(BODY, 0.5, HAIRLINE)]);
 
-export function letterTable(lines: readonly LineContent[]): { head: Block; rows: Block[] } {
-  const columns = columnsFor(lines);
+export function letterTable(lines: readonly LineContent[], priced: boolean): { head: Block; rows: Block[] } {
+  const columns = columnsFor(lines, priced);
   const markWidth = lines.some((line) => line.exempt) ? MARK_WIDTH : 0;
   const textOf = (column: TableColumn): Column => inset(column, column.field === 'description' ? markWidth : 0, 0);
 

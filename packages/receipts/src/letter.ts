@@ -10,9 +10,10 @@ import {
   padded,
   pair,
   paragraph,
+  rule,
   stack,
 } from './blocks';
-import { type Content, type Entry, pageLabel, type Totals } from './content';
+import { type Content, type Entry, pageLabel, SIGNATURE_CAPTION, type Totals } from './content';
 import { letterHeader } from './letter-header';
 import { BODY, LETTER, MAHOGANY, QUIET, SAND, SMALL, STRONG, TEXT } from './letter-style';
 import { CELL_PADDING, letterTable } from './letter-table';
@@ -29,7 +30,7 @@ const LEAST_FOOTER_HEIGHT = 70;
 
 export function layOutLetter(content: Content): Page[] {
   const header = stack([gap(LETTER.top), letterHeader(content)]);
-  const table = letterTable(content.lines);
+  const table = letterTable(content.lines, content.totals !== null);
   const stamp = stampBlock(content);
   const footerTop = LETTER.height - LETTER.bottom - stamp.height;
   const sheets = paginate(table.rows, closing(content), footerTop - header.height - table.head.height);
@@ -56,21 +57,35 @@ function stampBlock({ stamp }: Content): Block {
 export const figureRow = (entry: Entry): Block => padded(pair(entry, FIGURES, LABEL, TEXT), 1);
 export const strongRow = (entry: Entry): Block => padded(pair(entry, FIGURES, STRONG), 1);
 
-const pageTotals = ({ parts, total }: Totals): Block => stack([gap(3), ...parts.map(figureRow), strongRow(total)]);
+const pageTotals = (totals: Totals | null): Block =>
+  totals ? stack([gap(3), ...totals.parts.map(figureRow), strongRow(totals.total)]) : gap(0);
 
-export function letterTotals(totals: Totals, notes: readonly string[]): Block {
-  const total = filled(padded(pair(totals.total, FIGURES, bold(12, { color: MAHOGANY })), 5), SUMMARY, SAND);
-  const summary = stack([...totals.parts.map(figureRow), padded(total, 4, 6)]);
-  const remarks = stack(notes.map((note) => paragraph(note, inset(ASIDE, CELL_PADDING), SMALL)));
-  return padded(beside([padded(remarks, 2), summary]), 8, 0);
+export function letterTotals({ parts, total }: Totals, notes: readonly string[]): Block {
+  const sum = filled(padded(pair(total, FIGURES, bold(12, { color: MAHOGANY })), 5), SUMMARY, SAND);
+  const summary = stack([...parts.map(figureRow), padded(sum, 4, 6)]);
+  const footnotes = stack(notes.map((note) => paragraph(note, inset(ASIDE, CELL_PADDING), SMALL)));
+  return padded(beside([padded(footnotes, 2), summary]), 8, 0);
 }
 
-function closing({ totals, notes, payments, settlement }: Content): Block[] {
+function signature(role: string, index: number): Block {
+  const column = index === 0 ? inset(BODY, 0, 278) : SUMMARY;
+  return stack([
+    gap(52),
+    padded(rule(column, 0.5, QUIET), 0, 3),
+    oneLine(role, column, { ...STRONG, anchor: 'middle' }),
+    oneLine(SIGNATURE_CAPTION, column, { ...SMALL, anchor: 'middle' }),
+  ]);
+}
+
+function closing({ totals, notes, payments, settlement, remarks, signatures }: Content): Block[] {
+  const wide = inset(BODY, CELL_PADDING);
   return [
-    letterTotals(totals, notes),
+    ...(totals ? [letterTotals(totals, notes)] : []),
     ...payments.map((payment) =>
       stack([figureRow(payment), paragraph(payment.reference, inset(FIGURES, 8, 0), SMALL)]),
     ),
     ...settlement.map(strongRow),
+    ...remarks.map(({ label, value }) => stack([gap(7), oneLine(label, wide, SMALL), paragraph(value, wide, TEXT)])),
+    ...(signatures.length > 0 ? [beside(signatures.map(signature))] : []),
   ];
 }

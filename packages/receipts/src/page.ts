@@ -1,3 +1,5 @@
+import type { Logo } from '@pos/core';
+
 /** Every length is in points, from the page's top left corner. Colours are "#RRGGBB". */
 export interface Page {
   width: number;
@@ -6,7 +8,7 @@ export interface Page {
   shapes: Shape[];
 }
 
-export type Shape = TextShape | RuleShape | BoxShape | QrShape;
+export type Shape = TextShape | RuleShape | BoxShape | QrShape | ImageShape;
 export type Weight = 'regular' | 'bold';
 export type Anchor = 'start' | 'middle' | 'end';
 
@@ -50,6 +52,15 @@ export interface QrShape {
   /** SVG path data to fill, in points from (`x`, `y`). */
   path: string;
   color: string;
+}
+
+export interface ImageShape {
+  kind: 'image';
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+  image: Logo;
 }
 
 export const BLACK = '#000000';

@@ -7,6 +7,7 @@ import {
   moveText,
   PDFDocument,
   type PDFFont,
+  type PDFImage,
   type PDFName,
   type PDFPage,
   type PDFRef,
@@ -22,9 +23,9 @@ import {
   showText,
   translate,
 } from '@cantoo/pdf-lib';
-import type { Document, Paper } from '@pos/core';
-import { pdfFileName } from './file-name';
+import type { Document, Logo, Paper } from '@pos/core';
 import { layOutDocument } from './layout';
+import { pdfFileName } from './names';
 import { type BoxShape, leftEdge, type Page, type QrShape, type Weight } from './page';
 import type { PrintOptions } from './standing';
 
@@ -32,11 +33,23 @@ interface Resources {
   fonts: Record<Weight, PDFFont>;
   /** By path, so that a QR repeated on every page is stored once. */
   codes: Map<string, PDFRef>;
+  images: Map<Logo, PDFImage | null>;
 }
 
 /** The same document gives the same bytes, wherever and whenever it is rendered. */
 export function renderPdf(document: Document, paper: Paper, options: PrintOptions = {}): Promise<Uint8Array> {
   return pagesToPdf(layOutDocument(document, paper, options), pdfFileName(document));
+}
+
+type Picture = Pick<Logo, 'mediaType' | 'data'>;
+
+/** Null for an image that cannot be read, which must not cost the customer their receipt. */
+const embedImage = (pdf: PDFDocument, { mediaType, data }: Picture): Promise<PDFImage | null> =>
+  (mediaType === 'image/png' ? pdf.embedPng(data) : pdf.embedJpg(data)).catch(() => null);
+
+/** Its size in pixels, or null if a PDF could not show it. */
+export async function measureImage(image: Picture): Promise<Pick<Logo, 'width' | 'height'> | null> {
+  return (await embedImage(await PDFDocument.create(), image))?.size() ?? null;
 }
 
 export async function pagesToPdf(pages: readonly Page[], fileName: string): Promise<Uint8Array> {
@@ -49,7 +62,11 @@ export async function pagesToPdf(pages: readonly Page[], fileName: string): Prom
     regular: pdf.embedStandardFont(StandardFonts.Helvetica),
     bold: pdf.embedStandardFont(StandardFonts.HelveticaBold),
   };
-  const resources = { fonts, codes: new Map<string, PDFRef>() };
+  const resources: Resources = { fonts, codes: new Map(), images: new Map() };
+  for (const shape of pages.flatMap((page) => page.shapes)) {
+    if (shape.kind === 'image' && !resources.images.has(shape.image))
+      resources.images.set(shape.image, await embedImage(pdf, shape.image));
+  }
   for (const page of pages) drawPage(pdf.addPage([page.width, page.height]), page, resources);
   return pdf.save();
 }
@@ -68,7 +85,7 @@ function embedQr({ context }: PDFDocument, { path, size, color }: QrShape): PDFR
 }
 
 /** Uses PDF's own operators, since `drawText` lists its font in the page again at every change of weight. */
-function drawPage(target: PDFPage, page: Page, { fonts, codes }: Resources): void {
+function drawPage(target: PDFPage, page: Page, { fonts, codes, images }: Resources): void {
   const names: Record<Weight, PDFName> = {
     regular: target.node.newFontDictionary('Regular', fonts.regular.ref),
     bold: target.node.newFontDictionary('Bold', fonts.bold.ref),
@@ -99,6 +116,12 @@ function drawPage(target: PDFPage, page: Page, { fonts, codes }: Resources): voi
       case 'box':
         fillBox(shape);
         break;
+      case 'image': {
+        const { x, y, width, height } = shape;
+        const image = images.get(shape.image);
+        if (image) target.drawImage(image, { x, y: fromBottom(y + height), width, height });
+        break;
+      }
       case 'qr': {
         const code = codes.get(shape.path) ?? embedQr(target.doc, shape);
         codes.set(shape.path, code);

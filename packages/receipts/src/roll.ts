@@ -17,7 +17,16 @@ import {
   type Style,
   stack,
 } from './blocks';
-import { type Content, EXEMPT_MARK, HEADINGS, type Heading, type LineContent, pageLabel, type Totals } from './content';
+import {
+  type Content,
+  EXEMPT_MARK,
+  HEADINGS,
+  type Heading,
+  type LineContent,
+  pageLabel,
+  SIGNATURE_CAPTION,
+  type Totals,
+} from './content';
 import { BLACK, millimetres, type Page } from './page';
 import { paginate } from './pagination';
 import { qrBlock } from './qr';
@@ -58,8 +67,10 @@ export function layOutRoll(content: Content, paper: keyof typeof ROLLS): Page[] 
   const top = rollHeader(content, roll);
   const stamp = stampBlock(content, roll);
   const markWidth = content.lines.some((line) => line.exempt) ? roll.text.size * 1.2 : 0;
-  const head = tableHead(roll, markWidth);
-  const lines = content.lines.map((line) => lineBlock(line, roll, markWidth));
+  const head = tableHead(roll, markWidth, content.totals ? HEADINGS.value : HEADINGS.quantity);
+  const lines = content.lines.map((line) =>
+    content.totals ? lineBlock(line, roll, markWidth) : quantityBlock(line, roll),
+  );
   const room = MAX_HEIGHT - PAGING_HEIGHT - 2 * MARGIN - heightOf([top, head, stamp]);
   const sheets = paginate(lines, closing(content, roll), room);
 
@@ -78,7 +89,7 @@ export function layOutRoll(content: Content, paper: keyof typeof ROLLS): Page[] 
 
 export function rollHeader(content: Heading, roll: Roll): Block {
   const { column, text, strong } = roll;
-  const { issuer, encf, sequenceExpiry, buyer } = content;
+  const { issuer, number, references, buyer } = content;
   const buyerLines = buyer && [
     divider(roll),
     labelled(buyer.name, column, strong),
@@ -90,8 +101,8 @@ export function rollHeader(content: Heading, roll: Roll): Block {
     ...issuer.details.map((detail) => paragraph(detail, column, centred(text))),
     divider(roll),
     paragraph(content.title, column, centred(strong, 1)),
-    ...(encf ? [labelled(encf, column, centred(strong, 1))] : []),
-    ...(sequenceExpiry ? [labelled(sequenceExpiry, column, centred(text))] : []),
+    ...(number ? [labelled(number, column, centred(strong, 1))] : []),
+    ...references.map((entry) => labelled(entry, column, centred(text))),
     ...content.notices.map((notice) => padded(banner(notice, roll), 4, 0)),
     divider(roll),
     ...[content.issued, ...content.sale].map((entry) => labelled(entry, column, text)),
@@ -105,8 +116,8 @@ function banner({ kind, text }: Notice, roll: Roll): Block {
   return filled(padded(words, 3), roll.column, BLACK);
 }
 
-function tableHead(roll: Roll, markWidth: number): Block {
-  const headings = { label: HEADINGS.description, value: HEADINGS.value };
+function tableHead(roll: Roll, markWidth: number, value: string): Block {
+  const headings = { label: HEADINGS.description, value };
   return stack([divider(roll), pair(headings, inset(roll.column, markWidth, 0), roll.strong), divider(roll)]);
 }
 
@@ -122,7 +133,19 @@ function lineBlock(line: LineContent, { column, text, strong }: Roll, markWidth:
   ]);
 }
 
-export function totalsBlock({ parts, total }: Totals, roll: Roll, larger: number): Block {
+export function quantityBlock({ description, quantity, unit }: LineContent, { column, text, strong }: Roll): Block {
+  return padded(pair({ label: description, value: `${quantity} ${unit}` }, column, text, strong), 0, 4);
+}
+
+function signatureBlock(role: string, roll: Roll): Block {
+  const { column, text, strong } = roll;
+  const caption = [oneLine(role, column, centred(strong)), oneLine(SIGNATURE_CAPTION, column, centred(text))];
+  return stack([gap(30), divider(roll), ...caption]);
+}
+
+export function totalsBlock(totals: Totals | null, roll: Roll, larger: number): Block {
+  if (!totals) return gap(0);
+  const { parts, total } = totals;
   const { column, text, strong } = roll;
   return stack([
     padded(rule(column, 0.5), 1, 4),
@@ -131,7 +154,7 @@ export function totalsBlock({ parts, total }: Totals, roll: Roll, larger: number
   ]);
 }
 
-function closing({ totals, payments, settlement, notes }: Content, roll: Roll): Block[] {
+function closing({ totals, payments, settlement, notes, remarks, signatures }: Content, roll: Roll): Block[] {
   const { column, text, strong } = roll;
   const section = (blocks: Block[]): Block[] => (blocks.length > 0 ? [divider(roll), ...blocks] : []);
   return [
@@ -142,7 +165,9 @@ function closing({ totals, payments, settlement, notes }: Content, roll: Roll): 
       ),
       ...settlement.map((entry) => pair(entry, column, strong)),
     ]),
+    ...section(remarks.map((entry) => labelled(entry, column, text))),
     ...section(notes.map((note) => paragraph(note, column, centred(text)))),
+    ...signatures.map((role) => signatureBlock(role, roll)),
   ];
 }
 

@@ -1,5 +1,15 @@
-import { type Document, ECF_TYPE_NAMES, formatDay, formatFiscalTime } from '@pos/core';
-import type { Entry } from './content';
+import {
+  type Document,
+  type DocumentType,
+  dayOf,
+  ECF_TYPE_NAMES,
+  formatDay,
+  formatFiscalTime,
+  isBilling,
+  type Logo,
+} from '@pos/core';
+import { type Entry, present } from './figures';
+import { documentName, ownNumberOf } from './names';
 
 export interface Notice {
   /** A warning limits what the paper is good for; a legend only informs. */
@@ -10,8 +20,10 @@ export interface Notice {
 /** What a document is before DGII, as its print must say. */
 export interface Standing {
   title: string;
-  encf: Entry | null;
-  sequenceExpiry: Entry | null;
+  /** The eNCF, or the shop's own number on a document that never has one. */
+  number: Entry | null;
+  /** What stands under the number: how long it is valid, or what a credit note modifies. */
+  references: Entry[];
   notices: Notice[];
   stamp: { url: string; details: Entry[] } | null;
 }
@@ -21,6 +33,8 @@ export interface PrintOptions {
   copy?: boolean | undefined;
   /** Where the customer can open the document, which a provisional slip says. */
   link?: string | undefined;
+  /** The shop's present logo. Only letter paper has it. */
+  logo?: Logo | null | undefined;
 }
 
 export const COPY: Notice = { kind: 'warning', text: 'COPIA' };
@@ -32,22 +46,63 @@ const CONTINGENCY: Notice = {
   kind: 'legend',
   text: 'e-CF emitido en modalidad de Contingencia, el cual podrá ser consultado para su validez fiscal, a partir de las setenta y dos (72) horas.',
 };
+const DRAFT: Notice = { kind: 'warning', text: 'BORRADOR: no emitido, puede cambiar' };
+const VOID: Notice = { kind: 'warning', text: 'ANULADO' };
+const NOT_A_TAX_RECEIPT: Notice = { kind: 'legend', text: 'Este documento no es un comprobante fiscal.' };
+/** DGII's words for modification codes 1 and 3. */
+const MODIFICATIONS = { annuls: 'Anula el NCF modificado', correctsAmounts: 'Corrige montos del NCF modificado' };
+const DATE_LABELS: Partial<Record<DocumentType, string>> = { quote: 'Válida hasta', order: 'Fecha de entrega' };
 
 export function standingOf(document: Document, { copy, link }: PrintOptions): Standing {
-  const marks = [...(copy ? [COPY] : []), ...(document.simulated ? [SIMULATED] : [])];
-  const unnumbered = { encf: null, sequenceExpiry: null, stamp: null };
-  if (document.fiscalStatus === 'not_fiscal') return { ...unnumbered, title: 'Recibo no fiscal', notices: marks };
+  const isTrade = !isBilling(document.type) || document.status === 'draft';
+  const standing = isTrade ? tradeStanding(document) : fiscalStanding(document, link);
+  return { ...standing, notices: [...(copy ? [COPY] : []), ...voidNotices(document), ...standing.notices] };
+}
+
+function voidNotices({ voided }: Document): Notice[] {
+  if (!voided) return [];
+  return [VOID, { kind: 'legend', text: `Anulado por ${voided.byName} el ${formatDay(dayOf(voided.at), '-')}.` }];
+}
+
+/** A quote, an order, a delivery note or a draft, which must not pass for a tax receipt. */
+function tradeStanding(document: Document): Standing {
+  const { type, status, dueOn } = document;
+  const dateLabel = DATE_LABELS[type];
+  return {
+    title: documentName(document),
+    number: present({ 'No.': ownNumberOf(document) })[0] ?? null,
+    references: dateLabel && dueOn ? [{ label: dateLabel, value: formatDay(dueOn, '-') }] : [],
+    notices: [...(status === 'draft' ? [DRAFT] : []), NOT_A_TAX_RECEIPT],
+    stamp: null,
+  };
+}
+
+function fiscalStanding(document: Document, link: string | undefined): Standing {
+  const { modifies, sequenceExpiresOn } = document;
+  const marks = document.simulated ? [SIMULATED] : [];
+  const unnumbered = { number: null, references: [], stamp: null };
+  if (document.fiscalStatus === 'not_fiscal') {
+    return { ...unnumbered, title: `${documentName(document)} no fiscal`, notices: marks };
+  }
   if (!document.encf) {
     const text = link ? `Su comprobante fiscal estará en ${link}` : 'Pida su comprobante fiscal en el negocio';
-    return { ...unnumbered, title: 'Recibo provisional', notices: [...marks, PROVISIONAL, { kind: 'legend', text }] };
+    return {
+      ...unnumbered,
+      title: `${documentName(document)} provisional`,
+      notices: [...marks, PROVISIONAL, { kind: 'legend', text }],
+    };
   }
 
   const stamp = stampOf(document);
-  const expiresOn = document.sequenceExpiresOn;
   return {
     title: ECF_TYPE_NAMES[document.ecfType],
-    encf: { label: 'e-NCF', value: document.encf },
-    sequenceExpiry: expiresOn ? { label: 'Fecha de vencimiento', value: formatDay(expiresOn, '-') } : null,
+    number: { label: 'e-NCF', value: document.encf },
+    references: present({
+      'Fecha de vencimiento': sequenceExpiresOn && formatDay(sequenceExpiresOn, '-'),
+      'e-NCF modificado': modifies?.encf,
+      'Fecha del modificado': modifies && formatDay(modifies.issuedOn, '-'),
+      Modificación: modifies && MODIFICATIONS[modifies.annuls ? 'annuls' : 'correctsAmounts'],
+    }),
     notices: [...marks, ...deliveryNotices(document, stamp !== null)],
     stamp,
   };

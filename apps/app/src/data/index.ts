@@ -1,5 +1,6 @@
 export { type ApiForm, completed, fieldError, type Task, useApiForm, useTask } from './forms';
 export { backOffice, guarded, NotFound, Pending, useSaveNotice } from './guards';
+export { useLogo } from './logo';
 export { deviceStore, openShopOnDevice } from './open-shop';
 export { checkPinOffline, knowsPin, rememberPin } from './pins';
 export { useCall, usePagedQuery, useQuery } from './queries';

@@ -8,6 +8,7 @@ import { OperatorError } from '../store/operator-error';
 import type { SecretKey } from '../store/secret-key';
 import { openStore } from '../store/store';
 import { addAccount, addBusiness, resetPassword } from './accounts';
+import { loadRegistryFile } from './registry';
 import { serve } from './serve';
 import { DEFAULT_DATA_DIR, logError, storeOptions } from './settings';
 
@@ -68,6 +69,11 @@ command('add-business', 'add a business to an existing account')
 command('reset-password', 'give an account a new password')
   .requiredOption('--email <address>')
   .action(onStore(resetPassword));
+
+command('load-registry', "replace the copy of DGII's public registry, which fills in names from an RNC or cédula")
+  .requiredOption('--file <path>', 'DGII_RNC.zip or RNC_CONTRIBUYENTES.zip as downloaded, or the file inside')
+  .option('--accept-smaller', 'load it even if it is much shorter than the loaded one')
+  .action(onStore(loadRegistryFile));
 
 command('accept-new-key', 'go on after losing the secret key; certificates must be uploaded again').action(
   onStore(async (tx, _flags, key) => {

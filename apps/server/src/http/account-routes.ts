@@ -1,6 +1,6 @@
 import { accountEndpoints, type OutputOf, type ParsedInputOf, routeOf } from '@pos/core';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import { describeSession, endSession, isSetUpPending, setUp, signIn } from '../features/accounts';
+import { describeSession, endSession, findSetUpTaxpayer, isSetUpPending, setUp, signIn } from '../features/accounts';
 import { parseInput } from '../requests/handlers';
 import type { Services } from '../services';
 import type { Credentials } from './credentials';
@@ -21,6 +21,7 @@ export function addAccountRoutes(app: FastifyInstance, services: Services, crede
   const handlers: AccountHandlers = {
     getSetUp: async () => ({ pending: await services.db.transaction(isSetUpPending) }),
     setUp: async (input, _request, reply) => credentials.grant(reply, await setUp(services, input), input.device),
+    findSetUpTaxpayer: async ({ token, taxId }) => ({ taxpayer: await findSetUpTaxpayer(services, token, taxId) }),
     signIn: async (input, { ip }, reply) => credentials.grant(reply, await signIn(services, input, ip), input.device),
     getSession: async (_input, request) => describeSession(services, await credentials.sessionOf(request)),
     async signOut(_input, request, reply) {

@@ -14,15 +14,16 @@ interface ByLink {
 export function addPublicRoutes(app: FastifyInstance, services: Services): void {
   const receiptRoute = publicPathOf(':businessId', ':token');
   app.get<ByLink>(receiptRoute, async ({ params }, reply) => {
-    const document = await findPublicDocument(services, params.businessId, params.token);
-    reply.type('text/html; charset=utf-8').status(document ? 200 : 404);
-    return document ? receiptPage(document) : MISSING_RECEIPT_PAGE;
+    const shared = await findPublicDocument(services, params.businessId, params.token);
+    reply.type('text/html; charset=utf-8').status(shared ? 200 : 404);
+    return shared ? receiptPage(shared) : MISSING_RECEIPT_PAGE;
   });
   app.get<ByLink>(`${receiptRoute}/pdf`, async ({ params }, reply) => {
-    const document = await findPublicDocument(services, params.businessId, params.token);
-    if (!document) throw new Refused({ code: 'not_found' });
+    const shared = await findPublicDocument(services, params.businessId, params.token);
+    if (!shared) throw new Refused({ code: 'not_found' });
+    const { document, logo } = shared;
     reply.type('application/pdf').header('content-disposition', `attachment; filename="${pdfFileName(document)}"`);
-    return Buffer.from(await renderPdf(document, 'letter'));
+    return Buffer.from(await renderPdf(document, 'letter', { logo }));
   });
 
   void app.register(async (mail) => {

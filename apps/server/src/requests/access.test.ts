@@ -23,6 +23,7 @@ const OPEN_ROUTES = [
   'GET /api/openapi.json',
   'GET /api/setup',
   'POST /api/setup',
+  'POST /api/setup/taxpayer-lookup',
   'POST /api/auth/password',
 ];
 /** Their own tests check that the link, or the message's signed id, is needed. */

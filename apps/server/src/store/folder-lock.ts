@@ -36,7 +36,7 @@ export async function lockFolder(dir: string): Promise<Unlock> {
     const { code } = error as NodeJS.ErrnoException;
     if (code !== 'EADDRINUSE' && code !== 'EAGAIN') throw error;
     throw new OperatorError(
-      `The data folder ${dir} is in use by another server. Stop that one, or choose another folder with --data.`,
+      `The data folder ${dir} is in use by another server. Stop that one and try again, or choose another folder with --data.`,
     );
   }
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { taxpayerLookup, taxpayerLookupInput } from '../taxpayers/registry';
 import { session, setUpInput, signedIn, signInInput } from './accounts';
 import type { AccountEndpoint } from './endpoint';
 
@@ -20,6 +21,14 @@ export const accountEndpoints = {
     summary: 'Make the first account and its business, with the one-time link',
     input: setUpInput,
     output: signedIn,
+  },
+  findSetUpTaxpayer: {
+    method: 'POST',
+    path: 'setup/taxpayer-lookup',
+    access: 'public',
+    summary: "Look the first business up in DGII's public registry, with the one-time link",
+    input: taxpayerLookupInput.extend({ token: setUpInput.shape.token }),
+    output: taxpayerLookup,
   },
   signIn: {
     method: 'POST',

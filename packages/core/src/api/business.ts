@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { SCALE_DECIMALS } from '../barcodes';
 import { CERT_STATUSES } from '../ecf';
 import { SHOP_TAXES } from '../totals';
+import { taxIdConfirmation } from './customers';
 import * as field from './fields';
 
 export const PAPERS = ['letter', '80mm', '58mm'] as const;
@@ -46,6 +47,9 @@ export type Issuer = z.output<typeof issuer>;
 export const business = issuer.extend({
   id: z.string(),
   rncConfirmed: z.boolean(),
+  rncConfirmation: taxIdConfirmation.nullable(),
+  /** Changes with the logo, which is fetched apart. */
+  logoId: z.string().nullable(),
   pricesIncludeTax: z.boolean(),
   defaultTax: z.enum(SHOP_TAXES),
   allowNegativeStock: z.boolean(),

@@ -1,1 +1,3 @@
+export * from './logo';
 export * from './refusals';
+export * from './registry';

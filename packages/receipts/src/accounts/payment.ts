@@ -1,17 +1,8 @@
 import { formatMoney, type Paper, type PartyPayment, type PaymentPart, sumOf, toCents } from '@pos/core';
 import { type Block, gap, inset, oneLine, padded, pair, paragraph, rule, stack } from '../blocks';
-import {
-  amount,
-  describeIssuer,
-  describeParty,
-  type Entry,
-  figure,
-  type Heading,
-  PAYMENT_NAMES,
-  present,
-  type Totals,
-  unlessZero,
-} from '../content';
+import { PAYMENT_NAMES } from '../closing';
+import { describeIssuer, describeParty, type Heading, type Totals } from '../content';
+import { amount, type Entry, figure, present, unlessZero } from '../figures';
 import { figureRow, letterTotals, strongRow } from '../letter';
 import { BODY, QUIET, SMALL } from '../letter-style';
 import type { Page } from '../page';
@@ -36,7 +27,7 @@ export function paymentTitle({ kind, party }: PartyPayment): string {
 
 export const paymentFileName = ({ number }: PartyPayment): string => `${number}.pdf`;
 
-function describePayment(payment: PartyPayment, { copy }: PrintOptions): PaymentContent {
+function describePayment(payment: PartyPayment, { copy, logo }: PrintOptions): PaymentContent {
   const { kind, party, parts, reversedBy, reverses, note } = payment;
   const sum = (key: 'amount' | 'itbisWithheld' | 'isrWithheld'): string | null => {
     const cents = sumOf(parts, (part) => toCents(part[key]));
@@ -46,10 +37,11 @@ function describePayment(payment: PartyPayment, { copy }: PrintOptions): Payment
   const balance = toCents(payment.balanceAfter);
   const paid = party.kind === 'customer' ? 'Total recibido' : 'Total pagado';
   return {
+    logo,
     issuer: describeIssuer(payment.issuer),
     title: paymentTitle(payment),
-    encf: { label: 'No.', value: payment.number },
-    sequenceExpiry: null,
+    number: { label: 'No.', value: payment.number },
+    references: [],
     notices: [...voided, ...(copy ? [COPY] : [])],
     issued: { label: 'Fecha', value: printedDay(payment.day) },
     sale: present({

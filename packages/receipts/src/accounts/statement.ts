@@ -9,9 +9,11 @@ import {
   type Statement,
   toCents,
 } from '@pos/core';
-import { amount, describeIssuer, describeParty, figure, type Heading, present, unlessZero } from '../content';
+import { describeIssuer, describeParty, type Heading } from '../content';
+import { amount, figure, present, unlessZero } from '../figures';
 import { letterTotals } from '../letter';
 import type { Page } from '../page';
+import type { PrintOptions } from '../standing';
 import { layOutSheets, type Run, table } from './sheets';
 import { entryName, IN_FAVOUR, PARTY_NAMES, printedDay } from './words';
 
@@ -65,13 +67,14 @@ function moves({ from, balanceBefore, moves }: Statement): Run {
 }
 
 /** What is owed comes first, then the documents that make it up, then how it came about. */
-export function layOutStatement(statement: Statement): Page[] {
+export function layOutStatement(statement: Statement, { logo }: PrintOptions = {}): Page[] {
   const { party, ageing } = statement;
   const heading: Heading = {
+    logo,
     issuer: describeIssuer(statement.issuer),
     title: 'Estado de cuenta',
-    encf: null,
-    sequenceExpiry: null,
+    number: null,
+    references: [],
     notices: [],
     issued: { label: 'Fecha de corte', value: printedDay(statement.to) },
     sale: [],

@@ -17,7 +17,8 @@ function extent(shape: Shape) {
     return { left, right: left + shape.width, top: y - 0.94 * shape.size, bottom: y + 0.23 * shape.size };
   }
   if (shape.kind === 'qr') return { left: x, right: x + shape.size, top: y, bottom: y + shape.size };
-  if (shape.kind === 'box') return { left: x, right: x + shape.width, top: y, bottom: y + shape.height };
+  if (shape.kind === 'box' || shape.kind === 'image')
+    return { left: x, right: x + shape.width, top: y, bottom: y + shape.height };
   return { left: x, right: x + shape.width, top: y - shape.thickness / 2, bottom: y + shape.thickness / 2 };
 }
 

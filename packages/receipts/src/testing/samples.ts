@@ -64,6 +64,8 @@ export function invoice(given: Partial<Document> = {}): Document {
   return {
     id: '0194a1b2-7c3d-7e4f-8a5b-6c7d8e9f0a1b',
     type: 'invoice',
+    status: 'confirmed',
+    ...{ note: null, sources: [], modifies: null, voided: null },
     ecfType: 'E31',
     number: 123,
     issuedAt: '2027-02-01T00:30:00.000Z',

@@ -1,4 +1,4 @@
 import { backOffice } from '@/data';
 import { CustomerScreen } from '@/features/customers';
 
-export default backOffice('customers.write', CustomerScreen);
+export default backOffice('documents.browse', CustomerScreen);

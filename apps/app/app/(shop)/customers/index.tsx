@@ -1,4 +1,4 @@
 import { backOffice } from '@/data';
 import { CustomerListScreen } from '@/features/customers';
 
-export default backOffice('customers.write', CustomerListScreen);
+export default backOffice('documents.browse', CustomerListScreen);

@@ -2,7 +2,7 @@ import { commands, formatDay, formatMoney, type PartyPayment, queries, toCents, 
 import { layOutPayment, paymentFileName } from '@pos/receipts';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo, useState } from 'react';
-import { Pending, useBusiness, useCall, useCan, useQuery } from '@/data';
+import { Pending, useBusiness, useCall, useCan, useLogo, useQuery } from '@/data';
 import { termsText, useText } from '@/i18n';
 import { accountsText } from '@/i18n/accounts';
 import { paymentsText } from '@/i18n/payments';
@@ -66,7 +66,8 @@ function Payment({ payment, atTill }: { payment: PartyPayment; atTill: boolean }
   const [sheet, setSheet] = useState<'email' | 'reverse' | null>(null);
   const contact = useQuery(queries.getAccount, { id: party.id }).data?.party;
   const emails = useQuery(queries.listAccountEmails, sheet === 'email' ? { id } : null).data?.items;
-  const pages = useMemo(() => layOutPayment(payment, paper), [payment, paper]);
+  const logo = useLogo();
+  const pages = useMemo(() => layOutPayment(payment, paper, { logo }), [payment, paper, logo]);
   const close = (): void => setSheet(null);
   const onward = atTill
     ? { label: t.backToTill, onPress: () => router.dismissTo('/till') }

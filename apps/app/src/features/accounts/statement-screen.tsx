@@ -2,7 +2,7 @@ import { commands, type Day, dayOf, field, formatMoney, queries, type Statement 
 import { layOutStatement, type Page, statementFileName } from '@pos/receipts';
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo, useState } from 'react';
-import { Pending, useCall, useQuery } from '@/data';
+import { Pending, useCall, useLogo, useQuery } from '@/data';
 import { fieldErrorText, useText } from '@/i18n';
 import { accountsText } from '@/i18n/accounts';
 import { DateInput, Row, Screen, Section } from '@/ui';
@@ -43,7 +43,8 @@ export function StatementScreen() {
   const [from, setFrom] = useState<Day | null>(null);
   const account = useQuery(queries.getAccount, { id }).data;
   const { data: statement, error, mutate } = useQuery(queries.getStatement, { id, from });
-  const pages = useMemo(() => statement && layOutStatement(statement), [statement]);
+  const logo = useLogo();
+  const pages = useMemo(() => statement && layOutStatement(statement, { logo }), [statement, logo]);
   const problemOf = (text: string): string | undefined =>
     field.day.safeParse(text).error?.issues[0]?.message ?? (text > dayOf(Date.now()) ? 'after_today' : undefined);
   const problem = typed === null ? undefined : problemOf(typed);

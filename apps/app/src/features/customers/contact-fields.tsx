@@ -1,3 +1,4 @@
+import type { Customer } from '@pos/core';
 import { useFormContext } from 'react-hook-form';
 import { termsText, useText } from '@/i18n';
 import { customersText } from '@/i18n/customers';
@@ -6,11 +7,12 @@ import { TaxIdField } from './tax-id-field';
 
 export function ContactFields({
   mayConfirm,
-  emailBounces,
+  saved,
   onSubmit,
 }: {
   mayConfirm?: boolean;
-  emailBounces?: boolean;
+  /** The stored party, if it is not new. */
+  saved?: Customer | undefined;
   onSubmit?(): void;
 }) {
   const t = useText(customersText);
@@ -20,8 +22,8 @@ export function ContactFields({
   const shared = { control, autoComplete: 'off', onSubmitEditing: onSubmit } as const;
   return (
     <>
+      <TaxIdField name="taxId" label={t.taxId} confirmName={mayConfirm ? 'taxIdConfirmed' : undefined} saved={saved} />
       <TextField {...shared} name="name" label={terms.name} maxLength={150} />
-      <TaxIdField name="taxId" label={t.taxId} confirmName={mayConfirm ? 'taxIdConfirmed' : undefined} />
       <FormRow>
         <TextField {...shared} name="phone" kind="phone" label={terms.phone} />
         <TextField
@@ -29,7 +31,7 @@ export function ContactFields({
           name="email"
           kind="email"
           label={terms.email}
-          helper={emailBounces ? t.emailInvalid : undefined}
+          helper={saved?.emailInvalid ? t.emailInvalid : undefined}
         />
       </FormRow>
     </>

@@ -2,7 +2,7 @@ import { type Customer, formatMoney, formatTaxId, toCents } from '@pos/core';
 import { searchCustomers } from '@pos/sync';
 import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
-import { useShopState } from '@/data';
+import { useCan, useShopState } from '@/data';
 import { commonText, termsText, useText } from '@/i18n';
 import { customersText } from '@/i18n/customers';
 import { shellText } from '@/i18n/shell';
@@ -13,6 +13,7 @@ export function CustomerListScreen() {
   const t = useText(customersText);
   const [common, terms, title] = [useText(commonText), useText(termsText), useText(shellText).places.customers];
   const customers = useShopState((snapshot) => snapshot.customers);
+  const mayAdd = useCan('customers.write');
   const [search, setSearch] = useState('');
   const items = useMemo(() => searchCustomers(customers, search, { includeInactive: true }), [customers, search]);
   const nameOf = ({ name, active }: Customer): string => (active ? name : `${name} (${terms.inactive})`);
@@ -22,7 +23,7 @@ export function CustomerListScreen() {
       back="/"
       scroll={false}
       toolbar={<SearchField label={t.search} value={search} onChange={setSearch} />}
-      primaryAction={{ label: t.add, icon: 'plus', onPress: () => router.push('/customers/new') }}
+      primaryAction={mayAdd ? { label: t.add, icon: 'plus', onPress: () => router.push('/customers/new') } : undefined}
     >
       <DataList
         label={title}

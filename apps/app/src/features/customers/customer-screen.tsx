@@ -1,4 +1,4 @@
-import { type Customer, commands, customerInput, formatMoney, normalizeTypedNumber } from '@pos/core';
+import { type Customer, commands, customerInput, normalizeTypedNumber } from '@pos/core';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
@@ -6,9 +6,11 @@ import { NotFound, useApiForm, useCall, useCan, useIsOnline, useSaveNotice, useS
 import { commonText, useText } from '@/i18n';
 import { customersText } from '@/i18n/customers';
 import { newId } from '@/platform/ids';
-import { goBack, Screen, Section, SummaryRow, SwitchField, TextField, toast, useLeaveGuard } from '@/ui';
+import { goBack, Screen, Section, SwitchField, TextField, toast, useLeaveGuard } from '@/ui';
 import { AgreedPrices } from './agreed-prices';
 import { ContactFields } from './contact-fields';
+import { CustomerCard } from './customer-card';
+import { CustomerHistory } from './customer-history';
 
 function CustomerForm({ customer }: { customer: Customer | undefined }) {
   const t = useText(customersText);
@@ -64,7 +66,7 @@ function CustomerForm({ customer }: { customer: Customer | undefined }) {
     >
       <FormProvider {...form}>
         <Section>
-          <ContactFields mayConfirm={mayConfirm} emailBounces={customer?.emailInvalid} />
+          <ContactFields mayConfirm={mayConfirm} saved={customer} />
           {customer && <SwitchField control={control} name="active" label={t.active} helper={t.activeHelp} />}
         </Section>
         <Section title={t.credit}>
@@ -76,10 +78,10 @@ function CustomerForm({ customer }: { customer: Customer | undefined }) {
             label={t.creditLimit}
             helper={t.creditLimitHelp}
           />
-          {customer && <SummaryRow emphasis="strong" label={t.balance} value={formatMoney(customer.balance)} />}
         </Section>
         <AgreedPrices />
       </FormProvider>
+      {customer && <CustomerHistory customer={customer} />}
     </Screen>
   );
 }
@@ -87,5 +89,6 @@ function CustomerForm({ customer }: { customer: Customer | undefined }) {
 export function CustomerScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const customer = useShopState(({ customers }) => customers.get(id));
+  if (!useCan('customers.write')) return customer ? <CustomerCard customer={customer} /> : <NotFound />;
   return customer || id === 'new' ? <CustomerForm key={id} customer={customer} /> : <NotFound />;
 }

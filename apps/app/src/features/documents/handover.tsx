@@ -2,7 +2,7 @@ import { type Document, formatMoney, type Paper, publicLink, queries } from '@po
 import { layOutDocument, pdfFileName } from '@pos/receipts';
 import { useState } from 'react';
 import { Linking, StyleSheet } from 'react-native';
-import { useBusiness, useCall, useCan, useShopState, useTask } from '@/data';
+import { useBusiness, useCall, useCan, useLogo, useShopState, useTask } from '@/data';
 import { termsText, useText } from '@/i18n';
 import { documentsText } from '@/i18n/documents';
 import { shareFile } from '@/platform/files';
@@ -20,6 +20,7 @@ export function Handover({ document, paper, isFresh }: { document: Document; pap
   const terms = useText(termsText);
   const [call, task, link, mayBrowse] = [useCall(), useTask(), usePublicLink(document), useCan('documents.browse')];
   const phone = useShopState(({ customers }) => customers.get(document.customerId ?? '')?.phone);
+  const logo = useLogo();
   const once = useOnce(document.id, isFresh);
   const [isMailing, setIsMailing] = useState(false);
   const [mustAttach, setMustAttach] = useState(false);
@@ -30,7 +31,7 @@ export function Handover({ document, paper, isFresh }: { document: Document; pap
       shareFile({
         name: pdfFileName(document),
         mimeType: 'application/pdf',
-        bytes: await renderPdf(document, paper, { link, copy: !isOriginal }),
+        bytes: await renderPdf(document, paper, { link, logo, copy: !isOriginal }),
       }),
     );
   }
@@ -52,7 +53,7 @@ export function Handover({ document, paper, isFresh }: { document: Document; pap
     once('original', send).catch(() => toast(t.printerFailed, { tone: 'error' }));
   // A browser does not say whether its dialog was cancelled, so opening it counts as printing.
   const printByDialog = (): Promise<unknown> =>
-    print((isOriginal) => printPages(layOutDocument(document, paper, { link, copy: !isOriginal })));
+    print((isOriginal) => printPages(layOutDocument(document, paper, { link, logo, copy: !isOriginal })));
   const printBySerial = (send: NonNullable<typeof sendToSerialPrinter>) => (): Promise<unknown> =>
     print((isOriginal) =>
       once('drawer', (drawer) =>

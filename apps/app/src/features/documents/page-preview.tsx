@@ -1,13 +1,17 @@
+import { logoUri } from '@pos/core';
 import { type Page, PRINT_FONTS, type Shape } from '@pos/receipts';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { G, Path, Rect, Text } from 'react-native-svg';
+import Svg, { G, Image, Path, Rect, Text } from 'react-native-svg';
 import { sizes, useAppTheme } from '@/ui';
 
 /** Screen pixels to a point, so that a roll is about as wide as a phone. */
 const ZOOM = 1.5;
 
 function Drawn({ shape }: { shape: Shape }) {
+  if (shape.kind === 'image') {
+    return <Image x={shape.x} y={shape.y} width={shape.width} height={shape.height} href={logoUri(shape.image)} />;
+  }
   const { x, y, color } = shape;
   switch (shape.kind) {
     case 'text':

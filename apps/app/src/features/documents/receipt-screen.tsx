@@ -3,7 +3,7 @@ import { layOutDocument } from '@pos/receipts';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Pending, useBusiness, useQuery, useShop, useShopState } from '@/data';
+import { Pending, useBusiness, useLogo, useQuery, useShop, useShopState } from '@/data';
 import { termsText, useText } from '@/i18n';
 import { documentsText } from '@/i18n/documents';
 import { useHotkeys } from '@/platform/keyboard';
@@ -39,7 +39,8 @@ function Receipt({ document, sold }: { document: Document; sold: string | undefi
   const isWide = useIsWide();
   const link = usePublicLink(document);
   const [paper, setPaper] = useState(useBusiness().receiptPaper);
-  const pages = useMemo(() => layOutDocument(document, paper, { link }), [document, paper, link]);
+  const logo = useLogo();
+  const pages = useMemo(() => layOutDocument(document, paper, { link, logo }), [document, paper, link, logo]);
   const newSale = (): void => router.dismissTo('/till');
   useHotkeys(sold ? { Enter: newSale, F2: newSale } : {});
 

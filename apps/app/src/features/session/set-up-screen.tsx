@@ -37,7 +37,7 @@ export function SetUpScreen() {
       </Section>
       <Section title={t.yourBusiness}>
         <FormProvider {...form}>
-          <BusinessFields prefix="business." />
+          <BusinessFields prefix="business." setUpToken={token} />
         </FormProvider>
       </Section>
       {error && <Notice tone="error" message={error} />}

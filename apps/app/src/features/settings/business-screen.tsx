@@ -16,13 +16,15 @@ import {
   useLeaveGuard,
 } from '@/ui';
 import { BusinessFields } from './business-fields';
+import { LogoSection } from './business-logo';
 
 export function BusinessScreen() {
   const t = useText(settingsText);
   const [common, terms] = [useText(commonText), useText(termsText)];
   const [business, call, isOnline] = [useBusiness(), useCall(), useIsOnline()];
   const hasProducts = useShopState(({ products }) => products.size > 0);
-  const { id, certStatus, certificateExpiresAt, authorizedAt, simulated, publicUrl, ...profile } = business;
+  const { id, certStatus, certificateExpiresAt, authorizedAt, simulated, publicUrl, ...settings } = business;
+  const { logoId, rncConfirmation, ...profile } = settings;
   const { form, control, submit, saving, error } = useApiForm({
     schema: businessInput,
     defaultValues: {
@@ -59,7 +61,7 @@ export function BusinessScreen() {
     >
       <Section title={t.identity} description={t.identityHelp}>
         <FormProvider {...form}>
-          <BusinessFields locksRnc={certStatus === 'authorized'} />
+          <BusinessFields saved={business} />
         </FormProvider>
         {changesPriceMode && hasProducts && <Notice tone="warning" message={t.priceModeWarning} />}
         <SegmentedField
@@ -69,6 +71,7 @@ export function BusinessScreen() {
           options={SHOP_TAXES.map((value) => ({ value, label: terms.taxes[value] }))}
         />
       </Section>
+      <LogoSection />
       <Section title={t.till}>
         <SegmentedField
           control={control}

@@ -5,8 +5,8 @@ import type { IconName } from '@/ui';
 const PLACES = [
   { name: 'till', icon: 'cash-register', permission: 'till.use' },
   { name: 'documents', icon: 'file-document-outline', permission: 'documents.browse' },
-  { name: 'customers', icon: 'account-multiple-outline', permission: 'customers.write' },
-  // A cashier sees products at the till, and has no need of their list.
+  // A cashier sees customers and products at the till, and has no need of their lists.
+  { name: 'customers', icon: 'account-multiple-outline', permission: 'documents.browse' },
   { name: 'products', icon: 'package-variant-closed', permission: 'documents.browse' },
   { name: 'stock', icon: 'warehouse', permission: 'stock.read' },
   { name: 'purchases', icon: 'cart-arrow-down', permission: 'purchases.write' },

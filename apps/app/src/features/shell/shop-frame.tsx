@@ -1,5 +1,6 @@
 import { router, Stack, usePathname } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
+import { useLogo } from '@/data';
 import { useText } from '@/i18n';
 import { shellText } from '@/i18n/shell';
 import { type IconName, NavigationRail, type RailItem, ScreenStatus, useIsWide } from '@/ui';
@@ -30,6 +31,8 @@ function Rail() {
 export function ShopFrame() {
   const isWide = useIsWide();
   const [isLocked, setLocked] = useLockState();
+  // Fetched now, so that a document printed later with no connection has it.
+  useLogo();
   return (
     <LockContext value={() => setLocked(true)}>
       <ScreenStatus value={STATUS}>

@@ -1,6 +1,6 @@
 export { hashSecret } from './attempts';
 export { checkPin, setPin, verifyPin } from './pins';
 export { describeSession, endSession, type NewSession, startSession } from './sessions';
-export { isSetUpPending, setUp, setUpToken } from './set-up';
+export { findSetUpTaxpayer, isSetUpPending, setUp, setUpToken } from './set-up';
 export { signIn } from './sign-in';
 export { createUser, findUser, grantRole, replacePassword } from './users';

@@ -1,10 +1,11 @@
 import { createHmac, hash, timingSafeEqual } from 'node:crypto';
-import { Refused, type setUpInput } from '@pos/core';
+import { Refused, type setUpInput, type Taxpayer } from '@pos/core';
 import { sql } from 'kysely';
 import type { z } from 'zod';
 import type { Tx } from '../../db/database';
 import type { Services } from '../../services';
 import { createBusiness } from '../business';
+import { lookUpTaxpayer } from '../taxpayers';
 import { hashSecret } from './attempts';
 import { type NewSession, startSession } from './sessions';
 import { createUser, grantRole } from './users';
@@ -18,19 +19,29 @@ export async function isSetUpPending(tx: Tx): Promise<boolean> {
   return !(await tx.selectFrom('users').select('id').limit(1).executeTakeFirst());
 }
 
+function demandToken(services: Services, given: string): void {
+  const digest = (token: string): Buffer => hash('sha256', token, 'buffer');
+  if (!timingSafeEqual(digest(given), digest(setUpToken(services)))) throw new Refused({ code: 'setup_link_invalid' });
+}
+
+export function findSetUpTaxpayer(services: Services, token: string, taxId: string): Promise<Taxpayer | null> {
+  demandToken(services, token);
+  return services.db.snapshot(async (tx) => {
+    if (!(await isSetUpPending(tx))) throw new Refused({ code: 'setup_link_invalid' });
+    return lookUpTaxpayer(tx, taxId);
+  });
+}
+
 /** Makes the first account and its business. */
 export async function setUp(services: Services, input: z.output<typeof setUpInput>): Promise<NewSession> {
-  const digest = (token: string): Buffer => hash('sha256', token, 'buffer');
-  if (!timingSafeEqual(digest(input.token), digest(setUpToken(services)))) {
-    throw new Refused({ code: 'setup_link_invalid' });
-  }
+  demandToken(services, input.token);
   const passwordHash = await hashSecret(input.password);
   const now = services.now();
   return services.db.transaction(async (tx) => {
     await sql`select from installation for update`.execute(tx);
     if (!(await isSetUpPending(tx))) throw new Refused({ code: 'setup_link_invalid' });
     const userId = await createUser(tx, { name: input.name, email: input.email, passwordHash }, now);
-    await grantRole(tx, await createBusiness(tx, input.business, now), userId, 'admin');
+    await grantRole(tx, await createBusiness(tx, input.business, now, input.name), userId, 'admin');
     return startSession(tx, userId, input.device, now);
   });
 }

@@ -1,5 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { type Business, type businessInput, fieldRefusal, fromHundredths, Refused, toHundredths } from '@pos/core';
+import {
+  type Business,
+  type businessInput,
+  checkTaxId,
+  fieldRefusal,
+  fromHundredths,
+  Refused,
+  type TaxIdConfirmation,
+  toHundredths,
+} from '@pos/core';
 import { sql } from 'kysely';
 import type { z } from 'zod';
 import { lockBusiness } from '../../db/business-lock';
@@ -21,6 +30,8 @@ export function toBusiness(row: Row<'businesses'>, { simulated, publicUrl }: Ser
     id: row.id,
     rnc: row.rnc,
     rncConfirmed: row.rnc_confirmed,
+    rncConfirmation: row.rnc_confirmation,
+    logoId: row.logo_id,
     legalName: row.legal_name,
     tradeName: row.trade_name,
     address: row.address,
@@ -62,6 +73,9 @@ const profileOf = (input: BusinessInput): Profile => ({
   scale_decimals: input.scaleDecimals,
 });
 
+const confirmationOf = ({ rnc }: BusinessInput, byName: string | undefined, at: Date): TaxIdConfirmation | null =>
+  byName && checkTaxId(rnc).problem ? { byName, at: at.toISOString() } : null;
+
 export async function loadBusiness(tx: Tx, id: string): Promise<Row<'businesses'>> {
   const { rows } = await sql<Row<'businesses'>>`select * from businesses where id = ${id}`.execute(tx);
   if (!rows[0]) throw new Error(`There is no business ${id}`);
@@ -69,14 +83,14 @@ export async function loadBusiness(tx: Tx, id: string): Promise<Row<'businesses'
 }
 
 /** With one warehouse and one register, so that it can sell at once. Returns its id. */
-export async function createBusiness(tx: Tx, input: BusinessInput, now: Date): Promise<string> {
+export async function createBusiness(tx: Tx, input: BusinessInput, now: Date, authorName?: string): Promise<string> {
   const id = randomUUID();
   const warehouseId = randomUUID();
   await tx.insertInto('business_counters').values({ business_id: id }).execute();
   await lockBusiness(tx, id);
   await tx
     .insertInto('businesses')
-    .values({ id, ...profileOf(input), created_at: now })
+    .values({ id, ...profileOf(input), rnc_confirmation: confirmationOf(input, authorName, now), created_at: now })
     .execute();
   await tx.insertInto('warehouses').values({ id: warehouseId, name: 'Almacén principal', main: true }).execute();
   await tx.insertInto('registers').values({ id: randomUUID(), name: 'Caja 1', warehouse_id: warehouseId }).execute();
@@ -84,10 +98,12 @@ export async function createBusiness(tx: Tx, input: BusinessInput, now: Date): P
 }
 
 export const saveBusiness: CommandHandler<'saveBusiness'> = {
-  async handle(input, { tx, actor, services }) {
+  async handle(input, { tx, actor, services, at }) {
     const current = await loadBusiness(tx, actor.businessId);
     if (current.authorized_at && current.rnc !== input.rnc) throw new Refused(fieldRefusal('rnc', 'rnc_locked'));
-    const row = await tx.updateTable('businesses').set(profileOf(input)).returningAll().executeTakeFirstOrThrow();
+    const earlier = current.rnc === input.rnc ? current.rnc_confirmation : null;
+    const values = { ...profileOf(input), rnc_confirmation: earlier ?? confirmationOf(input, actor.name, at) };
+    const row = await tx.updateTable('businesses').set(values).returningAll().executeTakeFirstOrThrow();
     return toBusiness(row, services);
   },
 };

@@ -1,2 +1,3 @@
 export { createBusiness, getBusiness, loadBusiness, saveBusiness, toBusiness } from './business';
+export { getLogo, loadLogo, removeLogo, saveLogo } from './logo';
 export { mainWarehouseId, saveRegister, saveWarehouse, toRegister, toWarehouse } from './places';

@@ -24,7 +24,7 @@ export function toCustomer(row: CustomerRow): Customer {
     name: row.name,
     taxId: row.tax_id,
     taxIdConfirmed: row.tax_id_confirmed_by !== null,
-    taxIdConfirmation: row.tax_id_confirmation,
+    taxIdConfirmation: row.tax_id_confirmed_by ? row.tax_id_confirmation : null,
     phone: row.phone,
     email: row.email,
     emailInvalid: row.email !== null && row.email === row.bounced_email,

@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { matchesSearch, PAGE_FETCH, readCursor, toPage } from '../../db/paging';
 import { demand } from '../../requests/actor';
 import { found, type QueryContext, type QueryHandler } from '../../requests/handlers';
+import { loadLogo } from '../business';
 import { publicLinkOf } from './public-receipt';
 import { findDocument, toSummary } from './records';
 
@@ -23,9 +24,10 @@ export const getDocumentXml: QueryHandler<'getDocumentXml'> = async ({ id }, con
 
 export const getDocumentPdf: QueryHandler<'getDocumentPdf'> = async ({ id, paper }, context) => {
   const document = await documentById(id, context);
+  const logo = paper === 'letter' ? await loadLogo(context.tx, context.actor.businessId) : null;
   return async () => ({
     name: pdfFileName(document),
-    content: await renderPdf(document, paper, { link: publicLinkOf(document, context.services) }),
+    content: await renderPdf(document, paper, { link: publicLinkOf(document, context.services), logo }),
   });
 };
 

@@ -1,17 +1,18 @@
 import {
   type Document,
-  type DocumentType,
   formatDay,
-  formatDocumentNumber,
   formatMoney,
   type Issuer,
+  type Logo,
   type PartyPayment,
   type Statement,
   toCents,
 } from '@pos/core';
 import {
+  documentName,
   layOutPayment,
   layOutStatement,
+  ownNumberOf,
   paymentFileName,
   paymentTitle,
   pdfFileName,
@@ -20,6 +21,7 @@ import {
 import { pagesToPdf, renderPdf } from '@pos/receipts/pdf';
 import type { Row } from '../../db/tables';
 import type { Services } from '../../services';
+import { loadLogo } from '../business';
 import { loadDocuments, publicLinkOf } from '../documents';
 import { messageIdOf } from './bounces';
 import type { Message } from './mailer';
@@ -34,30 +36,27 @@ interface Letter {
   pdf: Uint8Array;
 }
 
-const DOCUMENT_NAMES: Record<DocumentType, string> = {
-  quote: 'cotización',
-  order: 'pedido',
-  delivery: 'conduce',
-  invoice: 'recibo',
-  credit_note: 'nota de crédito',
-};
-
-async function documentLetter(document: Document, services: Services): Promise<Letter> {
-  const { type, encf, number, issuer } = document;
-  const about = `${DOCUMENT_NAMES[type]} ${encf ?? formatDocumentNumber(number ?? 0, type)}`;
+async function documentLetter(document: Document, services: Services, logo: Logo | null): Promise<Letter> {
+  const { type, status, encf, dueOn, issuer } = document;
+  const about = [documentName(document).toLowerCase(), encf ?? ownNumberOf(document)].filter(Boolean).join(' ');
   const link = publicLinkOf(document, services);
   const amount = type === 'delivery' ? '' : ` por ${formatMoney(document.total)}`;
   return {
     issuer,
     about,
-    paragraphs: [`Adjuntamos su ${about}${amount}.`, link && `También puede verlo en ${link}`],
-    ...(type === 'invoice' && { farewell: 'Gracias por su compra.' }),
+    paragraphs: [
+      `Adjuntamos su ${about}${amount}.`,
+      status === 'void' && 'Este documento fue anulado.',
+      type === 'quote' && status === 'confirmed' && dueOn !== null && `Es válida hasta el ${formatDay(dueOn)}.`,
+      link && `También puede verlo en ${link}`,
+    ],
+    ...(type === 'invoice' && status !== 'draft' && { farewell: 'Gracias por su compra.' }),
     filename: pdfFileName(document),
-    pdf: await renderPdf(document, 'letter', { link }),
+    pdf: await renderPdf(document, 'letter', { link, logo }),
   };
 }
 
-async function paymentLetter(payment: PartyPayment): Promise<Letter> {
+async function paymentLetter(payment: PartyPayment, logo: Logo | null): Promise<Letter> {
   const about = `${paymentTitle(payment).toLowerCase()} ${payment.number}`;
   const filename = paymentFileName(payment);
   return {
@@ -65,11 +64,11 @@ async function paymentLetter(payment: PartyPayment): Promise<Letter> {
     about,
     paragraphs: [`Adjuntamos su ${about} por ${formatMoney(payment.amount)}.`],
     filename,
-    pdf: await pagesToPdf(layOutPayment(payment, 'letter'), filename),
+    pdf: await pagesToPdf(layOutPayment(payment, 'letter', { logo }), filename),
   };
 }
 
-async function statementLetter(statement: Statement): Promise<Letter> {
+async function statementLetter(statement: Statement, logo: Logo | null): Promise<Letter> {
   const { balance, overdue } = statement.ageing;
   const filename = statementFileName(statement);
   return {
@@ -80,17 +79,18 @@ async function statementLetter(statement: Statement): Promise<Letter> {
       toCents(overdue) > 0 && `Hay documentos vencidos por ${formatMoney(overdue)}.`,
     ],
     filename,
-    pdf: await pagesToPdf(layOutStatement(statement), filename),
+    pdf: await pagesToPdf(layOutStatement(statement, { logo }), filename),
   };
 }
 
 async function letterOf(services: Services, { business_id, document_id, enclosure }: Row<'emails'>): Promise<Letter> {
+  const logo = await services.db.transaction((tx) => loadLogo(tx, business_id), 'background');
   if (enclosure)
-    return 'payment' in enclosure ? paymentLetter(enclosure.payment) : statementLetter(enclosure.statement);
+    return 'payment' in enclosure ? paymentLetter(enclosure.payment, logo) : statementLetter(enclosure.statement, logo);
   const ids = document_id ? [document_id] : [];
   const [document] = await services.db.transaction((tx) => loadDocuments(tx, services, business_id, ids), 'background');
   if (!document) throw new Error(`Document ${document_id} is missing`);
-  return documentLetter(document, services);
+  return documentLetter(document, services, logo);
 }
 
 export async function composeMessage(services: Services, email: Row<'emails'>): Promise<Message> {

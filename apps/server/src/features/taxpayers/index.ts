@@ -1,1 +1,11 @@
-export const taxpayersHandlers = { commands: {}, queries: {} };
+import { getLogo, removeLogo, saveLogo } from '../business';
+import { confirmCustomerTaxId } from '../customers';
+import { findTaxpayer } from './lookup';
+
+export { loadRegistry } from './load-registry';
+export { lookUpTaxpayer } from './lookup';
+
+export const taxpayersHandlers = {
+  commands: { saveLogo, removeLogo, confirmCustomerTaxId },
+  queries: { getLogo, findTaxpayer },
+};

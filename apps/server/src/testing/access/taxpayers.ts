@@ -1,5 +1,20 @@
-export const routes = {};
+import { commands } from '@pos/core';
+import { testPng } from '../logos';
+import { ADMIN, ALL, NOBODY, OFFICE } from './roles';
 
-export const tables = {};
+export const routes = {
+  'GET logo': ALL,
+  'PUT logo': ADMIN,
+  'POST logo/remove': ADMIN,
+  'GET taxpayer-lookup': ALL,
+  'PUT customers/:id/confirmed-tax-id': OFFICE,
+};
 
-export async function fill(_shop, _made) {}
+export const tables = {
+  logos: [ALL, ADMIN, ADMIN],
+  taxpayers: [NOBODY, NOBODY, NOBODY],
+};
+
+export async function fill(shop) {
+  await shop.admin.call(commands.saveLogo, { file: testPng().toString('base64') });
+}

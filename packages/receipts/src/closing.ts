@@ -1,0 +1,71 @@
+import { DOCUMENT_TYPES, type Document, formatDay, formatDocumentNumber, type PaymentMethod } from '@pos/core';
+import { amount, type Entry, present, unlessZero } from './figures';
+import { TYPE_NAMES } from './names';
+
+export interface PaymentContent extends Entry {
+  reference: string | null;
+}
+
+/** What follows the totals. */
+export interface Closing {
+  payments: PaymentContent[];
+  /** Change, balance and due date; on a credit note, what became of the money. */
+  settlement: Entry[];
+  /** The documents that it comes from, and its author's note. */
+  remarks: Entry[];
+  /** Who signs by hand. */
+  signatures: string[];
+}
+
+export const PAYMENT_NAMES: Record<PaymentMethod, string> = {
+  cash: 'Efectivo',
+  card: 'Tarjeta',
+  transfer: 'Transferencia',
+  credit: 'A crédito',
+};
+
+function moneyOf(document: Document): Pick<Closing, 'payments' | 'settlement'> {
+  const { type, status, payments, modifies, dueOn, balance } = document;
+  if (modifies) {
+    const method = payments[0] ? ` (${PAYMENT_NAMES[payments[0].method].toLowerCase()})` : '';
+    const settlement = present({
+      'Rebajado de la deuda': unlessZero(modifies.debtLowered),
+      [`Reembolsado${method}`]: unlessZero(modifies.refunded),
+      'Crédito a su favor': unlessZero(modifies.kept),
+    });
+    return { payments: [], settlement };
+  }
+  if (type !== 'invoice' || status === 'draft') return { payments: [], settlement: [] };
+  return {
+    payments: payments.map(({ method, tendered, reference }) => ({
+      label: PAYMENT_NAMES[method],
+      value: amount(tendered),
+      reference: reference && `Ref.: ${reference}`,
+    })),
+    settlement: present({
+      Redondeo: unlessZero(document.rounding),
+      Devuelta: unlessZero(document.change),
+      'Saldo pendiente': dueOn ? amount(balance) : unlessZero(balance),
+      'Fecha límite de pago': dueOn && formatDay(dueOn, '-'),
+    }),
+  };
+}
+
+function sourcesOf({ sources }: Document): Entry[] {
+  return DOCUMENT_TYPES.flatMap((type) => {
+    const numbers = sources.flatMap((source) =>
+      source.type === type ? formatDocumentNumber(source.number, type) : [],
+    );
+    const label = TYPE_NAMES[type][numbers.length > 1 ? 'many' : 'one'];
+    return present({ [label]: numbers.join(', ') });
+  });
+}
+
+export function closingOf(document: Document): Closing {
+  const { type, modifies, note } = document;
+  return {
+    ...moneyOf(document),
+    remarks: [...sourcesOf(document), ...present({ Motivo: modifies?.reason, Nota: note })],
+    signatures: type === 'delivery' ? ['Entregado por', 'Recibido por'] : [],
+  };
+}
