@@ -18,7 +18,7 @@ interface Filter {
 function matches(sale: Document, { search, shiftId, status }: Filter): boolean {
   const { number, encf, buyer } = sale;
   const key = searchKey(
-    number === null ? null : formatDocumentNumber(number),
+    number === null ? null : formatDocumentNumber(number, sale.type),
     encf,
     buyer?.name ?? null,
     buyer?.taxId ?? null,

@@ -69,7 +69,7 @@ function RecordedSale({ id }: { id: string }) {
   const t = useText(reviewText);
   const { data, error, mutate } = useQuery(queries.getDocument, { id });
   if (!data) return <Pending error={error} onRetry={mutate} />;
-  return <SaleSummary title={t.recordedSale(formatDocumentNumber(data.number ?? 0))} sale={data} />;
+  return <SaleSummary title={t.recordedSale(formatDocumentNumber(data.number ?? 0, data.type))} sale={data} />;
 }
 
 /** What the till charged, and the sale that the server has under the same id. */
