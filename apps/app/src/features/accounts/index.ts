@@ -5,3 +5,4 @@ export { PaymentFormScreen } from './payment-form-screen';
 export { PaymentScreen } from './payment-screen';
 export { SettlementsSection } from './settlements-section';
 export { StatementScreen } from './statement-screen';
+export { WithholdingSheet } from './withholding-sheet';

@@ -13,7 +13,7 @@ import { ContactFields } from './contact-fields';
 /** More than fit on a screen; a longer search finds the rest. */
 const SHOWN = 50;
 
-export const contactLine = ({ taxId, phone }: Customer): string =>
+export const contactLine = ({ taxId, phone }: Pick<Customer, 'taxId' | 'phone'>): string =>
   [taxId && formatTaxId(taxId), phone].filter(Boolean).join(' · ');
 
 function QuickCustomerSheet({

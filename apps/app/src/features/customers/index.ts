@@ -1,5 +1,6 @@
 export { ContactFields } from './contact-fields';
 export { CustomerListScreen } from './customer-list-screen';
-export { CustomerPicker } from './customer-picker';
+export { CustomerPicker, contactLine } from './customer-picker';
 export { CustomerScreen } from './customer-screen';
+export { PartyForm } from './party-form';
 export { TaxIdField } from './tax-id-field';

@@ -1,0 +1,97 @@
+import { type Customer, commands, customerInput, normalizeTypedNumber, type PartyKind } from '@pos/core';
+import { type ReactNode, useState } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useApiForm, useCall, useCan, useIsOnline, useSaveNotice } from '@/data';
+import { commonText, useText } from '@/i18n';
+import { customersText } from '@/i18n/customers';
+import { suppliersText } from '@/i18n/suppliers';
+import { newId } from '@/platform/ids';
+import { goBack, Screen, Section, SwitchField, TextField, toast, useLeaveGuard } from '@/ui';
+import { AgreedPrices } from './agreed-prices';
+import { ContactFields } from './contact-fields';
+
+interface PartyFormProps {
+  kind: PartyKind;
+  /** Left out for a new one. */
+  party: Customer | undefined;
+  /** Its history, under the form. */
+  children?: ReactNode;
+}
+
+/** Customers and suppliers have the same fields, and differ in what is said about them. */
+export function PartyForm({ kind, party, children }: PartyFormProps) {
+  const [t, suppliers] = [useText(customersText), useText(suppliersText)];
+  const isCustomer = kind === 'customer';
+  const { activeHelp, creditLimitHelp } = isCustomer ? t : suppliers;
+  const list = isCustomer ? '/customers' : '/suppliers';
+  const common = useText(commonText);
+  const [call, mayConfirm, isOnline] = [useCall(), useCan('taxIds.confirm'), useIsOnline()];
+  const [id] = useState(() => party?.id ?? newId());
+  const {
+    name = '',
+    taxId,
+    taxIdConfirmed = false,
+    phone,
+    email,
+    creditLimit,
+    agreedPrices = [],
+    active = true,
+  } = party ?? {};
+  const { form, control, submit, saving, error } = useApiForm({
+    schema: customerInput,
+    defaultValues: {
+      name,
+      taxId: taxId ?? '',
+      taxIdConfirmed,
+      phone: phone ?? '',
+      email: email ?? '',
+      creditLimit: creditLimit ?? '',
+      agreedPrices,
+      active,
+    },
+    toInput: (values) => ({
+      ...values,
+      id,
+      creditLimit: normalizeTypedNumber(values.creditLimit),
+      agreedPrices: values.agreedPrices.map(({ productId, price }) => ({
+        productId,
+        price: normalizeTypedNumber(price),
+      })),
+    }),
+    async submit(input) {
+      await call(isCustomer ? commands.saveCustomer : commands.saveSupplier, input);
+      toast(common.saved, { tone: 'success' });
+      guard.allowLeaving();
+      goBack(list);
+    },
+  });
+  const guard = useLeaveGuard(form.formState.isDirty);
+  return (
+    <Screen
+      title={party?.name ?? (isCustomer ? t.newCustomer : suppliers.newSupplier)}
+      back={list}
+      width="form"
+      footer={useSaveNotice(error)}
+      primaryAction={{ label: common.save, loading: saving, disabled: !isOnline, onPress: submit }}
+    >
+      <FormProvider {...form}>
+        <Section>
+          <ContactFields mayConfirm={mayConfirm} saved={party} />
+          {party && <SwitchField control={control} name="active" label={t.active} helper={activeHelp} />}
+        </Section>
+        <Section title={t.credit}>
+          <TextField
+            control={control}
+            name="creditLimit"
+            kind="amount"
+            placeholder={t.unlimited}
+            label={t.creditLimit}
+            helper={creditLimitHelp}
+          />
+        </Section>
+        <AgreedPrices kind={kind} />
+      </FormProvider>
+      {children}
+    </Screen>
+  );
+}

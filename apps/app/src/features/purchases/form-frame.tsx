@@ -1,0 +1,57 @@
+import { formatMoney } from '@pos/core';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { type FieldValues, FormProvider } from 'react-hook-form';
+import { type ApiForm, useIsOnline, useSaveNotice } from '@/data';
+import { commonText, termsText, textOf, useText } from '@/i18n';
+import { purchaseFormText } from '@/i18n/purchase-form';
+import { goBack, Screen, SummaryRow, toast, useIsWide } from '@/ui';
+
+/** A new record opens, to be checked or paid; a corrected one is already behind the form. */
+export function showSaved(id: string, isNew: boolean): void {
+  toast(isNew ? textOf(purchaseFormText).recorded : textOf(commonText).saved, { tone: 'success' });
+  if (isNew) router.replace(`/purchases/${id}`);
+  else goBack(`/purchases/${id}`);
+}
+
+interface FormFrameProps<Values extends FieldValues> {
+  title: string;
+  subtitle?: string;
+  api: ApiForm<Values>;
+  total: number;
+  /** Says that someone else has changed the record. */
+  conflict?: ReactNode;
+  width?: 'form' | 'page';
+  children: ReactNode;
+}
+
+/** These forms are long, so their foot says that something above is wrong, and on a phone keeps the total in view. */
+export function FormFrame<Values extends FieldValues>(props: FormFrameProps<Values>) {
+  const { title, subtitle, api, total, conflict, width, children } = props;
+  const [t, common, terms] = [useText(purchaseFormText), useText(commonText), useText(termsText)];
+  const [isWide, isOnline] = [useIsWide(), useIsOnline()];
+  const hasErrors = Object.keys(api.form.formState.errors).length > 0;
+  const saveNotice = useSaveNotice(api.error ?? (hasErrors ? t.checkFields : null));
+  const notice = (!api.saving && conflict) || saveNotice;
+  return (
+    <Screen
+      title={title}
+      subtitle={subtitle}
+      back="/purchases"
+      width={width}
+      primaryAction={{ label: common.save, loading: api.saving, disabled: !isOnline, onPress: api.submit }}
+      footer={
+        isWide ? (
+          notice
+        ) : (
+          <>
+            {notice}
+            <SummaryRow emphasis="strong" label={terms.total} value={formatMoney(total)} />
+          </>
+        )
+      }
+    >
+      <FormProvider {...api.form}>{children}</FormProvider>
+    </Screen>
+  );
+}

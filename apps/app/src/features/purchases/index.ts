@@ -1,0 +1,3 @@
+export { CorrectionScreen, NewNoteScreen, NewPurchaseScreen } from './form-screens';
+export { PurchaseListScreen } from './purchase-list-screen';
+export { PurchaseScreen } from './purchase-screen';

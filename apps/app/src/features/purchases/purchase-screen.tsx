@@ -1,0 +1,91 @@
+import { formatMoney, mapFigures, type Purchase, toCents } from '@pos/core';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { SettlementsSection } from '@/features/accounts';
+import { useText } from '@/i18n';
+import { purchasesText } from '@/i18n/purchases';
+import { Button, Column, Notice, Row, Screen, SummaryRow, useIsWide } from '@/ui';
+import { Facts, History, Lines, Notes } from './purchase-sections';
+import { Totals } from './totals';
+import { VoidSheet } from './void-sheet';
+import { WithPurchase } from './with-purchase';
+import { kindName } from './wording';
+
+function Detail({ purchase }: { purchase: Purchase }) {
+  const t = useText(purchasesText);
+  const isWide = useIsWide();
+  const [isVoiding, setIsVoiding] = useState(false);
+  const { id, supplier, balance, voided } = purchase;
+  const isNote = purchase.kind === 'credit_note';
+  const isOpen = toCents(balance) > 0;
+  const go = (path: string) => (): void => router.push(`/purchases/${id}/${path}`);
+  const pay = (): void => router.push(`/accounts/${supplier.id}/pay?entry=${id}`);
+
+  const totals = (
+    <Totals figures={mapFigures(purchase, toCents)}>
+      {isOpen && <SummaryRow emphasis="strong" label={isNote ? t.unspent : t.balance} value={formatMoney(balance)} />}
+    </Totals>
+  );
+  const actions = !voided && (
+    <Row wrap>
+      <Button variant="secondary" icon="pencil-outline" label={t.correct} onPress={go('edit')} style={styles.action} />
+      {!isNote && (
+        <Button variant="secondary" icon="undo-variant" label={t.addNote} onPress={go('note')} style={styles.action} />
+      )}
+      <Button variant="text" icon="cancel" label={t.void} onPress={() => setIsVoiding(true)} style={styles.action} />
+    </Row>
+  );
+  const [facts, lines] = [<Facts key="facts" purchase={purchase} />, <Lines key="lines" purchase={purchase} />];
+  const related = (
+    <>
+      <SettlementsSection entryId={id} />
+      <Notes purchase={purchase} />
+    </>
+  );
+  return (
+    <Screen
+      title={`${kindName(purchase)} ${purchase.label}`}
+      back="/purchases"
+      primaryAction={isOpen && !isNote ? { label: t.pay, icon: 'cash', onPress: pay } : undefined}
+    >
+      {voided && <Notice tone="warning" icon="cancel" message={t.voided} />}
+      {isWide ? (
+        <Row gap="lg" style={styles.columns}>
+          <Column style={styles.main}>
+            {facts}
+            {lines}
+            {related}
+          </Column>
+          <Column style={styles.aside}>
+            {totals}
+            {actions}
+            <History purchase={purchase} />
+          </Column>
+        </Row>
+      ) : (
+        <>
+          {totals}
+          {facts}
+          {lines}
+          {actions}
+          {related}
+          <History purchase={purchase} />
+        </>
+      )}
+      {isVoiding && <VoidSheet purchase={purchase} onClose={() => setIsVoiding(false)} />}
+    </Screen>
+  );
+}
+
+export function PurchaseScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <WithPurchase id={id}>{(purchase) => <Detail purchase={purchase} />}</WithPurchase>;
+}
+
+const styles = StyleSheet.create({
+  columns: { alignItems: 'flex-start' },
+  main: { flex: 1 },
+  aside: { width: 320 },
+  action: { flexGrow: 1 },
+});

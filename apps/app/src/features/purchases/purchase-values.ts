@@ -1,0 +1,223 @@
+import {
+  type CountedMethod,
+  type commands,
+  dayOf,
+  type ExpenseCode,
+  GOODS_FOR_RESALE,
+  governingNcfType,
+  type InputOf,
+  type IsrType,
+  type ItemKind,
+  NCF_RULES,
+  type NcfType,
+  ncfTypeOf,
+  normalizeTypedNumber,
+  type Priced,
+  type Purchase,
+  pricePurchase,
+  purchaseLineTermsOf,
+  purchaseTermsOf,
+  type ShopTax,
+  toCents,
+} from '@pos/core';
+
+export type Mode = 'lines' | 'amount';
+
+export interface LineValues {
+  /** Not `id`, which the form's library takes for itself. */
+  lineId: string;
+  productId: string | null;
+  description: string;
+  kind: ItemKind;
+  stocked: boolean;
+  qty: string;
+  unitCost: string;
+  discount: string;
+  tax: ShopTax;
+}
+
+export const EXTRAS = ['excise', 'otherTaxes', 'tip', 'taxToCost', 'taxProrated'] as const;
+export type Extra = (typeof EXTRAS)[number];
+
+export interface PurchaseValues extends Record<Extra | 'goods' | 'services' | 'tax', string> {
+  supplierId: string;
+  noNcf: boolean;
+  ncf: string;
+  modifiedNcf: string;
+  day: string;
+  expenseCode: ExpenseCode | '';
+  description: string;
+  mode: Mode;
+  warehouseId: string;
+  lines: LineValues[];
+  costsIncludeTax: boolean;
+  terms: 'credit' | 'paid';
+  dueOn: string;
+  /** Whether the payment made with it is corrected too. Null until the person says. */
+  redoesPayment: boolean | null;
+  payment: {
+    method: CountedMethod | '';
+    reference: string;
+    shiftId: string | null;
+    itbisWithheld: string;
+    isrWithheld: string;
+    isrType: IsrType | null;
+  };
+}
+
+export const blankIfZero = (amount = '0'): string => (toCents(amount) === 0 ? '' : amount);
+export const typedAmount = (typed: string, applies = true): string | null =>
+  (applies && normalizeTypedNumber(typed)) || null;
+
+export const typeOf = ({ noNcf, ncf, modifiedNcf }: PurchaseValues): NcfType =>
+  governingNcfType(noNcf ? null : ncf, modifiedNcf) ?? 'taxCredit';
+
+export const isDebitNote = ({ noNcf, ncf }: PurchaseValues): boolean => !noNcf && ncfTypeOf(ncf) === 'debitNote';
+
+/** The further amounts that this type of receipt can carry. */
+export function extrasOf(type: NcfType): readonly Extra[] {
+  if (type === 'abroad') return [];
+  return NCF_RULES[type].itbis === 'credit' ? EXTRAS : ['excise', 'otherTaxes', 'tip'];
+}
+
+/** What is hidden is left out, so that nothing counts, or is refused, out of sight. */
+function billedOf(values: PurchaseValues) {
+  const type = typeOf(values);
+  const isByLines = values.mode === 'lines';
+  const extra = (name: Extra): string | null => typedAmount(values[name], extrasOf(type).includes(name));
+  return {
+    ncf: values.noNcf ? null : values.ncf,
+    modifiedNcf: isDebitNote(values) ? values.modifiedNcf : null,
+    lines: (isByLines ? values.lines : []).map((line) => ({
+      id: line.lineId,
+      productId: line.productId,
+      description: line.description,
+      kind: line.kind,
+      qty: normalizeTypedNumber(line.qty),
+      unitCost: normalizeTypedNumber(line.unitCost),
+      discount: typedAmount(line.discount),
+      tax: line.tax,
+    })),
+    costsIncludeTax: isByLines && values.costsIncludeTax,
+    goods: typedAmount(values.goods, !isByLines),
+    services: typedAmount(values.services, !isByLines),
+    tax: typedAmount(values.tax, NCF_RULES[type].itbis !== 'none'),
+    excise: extra('excise'),
+    otherTaxes: extra('otherTaxes'),
+    tip: extra('tip'),
+    taxToCost: extra('taxToCost'),
+    taxProrated: extra('taxProrated'),
+  };
+}
+
+export function priceValues(values: PurchaseValues): Priced {
+  const billed = billedOf(values);
+  const lines = billed.lines.map((line) => purchaseLineTermsOf(line));
+  return pricePurchase(purchaseTermsOf(billed, lines));
+}
+
+/** A payment made with a purchase took its supplier, date and total, so by default it is as wrong as they were. */
+export function redoesPayment(values: PurchaseValues, old: Purchase | undefined): boolean {
+  if (!old?.payment) return false;
+  const isSame =
+    values.supplierId === old.supplier.id &&
+    values.day === old.day &&
+    priceValues(values).figures.total === toCents(old.total);
+  return values.redoesPayment ?? !isSame;
+}
+
+export const asksTerms = (values: PurchaseValues, old: Purchase | undefined): boolean =>
+  !old?.payment || redoesPayment(values, old);
+
+export function toPurchaseInput(
+  id: string,
+  values: PurchaseValues,
+  old: Purchase | undefined,
+): InputOf<typeof commands.recordPurchase> {
+  const { supplierId, day, description, warehouseId, payment } = values;
+  const terms = asksTerms(values, old) ? values.terms : null;
+  const isCash = payment.method === 'cash';
+  const paid = {
+    ...payment,
+    method: payment.method as CountedMethod,
+    reference: isCash ? null : payment.reference,
+    shiftId: isCash ? payment.shiftId : null,
+  };
+  return {
+    ...billedOf(values),
+    id,
+    supplierId,
+    day,
+    description,
+    warehouseId,
+    expenseCode: values.expenseCode as ExpenseCode,
+    dueOn: terms === 'credit' ? values.dueOn : null,
+    payment: terms === 'paid' ? paid : null,
+  };
+}
+
+const NO_AMOUNTS = {
+  goods: '',
+  services: '',
+  tax: '',
+  excise: '',
+  otherTaxes: '',
+  tip: '',
+  taxToCost: '',
+  taxProrated: '',
+};
+
+export const newValues = (mode: Mode, supplierId: string, warehouseId: string): PurchaseValues => ({
+  ...NO_AMOUNTS,
+  supplierId,
+  noNcf: false,
+  ncf: '',
+  modifiedNcf: '',
+  day: dayOf(Date.now()),
+  expenseCode: mode === 'lines' ? GOODS_FOR_RESALE : '',
+  description: '',
+  mode,
+  warehouseId,
+  lines: [],
+  costsIncludeTax: false,
+  terms: mode === 'lines' ? 'credit' : 'paid',
+  dueOn: '',
+  redoesPayment: null,
+  payment: { method: '', reference: '', shiftId: null, itbisWithheld: '', isrWithheld: '', isrType: null },
+});
+
+export function valuesOf(old: Purchase, mainWarehouseId: string): PurchaseValues {
+  const { payment } = old;
+  const isByLines = old.lines.length > 0;
+  const values: PurchaseValues = {
+    ...newValues(isByLines ? 'lines' : 'amount', old.supplier.id, old.warehouseId ?? mainWarehouseId),
+    noNcf: old.ncf === null,
+    ncf: old.ncf ?? '',
+    modifiedNcf: old.modifies?.ncf ?? '',
+    day: old.day,
+    expenseCode: old.expenseCode,
+    description: old.description ?? '',
+    lines: old.lines.map(({ id, discount, subtotal: _subtotal, taxAmount: _taxAmount, ...line }) => ({
+      ...line,
+      lineId: id,
+      discount: blankIfZero(discount),
+    })),
+    costsIncludeTax: old.costsIncludeTax,
+    goods: isByLines ? '' : blankIfZero(old.goods),
+    services: isByLines ? '' : blankIfZero(old.services),
+    terms: payment ? 'paid' : 'credit',
+    dueOn: old.dueOn ?? '',
+    payment: {
+      method: payment?.method ?? '',
+      reference: payment?.reference ?? '',
+      shiftId: null,
+      itbisWithheld: blankIfZero(payment?.itbisWithheld),
+      isrWithheld: blankIfZero(payment?.isrWithheld),
+      isrType: payment?.isrType ?? null,
+    },
+  };
+  for (const name of extrasOf(typeOf(values))) values[name] = blankIfZero(old[name]);
+  // Left blank where it is the lines' own, so that it follows them.
+  const followsLines = isByLines && priceValues(values).figures.tax === toCents(old.tax);
+  return { ...values, tax: followsLines ? '' : old.tax };
+}

@@ -1,0 +1,3 @@
+export { SupplierInput } from './supplier-input';
+export { SupplierListScreen } from './supplier-list-screen';
+export { SupplierScreen } from './supplier-screen';
