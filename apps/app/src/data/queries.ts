@@ -42,7 +42,13 @@ export function useCall(): Call {
   );
 }
 
-const SWR_OPTIONS = { revalidateOnFocus: false, revalidateOnReconnect: false, shouldRetryOnError: false };
+const SWR_OPTIONS = {
+  revalidateOnFocus: false,
+  revalidateOnReconnect: false,
+  shouldRetryOnError: false,
+  // A screen opened right after a write must not make do with an answer from just before it.
+  dedupingInterval: 0,
+};
 
 /** Reads again whenever the business's data changes or the connection returns, while the screen is in front. */
 function useLive(refresh: () => unknown, followsChanges = true): void {

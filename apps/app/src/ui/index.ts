@@ -4,6 +4,7 @@ export { type Action, Button, IconButton } from './button';
 export { type Option, Segmented, Tabs } from './choices';
 export { ConfirmDialog, confirm } from './confirm-dialog';
 export { type DataColumn, DataList } from './data-list';
+export { CellInput } from './form/cell-input';
 export { PickerInput, SegmentedInput, SelectInput, SwitchInput } from './form/choice-inputs';
 export { DateInput } from './form/date-input';
 export { FieldFrame } from './form/field-frame';

@@ -59,8 +59,15 @@ function QuickCustomerSheet({
   );
 }
 
+interface CustomerPickerProps {
+  /** What to call the choice of no customer, where that does not mean a walk-in one. */
+  anyone?: string;
+  onPick(customer: Customer | null): void;
+  onClose(): void;
+}
+
 /** For the till: it works offline, and adds a customer in place. Null is the walk-in customer. */
-export function CustomerPicker({ onPick, onClose }: { onPick(customer: Customer | null): void; onClose(): void }) {
+export function CustomerPicker({ anyone, onPick, onClose }: CustomerPickerProps) {
   const t = useText(customersText);
   const [common, terms] = [useText(commonText), useText(termsText)];
   const customers = useShopState((snapshot) => snapshot.customers);
@@ -91,7 +98,7 @@ export function CustomerPicker({ onPick, onClose }: { onPick(customer: Customer 
         />
       </View>
       <ScrollView keyboardShouldPersistTaps="handled">
-        {!search && <ListRow icon="account-off-outline" title={terms.anonymous} onPress={() => pick(null)} />}
+        {!search && <ListRow icon="account-off-outline" title={anyone ?? terms.anonymous} onPress={() => pick(null)} />}
         {found.map((customer) => (
           <ListRow
             key={customer.id}

@@ -1,32 +1,24 @@
-import {
-  type Document,
-  type FiscalStatus,
-  formatDocumentNumber,
-  matchesTerms,
-  searchKey,
-  searchTerms,
-} from '@pos/core';
+import { type Document, dayOf, matchesTerms, searchKey, searchTerms } from '@pos/core';
 import { useEffect, useState } from 'react';
 import { useShop, useShopState } from '@/data';
+import { numberOf } from './document-status';
+import type { Filters } from './list-filters';
 
-interface Filter {
+interface Filter extends Filters {
   search: string;
   shiftId: string | undefined;
-  status: FiscalStatus | '';
 }
 
-function matches(sale: Document, { search, shiftId, status }: Filter): boolean {
-  const { number, encf, buyer } = sale;
-  const key = searchKey(
-    number === null ? null : formatDocumentNumber(number, sale.type),
-    encf,
-    buyer?.name ?? null,
-    buyer?.taxId ?? null,
-  );
+function matches(sale: Document, filter: Filter): boolean {
+  const { encf, buyer } = sale;
+  const { search, from, to } = filter;
+  const day = dayOf(sale.issuedAt);
+  const exact = ['shiftId', 'type', 'status', 'fiscalStatus', 'customerId'] as const;
   return (
-    (!shiftId || sale.shiftId === shiftId) &&
-    (!status || sale.fiscalStatus === status) &&
-    matchesTerms(key, searchTerms(search))
+    exact.every((name) => !filter[name] || sale[name] === filter[name]) &&
+    day >= from &&
+    (!to || day <= to) &&
+    matchesTerms(searchKey(numberOf(sale), encf, buyer?.name ?? null, buyer?.taxId ?? null), searchTerms(search))
   );
 }
 

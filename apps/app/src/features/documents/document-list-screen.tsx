@@ -1,32 +1,40 @@
-import {
-  type DocumentSummary,
-  FISCAL_STATUSES,
-  type FiscalStatus,
-  formatDateTime,
-  formatDocumentNumber,
-  formatMoney,
-  queries,
-} from '@pos/core';
+import { type DocumentSummary, formatDateTime, formatMoney, queries, toCents } from '@pos/core';
 import { Unreachable } from '@pos/sync';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { Pending, usePagedQuery, useShopState } from '@/data';
+import { StyleSheet, View } from 'react-native';
+import { Pending, useCan, usePagedQuery, useShopState } from '@/data';
 import { commonText, termsText, useText } from '@/i18n';
+import { documentListText } from '@/i18n/document-list';
+import { documentTypesText } from '@/i18n/document-types';
 import { documentsText } from '@/i18n/documents';
 import { shellText } from '@/i18n/shell';
-import { DataList, EmptyState, Notice, Screen, SearchField, Tabs } from '@/ui';
+import { DataList, EmptyState, IconButton, Notice, Row, Screen, SearchField, Text } from '@/ui';
+import { useMayTakeReturns } from '../returns';
 import { useDeviceSales } from './device-sales';
-import { FiscalChip } from './fiscal-status';
+import { DocumentChip, numberOf } from './document-status';
+import { FilterBar, FilterSheet, NO_FILTERS, toListInput, viewOf } from './list-filters';
+import { NewDocumentSheet } from './new-document-sheet';
 
 const TYPING_PAUSE_MS = 250;
 
+const owedOn = ({ type, status, balance }: DocumentSummary): string | null =>
+  type === 'invoice' && status === 'confirmed' && toCents(balance) > 0 ? formatMoney(balance) : null;
+
+const isUnsent = ({ number, status }: DocumentSummary): number => Number(number === null && status !== 'draft');
+const unsentThenNewest = (a: DocumentSummary, b: DocumentSummary): number =>
+  isUnsent(b) - isUnsent(a) || Date.parse(b.issuedAt) - Date.parse(a.issuedAt);
+
 export function DocumentListScreen() {
-  const t = useText(documentsText);
+  const [t, list, { types }] = [useText(documentsText), useText(documentListText), useText(documentTypesText)];
   const [common, terms, { places }] = [useText(commonText), useText(termsText), useText(shellText)];
-  const { shift: shiftId } = useLocalSearchParams<{ shift?: string }>();
+  const { shift: shiftId, customer = '' } = useLocalSearchParams<{ shift?: string; customer?: string }>();
+  const [composes, takesReturns] = [useCan('invoices.compose'), useMayTakeReturns()];
   const [typed, setTyped] = useState('');
   const [search, setSearch] = useState('');
-  const [status, setStatus] = useState<FiscalStatus | ''>('');
+  const [filters, setFilters] = useState({ ...NO_FILTERS, customerId: customer });
+  const [panel, setPanel] = useState<'filters' | 'new' | null>(null);
+  const close = (): void => setPanel(null);
   useEffect(() => {
     const timer = setTimeout(() => setSearch(typed), TYPING_PAUSE_MS);
     return () => clearTimeout(timer);
@@ -34,39 +42,54 @@ export function DocumentListScreen() {
   const { items, isLoading, error, retry, loadMore, loadingMore } = usePagedQuery(queries.listDocuments, {
     search,
     shiftId,
-    fiscalStatus: status || undefined,
+    ...toListInput(filters),
   });
+  const isFiltered = Object.values(filters).some(Boolean);
 
   const isOffline = useShopState((snapshot) => !snapshot.status.online) || error instanceof Unreachable;
   // The last search's rows would pass for this one's.
-  const fetched = error && (search || status) ? [] : items;
-  const onDevice = useDeviceSales({ search, shiftId, status }, isOffline).filter(
+  const fetched = error && (search || isFiltered) ? [] : items;
+  const onDevice = useDeviceSales({ search, shiftId, ...filters }, isOffline).filter(
     (sale) => !fetched.some(({ id }) => id === sale.id),
   );
-  const rank = ({ number }: DocumentSummary): number => number ?? Number.MAX_SAFE_INTEGER;
-  const documents = [...onDevice, ...fetched].sort((a, b) => rank(b) - rank(a));
+  const documents = onDevice.length > 0 ? [...onDevice, ...fetched].sort(unsentThenNewest) : fetched;
   const title = shiftId ? t.shiftSales : places.documents;
-  const numberOf = ({ number, type }: DocumentSummary): string =>
-    number === null ? t.unnumbered : formatDocumentNumber(number, type);
   const buyerOf = ({ buyer }: DocumentSummary): string => buyer?.name ?? terms.anonymous;
-  const filters = [
-    { value: '' as const, label: terms.all },
-    ...FISCAL_STATUSES.map((value) => ({ value, label: t.statuses[value] })),
-  ];
-  const nothing = search ? (
-    <EmptyState icon="magnify" title={common.noMatches} message={terms.searchHelp} />
-  ) : (
-    <EmptyState icon="file-document-outline" title={t.none} message={t.noneHelp} />
-  );
+  const create =
+    !shiftId && (composes || takesReturns)
+      ? { label: list.new, icon: 'plus' as const, onPress: () => setPanel('new') }
+      : undefined;
+  function nothing() {
+    if (search) return <EmptyState icon="magnify" title={common.noMatches} message={terms.searchHelp} />;
+    if (isFiltered) {
+      const view = viewOf(filters);
+      const none = view === 'toDeliver' ? list.noneToDeliver : view === 'toBill' ? list.noneToBill : list.noneFiltered;
+      return (
+        <EmptyState
+          icon="filter-outline"
+          title={none}
+          action={{ label: list.clear, onPress: () => setFilters(NO_FILTERS) }}
+        />
+      );
+    }
+    const { none, noneHelp } = shiftId ? t : list;
+    return <EmptyState icon="file-document-outline" title={none} message={noneHelp} />;
+  }
   return (
     <Screen
       title={title}
       back="/"
       scroll={false}
+      primaryAction={create}
       toolbar={
         <>
-          <SearchField label={t.search} maxLength={100} value={typed} onChange={setTyped} />
-          <Tabs<FiscalStatus | ''> label={terms.status} options={filters} value={status} onChange={setStatus} />
+          <Row>
+            <View style={styles.fill}>
+              <SearchField label={t.search} maxLength={100} value={typed} onChange={setTyped} />
+            </View>
+            <IconButton outlined icon="filter-variant" label={list.filters} onPress={() => setPanel('filters')} />
+          </Row>
+          <FilterBar filters={filters} hasViews={!shiftId} onChange={setFilters} />
           {isOffline && documents.length > 0 && <Notice tone="info" message={t.fromDevice} />}
         </>
       }
@@ -79,21 +102,39 @@ export function DocumentListScreen() {
         onEndReached={loadMore}
         loadingMore={loadingMore}
         columns={[
-          { title: t.number, width: 90, cell: numberOf },
-          { title: terms.date, width: 170, cell: ({ issuedAt }) => formatDateTime(issuedAt) },
+          {
+            title: t.number,
+            width: 124,
+            cell: (document) => (
+              <>
+                <Text variant="strong">{numberOf(document)}</Text>
+                <Text variant="secondary">{document.encf ?? types[document.type]}</Text>
+              </>
+            ),
+          },
+          { title: terms.date, flex: 1.3, cell: ({ issuedAt }) => formatDateTime(issuedAt) },
           { title: terms.customer, flex: 2, cell: buyerOf },
-          { title: t.encf, width: 130, cell: ({ encf }) => encf },
-          { title: terms.status, flex: 1.2, cell: (document) => <FiscalChip document={document} /> },
+          { title: terms.status, flex: 1.2, cell: (document) => <DocumentChip document={document} /> },
+          { title: list.balance, numeric: true, cell: owedOn },
           { title: terms.total, numeric: true, cell: ({ total }) => formatMoney(total) },
         ]}
         row={(document) => ({
           title: buyerOf(document),
-          subtitle: `${document.encf ?? numberOf(document)}\n${formatDateTime(document.issuedAt)}`,
+          subtitle: `${document.encf ?? (document.number === null ? types[document.type] : numberOf(document))}\n${formatDateTime(document.issuedAt)}`,
           value: formatMoney(document.total),
-          trailing: <FiscalChip document={document} />,
+          trailing: (
+            <>
+              <DocumentChip document={document} />
+              {owedOn(document) && <Text variant="secondary">{list.owes(formatMoney(document.balance))}</Text>}
+            </>
+          ),
         })}
-        empty={isLoading || error ? <Pending error={error} onRetry={retry} /> : nothing}
+        empty={isLoading || error ? <Pending error={error} onRetry={retry} /> : nothing()}
       />
+      {panel === 'filters' && <FilterSheet filters={filters} onChange={setFilters} onClose={close} />}
+      {panel === 'new' && <NewDocumentSheet customerId={filters.customerId} onClose={close} />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

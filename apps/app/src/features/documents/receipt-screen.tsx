@@ -1,18 +1,16 @@
-import { type Document, formatDateTime, formatDocumentNumber, formatMoney, PAPERS, queries, toCents } from '@pos/core';
-import { layOutDocument } from '@pos/receipts';
+import { type Document, formatDateTime, formatDocumentNumber, formatMoney, queries, toCents } from '@pos/core';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Pending, useBusiness, useLogo, useQuery, useShop, useShopState } from '@/data';
+import { Pending, useBusiness, useQuery, useShop, useShopState } from '@/data';
 import { termsText, useText } from '@/i18n';
 import { documentsText } from '@/i18n/documents';
 import { useHotkeys } from '@/platform/keyboard';
-import { Amount, Column, Notice, Screen, Section, Segmented, SummaryRow, spacing, Text, useIsWide } from '@/ui';
+import { Amount, Column, Notice, Screen, Section, SummaryRow, spacing, Text, useIsWide } from '@/ui';
+import { DocumentDetail } from './document-detail';
 import { FiscalNotice } from './fiscal-status';
 import { Handover, usePublicLink } from './handover';
-import { PagePreview } from './page-preview';
-
-const PREVIEWED_PAGES = 3;
+import { PrintPreview } from './print-preview';
 
 /** The device's own copy shows at once, offline too; the server's takes over when it arrives. */
 function useDocument(id: string): { document: Document | undefined; error: unknown; retry(): void } {
@@ -37,10 +35,8 @@ function Receipt({ document, sold }: { document: Document; sold: string | undefi
   const t = useText(documentsText);
   const terms = useText(termsText);
   const isWide = useIsWide();
-  const link = usePublicLink(document);
+  const hasLink = usePublicLink(document) !== undefined;
   const [paper, setPaper] = useState(useBusiness().receiptPaper);
-  const logo = useLogo();
-  const pages = useMemo(() => layOutDocument(document, paper, { link, logo }), [document, paper, link, logo]);
   const newSale = (): void => router.dismissTo('/till');
   useHotkeys(sold ? { Enter: newSale, F2: newSale } : {});
 
@@ -69,24 +65,12 @@ function Receipt({ document, sold }: { document: Document; sold: string | undefi
               <SummaryRow label={`${t.encf} · ${terms.ecfTypes[document.ecfType]}`} value={document.encf} />
             )}
           </Section>
-          <FiscalNotice document={document} hasLink={link !== undefined} />
-          <Handover document={document} paper={paper} isFresh={Boolean(sold)} />
+          <FiscalNotice document={document} hasLink={hasLink} />
+          <Handover document={document} paper={paper} fresh={sold ? 'till' : undefined} />
         </Column>
-        <Column role="region" aria-label={t.preview} style={isWide && styles.fill}>
-          <Segmented
-            label={t.paper}
-            options={PAPERS.map((value) => ({ value, label: terms.papers[value] }))}
-            value={paper}
-            onChange={setPaper}
-          />
-          {pages.slice(0, PREVIEWED_PAGES).map((page, index) => (
-            // biome-ignore lint/suspicious/noArrayIndexKey: a page is known by its number
-            <PagePreview key={index} page={page} />
-          ))}
-          {pages.length > PREVIEWED_PAGES && (
-            <Notice tone="info" message={t.morePages(pages.length - PREVIEWED_PAGES)} />
-          )}
-        </Column>
+        <View style={isWide && styles.fill}>
+          <PrintPreview document={document} paper={paper} onPaper={setPaper} />
+        </View>
       </View>
     </Screen>
   );
@@ -96,6 +80,8 @@ export function ReceiptScreen() {
   const t = useText(documentsText);
   const { id, sold } = useLocalSearchParams<{ id: string; sold?: string }>();
   const { document, error, retry } = useDocument(id);
+  const isOnServer = document && (document.number !== null || document.status === 'draft');
+  if (isOnServer && !sold) return <DocumentDetail key={id} document={document} />;
   if (document) return <Receipt key={id} document={document} sold={sold} />;
   return (
     <Screen title={t.receipt} back="/">

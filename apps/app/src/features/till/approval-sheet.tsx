@@ -3,19 +3,30 @@ import { Pending, useApiForm, useQuery, useShop } from '@/data';
 import { commonText, useText } from '@/i18n';
 import { tillText } from '@/i18n/till';
 import { Notice, SelectField, Sheet, Text, TextField } from '@/ui';
-import { useCartStore } from './cart-store';
+
+interface ApprovalSheetProps {
+  /** A cart gets its id only when one is first needed. */
+  saleId(): string;
+  discount: string;
+  onClose(): void;
+}
 
 /** Needs the server, which alone knows the administrators' PINs. */
-export function ApprovalSheet({ discount, onClose }: { discount: string; onClose(): void }) {
+export function ApprovalSheet({ saleId, discount, onClose }: ApprovalSheetProps) {
   const t = useText(tillText);
-  const [shop, store] = [useShop(), useCartStore()];
+  const shop = useShop();
   const { data, error: loadError, mutate } = useQuery(queries.listApprovers, {});
   const approvers = data?.items ?? [];
   const sole = approvers.length === 1 ? approvers[0] : undefined;
   const { control, submit, saving, error } = useApiForm({
     schema: discountApprovalInput,
     defaultValues: { approverId: '', pin: '' },
-    toInput: ({ approverId, pin }) => ({ id: store.saleId(), approverId: sole?.id ?? approverId, pin, discount }),
+    toInput: ({ approverId, pin }) => ({
+      id: saleId(),
+      approverId: sole?.id ?? approverId,
+      pin,
+      discount,
+    }),
     submit: (input) => shop.approveDiscount(input).then(onClose),
   });
   const primaryAction = {

@@ -202,7 +202,7 @@ export function PaymentScreen() {
         />
       )}
       {sheet === 'approval' && objection?.code === 'discount_over_cap' && (
-        <ApprovalSheet discount={objection.discount} onClose={() => setSheet(null)} />
+        <ApprovalSheet saleId={store.saleId} discount={objection.discount} onClose={() => setSheet(null)} />
       )}
     </Screen>
   );

@@ -3,6 +3,7 @@ import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { knowsPin, useOwnerKey, useShopState } from '@/data';
 import { useText } from '@/i18n';
+import { returnsText } from '@/i18n/returns';
 import { shiftsText } from '@/i18n/shifts';
 import { tillText } from '@/i18n/till';
 import { HAS_HOTKEYS, useHotkeys } from '@/platform/keyboard';
@@ -18,6 +19,7 @@ import {
   spacing,
   useIsWide,
 } from '@/ui';
+import { useMayTakeReturns } from '../returns';
 import { useLockTill } from '../shell';
 import { CashMoveSheet, OpenShiftScreen } from '../shifts';
 import { CartPane } from './cart-pane';
@@ -53,6 +55,7 @@ function ParkedButton({ onPress }: { onPress(): void }) {
 const Till = memo(function Till({ shiftId, registerId }: { shiftId: string; registerId: string }) {
   const t = useText(tillText);
   const shifts = useText(shiftsText);
+  const [returns, takesReturns] = [useText(returnsText), useMayTakeReturns()];
   const isWide = useIsWide();
   const [lockNow, owner] = [useLockTill(), useOwnerKey()];
   const registerName = useShopState(({ registers }) => registers.get(registerId)?.name ?? '');
@@ -104,6 +107,7 @@ const Till = memo(function Till({ shiftId, registerId }: { shiftId: string; regi
       </View>
       <Sheet visible={panel === 'menu'} title={t.menu} padded={false} onClose={close}>
         {option('receipt-text-outline', t.shiftSales, () => router.push(`/documents?shift=${shiftId}`))}
+        {takesReturns && option('keyboard-return', returns.title, () => router.push('/returns'))}
         {option('cash-plus', shifts.events.cashIn, () => setPanel('cashIn'))}
         {option('cash-minus', shifts.events.cashOut, () => setPanel('cashOut'))}
         {option('lock-outline', t.lock, lock)}

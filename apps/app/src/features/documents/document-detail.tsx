@@ -1,0 +1,98 @@
+import { type Document, formatDateTime, isBilling, type Paper } from '@pos/core';
+import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useBusiness, useCan, useShop } from '@/data';
+import { useText } from '@/i18n';
+import { documentDetailText } from '@/i18n/document-detail';
+import { documentTypesText } from '@/i18n/document-types';
+import { Column, Notice, Screen, spacing, useIsWide } from '@/ui';
+import { ActionList, useDocumentActions } from './document-actions';
+import { numberOf } from './document-status';
+import { DocumentSummarySection } from './document-summary';
+import { FiscalNotice } from './fiscal-status';
+import { Handover, usePublicLink } from './handover';
+import { LineProgress } from './line-progress';
+import { PrintPreview } from './print-preview';
+import { RelatedDocuments } from './related-documents';
+
+/** Whether the person has just issued it. The mark leaves the address, so that a reload prints no second original. */
+function useIsFresh(): boolean {
+  const { issued } = useLocalSearchParams<{ issued?: string }>();
+  const [isFresh, setIsFresh] = useState(Boolean(issued));
+  useFocusEffect(
+    useCallback(() => {
+      if (!issued) return;
+      setIsFresh(true);
+      router.setParams({ issued: undefined });
+    }, [issued]),
+  );
+  return isFresh;
+}
+
+export function DocumentDetail({ document }: { document: Document }) {
+  const [isFresh, hasLink] = [useIsFresh(), usePublicLink(document) !== undefined];
+  const [t, { types }] = [useText(documentDetailText), useText(documentTypesText)];
+  const [isWide, mayBrowse, shop, { receiptPaper }] = [
+    useIsWide(),
+    useCan('documents.browse'),
+    useShop(),
+    useBusiness(),
+  ];
+  const { type, status, voided } = document;
+  const isDraft = status === 'draft';
+  // What is made away from the till is read on a sheet, not on a roll.
+  const [paper, setPaper] = useState<Paper>(document.shiftId ? receiptPaper : 'letter');
+  const { main, others, outcome } = useDocumentActions(document);
+  const toTill = { label: t.backToTill, onPress: () => router.dismissTo('/till') };
+
+  const standing = (
+    <>
+      <DocumentSummarySection document={document} today={shop.now()} />
+      {isDraft && <Notice tone="info" message={t.isDraft} />}
+      {voided && <Notice tone="warning" message={t.voidedBy(voided.byName, formatDateTime(voided.at))} />}
+      {isBilling(type) && !isDraft && <FiscalNotice document={document} hasLink={hasLink} />}
+    </>
+  );
+  const course = (
+    <>
+      <LineProgress document={document} />
+      <RelatedDocuments document={document} />
+    </>
+  );
+  const handling = (
+    <>
+      {!isDraft && <Handover document={document} paper={paper} fresh={isFresh ? 'office' : undefined} />}
+      <ActionList actions={others} />
+    </>
+  );
+  const preview = <PrintPreview document={document} paper={paper} onPaper={setPaper} />;
+  return (
+    <Screen
+      title={numberOf(document)}
+      subtitle={`${types[type]} · ${formatDateTime(document.issuedAt)}`}
+      back={mayBrowse ? '/documents' : '/'}
+      footer={outcome}
+      primaryAction={isFresh && !mayBrowse ? toTill : main}
+    >
+      <View style={[styles.halves, isWide && styles.sideBySide]}>
+        <Column style={isWide && styles.facts}>
+          {standing}
+          {!isWide && course}
+          {handling}
+        </Column>
+        <Column style={isWide && styles.fill}>
+          {isWide && course}
+          {preview}
+        </Column>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  halves: { gap: spacing.xl },
+  sideBySide: { flexDirection: 'row', alignItems: 'flex-start' },
+  facts: { width: 440 },
+});

@@ -1,0 +1,142 @@
+import {
+  type Business,
+  type ComposedType,
+  type Customer,
+  type Document,
+  discountOfPart,
+  isEditable,
+  type Proposal,
+  type ProposedLine,
+  priceFor,
+  propose,
+  queries,
+  Refused,
+  type StoredLine,
+  toCents,
+  toHundredths,
+} from '@pos/core';
+import type { ShopSnapshot } from '@pos/sync';
+import type { useCall } from '@/data';
+import { newId } from '@/platform/ids';
+import type { DocumentForm, FormLine } from './form';
+
+type Call = ReturnType<typeof useCall>;
+
+/** What the editor opens with. */
+export interface Opening {
+  form: DocumentForm;
+  /** The version being edited. */
+  stored: Document | undefined;
+  sources: Document[];
+}
+
+export interface OpeningRequest {
+  type: ComposedType;
+  /** A document to edit, several to carry on, one to duplicate, or a customer to start from. */
+  id?: string | undefined;
+  from?: string | undefined;
+  copy?: string | undefined;
+  customer?: string | undefined;
+}
+
+export interface Place {
+  call: Call;
+  shop: ShopSnapshot;
+  business: Business;
+  mainWarehouseId: string;
+}
+
+/** Undefined for one that was deleted, or that the person may not see. */
+export const fetchDocument = (call: Call, id: string): Promise<Document | undefined> =>
+  call(queries.getDocument, { id }).catch((error: unknown) => {
+    if (error instanceof Refused && error.problem.code === 'not_found') return undefined;
+    throw error;
+  });
+
+async function fetchSources(call: Call, links: Document['sources']): Promise<Document[]> {
+  return (await Promise.all(links.map(({ id }) => fetchDocument(call, id)))).flatMap((source) => source ?? []);
+}
+
+function blankForm(type: ComposedType, { business, mainWarehouseId }: Place): DocumentForm {
+  const { pricesIncludeTax, legalTip } = business;
+  return {
+    ...{ type, pricesIncludeTax, legalTip, warehouseId: mainWarehouseId, customerId: null, ecfType: 'E32' },
+    ...{ buyer: { name: '', taxId: '' }, dueOn: '', discount: '', note: '', lines: [] },
+  };
+}
+
+function formLine(line: ProposedLine | StoredLine, origin: FormLine['origin'], listPrice?: string): FormLine {
+  const { productId, description, kind, unit, tax, qty, source } = line;
+  const discount = toCents(line.discount);
+  const isShare = origin && discountOfPart(origin, toHundredths(qty)) === discount;
+  return {
+    ...{ key: newId(), productId, description, kind, unit, tax, qty, source, origin },
+    unitPrice: !source && line.unitPrice === listPrice ? null : line.unitPrice,
+    discount: isShare ? null : discount > 0 ? line.discount : '',
+  };
+}
+
+function formOf(type: ComposedType, given: Proposal | Document, place: Place): DocumentForm {
+  const { customerId, buyer, pricesIncludeTax, warehouseId } = given;
+  return {
+    ...blankForm(type, place),
+    ...{ customerId, pricesIncludeTax },
+    ...(buyer && !customerId && { buyer: { name: buyer.name, taxId: buyer.taxId ?? '' } }),
+    ...(warehouseId && place.shop.warehouses.get(warehouseId)?.active && { warehouseId }),
+    ecfType: given.ecfType === 'E31' ? 'E31' : 'E32',
+    legalTip: 'tip' in given ? toCents(given.tip) > 0 : given.legalTip,
+    note: given.note ?? '',
+  };
+}
+
+function listPriceOf(line: StoredLine, document: Document, { shop, business }: Place): string | undefined {
+  const product = shop.products.get(line.productId ?? '');
+  const customer: Customer | undefined = shop.customers.get(document.customerId ?? '');
+  return product && document.pricesIncludeTax === business.pricesIncludeTax ? priceFor(product, customer) : undefined;
+}
+
+/** By source line. A source that has nothing left has none. */
+function originsIn(type: ComposedType, sources: Document[]): Map<string, ProposedLine['origin']> {
+  try {
+    return new Map(propose(type, sources).lines.map(({ source, origin }) => [source.lineId, origin]));
+  } catch (error) {
+    if (error instanceof Refused) return new Map();
+    throw error;
+  }
+}
+
+async function openStored(id: string, place: Place): Promise<Opening> {
+  const stored = await place.call(queries.getDocument, { id });
+  if (stored.type === 'credit_note' || !isEditable(stored)) throw new Refused({ code: 'document_locked' });
+  const sources = await fetchSources(place.call, stored.sources);
+  const origins = originsIn(stored.type, sources);
+  const lines = stored.lines.map((line) =>
+    formLine(line, origins.get(line.source?.lineId ?? '') ?? null, listPriceOf(line, stored, place)),
+  );
+  return { form: { ...formOf(stored.type, stored, place), dueOn: stored.dueOn ?? '', lines }, stored, sources };
+}
+
+async function openProposal(type: ComposedType, from: string, place: Place): Promise<Opening> {
+  const proposal = await place.call(queries.proposeDocument, { type, from });
+  const lines = proposal.lines.map((line) => formLine(line, line.origin));
+  const sources = await fetchSources(place.call, proposal.sources);
+  return { form: { ...formOf(type, proposal, place), lines }, stored: undefined, sources };
+}
+
+/** A copy keeps its prices, but is taxed at today's rates. */
+async function openCopy(type: ComposedType, id: string, place: Place): Promise<Opening> {
+  const original = await place.call(queries.getDocument, { id });
+  const lines = original.lines.map((line) => {
+    const tax = place.shop.products.get(line.productId ?? '')?.tax ?? line.tax;
+    return formLine({ ...line, tax, source: null }, null, listPriceOf(line, original, place));
+  });
+  return { form: { ...formOf(type, original, place), lines }, stored: undefined, sources: [] };
+}
+
+export async function open({ type, id, from, copy, customer = '' }: OpeningRequest, place: Place): Promise<Opening> {
+  if (id) return openStored(id, place);
+  if (from) return openProposal(type, from, place);
+  if (copy) return openCopy(type, copy, place);
+  const customerId = place.shop.customers.get(customer)?.id ?? null;
+  return { form: { ...blankForm(type, place), customerId }, stored: undefined, sources: [] };
+}

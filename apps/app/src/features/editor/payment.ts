@@ -1,0 +1,73 @@
+import {
+  assessSale,
+  type Cents,
+  type FieldErrorCode,
+  fieldErrorsOf,
+  fromCents,
+  invoiceInput,
+  normalizeTypedNumber,
+  PAYMENT_METHODS,
+  type PaymentMethod,
+  type Refusal,
+  Refused,
+  type SaleContext,
+} from '@pos/core';
+import type { Terms } from './bill';
+import type { Attempt } from './use-saving';
+
+export interface PaymentForm {
+  /** Null when it is split. */
+  method: PaymentMethod | null;
+  /** Of each part of a split, and of the cash handed over. */
+  amounts: Partial<Record<PaymentMethod, string>>;
+  references: Partial<Record<PaymentMethod, string>>;
+  shiftId: string | null;
+  dueOn: string;
+}
+
+export interface ReadPayment {
+  /** Those that pay something. */
+  methods: PaymentMethod[];
+  problems: Partial<Record<PaymentMethod | 'dueOn', FieldErrorCode>>;
+  /** Missing while something typed cannot be read. */
+  payment: Attempt['payment'];
+  change: string | undefined;
+  objection: Refusal | undefined;
+}
+
+function amountOf(method: PaymentMethod, form: PaymentForm, total: Cents): string {
+  const typed = normalizeTypedNumber(form.amounts[method] ?? '');
+  if (form.method === null) return typed;
+  if (form.method !== method) return '';
+  return (method === 'cash' && typed) || fromCents(total);
+}
+
+export function readPayment(form: PaymentForm, terms: Terms, total: Cents, context: SaleContext): ReadPayment {
+  const methods = PAYMENT_METHODS.filter((method) => !/^[0.]*$/.test(amountOf(method, form, total)));
+  const takesCash = methods.includes('cash');
+  const { data, error } = invoiceInput.safeParse({
+    ...terms,
+    payments: methods.map((method) => ({
+      method,
+      amount: amountOf(method, form, total),
+      reference: form.references[method],
+    })),
+    shiftId: takesCash ? form.shiftId : null,
+    dueOn: methods.includes('credit') ? form.dueOn : null,
+    roundChange: takesCash && context.business.roundChange,
+  });
+  const unread = { methods, problems: {}, payment: undefined, change: undefined, objection: undefined };
+  if (error) {
+    const nameOf = (field: string): string => methods[Number(field.split('.')[1])] ?? field;
+    return { ...unread, problems: Object.fromEntries(fieldErrorsOf(error).map((e) => [nameOf(e.field), e.code])) };
+  }
+  try {
+    const { body, objections } = assessSale(data, context);
+    const { payments, shiftId, dueOn, roundChange } = data;
+    const payment = { payments, shiftId, dueOn, roundChange };
+    return { ...unread, payment, change: body.change, objection: objections[0] };
+  } catch (refused) {
+    if (refused instanceof Refused) return { ...unread, objection: refused.problem };
+    throw refused;
+  }
+}

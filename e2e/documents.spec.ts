@@ -1,0 +1,255 @@
+import { randomUUID } from 'node:crypto';
+import { commands, queries } from '@pos/core';
+import { button, createTestShop, dialog, expect, field, main, PIN, row, test } from './testing/fixtures';
+
+const heading = (page, name) => page.getByRole('heading', { name, exact: true });
+const documentsOf = async (shop, filter = {}) => (await shop.admin.call(queries.listDocuments, filter)).items;
+const confirm = (page, title) => button(dialog(page, title), 'Confirmar').click();
+
+async function addProduct(page, isPhone, name) {
+  if (isPhone) await button(page, 'Producto').click();
+  const search = isPhone ? dialog(page, 'Producto').getByRole('searchbox') : main(page).getByRole('searchbox');
+  await search.fill(name);
+  await search.press('Enter');
+}
+
+/** On a phone, everything but the quantity is typed in the line's sheet. */
+async function fillLine(page, isPhone, number, values) {
+  const sheet = page.getByRole('dialog');
+  if (isPhone && !(await sheet.isVisible())) await button(page, new RegExp(`^Línea ${number}:`)).click();
+  for (const [name, value] of Object.entries(values))
+    await (isPhone ? field(sheet, name) : field(page, `${name}, línea ${number}`)).fill(value);
+  if (isPhone) await button(sheet, 'Listo').click();
+}
+
+/** The server does the work, and the browser hears nothing of it. */
+const loseReply = (page, url) => page.route(url, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+
+test('a quote is ordered, delivered in two parts and billed once, though the reply is lost', async ({
+  page,
+  shop,
+  signIn,
+  isPhone,
+  shot,
+}) => {
+  await shop.authorize();
+  const cement = await shop.addProduct({ stock: 100 });
+  await shop.addCustomer({ taxId: '101000007', agreedPrices: [{ productId: cement.id, price: '420' }] });
+  await signIn(shop.seller, '/documents');
+  await button(page, 'Nuevo documento').click();
+  await shot('documents-new');
+  await button(dialog(page, 'Nuevo documento'), /Cotización/).click();
+  await addProduct(page, isPhone, 'cemento');
+  if (!isPhone) await expect(field(page, 'Cantidad, línea 1')).toBeFocused();
+  await fillLine(page, isPhone, 1, { Cantidad: '30', Descuento: '100' });
+  await expect(main(page)).toContainText('RD$13,400.00');
+  await button(page, 'Elegir cliente').click();
+  await button(dialog(page, 'Cliente'), /Constructora/).click();
+  await page.getByRole('radio', { name: 'Crédito fiscal' }).click();
+  await button(page, 'Línea libre').click();
+  await shot('editor-line');
+  await fillLine(page, isPhone, 2, { Descripción: 'Flete', Precio: '1,000', Descuento: '10%' });
+  // (30 × 420 - 100 + 900) × 1.18
+  await expect(main(page)).toContainText('RD$15,812.00');
+  await shot('editor');
+  await button(page, 'Confirmar cotización').click();
+  await expect(heading(page, 'COT-000001')).toBeVisible();
+  await shot('detail-quote');
+
+  await button(page, 'Hacer pedido').click();
+  await button(page, 'Confirmar pedido').click();
+  await button(page, 'Hacer conduce').and(page.locator(':visible')).click();
+  await field(page, 'Cantidad, línea 1').fill('31');
+  await expect(page.getByRole('alert')).toContainText('solo quedan 30');
+  await field(page, 'Cantidad, línea 1').fill('10');
+  await field(page, 'Cantidad, línea 2').fill('0');
+  await expect(main(page)).toContainText('RD$4,166.67');
+  await shot('editor-part');
+  await button(page, 'Confirmar conduce').click();
+  await confirm(page, 'Confirmar conduce');
+  await expect(heading(page, 'CON-000001')).toBeVisible();
+  expect(await shop.stockOf(cement)).toBe('90');
+
+  await page.goto('/documents');
+  await page.getByRole('tab', { name: 'Por entregar' }).click();
+  await expect(main(page).getByRole('listitem')).toHaveCount(1);
+  await button(main(page), /PED-000001/).click();
+  await expect(page.getByRole('row', { name: /Cemento/ }).getByRole('cell')).toHaveText([/Cemento/, '30', '20', '30']);
+  await expect(button(page, /Conduce CON-000001/)).toBeVisible();
+  await shot('detail-order');
+  await button(page, 'Hacer conduce').click();
+  await button(page, 'Confirmar conduce').click();
+  await confirm(page, 'Confirmar conduce');
+  await expect(heading(page, 'CON-000002')).toBeVisible();
+
+  await button(page, 'Facturar').click();
+  await button(page, 'Marcar todos').click();
+  await shot('bill-together');
+  await button(page, 'Facturar 2 conduces').click();
+  await expect(heading(page, 'Nueva factura')).toBeVisible();
+  await button(page, 'Facturar').click();
+  await page.getByRole('switch', { name: /Dividir/ }).click();
+  await field(page, 'Transferencia').fill('5,812');
+  await expect(button(page, 'Emitir factura')).toBeDisabled();
+  await field(page, 'Crédito').fill('10000');
+  await shot('editor-payment');
+  await loseReply(page, '**/invoices/*');
+  await button(page, 'Emitir factura').click();
+  await expect(page.getByRole('dialog')).toContainText('no se duplicará');
+  await button(page, 'Emitir factura').click();
+  await expect(heading(page, 'F-000001')).toBeVisible();
+  await expect(row(page, 'Pendiente de cobro')).toContainText('RD$10,000.00');
+  await shot('detail-invoice');
+  expect(await documentsOf(shop, { type: 'invoice' })).toMatchObject([{ total: '15812.00', encf: 'E310000000001' }]);
+  expect(await shop.stockOf(cement)).toBe('70');
+
+  await button(page, 'Documentos del cliente').click();
+  await expect(main(page).getByRole('listitem')).toHaveCount(5);
+  await shot('documents-list');
+  await button(page, 'Filtros').click();
+  await shot('documents-filters');
+  await field(page, 'Hasta').fill('01/01/2020');
+  await button(page, 'Aplicar').click();
+  await expect(main(page)).toContainText('Ningún documento cumple estos filtros');
+});
+
+test('two people edit one draft, and neither overwrites the other unawares', async ({
+  page,
+  server,
+  signIn,
+  isPhone,
+  shot,
+}) => {
+  const shop = await createTestShop(server, { sellerDiscountCap: '5' });
+  await shop.setPin(shop.admin);
+  const cement = await shop.addProduct();
+  const draft = { id: randomUUID(), type: 'quote', draft: true, lines: [{ productId: cement.id, qty: '1' }] };
+  await shop.seller.call(commands.saveDocument, draft);
+  const stored = () => shop.admin.call(queries.getDocument, { id: draft.id });
+  await signIn(shop.seller, `/documents/${draft.id}`);
+  await button(page, 'Editar').click();
+  await field(page, 'Cantidad, línea 1').fill('2');
+  await shop.admin.call(commands.saveDocument, { ...draft, revision: 1, lines: [{ productId: cement.id, qty: '5' }] });
+
+  await button(page, 'Guardar borrador').click();
+  await expect(dialog(page, 'Este documento cambió')).toContainText('5 × Cemento');
+  await shot('editor-conflict');
+  await button(page, 'Abrir la versión guardada').click();
+  await expect(heading(page, 'Borrador')).toBeVisible();
+  await expect(main(page)).toContainText('RD$2,655.00');
+  await button(page, 'Volver').click();
+  await expect(field(page, 'Cantidad, línea 1')).toHaveValue('2');
+  expect(await stored()).toMatchObject({ total: '2655.00' });
+
+  await fillLine(page, isPhone, 1, { Descuento: '10%' });
+  await button(page, 'Autorizar descuento').click();
+  await page.getByLabel('PIN del administrador').fill(PIN);
+  await confirm(page, 'Autorizar descuento');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await button(page, 'Confirmar cotización').click();
+  await button(page, 'Reemplazarla con la mía').click();
+  await expect(heading(page, 'COT-000001')).toBeVisible();
+  expect(await stored()).toMatchObject({ total: '955.80', revision: 3 });
+
+  await button(page, 'Eliminar').click();
+  await button(page.getByRole('dialog'), 'Eliminar').click();
+  await expect(main(page)).toContainText('Aún no hay documentos');
+});
+
+test('check 8: of 3 units invoiced, a note for 4 is blocked, and one for 2 restocks and lowers the balance', async ({
+  page,
+  shop,
+  signIn,
+  shot,
+}) => {
+  await shop.authorize([{ ecfType: 'E32' }, { ecfType: 'E34' }]);
+  const [cement, customer] = [await shop.addProduct({ stock: 10 }), await shop.addCustomer()];
+  const { id } = await shop.seller.call(commands.issueInvoice, {
+    id: randomUUID(),
+    customerId: customer.id,
+    lines: [{ productId: cement.id, qty: '3' }],
+    payments: [{ method: 'credit', amount: '1593' }],
+  });
+  await signIn(shop.accountant, `/documents/${id}`);
+  await button(page, 'Hacer nota de crédito').click();
+  await field(page, 'Devolver Cemento 42.5kg').fill('4');
+  await button(page, 'Emitir nota de crédito').click();
+  await expect(page.getByRole('alert')).toContainText('solo quedan 3');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await field(page, 'Devolver Cemento 42.5kg').fill('2');
+  await expect(row(page, 'Rebaja la deuda')).toContainText('RD$1,062.00');
+  await shot('credit-note');
+  await button(page, 'Emitir nota de crédito').click();
+  await confirm(page, 'Emitir nota de crédito');
+  await expect(heading(page, 'NC-000001')).toBeVisible();
+  await expect(main(page)).toContainText('La DGII aceptó este comprobante');
+  await shot('detail-credit-note');
+  await button(page, 'Factura F-000001').click();
+  await expect(row(page, 'Pendiente de cobro')).toContainText('RD$531.00');
+  expect(await shop.stockOf(cement)).toBe('9');
+});
+
+test('a cashier who may refunds a sale from the drawer, once', async ({ page, server, signIn, till, shot }) => {
+  const shop = await createTestShop(server, { cashierReturns: true });
+  await shop.addProduct();
+  await shop.openShift();
+  await signIn(shop.cashier, '/till');
+  await till.sell('Cemento');
+  await till.next();
+  await till.choose('Devolución');
+  await field(page, 'Número de factura o e-NCF').fill('7');
+  await button(page, 'Buscar factura').click();
+  await expect(page.getByRole('alert')).toContainText('No hay una factura con ese número');
+  await shot('returns');
+  await field(page, 'Número de factura o e-NCF').fill('f-000001');
+  await button(page, 'Buscar factura').click();
+  await button(page, 'Devolver todo').click();
+  await expect(page.getByRole('combobox').last()).toContainText('Caja uno');
+  await shot('return-cash');
+  await loseReply(page, '**/credit-notes/*');
+  await button(page, 'Emitir nota de crédito').click();
+  await confirm(page, 'Emitir nota de crédito');
+  await expect(row(page, 'Reembolsado: Efectivo')).toContainText('RD$531.00');
+  await button(page, 'Volver a la caja').click();
+  await expect(till.tile('Cemento')).toBeVisible();
+  expect(await documentsOf(shop, { type: 'credit_note' })).toHaveLength(1);
+});
+
+test('an invoice is typed and scanned with no mouse, and its cash goes into an open shift @computer', async ({
+  page,
+  shop,
+  signIn,
+  till,
+  shot,
+}) => {
+  await shop.addProduct();
+  await shop.addProduct({ name: 'Cemento blanco', price: '600' });
+  await shop.addProduct({ name: 'Varilla', price: '5.75', barcode: '7460000000017' });
+  const shift = await shop.openShift();
+  await signIn(shop.seller, '/documents/new?type=invoice');
+  await button(page, /Escribir un comprador/).click();
+  await field(page, 'Nombre del comprador').fill('Taller Peña');
+  const press = async (...keys) => {
+    for (const key of keys) await page.keyboard.press(key);
+  };
+  await press('F3');
+  await page.keyboard.insertText('cemento');
+  await shot('editor-search');
+  await press('ArrowDown', 'Enter', '2', 'Enter');
+  await expect(main(page).getByRole('searchbox')).toBeFocused();
+  await till.scan('7460000000017');
+  await till.scan('7460000000017');
+  await expect(field(page, 'Cantidad, línea 2')).toHaveValue('2');
+  await field(page, 'Cantidad, línea 1').focus();
+  await press('ArrowDown', '1', 'F2');
+  // 2 × 600 × 1.18, and 5.75 with its 1.04
+  await field(page, 'Recibido').fill('1500');
+  await expect(row(page.getByRole('dialog'), 'Devuelta')).toContainText('RD$77.21');
+  await expect(button(page, 'Emitir factura')).toBeEnabled();
+  await shot('editor-cash');
+  await press('Enter');
+  await expect(heading(page, 'F-000001')).toBeVisible();
+  expect(await documentsOf(shop, { shiftId: shift.id })).toMatchObject([
+    { total: '1422.79', buyer: { name: 'Taller Peña' } },
+  ]);
+});
