@@ -36,6 +36,7 @@ describe('the sample of products', async () => {
     ['from Windows', Buffer.from(text, 'latin1')],
     ['as Unicode text', Buffer.from(`\ufeff${text.replace(/,(?! )/g, '\t')}`, 'utf16le')],
     ['in English', text.replace(/.*/, 'SKU,PRODUCT NAME,barcode,Category,Price (RD$),unit_cost,Tax %,UOM,QtyOnHand')],
+    ['with a rule under it', `${text}------,------`],
     ['with its headings repeated', text.replace('CAF-01', `${text.split('\n')[0]}\nCAF-01`)],
     ['as a workbook with numbers for codes', sample('productos.xlsx')],
   ])('gives the same %s', async (_, file) => {
@@ -95,6 +96,19 @@ test.each([
   ['one row too many', `Nombre\n${'Ana\n'.repeat(MAX_IMPORT_ROWS + 1)}`, ['too_many_rows', null]],
 ])('a file with %s is refused', async (_, file, fault) => {
   expect(await faultOf(file)).toEqual(fault);
+});
+
+test('Spanish names keep their letters in every encoding', async () => {
+  const word = fc.constantFrom(...'José Peña Núñez Güira MARÍA PÉREZ Ángel CAÑO ½ Nº 90° Ana Luis'.split(' '));
+  const names = fc.uniqueArray(
+    fc.tuple(word, word).map((words) => words.join(' ')),
+    { minLength: 1, maxLength: 40 },
+  );
+  const keepsLetters = async (given, encoding) => {
+    const file = Buffer.from(['Nombre', ...given].join('\r\n'), encoding);
+    expect((await valuesOf('customers', file)).map(({ name }) => name)).toEqual(given);
+  };
+  await fc.assert(fc.asyncProperty(names, fc.constantFrom('utf8', 'latin1'), keepsLetters), { seed: 1, numRuns: 300 });
 });
 
 test('text stays text in an export', async () => {

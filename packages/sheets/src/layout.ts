@@ -32,6 +32,9 @@ const repeats = (row: SheetRow, header: SheetRow): boolean =>
   row.cells.length === header.cells.length &&
   row.cells.every((cell, index) => textOf(cell) === textOf(header.cells[index]));
 
+/** A line of dashes or the like. */
+const isRule = ({ cells }: SheetRow): boolean => !cells.some((cell) => /[\p{L}\p{N}]/u.test(textOf(cell)));
+
 export async function findLayout(
   bytes: Uint8Array,
   format: Format,
@@ -52,7 +55,7 @@ export async function findLayout(
   if (!best) throw fileRefused('no_header');
 
   const { sheet, header } = best;
-  const body = sheet.rows.filter((row) => row.number > header.row.number && !repeats(row, header.row));
+  const body = sheet.rows.filter((row) => row.number > header.row.number && !repeats(row, header.row) && !isRule(row));
   if (body.length === 0 && sheets.length === 1) throw fileRefused('empty');
   return {
     ...header,

@@ -20,8 +20,9 @@ function codeText(cell: Cell, { typed }: Surroundings): Reading {
 /** For codes that are all digits, which a number format may have given decimals and groups. */
 function digitsText(cell: Cell, around: Surroundings): Reading {
   const text = codeText(cell, around);
-  if (typeof text !== 'string' || around.typed) return text;
-  return /^(\d{7,}|\d{1,3}(,\d{3}){2,})([.,]00?)?$/.test(text) ? text.replace(/[.,]00?$|,/g, '') : text;
+  if (typeof text !== 'string') return text;
+  const [, digits] = /^(\d{7,}|\d{1,3}(?:[,.]\d{3}){2,}|\d+(?:\s\d+)+)(?:[.,]00?)?$/.exec(text) ?? [];
+  return digits?.replace(/\D/g, '') ?? text;
 }
 
 const mayHaveLostZeros = (cell: Cell, { typed }: Surroundings): boolean =>

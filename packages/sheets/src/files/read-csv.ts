@@ -1,11 +1,15 @@
-/// <reference path="./decoder.d.ts" />
-import { text } from 'node:stream/consumers';
 import { MAX_IMPORT_ROWS } from '@pos/core';
-import Decoder from 'autodetect-decoder-stream';
+import iconv from 'iconv-lite';
+import jschardet from 'jschardet';
 import Papa from 'papaparse';
 import { fileRefused, MAX_ROW_NUMBER, type Sheet, type SheetRow, toSheetRow } from './sheet';
 
 const DELIMITERS = [',', ';', '\t', '|'];
+/** Left to choose among all that it knows, the detector takes much Spanish for Cyrillic. */
+const SPREADSHEET_ENCODINGS = {
+  detectEncodings: ['UTF-8', 'windows-1252', 'UTF-16LE', 'UTF-16BE'],
+  minimumThreshold: 0,
+};
 const OPENING_CHARACTERS = 64 * 1024;
 const LINE_FEED = 10;
 const CARRIAGE_RETURN = 13;
@@ -53,9 +57,10 @@ function split(content: string, delimiter: string): { rows: SheetRow[]; badQuote
 }
 
 /** The headings choose the separator: counting separators is misled by a title, or by decimal commas. */
-export async function readCsv(bytes: Uint8Array, likeness: Likeness): Promise<Sheet> {
+export function readCsv(bytes: Uint8Array, likeness: Likeness): Sheet {
   refuseTooManyLines(bytes);
-  const decoded = await text(new Decoder({ defaultEncoding: 'win1252' }).end(bytes)).catch(() => '\0');
+  const buffer = Buffer.from(bytes);
+  const decoded = iconv.decode(buffer, jschardet.detect(buffer, SPREADSHEET_ENCODINGS).encoding ?? 'ascii');
   if (decoded.includes('\0')) throw fileRefused('unreadable');
   const content = decoded.replace(/\r\n?/g, '\n');
   const scores = DELIMITERS.map((delimiter) => likeness(split(content.slice(0, OPENING_CHARACTERS), delimiter).rows));

@@ -12,6 +12,6 @@ export async function readSheets(bytes: Uint8Array, likeness: Likeness): Promise
   if (bytes.length > MAX_IMPORT_BYTES) throw new Refused({ code: 'too_large' });
   const signature = Buffer.from(bytes.subarray(0, 4)).toString('hex');
   if (signature === COMPOUND_FILE) throw fileRefused('old_excel');
-  const sheets = signature === ZIP ? await readXlsx(bytes) : [await readCsv(bytes, likeness)];
+  const sheets = signature === ZIP ? await readXlsx(bytes) : [readCsv(bytes, likeness)];
   return sheets.filter(({ rows }) => rows.length > 0);
 }
