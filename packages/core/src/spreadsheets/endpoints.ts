@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { type BusinessEndpoint, type Command, XLSX } from '../api/endpoint';
-import type { Permission } from '../permissions';
+import type { BusinessEndpoint, Command } from '../api/endpoint';
+import { exportQueries } from './exports';
 import { importReport } from './import-report';
 import { IMPORT_KINDS, type ImportKind, importOptions } from './imports';
 import { MAX_IMPORT_BYTES } from './refusals';
@@ -18,24 +18,6 @@ const importOf = <Kind extends ImportKind>(kind: Kind) =>
     maxFileBytes: MAX_IMPORT_BYTES,
     output: importReport,
   }) as const;
-
-/** `filters` are those of the list's own query. */
-const exportOf = <Filters extends z.ZodRawShape>(list: string, permission: Permission, filters: Filters) =>
-  ({
-    method: 'GET',
-    path: `exports/${list}`,
-    permission,
-    summary: `The list of ${list.replace('-', ' ')} as .xlsx`,
-    input: z.strictObject({ ...filters, language: z.enum(['es', 'en']).default('es') }),
-    output: XLSX,
-  }) as const;
-
-const exportQueries = {
-  exportProducts: exportOf('products', 'products.read', {}),
-  exportCustomers: exportOf('customers', 'customers.read', {}),
-  exportSuppliers: exportOf('suppliers', 'purchases.write', {}),
-};
-export type ExportName = keyof typeof exportQueries;
 
 export const spreadsheetsCommands = {} as const satisfies Record<string, Command>;
 

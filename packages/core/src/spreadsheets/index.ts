@@ -1,4 +1,4 @@
-export type { ExportName } from './endpoints';
+export type { ExportName } from './exports';
 export * from './import-report';
 export * from './imports';
 export * from './refusals';

@@ -1,7 +1,8 @@
-import { formatTaxId, type ImportField, type PartyKind, stockField, UNITS, type Unit } from '@pos/core';
+import { type ImportField, type PartyKind, stockField, type Unit } from '@pos/core';
 import type { SheetRecord } from '../formats/format';
 import type { Shop } from '../formats/products';
-import { type ListColumn, type ListFormat, type Words, yesOrNo } from './list-format';
+import type { ListColumn, ListFormat, Words } from './list-format';
+import { RECORD_ID, stockIn, TAX_ID, taxIdText, unitWords, yesOrNo } from './words';
 
 // These lists import again, so each heading and word here is one that the import knows.
 
@@ -18,10 +19,8 @@ const plain = (heading: Words, field: ImportField, type: Column[1] = 'text'): Co
 const NAME = plain(['Nombre', 'Name'], 'name');
 const LAST_COLUMNS: Column[] = [
   [['Activo', 'Active'], 'text', ({ active }) => yesOrNo(active)],
-  plain(['ID Mostrador', 'Mostrador ID'], 'id'),
+  plain(RECORD_ID, 'id'),
 ];
-
-const unitWords = (unit: Unit): Words => [UNITS[unit].name, unit.replace(/[A-Z]/, ' $&').toLowerCase()];
 
 export function productList({ pricesIncludeTax, warehouses }: Shop, withCosts: boolean): ListFormat<SheetRecord> {
   const price: Words = pricesIncludeTax
@@ -29,7 +28,7 @@ export function productList({ pricesIncludeTax, warehouses }: Shop, withCosts: b
     : ['Precio sin ITBIS', 'Price before tax'];
   const stock = warehouses.map(
     ({ id, name }): Column => [
-      [`Existencia ${name}`, `Stock ${name}`],
+      stockIn(name),
       'quantity',
       (product) => (product.tracksStock ? String(product[stockField(id)] ?? 0) : null),
     ],
@@ -64,7 +63,7 @@ export function partyList(kind: PartyKind): ListFormat<PartyRecord> {
     name: isCustomer ? ['Clientes', 'Customers'] : ['Suplidores', 'Suppliers'],
     columns: [
       NAME,
-      [['RNC o cédula', 'RNC or cédula'], 'text', ({ taxId }) => (taxId ? formatTaxId(String(taxId)) : null)],
+      [TAX_ID, 'text', ({ taxId }) => taxIdText(taxId as string | null)],
       plain(['Teléfono', 'Phone'], 'phone'),
       plain(['Correo', 'E-mail'], 'email'),
       ...(isCustomer ? [plain(['Límite de crédito', 'Credit limit'], 'creditLimit', 'money')] : []),

@@ -1,3 +1,4 @@
+import { fromCents, toCents } from '@pos/core';
 import type { TableColumn, TableRow } from '../files/write-xlsx';
 
 export type Language = 'es' | 'en';
@@ -17,7 +18,9 @@ export interface ListFormat<Item> {
 
 export const inLanguage = ([es, en]: Words, language: Language): string => (language === 'es' ? es : en);
 
-export const yesOrNo = (value: unknown): Words => (value ? ['Sí', 'Yes'] : ['No', 'No']);
+/** A credit note counts against the rest, so that a column adds up. */
+export const negatedIf = (isCredit: boolean, amount: string): string =>
+  isCredit ? fromCents(-toCents(amount)) : amount;
 
 export const toTableColumns = <Item>({ columns }: ListFormat<Item>, language: Language): TableColumn[] =>
   columns.map(([heading, type]) => ({ heading: inLanguage(heading, language), type }));

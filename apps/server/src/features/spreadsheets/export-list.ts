@@ -19,7 +19,7 @@ export type ExportHandler<Filters = unknown> = (
 
 export async function exportList<Item>(
   format: ListFormat<Item>,
-  itemPages: AsyncIterable<Item[]>,
+  itemPages: AsyncIterable<Item[]> | Item[][],
   language: Language,
   now: Date,
 ): Promise<File> {

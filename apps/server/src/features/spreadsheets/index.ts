@@ -1,4 +1,5 @@
 import { exportParties, exportProducts } from './export-list';
+import { listExports } from './list-exports';
 import { getImportProgress, importHandler } from './run-import';
 
 export const spreadsheetsHandlers = {
@@ -11,5 +12,6 @@ export const spreadsheetsHandlers = {
     exportProducts,
     exportCustomers: exportParties('customer'),
     exportSuppliers: exportParties('supplier'),
+    ...listExports,
   },
 };

@@ -1,6 +1,8 @@
 import { queries } from '@pos/core';
 import { ADMIN, ALL, OFFICE } from './roles';
 
+const BROWSERS = 'admin seller accountant';
+
 export const routes = {
   'POST imports/products': ADMIN,
   'POST imports/customers': ADMIN,
@@ -9,6 +11,16 @@ export const routes = {
   'GET exports/products': ALL,
   'GET exports/customers': ALL,
   'GET exports/suppliers': OFFICE,
+  'GET exports/documents': BROWSERS,
+  'GET exports/purchases': OFFICE,
+  'GET exports/balances': OFFICE,
+  'GET exports/account-moves/:id': ALL,
+  'GET exports/payments': OFFICE,
+  'GET exports/stock': BROWSERS,
+  'GET exports/stock-moves/:id': BROWSERS,
+  'GET exports/stock-entries': BROWSERS,
+  'GET exports/shifts': OFFICE,
+  'GET exports/sales': OFFICE,
 };
 
 export const tables = { imports: [ADMIN, ADMIN, ADMIN] };
