@@ -9,23 +9,23 @@ import { entryName, useEntryLink } from './entries';
 interface SettlementsSectionProps {
   /** An invoice, a purchase or a note. */
   entryId: string;
-  /** Given while the document has something left to pay. */
-  owedBy?: { id: string; kind: 'customer' | 'supplier' } | null;
+  /** The customer, while they have some of it left to pay. */
+  debtorId?: string | null;
 }
 
 /** A document's own part of each payment, withholding and note set against it. Nothing, if it was never owed. */
-export function SettlementsSection({ entryId, owedBy }: SettlementsSectionProps) {
+export function SettlementsSection({ entryId, debtorId }: SettlementsSectionProps) {
   const t = useText(accountsText);
   const [collects, linkOf] = [useCan('debts.collect'), useEntryLink()];
   const parts = useQuery(queries.listSettlements, { id: entryId }).data?.items;
-  if (!parts || (parts.length === 0 && !owedBy)) return null;
-  const pay = (): void => router.push(`/accounts/${owedBy?.id}/pay?entry=${entryId}`);
+  if (!parts || (parts.length === 0 && !debtorId)) return null;
+  const pay = (): void => router.push(`/accounts/${debtorId}/pay?entry=${entryId}`);
   return (
     <Section
       title={t.settlements}
       description={parts.length === 0 ? t.noSettlements : undefined}
       padded={false}
-      action={owedBy && collects && <Button variant="text" label={t.pay[owedBy.kind]} onPress={pay} />}
+      action={debtorId && collects && <Button variant="text" label={t.pay.customer} onPress={pay} />}
     >
       {parts.map((part) => (
         <ListRow

@@ -1,4 +1,4 @@
-import { type Document, formatDateTime, isBilling, type Paper } from '@pos/core';
+import { type Document, formatDateTime, isBilling, type Paper, toCents } from '@pos/core';
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +7,7 @@ import { useText } from '@/i18n';
 import { documentDetailText } from '@/i18n/document-detail';
 import { documentTypesText } from '@/i18n/document-types';
 import { Column, Notice, Screen, spacing, useIsWide } from '@/ui';
+import { SettlementsSection } from '../accounts';
 import { ActionList, useDocumentActions } from './document-actions';
 import { numberOf } from './document-status';
 import { DocumentSummarySection } from './document-summary';
@@ -57,6 +58,12 @@ export function DocumentDetail({ document }: { document: Document }) {
   const course = (
     <>
       <LineProgress document={document} />
+      {type === 'invoice' && !isDraft && (
+        <SettlementsSection
+          entryId={document.id}
+          debtorId={toCents(document.balance) > 0 ? document.customerId : null}
+        />
+      )}
       <RelatedDocuments document={document} />
     </>
   );

@@ -1,16 +1,14 @@
-import { type Document, formatMoney, isBilling, type Paper, publicLink, queries } from '@pos/core';
+import { commands, type Document, formatMoney, isBilling, type Paper, publicLink, queries } from '@pos/core';
 import { layOutDocument, pdfFileName } from '@pos/receipts';
 import { useState } from 'react';
-import { Linking, StyleSheet } from 'react-native';
-import { useBusiness, useCall, useCan, useLogo, useShopState, useTask } from '@/data';
-import { termsText, useText } from '@/i18n';
+import { useBusiness, useCall, useCan, useLogo, useQuery, useShopState } from '@/data';
+import { useText } from '@/i18n';
 import { documentTypesText } from '@/i18n/document-types';
 import { documentsText } from '@/i18n/documents';
 import { shareFile } from '@/platform/files';
-import { useHotkeys } from '@/platform/keyboard';
-import { printPages, sendToSerialPrinter, sharesFiles } from '@/platform/printing';
-import { Button, type IconName, Notice, Row, toast } from '@/ui';
-import { EmailSheet } from './email-sheet';
+import { sendToSerialPrinter } from '@/platform/printing';
+import { toast } from '@/ui';
+import { EmailSheet, type HandoverAction, HandoverButtons } from '../handover';
 import { type Freshness, useOnce } from './once';
 
 export const usePublicLink = (document: Document): string | undefined => publicLink(useBusiness().publicUrl, document);
@@ -18,76 +16,59 @@ export const usePublicLink = (document: Document): string | undefined => publicL
 /** Every way to give the customer the receipt. While it is `fresh`, the first print or PDF is the original. */
 export function Handover({ document, paper, fresh }: { document: Document; paper: Paper; fresh: Freshness }) {
   const t = useText(documentsText);
-  const terms = useText(termsText);
-  const [call, task, link, mayBrowse] = [useCall(), useTask(), usePublicLink(document), useCan('documents.browse')];
-  const phone = useShopState(({ customers }) => customers.get(document.customerId ?? '')?.phone);
-  const logo = useLogo();
-  const once = useOnce(document.id, fresh);
   const { types } = useText(documentTypesText);
-  // Only what bills has an original.
-  const isCopy = (isOriginal: boolean): boolean => isBilling(document.type) && !isOriginal;
+  const { id, type, issuer } = document;
+  const [call, link, logo, mayBrowse] = [useCall(), usePublicLink(document), useLogo(), useCan('documents.browse')];
+  const customer = useShopState(({ customers }) => customers.get(document.customerId ?? ''));
+  const once = useOnce(id, fresh);
   const [isMailing, setIsMailing] = useState(false);
-  const [mustAttach, setMustAttach] = useState(false);
+  const isOnServer = document.number !== null;
+  const emails = useQuery(queries.listEmails, isMailing && isOnServer ? { id } : null).data?.items;
+  // Only what bills has an original.
+  const isCopy = (isOriginal: boolean): boolean => isBilling(type) && !isOriginal;
 
-  async function sharePdf(): Promise<void> {
-    const { renderPdf } = await import('@pos/receipts/pdf');
-    await once('original', async (isOriginal) =>
-      shareFile({
-        name: pdfFileName(document),
-        mimeType: 'application/pdf',
-        bytes: await renderPdf(document, paper, { link, logo, copy: isCopy(isOriginal) }),
-      }),
-    );
-  }
   async function shareXml(): Promise<void> {
-    const bytes = await call(queries.getDocumentXml, { id: document.id });
+    const bytes = await call(queries.getDocumentXml, { id });
     await shareFile({ name: pdfFileName(document).replace(/pdf$/, 'xml'), mimeType: 'application/xml', bytes });
   }
-  /** With no link to send, the PDF is saved for the cashier to attach. */
-  async function message(): Promise<void> {
-    const { tradeName, legalName } = document.issuer;
-    const name = document.type === 'invoice' ? t.receipt : types[document.type];
-    const words = t.whatsappMessage(name.toLowerCase(), tradeName ?? legalName, formatMoney(document.total));
-    const text = encodeURIComponent(link ? `${words}: ${link}` : words);
-    await Linking.openURL(`https://wa.me/${phone ? `1${phone.replace(/\D/g, '')}` : ''}?text=${text}`);
-    if (link) return;
-    await sharePdf();
-    setMustAttach(true);
-  }
-  const print = (send: (isOriginal: boolean) => Promise<void>): Promise<unknown> =>
-    once('original', send).catch(() => toast(t.printerFailed, { tone: 'error' }));
-  // A browser does not say whether its dialog was cancelled, so opening it counts as printing.
-  const printByDialog = (): Promise<unknown> =>
-    print((isOriginal) => printPages(layOutDocument(document, paper, { link, logo, copy: isCopy(isOriginal) })));
   const printBySerial = (send: NonNullable<typeof sendToSerialPrinter>) => (): Promise<unknown> =>
-    print((isOriginal) =>
+    once('original', (isOriginal) =>
       once('drawer', (drawer) =>
         send(async () => {
           const { encodeReceipt } = await import('@pos/receipts/escpos');
           return encodeReceipt(document, paper === '58mm' ? paper : '80mm', { link, copy: isCopy(isOriginal), drawer });
         }),
       ),
-    );
-  useHotkeys({ p: () => task.run(printByDialog) });
+    ).catch(() => toast(t.printerFailed, { tone: 'error' }));
 
-  const action = (icon: IconName, label: string, work: () => Promise<unknown>) => (
-    <Button variant="secondary" icon={icon} label={label} style={styles.action} onPress={() => task.run(work)} />
-  );
+  const more: HandoverAction[] = [];
+  if (sendToSerialPrinter)
+    more.push({ icon: 'printer-pos', label: t.serialPrint, work: printBySerial(sendToSerialPrinter) });
+  if (document.encf && mayBrowse && fresh !== 'till') more.push({ icon: 'xml', label: t.xml, work: shareXml });
+  const name = (type === 'invoice' ? t.receipt : types[type]).toLowerCase();
+  const words = t.whatsappMessage(name, issuer.tradeName ?? issuer.legalName, formatMoney(document.total));
   return (
     <>
-      <Row wrap>
-        {action('whatsapp', t.whatsapp, sharesFiles() ? sharePdf : message)}
-        {action('email-outline', terms.email, async () => setIsMailing(true))}
-        {action('printer-outline', t.print, printByDialog)}
-        {action('file-pdf-box', t.pdf, sharePdf)}
-        {sendToSerialPrinter && action('printer-pos', t.serialPrint, printBySerial(sendToSerialPrinter))}
-        {document.encf && mayBrowse && fresh !== 'till' && action('xml', t.xml, shareXml)}
-      </Row>
-      {mustAttach && <Notice tone="info" message={t.attachPdf} />}
-      {task.error && <Notice tone="error" message={task.error} />}
-      {isMailing && <EmailSheet document={document} onClose={() => setIsMailing(false)} />}
+      <HandoverButtons
+        fileName={pdfFileName(document)}
+        withPages={(deliver) =>
+          once('original', (isOriginal) =>
+            deliver(layOutDocument(document, paper, { link, logo, copy: isCopy(isOriginal) })),
+          )
+        }
+        message={{ phone: customer?.phone, words, link }}
+        onEmail={() => setIsMailing(true)}
+        more={more}
+      />
+      {isMailing && (
+        <EmailSheet
+          recipient={customer}
+          emails={emails}
+          obstacle={isOnServer ? undefined : t.emailNeedsServer}
+          send={(attempt) => call(commands.emailDocument, { ...attempt, documentId: id })}
+          onClose={() => setIsMailing(false)}
+        />
+      )}
     </>
   );
 }
-
-const styles = StyleSheet.create({ action: { flexGrow: 1, flexBasis: '45%' } });

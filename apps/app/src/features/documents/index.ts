@@ -1,3 +1,2 @@
 export { DocumentListScreen } from './document-list-screen';
-export { PagePreview } from './page-preview';
 export { ReceiptScreen } from './receipt-screen';

@@ -1,12 +1,12 @@
 import { type Document, formatDateTime, formatDocumentNumber, formatMoney, queries, toCents } from '@pos/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Pending, useBusiness, useQuery, useShop, useShopState } from '@/data';
 import { termsText, useText } from '@/i18n';
 import { documentsText } from '@/i18n/documents';
 import { useHotkeys } from '@/platform/keyboard';
-import { Amount, Column, Notice, Screen, Section, SummaryRow, spacing, Text, useIsWide } from '@/ui';
+import { Amount, Column, Notice, Screen, Section, SummaryRow, Text } from '@/ui';
+import { FactsAndPaper } from '../handover';
 import { DocumentDetail } from './document-detail';
 import { FiscalNotice } from './fiscal-status';
 import { Handover, usePublicLink } from './handover';
@@ -34,7 +34,6 @@ function useDocument(id: string): { document: Document | undefined; error: unkno
 function Receipt({ document, sold }: { document: Document; sold: string | undefined }) {
   const t = useText(documentsText);
   const terms = useText(termsText);
-  const isWide = useIsWide();
   const hasLink = usePublicLink(document) !== undefined;
   const [paper, setPaper] = useState(useBusiness().receiptPaper);
   const newSale = (): void => router.dismissTo('/till');
@@ -49,29 +48,24 @@ function Receipt({ document, sold }: { document: Document; sold: string | undefi
       back={sold ? newSale : '/'}
       primaryAction={sold ? { label: t.newSale, icon: 'plus', onPress: newSale } : undefined}
     >
-      <View style={[styles.halves, isWide && styles.sideBySide]}>
-        <Column style={isWide && styles.facts}>
-          {sold === 'earlier' && <Notice tone="warning" message={t.earlier} />}
-          <Section gap="xs">
-            <Column gap="xs" accessible>
-              <Text variant="tableHead">{leadsWithChange ? terms.change : terms.total}</Text>
-              <Amount variant="display" align="left" color={leadsWithChange ? 'success' : 'onSurface'}>
-                {formatMoney(leadsWithChange ? document.change : document.total)}
-              </Amount>
-            </Column>
-            {leadsWithChange && <SummaryRow label={terms.total} value={formatMoney(document.total)} />}
-            {toCents(document.balance) > 0 && <SummaryRow label={t.onCredit} value={formatMoney(document.balance)} />}
-            {document.encf && (
-              <SummaryRow label={`${t.encf} · ${terms.ecfTypes[document.ecfType]}`} value={document.encf} />
-            )}
-          </Section>
-          <FiscalNotice document={document} hasLink={hasLink} />
-          <Handover document={document} paper={paper} fresh={sold ? 'till' : undefined} />
-        </Column>
-        <View style={isWide && styles.fill}>
-          <PrintPreview document={document} paper={paper} onPaper={setPaper} />
-        </View>
-      </View>
+      <FactsAndPaper preview={<PrintPreview document={document} paper={paper} onPaper={setPaper} />}>
+        {sold === 'earlier' && <Notice tone="warning" message={t.earlier} />}
+        <Section gap="xs">
+          <Column gap="xs" accessible>
+            <Text variant="tableHead">{leadsWithChange ? terms.change : terms.total}</Text>
+            <Amount variant="display" align="left" color={leadsWithChange ? 'success' : 'onSurface'}>
+              {formatMoney(leadsWithChange ? document.change : document.total)}
+            </Amount>
+          </Column>
+          {leadsWithChange && <SummaryRow label={terms.total} value={formatMoney(document.total)} />}
+          {toCents(document.balance) > 0 && <SummaryRow label={t.onCredit} value={formatMoney(document.balance)} />}
+          {document.encf && (
+            <SummaryRow label={`${t.encf} · ${terms.ecfTypes[document.ecfType]}`} value={document.encf} />
+          )}
+        </Section>
+        <FiscalNotice document={document} hasLink={hasLink} />
+        <Handover document={document} paper={paper} fresh={sold ? 'till' : undefined} />
+      </FactsAndPaper>
     </Screen>
   );
 }
@@ -89,10 +83,3 @@ export function ReceiptScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  halves: { gap: spacing.xl },
-  sideBySide: { flexDirection: 'row', alignItems: 'flex-start' },
-  facts: { width: 440 },
-});

@@ -1,3 +1,3 @@
 export { EmailSheet } from './email-sheet';
-export { HandoverButtons } from './handover-buttons';
+export { type HandoverAction, HandoverButtons } from './handover-buttons';
 export { FactsAndPaper, PaperPreview } from './paper-preview';

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { termsText, useText } from '@/i18n';
 import { documentsText } from '@/i18n/documents';
 import { Column, Notice, Segmented, spacing, useIsWide } from '@/ui';
-import { PagePreview } from '../documents';
+import { PagePreview } from './page-preview';
 
 const PREVIEWED_PAGES = 3;
 
