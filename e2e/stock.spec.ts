@@ -37,6 +37,7 @@ test('a second branch gets a register and stock, and a product tells its history
   await choose(page, 'Vende de', 'Sucursal Los Mina');
   await button(page, 'Guardar').click();
   await expect(button(main(page), /Sucursal Los Mina.*Caja 2/)).toBeVisible();
+  await expect(dialog(page, 'Nueva caja')).toBeHidden();
   await shot('warehouses');
 
   await page.goto('/stock');
