@@ -3,25 +3,34 @@ import { useText } from '@/i18n';
 import { stockText } from '@/i18n/stock';
 import { Button, Row, useIsWide } from '@/ui';
 
+interface StockActionsProps {
+  productId?: string;
+  warehouseId?: string;
+  withCount?: boolean;
+}
+
 /** Opens an adjustment or a transfer, with the product and warehouse in view already chosen. */
-export function StockActions({ productId, warehouseId }: { productId?: string; warehouseId?: string }) {
-  const t = useText(stockText);
-  const look = { variant: 'secondary', style: !useIsWide() && { flex: 1 } } as const;
+export function StockActions({ productId, warehouseId, withCount }: StockActionsProps) {
+  const [t, isWide] = [useText(stockText), useIsWide()];
   const params = { ...(productId && { productId }), ...(warehouseId && { warehouseId }) };
+  const actions = [
+    { label: t.adjust, icon: 'plus-minus-variant', variant: 'secondary', to: { pathname: '/stock/adjust', params } },
+    { label: t.transfer, icon: 'swap-horizontal', variant: 'secondary', to: { pathname: '/stock/transfer', params } },
+    { label: t.count, icon: 'barcode-scan', variant: 'primary', to: '/stock/count' },
+  ] as const;
+  // Three buttons fit across a small phone only without their icons.
+  const hasIcons = isWide || !withCount;
   return (
     <Row>
-      <Button
-        {...look}
-        icon="plus-minus-variant"
-        label={t.adjust}
-        onPress={() => router.push({ pathname: '/stock/adjust', params })}
-      />
-      <Button
-        {...look}
-        icon="swap-horizontal"
-        label={t.transfer}
-        onPress={() => router.push({ pathname: '/stock/transfer', params })}
-      />
+      {actions.slice(0, withCount ? 3 : 2).map(({ to, icon, ...button }) => (
+        <Button
+          key={icon}
+          {...button}
+          icon={hasIcons ? icon : undefined}
+          style={!isWide && { flexGrow: 1 }}
+          onPress={() => router.push(to)}
+        />
+      ))}
     </Row>
   );
 }

@@ -64,8 +64,7 @@ export function StockScreen() {
     numeric: true,
   });
   const toEntries = { icon: 'history', label: t.entries, onPress: () => router.push('/stock/entries') } as const;
-  const count = { icon: 'barcode-scan', label: isCounting ? t.resumeCount : t.count } as const;
-  const actions = mayWrite && <StockActions warehouseId={warehouseId} />;
+  const actions = mayWrite && <StockActions withCount warehouseId={warehouseId} />;
   const tabs = [
     { value: 'low', label: t.lowTab(low.length) },
     { value: 'all', label: t.allTab },
@@ -73,6 +72,7 @@ export function StockScreen() {
   return (
     <Screen
       title={t.title}
+      subtitle={isCounting ? t.counting : undefined}
       back="/"
       scroll={false}
       actions={
@@ -86,7 +86,6 @@ export function StockScreen() {
         )
       }
       footer={!isWide && actions}
-      primaryAction={mayWrite ? { ...count, onPress: () => router.push('/stock/count') } : undefined}
       toolbar={
         <>
           <FormRow>

@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import { afterAll, afterEach, describe, expect, test } from 'vitest';
 import { lockBusiness } from '../../db/business-lock';
 import { createTestShop, PIN, startTestServer } from '../../testing';
+import { buyerOf } from '../../testing/purchases';
 
 const server = await startTestServer({ manualOutbox: true });
 afterAll(() => server.close());
@@ -299,6 +300,30 @@ describe("a product's history", () => {
     expect(seenBySeller.map(({ source }) => source !== null)).toEqual([true, false, false]);
   });
 
+  test('leads to the delivery note, return or purchase behind a move', async () => {
+    const shop = await twoBranches();
+    const { id: customerId } = await shop.addCustomer();
+    const lines = [line(shop.cement, 4)];
+    const delivery = await shop.admin.call(commands.saveDocument, {
+      id: randomUUID(),
+      type: 'delivery',
+      customerId,
+      lines,
+    });
+    const sale = await shop.sell(2);
+    const returned = { id: randomUUID(), invoiceId: sale.id, lines: [{ lineId: sale.lines[0].id, qty: '1' }] };
+    await shop.admin.call(commands.issueCreditNote, returned);
+    const purchase = await (await buyerOf(shop, server)).buy({ lines: [line(shop.cement, 20, { unitCost: '380' })] });
+    expect(await shop.moves()).toMatchObject([
+      { reason: 'purchase', level: '25', source: { kind: 'purchase', id: purchase.id, label: purchase.ncf } },
+      { reason: 'credit_note', level: '5', source: { kind: 'document', id: returned.id } },
+      { reason: 'sale', level: '4' },
+      { reason: 'delivery', level: '6', source: { kind: 'document', id: delivery.id } },
+      { reason: 'adjust' },
+    ]);
+    expect(await shop.moves({ reason: 'purchase' }, shop.seller)).toMatchObject([{ source: null }]);
+  });
+
   test('pages by key', async () => {
     const shop = await twoBranches();
     await shop.admin.call(commands.issueInvoice, shop.sale(60, { lines: Array(60).fill(line(shop.cement, 1)) }));
@@ -365,14 +390,11 @@ test('repricing goes a slice at a time, and no repeat applies twice', async () =
   expect(await refusal({ ...fresh, categoryId: randomUUID() })).toMatchObject(fieldError('categoryId', 'not_found'));
 });
 
-test('a cost changed behind an open form reaches devices, and survives a save that did not touch it', async () => {
+test("a purchase's new average cost reaches devices, and survives a save that did not touch it", async () => {
   const shop = await createTestShop(server);
-  const { id } = await shop.addProduct({ cost: '300' });
+  const { id } = await shop.addProduct({ cost: '300', stock: 10 });
   const { scope, version: since } = await shop.admin.call(queries.pull);
-  await server.running.services.db.transaction(async (tx) => {
-    await lockBusiness(tx, shop.id);
-    await tx.updateTable('product_costs').set({ cost_units: 3_125_000 }).where('product_id', '=', id).execute();
-  });
+  await (await buyerOf(shop, server)).buy({ lines: [line({ id }, 10, { unitCost: '325' })] });
   expect((await shop.admin.call(queries.pull, { scope, since })).changes.products).toMatchObject([{ cost: '312.50' }]);
   expect(await shop.addProduct({ id, price: '460', cost: '300', keepCost: true })).toMatchObject({ cost: '312.50' });
   expect(await shop.addProduct({ id, cost: '305' })).toMatchObject({ cost: '305.00' });
