@@ -13,7 +13,7 @@ async function crashWhileCharging(page, till) {
   await expect(button(page, 'Confirmar')).toBeVisible();
   await page.route(PUSH, () => {});
   await page.clock.pauseAt(Date.now() + 60_000);
-  await Promise.all([page.waitForRequest(PUSH), page.keyboard.press('F2')]);
+  await Promise.all([page.waitForRequest(PUSH), page.keyboard.press('Enter')]);
   await page.goto('about:blank');
   await page.unroute(PUSH);
   await page.clock.resume();
@@ -89,14 +89,13 @@ test('a part payment survives a double tap, going back, a reload and a short cod
   await till.charge();
   await till.tender('Tarjeta', '200');
   await button(page, 'Agregar pago').dblclick();
-  await page.keyboard.press('F2');
+  await page.keyboard.press('Enter');
   await expect(field(page, 'Recibido')).toHaveValue('');
   await shot('part-payment');
   await page.keyboard.press('Escape');
   await expect(row(await till.openCart(), 'Ya pagado')).toContainText('RD$200.00');
   await shot('cart-part-paid');
-  await button(till.cart, /^Menos/).click();
-  await expect(page.getByText('ya tiene un pago')).toBeAttached();
+  await expect(button(till.cart, /^Menos/)).toBeDisabled();
   await page.reload();
   await till.charge();
   await button(page, 'Exacto').click();

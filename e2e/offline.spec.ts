@@ -177,7 +177,7 @@ test('a sale cut short while the server decides is shown on restart, and recorde
   await page.route(PUSH, () => {});
   // With the clock stopped, the three seconds of waiting never end before the reload.
   await page.clock.pauseAt(Date.now() + 60_000);
-  await Promise.all([page.waitForRequest(PUSH), page.keyboard.press('F2')]);
+  await Promise.all([page.waitForRequest(PUSH), page.keyboard.press('Enter')]);
   await page.goto('about:blank');
   await page.unroute(PUSH);
   await page.clock.resume();

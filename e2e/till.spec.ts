@@ -332,6 +332,8 @@ test('a sale needs only a keyboard and a scanner, which also reads scale labels 
   await expect(dialog(page, 'Atajos de teclado')).toBeHidden();
   await page.keyboard.press('F2');
   await expect(field(page, 'Recibido')).toHaveValue('357.00');
+  // A second F2 must not confirm it as exact cash.
+  await page.keyboard.press('F2');
   await till.type('500');
   await expect(main(page)).toContainText(/Devuelta\s*RD\$143\.00/);
   await page.keyboard.press('Enter');

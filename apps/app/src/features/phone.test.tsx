@@ -89,6 +89,9 @@ test('a phone signs in to its server, is denied the camera, sells offline with t
   await shown('RD$1,280.00');
   await press('Cobrar');
   await press('Confirmar');
+  expect(screen.queryByText('Venta completada')).toBeNull();
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  await press('Confirmar');
   await shown('Recibo no fiscal');
   await shown('Sin conexión · 1 venta sin enviar');
   await press('WhatsApp');

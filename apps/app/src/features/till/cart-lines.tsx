@@ -6,6 +6,7 @@ import { tillText } from '@/i18n/till';
 import { Amount, IconButton, Row, sizes, spacing, Text, Touchable, useAppTheme } from '@/ui';
 import type { BillLine } from './bill';
 import { byQuantity } from './cart';
+import { useKeepsLastLine } from './cart-store';
 import { useRemovals } from './use-removals';
 
 function Line({ billed, onEdit }: { billed: BillLine; onEdit(): void }) {
@@ -16,6 +17,7 @@ function Line({ billed, onEdit }: { billed: BillLine; onEdit(): void }) {
   const { product, qty, unitPrice, discount, value, shortOf } = billed;
   const setQuantity = (next: number): void => setMeasure(billed, byQuantity(next));
   const isLast = qty <= 100;
+  const mustStay = useKeepsLastLine();
   return (
     <Row role="listitem" gap="xs" style={[styles.line, { borderColor: colors.outlineVariant }]}>
       <Touchable aria-label={t.editLine(product.name)} onPress={onEdit} style={styles.words}>
@@ -44,6 +46,7 @@ function Line({ billed, onEdit }: { billed: BillLine; onEdit(): void }) {
       <IconButton
         icon={isLast ? 'trash-can-outline' : 'minus'}
         label={t.less(product.name)}
+        disabled={isLast && mustStay}
         onPress={() => (isLast ? removeLine(billed) : setQuantity(qty - 100))}
       />
       <Amount variant="heading" align="center" style={styles.qty}>

@@ -63,3 +63,7 @@ export function useCartStore(): CartStore {
 export const useCart = <Value>(select: (current: Cart) => Value): Value => useStore(useCartStore(), select);
 
 export const useAlreadyPaid = (): Cents => useCart(({ payments }) => sumOf(payments, ({ amount }) => amount));
+
+/** The last line of a part-paid cart stays, or its payments would pass to the next customer. */
+export const useKeepsLastLine = (): boolean =>
+  useCart(({ lines, payments }) => lines.length === 1 && payments.length > 0);

@@ -28,6 +28,11 @@ export function CloseTillScreen() {
     ({ lines, saleId }) => lines.length > 0 && !isUndecided(snapshot, saleId),
   );
   const worth = formatMoney(sumOf(unsold, (cart) => priceCart(shop, cart).total));
-  const notice = unsold.length > 0 && <Notice tone="warning" message={t.unsoldAtClosing(unsold.length, worth)} />;
+  const paid = sumOf(
+    unsold.flatMap(({ payments }) => payments),
+    ({ amount }) => amount,
+  );
+  const message = [t.unsoldAtClosing(unsold.length, worth), paid > 0 && t.giveBack(formatMoney(paid))];
+  const notice = unsold.length > 0 && <Notice tone="warning" message={message.filter(Boolean).join(' ')} />;
   return <CloseShiftScreen notices={notice} beforeClosing={abandonAll} />;
 }

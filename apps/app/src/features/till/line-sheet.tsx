@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { useShop } from '@/data';
 import { fieldErrorText, termsText, useText } from '@/i18n';
 import { tillText } from '@/i18n/till';
-import { Button, SegmentedInput, Sheet, SummaryRow, TextInput } from '@/ui';
+import { Button, Notice, SegmentedInput, Sheet, SummaryRow, TextInput } from '@/ui';
 import type { BillLine } from './bill';
 import { type CartLine, changeLine } from './cart';
-import { useCartStore } from './cart-store';
+import { useCartStore, useKeepsLastLine } from './cart-store';
 import { DiscountInput, useDiscountDraft } from './discount-input';
 import { readTyped } from './typed';
 import { priceCart } from './use-bill';
@@ -17,6 +17,7 @@ export function LineSheet({ billed, onClose }: { billed: BillLine; onClose(): vo
   const terms = useText(termsText);
   const [shop, store, { setMeasure, removeLine }] = [useShop(), useCartStore(), useRemovals()];
   const { line, product } = billed;
+  const mustStay = useKeepsLastLine();
   const [by, setBy] = useState<'quantity' | 'total'>(line.measure.by === 'total' ? 'total' : 'quantity');
   const [text, setText] = useState(by === 'total' ? fromCents(line.measure.value) : fromHundredths(billed.qty));
 
@@ -77,7 +78,11 @@ export function LineSheet({ billed, onClose }: { billed: BillLine; onClose(): vo
         label={`${fromHundredths(result.qty)} ${unit} × ${formatMoney(result.unitPrice)}`}
         value={formatMoney(result.value)}
       />
-      <Button variant="danger" label={t.removeLine} onPress={remove} />
+      {mustStay ? (
+        <Notice tone="info" message={t.lastLinePaid} />
+      ) : (
+        <Button variant="danger" label={t.removeLine} onPress={remove} />
+      )}
     </Sheet>
   );
 }

@@ -1,6 +1,6 @@
 import { formatMoney, fromCents, PAYMENT_METHODS, type PaymentMethod, roundToPeso, settleTenders } from '@pos/core';
 import { Redirect, router } from 'expo-router';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { type TextInput as NativeInput, StyleSheet, View } from 'react-native';
 import { completed, useBusiness, useShop, useTask } from '@/data';
 import { commonText, fieldErrorText, refusalText, termsText, useText } from '@/i18n';
@@ -19,6 +19,7 @@ import {
   SummaryRow,
   Text,
   TextInput,
+  useIsWide,
 } from '@/ui';
 import { CustomerPicker } from '../customers';
 import { ApprovalSheet } from './approval-sheet';
@@ -43,12 +44,24 @@ const entryOf = (method: PaymentMethod): Entry => ({ method, typed: null, refere
 /** After a part payment nothing is assumed about the rest, or a second tap would confirm it as cash. */
 const NOTHING_YET: Entry = { ...entryOf('cash'), typed: '' };
 
+const DOUBLE_TAP_MS = 350;
+
+/** On a phone "confirm" appears under the finger that tapped "charge", and must not take its second tap. */
+function useIsUnderFinger(): boolean {
+  const [isUnder, setIsUnder] = useState(!useIsWide());
+  useEffect(() => {
+    const timer = setTimeout(() => setIsUnder(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isUnder;
+}
+
 export function PaymentScreen() {
   const t = useText(tillText);
   const [common, terms] = [useText(commonText), useText(termsText)];
   const [shop, store, task, { roundChange }] = [useShop(), useCartStore(), useTask(), useBusiness()];
   const live = { bill: useBill(), added: useCart(({ payments }) => payments) };
-  const isHeld = useIsCartHeld();
+  const [isHeld, isUnderFinger] = [useIsCartHeld(), useIsUnderFinger()];
   // While it is being charged, the sale's own stock and debt must not count against it on this screen.
   const [charged, setCharged] = useState<typeof live | null>(null);
   const { bill, added } = charged ?? live;
@@ -105,7 +118,6 @@ export function PaymentScreen() {
   const leave = (): void => void (task.isRunning || goBack('/till'));
   useHotkeys({
     Enter: goOn,
-    F2: goOn,
     Escape: leave,
     ArrowDown: stepMethod(1),
     ArrowUp: stepMethod(-1),
@@ -146,7 +158,7 @@ export function PaymentScreen() {
           <Button
             size="large"
             label={missing > 0 ? t.addPayment : common.confirm}
-            disabled={!canGoOn}
+            disabled={!canGoOn || isUnderFinger}
             loading={task.isRunning}
             onPress={goOn}
           />

@@ -1,7 +1,6 @@
 import { type Cents, fromCents, isSoldByMeasure, Refused, type ShiftEventKind } from '@pos/core';
 import { useShop } from '@/data';
-import { errorText, useText } from '@/i18n';
-import { tillText } from '@/i18n/till';
+import { errorText } from '@/i18n';
 import { newId } from '@/platform/ids';
 import { toast } from '@/ui';
 import type { BillLine } from './bill';
@@ -26,7 +25,6 @@ const isUnweighed = ({ product, line: { measure } }: BillLine): boolean =>
 
 /** What leaves a cart unsold goes on the shift's record, which the cashier waits for only at closing. */
 export function useRemovals(): Removals {
-  const t = useText(tillText);
   const shop = useShop();
   const store = useCartStore();
   async function record(kind: ShiftEventKind, cents: Cents, lines: BillLine[], id = newId()): Promise<void> {
@@ -56,7 +54,6 @@ export function useRemovals(): Removals {
     },
     removeLine(billed) {
       const rest = withoutLine(store.getState(), billed.line.key);
-      if (rest.lines.length === 0 && rest.payments.length > 0) return toast(t.lastLinePaid, { tone: 'warning' });
       recordRemoval(billed, rest);
       // With nothing left, the next customer must not inherit this one's id or discount.
       store.setState(rest.lines.length > 0 ? rest : { ...rest, saleId: null, discount: null });
