@@ -327,11 +327,14 @@ test('a sale needs only a keyboard and a scanner, which also reads scale labels 
   await page.keyboard.press('Enter');
   await expect(dialog(page, 'Cliente')).toBeHidden();
   await page.keyboard.press('F1');
+  await expect(dialog(page, 'Atajos de teclado')).toBeVisible();
   await shot('shortcuts');
   await page.keyboard.press('Escape');
   await expect(dialog(page, 'Atajos de teclado')).toBeHidden();
   await page.keyboard.press('F2');
   await expect(field(page, 'Recibido')).toHaveValue('357.00');
+  // A second F2 must not confirm it as exact cash.
+  await page.keyboard.press('F2');
   await till.type('500');
   await expect(main(page)).toContainText(/Devuelta\s*RD\$143\.00/);
   await page.keyboard.press('Enter');
