@@ -32,5 +32,8 @@ export const formatDocumentNumber = (number: number, type: DocumentType): string
   `${NUMBER_PREFIXES[type]}-${String(number).padStart(6, '0')}`;
 
 /** Whether it records money owed or paid, and so may be an e-CF. */
-export const isBilling = (type: DocumentType): boolean =>
+export const isBilling = (type: DocumentType): type is Exclude<DocumentType, 'quote' | 'order' | 'delivery'> =>
   DOCUMENT_TYPES.indexOf(type) >= DOCUMENT_TYPES.indexOf('invoice');
+
+export const isComposed = (type: DocumentType): type is ComposedType =>
+  (COMPOSED_TYPES as readonly string[]).includes(type);

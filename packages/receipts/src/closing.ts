@@ -1,4 +1,11 @@
-import { DOCUMENT_TYPES, type Document, formatDay, formatDocumentNumber, type PaymentMethod } from '@pos/core';
+import {
+  DOCUMENT_TYPES,
+  type Document,
+  formatDay,
+  formatDocumentNumber,
+  isBilling,
+  type PaymentMethod,
+} from '@pos/core';
 import { amount, type Entry, present, unlessZero } from './figures';
 import { TYPE_NAMES } from './names';
 
@@ -35,7 +42,7 @@ function moneyOf(document: Document): Pick<Closing, 'payments' | 'settlement'> {
     });
     return { payments: [], settlement };
   }
-  if (type !== 'invoice' || status === 'draft') return { payments: [], settlement: [] };
+  if (!isBilling(type) || status === 'draft') return { payments: [], settlement: [] };
   return {
     payments: payments.map(({ method, tendered, reference }) => ({
       label: PAYMENT_NAMES[method],
@@ -62,10 +69,10 @@ function sourcesOf({ sources }: Document): Entry[] {
 }
 
 export function closingOf(document: Document): Closing {
-  const { type, modifies, note } = document;
+  const { type, reference, note } = document;
   return {
     ...moneyOf(document),
-    remarks: [...sourcesOf(document), ...present({ Motivo: modifies?.reason, Nota: note })],
+    remarks: [...sourcesOf(document), ...present({ Motivo: reference?.reason, Nota: note })],
     signatures: type === 'delivery' ? ['Entregado por', 'Recibido por'] : [],
   };
 }

@@ -8,6 +8,8 @@ export const TYPE_NAMES: Record<DocumentType, { one: string; many: string }> = {
   delivery: { one: 'Conduce', many: 'Conduces' },
   invoice: { one: 'Factura', many: 'Facturas' },
   credit_note: { one: 'Nota de crédito', many: 'Notas de crédito' },
+  debit_note: { one: 'Nota de débito', many: 'Notas de débito' },
+  expense: { one: 'Comprobante', many: 'Comprobantes' },
 };
 
 /** What a customer calls it: "Cotización", "Borrador de factura". A sale with no eNCF is only a receipt. */

@@ -7,6 +7,7 @@ import {
   formatFiscalTime,
   isBilling,
   type Logo,
+  MODIFICATIONS,
 } from '@pos/core';
 import { type Entry, present } from './figures';
 import { documentName, ownNumberOf } from './names';
@@ -49,8 +50,6 @@ const CONTINGENCY: Notice = {
 const DRAFT: Notice = { kind: 'warning', text: 'BORRADOR: no emitido, puede cambiar' };
 const VOID: Notice = { kind: 'warning', text: 'ANULADO' };
 const NOT_A_TAX_RECEIPT: Notice = { kind: 'legend', text: 'Este documento no es un comprobante fiscal.' };
-/** DGII's words for modification codes 1 and 3. */
-const MODIFICATIONS = { annuls: 'Anula el NCF modificado', correctsAmounts: 'Corrige montos del NCF modificado' };
 const DATE_LABELS: Partial<Record<DocumentType, string>> = { quote: 'Válida hasta', order: 'Fecha de entrega' };
 
 export function standingOf(document: Document, { copy, link }: PrintOptions): Standing {
@@ -78,7 +77,7 @@ function tradeStanding(document: Document): Standing {
 }
 
 function fiscalStanding(document: Document, link: string | undefined): Standing {
-  const { modifies, sequenceExpiresOn } = document;
+  const { reference, sequenceExpiresOn } = document;
   const marks = document.simulated ? [SIMULATED] : [];
   const unnumbered = { number: null, references: [], stamp: null };
   if (document.fiscalStatus === 'not_fiscal') {
@@ -99,9 +98,9 @@ function fiscalStanding(document: Document, link: string | undefined): Standing 
     number: { label: 'e-NCF', value: document.encf },
     references: present({
       'Fecha de vencimiento': sequenceExpiresOn && formatDay(sequenceExpiresOn, '-'),
-      'e-NCF modificado': modifies?.encf,
-      'Fecha del modificado': modifies && formatDay(modifies.issuedOn, '-'),
-      Modificación: modifies && MODIFICATIONS[modifies.annuls ? 'annuls' : 'correctsAmounts'],
+      [reference?.kind === 'paper' ? 'NCF modificado' : 'e-NCF modificado']: reference?.ncf,
+      'Fecha del modificado': reference && formatDay(reference.issuedOn, '-'),
+      Modificación: reference && MODIFICATIONS[reference.kind].words,
     }),
     notices: [...marks, ...deliveryNotices(document, stamp !== null)],
     stamp,

@@ -11,6 +11,7 @@ const KINDS: Record<EntryKind | PartyPaymentSummary['kind'], Words> = {
   opening: ['Saldo inicial', 'Opening balance'],
   invoice: ['Factura', 'Invoice'],
   credit_note: word.CREDIT_NOTE,
+  debit_note: ['Nota de débito', 'Debit note'],
   purchase: ['Compra', 'Purchase'],
   supplier_note: word.CREDIT_NOTE,
   payment: ['Pago', 'Payment'],

@@ -22,6 +22,8 @@ const DOCUMENT_TYPES: Record<DocumentType, Words> = {
   delivery: ['Conduce', 'Delivery note'],
   invoice: ['Factura', 'Invoice'],
   credit_note: word.CREDIT_NOTE,
+  debit_note: ['Nota de débito', 'Debit note'],
+  expense: ['Comprobante de gasto', 'Expense receipt'],
 };
 
 const STATUSES: Record<DocumentStatus | PurchaseStatus, Words> = {

@@ -1,4 +1,4 @@
-import { type DocumentSummary, type DocumentType, formatDocumentNumber } from '@pos/core';
+import { type DocumentSummary, type DocumentType, formatDocumentNumber, isBilling } from '@pos/core';
 import { textOf, useText } from '@/i18n';
 import { documentTypesText } from '@/i18n/document-types';
 import { documentsText } from '@/i18n/documents';
@@ -11,6 +11,8 @@ export const TYPE_ICONS: Record<DocumentType, IconName> = {
   delivery: 'truck-outline',
   invoice: 'receipt-text-outline',
   credit_note: 'keyboard-return',
+  debit_note: 'receipt-text-plus-outline',
+  expense: 'cart-arrow-down',
 };
 
 /** Its number, or why it has none. */
@@ -24,7 +26,7 @@ export function DocumentChip({ document }: { document: DocumentSummary }) {
   const t = useText(documentTypesText);
   const { type, status } = document;
   if (status === 'draft') return <StatusChip tone="info" icon="pencil-outline" label={t.draft} />;
-  if (type === 'invoice' || type === 'credit_note') return <FiscalChip document={document} />;
+  if (isBilling(type)) return <FiscalChip document={document} />;
   if (status === 'void') return <StatusChip tone="info" icon="cancel" label={t.void[type]} />;
   if (status === 'converted') return <StatusChip tone="success" label={t.converted[type]} />;
   return <StatusChip tone={type === 'quote' ? 'info' : 'warning'} icon="clock-outline" label={t.confirmed[type]} />;

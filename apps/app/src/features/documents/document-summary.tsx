@@ -1,4 +1,4 @@
-import { type Document, dayOf, formatDay, formatMoney, formatTaxId, isBilling, toCents } from '@pos/core';
+import { type Document, dayOf, formatDay, formatMoney, formatTaxId, isBilling, isComposed, toCents } from '@pos/core';
 import { useShopState } from '@/data';
 import { termsText, useText } from '@/i18n';
 import { documentDetailText } from '@/i18n/document-detail';
@@ -8,13 +8,13 @@ import { returnsText } from '@/i18n/returns';
 import { Amount, Column, Divider, Row, Section, StatusChip, SummaryRow, Text } from '@/ui';
 import { DocumentChip } from './document-status';
 
-function Credited({ document: { modifies, payments, balance } }: { document: Document }) {
+function Credited({ document: { modifies, reference, payments, balance } }: { document: Document }) {
   const [t, returns, { methods }] = [useText(documentDetailText), useText(returnsText), useText(termsText)];
   if (!modifies) return null;
   const part = (label: string, amount: string) =>
     toCents(amount) > 0 && <SummaryRow emphasis="strong" label={label} value={formatMoney(amount)} />;
   const remarks = [
-    modifies.reason && `${t.reason}: ${modifies.reason}`,
+    reference?.reason && `${t.reason}: ${reference.reason}`,
     modifies.restocked ? t.restocked : t.notRestocked,
     modifies.late && t.late,
   ];
@@ -66,7 +66,7 @@ export function DocumentSummarySection({ document, today }: { document: Document
           {document.encf && (
             <SummaryRow label={`${encf} · ${terms.ecfTypes[document.ecfType]}`} value={document.encf} />
           )}
-          {dueOn && type !== 'delivery' && type !== 'credit_note' && (
+          {dueOn && type !== 'delivery' && isComposed(type) && (
             <SummaryRow
               label={names.dueOn[type]}
               value={formatDay(dueOn)}

@@ -2,6 +2,7 @@ import {
   type Document,
   fromHundredths,
   type Hundredths,
+  isComposed,
   qtyLeft,
   qtyToBill,
   type StoredLine,
@@ -19,7 +20,7 @@ type Figure = [title: string, of: (line: StoredLine) => Hundredths];
 export function LineProgress({ document: { type, status, lines } }: { document: Document }) {
   const [t, names, { colors }] = [useText(documentDetailText), useText(documentTypesText), useAppTheme()];
   const cell = { width: useIsWide() ? 96 : 60 };
-  if (type === 'quote' || type === 'credit_note' || status === 'draft' || status === 'void') return null;
+  if (type === 'quote' || !isComposed(type) || status === 'draft' || status === 'void') return null;
   const shown = type === 'invoice' ? lines.filter(({ taken }) => toHundredths(taken) > 0) : lines;
   if (shown.length === 0) return null;
   const byType: Record<typeof type, Figure[]> = {

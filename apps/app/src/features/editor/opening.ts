@@ -4,6 +4,7 @@ import {
   type Customer,
   type Document,
   discountOfPart,
+  isComposed,
   isEditable,
   type Proposal,
   type ProposedLine,
@@ -107,7 +108,7 @@ function originsIn(type: ComposedType, sources: Document[]): Map<string, Propose
 
 async function openStored(id: string, place: Place): Promise<Opening> {
   const stored = await place.call(queries.getDocument, { id });
-  if (stored.type === 'credit_note' || !isEditable(stored)) throw new Refused({ code: 'document_locked' });
+  if (!isComposed(stored.type) || !isEditable(stored)) throw new Refused({ code: 'document_locked' });
   const sources = await fetchSources(place.call, stored.sources);
   const origins = originsIn(stored.type, sources);
   const lines = stored.lines.map((line) =>
