@@ -43,7 +43,7 @@ test('a quote is ordered, delivered in two parts and billed once, though the rep
   if (!isPhone) await expect(field(page, 'Cantidad, línea 1')).toBeFocused();
   await fillLine(page, isPhone, 1, { Cantidad: '30', Descuento: '100' });
   await expect(main(page)).toContainText('RD$13,400.00');
-  await button(page, 'Elegir cliente').click();
+  await page.getByRole('combobox', { name: 'Cliente' }).click();
   await button(dialog(page, 'Cliente'), /Constructora/).click();
   await page.getByRole('radio', { name: 'Crédito fiscal' }).click();
   await button(page, 'Línea libre').click();
@@ -58,7 +58,7 @@ test('a quote is ordered, delivered in two parts and billed once, though the rep
 
   await button(page, 'Hacer pedido').click();
   await button(page, 'Confirmar pedido').click();
-  await button(page, 'Hacer conduce').and(page.locator(':visible')).click();
+  await button(page, 'Hacer conduce').click();
   await field(page, 'Cantidad, línea 1').fill('31');
   await expect(page.getByRole('alert')).toContainText('solo quedan 30');
   await field(page, 'Cantidad, línea 1').fill('10');

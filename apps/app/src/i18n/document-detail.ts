@@ -3,7 +3,7 @@ import { defineText } from './text';
 export const documentDetailText = defineText({
   es: {
     owed: 'Pendiente de cobro',
-    paid: 'Pagada',
+    paid: 'Saldada',
     seller: 'Hecho por',
     voidedBy: (name: string, at: string) => `${name} anuló este documento el ${at}`,
     isDraft: 'Un borrador no tiene número, no mueve inventario ni crea deuda.',
@@ -20,6 +20,7 @@ export const documentDetailText = defineText({
     sources: 'Viene de',
     offspring: 'Hechos a partir de este',
     showMore: 'Ver más',
+    showAllLines: (count: number) => `Ver las ${count} líneas`,
     actions: 'Acciones',
     convert: { quote: 'Hacer cotización', order: 'Hacer pedido', delivery: 'Hacer conduce', invoice: 'Facturar' },
     creditNote: 'Hacer nota de crédito',
@@ -42,7 +43,7 @@ export const documentDetailText = defineText({
   },
   en: {
     owed: 'Still owed',
-    paid: 'Paid',
+    paid: 'Settled',
     seller: 'Made by',
     voidedBy: (name, at) => `${name} voided this document on ${at}`,
     isDraft: 'A draft has no number, moves no stock and makes no debt.',
@@ -59,6 +60,7 @@ export const documentDetailText = defineText({
     sources: 'Comes from',
     offspring: 'Made from this one',
     showMore: 'Show more',
+    showAllLines: (count) => `Show all ${count} lines`,
     actions: 'Actions',
     convert: { quote: 'Make a quote', order: 'Make an order', delivery: 'Make a delivery note', invoice: 'Invoice' },
     creditNote: 'Make a credit note',

@@ -1,6 +1,6 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect } from 'react';
-import type { TextInputProps } from 'react-native';
+import { type RefObject, useCallback, useEffect } from 'react';
+import type { TextInputProps, View } from 'react-native';
 
 export function usePageTitle(title: string, language: string): void {
   useFocusEffect(
@@ -36,6 +36,13 @@ export function useBrowserBackGuard(isActive: boolean, mayLeave: () => Promise<b
       return () => window.navigation?.removeEventListener('navigate', ask);
     }, [isActive, mayLeave]),
   );
+}
+
+/** Scrolls to something that appears or grows under the focused field. */
+export function useKeptInView(view: RefObject<View | null>, size: number): void {
+  useEffect(() => {
+    if (size > 0) (view.current as unknown as HTMLElement | null)?.scrollIntoView({ block: 'nearest' });
+  }, [view, size]);
 }
 
 /** react-native-web's own selects on a timer, which swallows a key that arrives with the focus. */

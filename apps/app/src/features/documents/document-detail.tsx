@@ -98,8 +98,8 @@ export function DocumentDetail({ document }: { document: Document }) {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  fill: { flex: 3 },
   halves: { gap: spacing.xl },
   sideBySide: { flexDirection: 'row', alignItems: 'flex-start' },
-  facts: { width: 440 },
+  facts: { flex: 2, minWidth: 340 },
 });

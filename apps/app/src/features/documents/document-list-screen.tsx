@@ -9,7 +9,7 @@ import { documentListText } from '@/i18n/document-list';
 import { documentTypesText } from '@/i18n/document-types';
 import { documentsText } from '@/i18n/documents';
 import { shellText } from '@/i18n/shell';
-import { DataList, EmptyState, IconButton, Notice, Row, Screen, SearchField, Text } from '@/ui';
+import { Amount, DataList, EmptyState, IconButton, Notice, Row, Screen, SearchField, Text } from '@/ui';
 import { useMayTakeReturns } from '../returns';
 import { useDeviceSales } from './device-sales';
 import { DocumentChip, numberOf } from './document-status';
@@ -18,8 +18,11 @@ import { NewDocumentSheet } from './new-document-sheet';
 
 const TYPING_PAUSE_MS = 250;
 
-const owedOn = ({ type, status, balance }: DocumentSummary): string | null =>
-  type === 'invoice' && status === 'confirmed' && toCents(balance) > 0 ? formatMoney(balance) : null;
+function Owed({ document: { type, status, balance } }: { document: DocumentSummary }) {
+  const { owes } = useText(documentListText);
+  const isOwed = type === 'invoice' && status === 'confirmed' && toCents(balance) > 0;
+  return isOwed && <Amount variant="secondary">{owes(formatMoney(balance))}</Amount>;
+}
 
 const isUnsent = ({ number, status }: DocumentSummary): number => Number(number === null && status !== 'draft');
 const unsentThenNewest = (a: DocumentSummary, b: DocumentSummary): number =>
@@ -115,8 +118,17 @@ export function DocumentListScreen() {
           { title: terms.date, flex: 1.3, cell: ({ issuedAt }) => formatDateTime(issuedAt) },
           { title: terms.customer, flex: 2, cell: buyerOf },
           { title: terms.status, flex: 1.2, cell: (document) => <DocumentChip document={document} /> },
-          { title: list.balance, numeric: true, cell: owedOn },
-          { title: terms.total, numeric: true, cell: ({ total }) => formatMoney(total) },
+          {
+            title: terms.total,
+            width: 140,
+            numeric: true,
+            cell: (document) => (
+              <>
+                <Amount>{formatMoney(document.total)}</Amount>
+                <Owed document={document} />
+              </>
+            ),
+          },
         ]}
         row={(document) => ({
           title: buyerOf(document),
@@ -125,7 +137,7 @@ export function DocumentListScreen() {
           trailing: (
             <>
               <DocumentChip document={document} />
-              {owedOn(document) && <Text variant="secondary">{list.owes(formatMoney(document.balance))}</Text>}
+              <Owed document={document} />
             </>
           ),
         })}

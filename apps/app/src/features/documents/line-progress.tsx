@@ -7,18 +7,23 @@ import {
   type StoredLine,
   toHundredths,
 } from '@pos/core';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useText } from '@/i18n';
 import { documentDetailText } from '@/i18n/document-detail';
 import { documentTypesText } from '@/i18n/document-types';
-import { Amount, Row, Section, sizes, spacing, Text, useAppTheme, useIsWide } from '@/ui';
+import { Amount, Button, Row, Section, sizes, spacing, Text, useAppTheme, useIsWide } from '@/ui';
+
+/** More would bury the actions below. */
+const SHOWN_AT_FIRST = 6;
 
 type Figure = [title: string, of: (line: StoredLine) => Hundredths];
 
 /** Line by line: what is still to deliver or to bill, or what has been returned. */
 export function LineProgress({ document: { type, status, lines } }: { document: Document }) {
   const [t, names, { colors }] = [useText(documentDetailText), useText(documentTypesText), useAppTheme()];
-  const cell = { width: useIsWide() ? 96 : 60 };
+  const cell = { width: useIsWide() ? 76 : 56 };
+  const [isWhole, setIsWhole] = useState(false);
   if (type === 'quote' || type === 'credit_note' || status === 'draft' || status === 'void') return null;
   const shown = type === 'invoice' ? lines.filter(({ taken }) => toHundredths(taken) > 0) : lines;
   if (shown.length === 0) return null;
@@ -43,9 +48,9 @@ export function LineProgress({ document: { type, status, lines } }: { document: 
             </Text>
           ))}
         </Row>
-        {shown.map((line) => (
+        {(isWhole ? shown : shown.slice(0, SHOWN_AT_FIRST)).map((line) => (
           <Row key={line.id} role="row" style={[styles.row, styles.ruled, { borderColor: colors.outlineVariant }]}>
-            <Text role="cell" style={styles.fill}>
+            <Text role="cell" numberOfLines={3} style={styles.fill}>
               {line.description}
             </Text>
             <Amount role="cell" style={cell}>
@@ -59,6 +64,9 @@ export function LineProgress({ document: { type, status, lines } }: { document: 
           </Row>
         ))}
       </View>
+      {!isWhole && shown.length > SHOWN_AT_FIRST && (
+        <Button variant="text" label={t.showAllLines(shown.length)} onPress={() => setIsWhole(true)} />
+      )}
     </Section>
   );
 }

@@ -14,7 +14,7 @@ import { termsText, useText } from '@/i18n';
 import { documentListText } from '@/i18n/document-list';
 import { documentTypesText } from '@/i18n/document-types';
 import { documentsText } from '@/i18n/documents';
-import { Button, DateField, FieldFrame, FormRow, Row, SelectField, Sheet, Tabs } from '@/ui';
+import { Button, DateField, FormRow, PickerInput, Row, SelectField, Sheet, Tabs } from '@/ui';
 import { CustomerPicker } from '../customers';
 
 /** An empty one lets everything through. */
@@ -146,14 +146,12 @@ export function FilterSheet({ filters, onChange, onClose }: FiltersProps & { onC
         label={t.fiscalStatus}
         options={orAll(FISCAL_STATUSES, statuses)}
       />
-      <FieldFrame label={terms.customer}>
-        <Button
-          variant="secondary"
-          icon="account-outline"
-          label={customer ?? t.anyCustomer}
-          onPress={() => setIsPicking(true)}
-        />
-      </FieldFrame>
+      <PickerInput
+        label={terms.customer}
+        text={customer ?? t.anyCustomer}
+        isOpen={isPicking}
+        onPress={() => setIsPicking(true)}
+      />
       <FormRow>
         <DateField control={control} name="from" label={t.from} />
         <DateField control={control} name="to" label={t.to} />

@@ -110,7 +110,13 @@ export function Editor({ opening }: { opening: Opening }) {
           </Amount>
         </Column>
         {mayDraft && (
-          <Button variant="secondary" label={t.saveDraft} disabled={!isOnline || saving.isSaving} onPress={saveDraft} />
+          <Button
+            variant="secondary"
+            style={{ flexShrink: 1 }}
+            label={t.saveDraft}
+            disabled={!isOnline || saving.isSaving}
+            onPress={saveDraft}
+          />
         )}
       </Row>
     </>
@@ -136,6 +142,7 @@ export function Editor({ opening }: { opening: Opening }) {
         types={typesFor(opening)}
         errors={errors}
         onChange={change}
+        isChoosing={panel === 'customer'}
         onChooseCustomer={() => setPanel('customer')}
       />
       <LinesSection form={form} views={views} context={context} onChange={changeLines} />

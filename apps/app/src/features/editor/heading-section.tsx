@@ -7,7 +7,7 @@ import { termsText, useText } from '@/i18n';
 import { customersText } from '@/i18n/customers';
 import { documentTypesText } from '@/i18n/document-types';
 import { editorText } from '@/i18n/editor';
-import { Button, DateInput, FieldFrame, FormRow, Row, Section, SegmentedInput, SelectInput, TextInput } from '@/ui';
+import { Button, DateInput, FormRow, PickerInput, Row, Section, SegmentedInput, SelectInput, TextInput } from '@/ui';
 import { TaxIdField } from '../customers';
 import { useWarehouseOptions } from '../pickers';
 import type { Buyer, DocumentForm } from './form';
@@ -18,6 +18,7 @@ interface HeadingProps {
   types: readonly ComposedType[];
   errors: Partial<Record<string, string>>;
   onChange(change: Partial<DocumentForm>): void;
+  isChoosing: boolean;
   onChooseCustomer(): void;
 }
 
@@ -50,7 +51,7 @@ function BuyerFields({ form: { buyer }, errors, onChange }: Pick<HeadingProps, '
   );
 }
 
-export function HeadingSection({ form, types, errors, onChange, onChooseCustomer }: HeadingProps) {
+export function HeadingSection({ form, types, errors, isChoosing, onChange, onChooseCustomer }: HeadingProps) {
   const [t, names, terms] = [useText(editorText), useText(documentTypesText), useText(termsText)];
   const { owes } = useText(customersText);
   const customer = useShopState(({ customers }) => customers.get(form.customerId ?? ''));
@@ -72,14 +73,15 @@ export function HeadingSection({ form, types, errors, onChange, onChooseCustomer
             onChange={(next) => onChange({ type: next, dueOn: '' })}
           />
         )}
-        <FieldFrame label={terms.customer} helper={about.filter(Boolean).join(' · ')} error={errors.customerId}>
-          <Button
-            variant="secondary"
-            icon="account-outline"
-            label={customer?.name ?? t.chooseCustomer}
-            onPress={onChooseCustomer}
-          />
-        </FieldFrame>
+        <PickerInput
+          label={terms.customer}
+          helper={about.filter(Boolean).join(' · ')}
+          error={errors.customerId}
+          text={customer?.name}
+          placeholder={t.chooseCustomer}
+          isOpen={isChoosing}
+          onPress={onChooseCustomer}
+        />
         <SegmentedInput
           label={t.receiptType}
           options={[...SALE_ECF_TYPES].reverse().map((value) => ({ value, label: terms.ecfTypes[value] }))}

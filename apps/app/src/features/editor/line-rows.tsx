@@ -101,11 +101,11 @@ export const TableRow = memo(function TableRow({ actions, ...view }: RowProps) {
   );
   return (
     <View role="listitem" style={[styles.row, { borderColor: colors.outlineVariant }]}>
-      <Row>
+      <Row wrap justify="flex-end">
         <Text variant="secondary" style={styles.number}>
           {number}
         </Text>
-        <View style={styles.fill}>
+        <View style={styles.description}>
           {line.productId ? (
             <Text variant="strong">{line.description}</Text>
           ) : (
@@ -113,27 +113,29 @@ export const TableRow = memo(function TableRow({ actions, ...view }: RowProps) {
           )}
           {line.productId && <Remark {...view} />}
         </View>
-        <View style={styles.qty}>{cell('qty', names.qty, line.qty)}</View>
-        <View style={styles.figure}>{cell('unitPrice', names.price, view.unitPrice)}</View>
-        <View style={styles.qty}>{cell('discount', terms.discount, view.discount, { inputMode: 'text' })}</View>
-        <View style={styles.tax}>
-          <SelectInput
-            hideLabel
-            label={t.ofLine(terms.itbis, number)}
-            options={useTaxOptions()}
-            value={line.tax}
-            onChange={(tax) => actions.change(key, { tax })}
+        <Row>
+          <View style={styles.qty}>{cell('qty', names.qty, line.qty)}</View>
+          <View style={styles.figure}>{cell('unitPrice', names.price, view.unitPrice)}</View>
+          <View style={styles.qty}>{cell('discount', terms.discount, view.discount, { inputMode: 'text' })}</View>
+          <View style={styles.tax}>
+            <SelectInput
+              hideLabel
+              label={t.ofLine(terms.itbis, number)}
+              options={useTaxOptions()}
+              value={line.tax}
+              onChange={(tax) => actions.change(key, { tax })}
+            />
+          </View>
+          <Amount variant="strong" style={styles.value}>
+            {value === null ? '—' : formatMoney(value)}
+          </Amount>
+          <IconButton
+            icon="close"
+            color="onSurfaceVariant"
+            label={t.removeLine(number)}
+            onPress={() => actions.remove(key)}
           />
-        </View>
-        <Amount variant="strong" style={styles.value}>
-          {value === null ? '—' : formatMoney(value)}
-        </Amount>
-        <IconButton
-          icon="close"
-          color="onSurfaceVariant"
-          label={t.removeLine(number)}
-          onPress={() => actions.remove(key)}
-        />
+        </Row>
       </Row>
       {!line.productId && (
         <View style={styles.underField}>
@@ -188,6 +190,8 @@ const styles = StyleSheet.create({
   head: { paddingLeft: spacing.lg, paddingRight: spacing.xs, paddingVertical: spacing.sm },
   row: { paddingLeft: spacing.lg, padding: spacing.xs, borderBottomWidth: sizes.rule },
   number: { width: 24 },
+  // In a narrow window the figures wrap under it.
+  description: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
   underField: { paddingLeft: 24 + spacing.sm },
   qty: { width: 88 },
   figure: { width: 104 },

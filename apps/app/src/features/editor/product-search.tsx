@@ -1,10 +1,11 @@
 import type { Product } from '@pos/core';
 import { findByCode, searchProducts } from '@pos/sync';
-import { type ReactNode, type Ref, useState } from 'react';
+import { type ReactNode, type Ref, useRef, useState } from 'react';
 import { type TextInput as NativeTextInput, View } from 'react-native';
 import { useShopState } from '@/data';
 import { commonText, useText } from '@/i18n';
 import { editorText } from '@/i18n/editor';
+import { useKeptInView } from '@/platform/page';
 import { Column, ListRow, SearchField, Text } from '@/ui';
 
 const SHOWN = 6;
@@ -24,6 +25,8 @@ export function ProductSearch({ ref, trailing, figureOf, onPick }: ProductSearch
   const query = text.trim();
   const matches = query ? [findByCode(products, query) ?? [], searchProducts(products, query, { limit: SHOWN })] : [];
   const found = [...new Set(matches.flat())];
+  const matchList = useRef<View>(null);
+  useKeptInView(matchList, found.length);
   function pick(product: Product | undefined): void {
     if (!product) return;
     setSearch({ text: '', chosen: 0 });
@@ -48,7 +51,7 @@ export function ProductSearch({ ref, trailing, figureOf, onPick }: ProductSearch
       />
       {query !== '' && found.length === 0 && <Text variant="secondary">{common.noMatches}</Text>}
       {found.length > 0 && (
-        <View role="radiogroup" aria-label={t.search}>
+        <View ref={matchList} role="radiogroup" aria-label={t.search}>
           {found.map((product, index) => (
             <ListRow
               key={product.id}
