@@ -2,7 +2,17 @@ import type { Submission } from './ledger';
 import type { PendingState } from './verdict';
 
 export type Service =
-  'seed' | 'token' | 'reception' | 'verdict' | 'summary' | 'findSummary' | 'trackIds' | 'validity' | 'qr';
+  | 'seed'
+  | 'approval'
+  | 'directory'
+  | 'token'
+  | 'reception'
+  | 'verdict'
+  | 'summary'
+  | 'findSummary'
+  | 'trackIds'
+  | 'validity'
+  | 'qr';
 
 export interface ForcedMessage {
   code?: number;

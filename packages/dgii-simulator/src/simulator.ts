@@ -5,6 +5,8 @@ import { BoundedMap } from './bounded-map';
 import { FaultPlan, type Faults } from './faults';
 import { HOST_PATHS, mount } from './http/endpoint';
 import { Ledger, type ReceivedDocument } from './ledger';
+import { approval, type ReceivedApproval } from './services/approval';
+import { type DirectoryEntry, directory, directoryEntry } from './services/directory';
 import { findSummary, trackIds, validity, verdict } from './services/look-ups';
 import { fullQrPage, summaryQrPage } from './services/qr-pages';
 import { reception, summary } from './services/reception';
@@ -28,6 +30,10 @@ export interface Simulator {
   hosts: { ecf: string; fc: string };
   /** One entry for each submission, in order of arrival. */
   received(): ReceivedDocument[];
+  /** The commercial approvals that it took. */
+  approvals(): ReceivedApproval[];
+  /** Puts a receiver in the directory, in place of any with its RNC. */
+  list(entry: DirectoryEntry): void;
   /** Replaces the faults in force; `{}` clears them. A list combines faults of different scopes. */
   setFaults(faults: Faults | Faults[]): void;
   close(): Promise<void>;
@@ -40,12 +46,16 @@ const ENDPOINTS = [
   verdict,
   summary,
   findSummary,
+  approval,
+  directory,
+  directoryEntry,
   trackIds,
   validity,
   fullQrPage,
   summaryQrPage,
 ];
 const MAX_UPLOAD_BYTES = 16 * 1024 * 1024;
+const MAX_APPROVALS = 10_000;
 const MAX_SIGN_INS = 10_000;
 
 export async function startSimulator(options: SimulatorOptions = {}): Promise<Simulator> {
@@ -56,6 +66,8 @@ export async function startSimulator(options: SimulatorOptions = {}): Promise<Si
     schemas: options.schemaDir === undefined ? undefined : new Schemas(options.schemaDir),
     trustUnknownOriginals: options.trustUnknownOriginals ?? false,
     ledger: new Ledger(),
+    approvals: new BoundedMap(MAX_APPROVALS),
+    directory: new Map(),
     seeds: new BoundedMap(MAX_SIGN_INS),
     tokens: new BoundedMap(MAX_SIGN_INS),
     closing: closing.signal,
@@ -71,6 +83,8 @@ export async function startSimulator(options: SimulatorOptions = {}): Promise<Si
     url,
     hosts: simulatorHosts(url),
     received: () => state.ledger.received(),
+    approvals: () => state.approvals.values(),
+    list: (entry) => void state.directory.set(entry.rnc, entry),
     setFaults(faults) {
       state.faults = new FaultPlan(faults);
     },

@@ -1,6 +1,8 @@
 import type { BoundedMap } from './bounded-map';
 import type { FaultPlan } from './faults';
 import type { Environment, Ledger } from './ledger';
+import type { ReceivedApproval } from './services/approval';
+import type { DirectoryEntry } from './services/directory';
 import type { Schemas } from './xml/schemas';
 
 /** Everything that one running simulator knows. */
@@ -9,6 +11,8 @@ export interface State {
   readonly schemas: Schemas | undefined;
   readonly trustUnknownOriginals: boolean;
   readonly ledger: Ledger;
+  readonly approvals: BoundedMap<string, ReceivedApproval>;
+  readonly directory: Map<string, DirectoryEntry>;
   readonly seeds: BoundedMap<string, Environment>;
   readonly tokens: BoundedMap<string, { environment: Environment; expiresAt: Date }>;
   readonly closing: AbortSignal;

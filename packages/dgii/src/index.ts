@@ -1,5 +1,6 @@
 export { DGII_HOSTS, type DgiiHosts, serviceUrl } from './hosts';
 export type { Numbering } from './invoice-fields';
 export { qrUrl } from './qr';
+export { type ApprovalFields, signAcknowledgement, signApproval } from './replies';
 export { type SignedInvoice, signInvoice, signSummary } from './sign-invoice';
 export { type Signer, signCanonicalXml } from './signature';

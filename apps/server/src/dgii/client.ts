@@ -93,7 +93,8 @@ export class DgiiClient {
     this.transport.close();
   }
 
-  private async call(issuer: DgiiIssuer, { host, path, query, file }: Call): Promise<Reply> {
+  /** For the services that have a file of their own. */
+  async call(issuer: DgiiIssuer, { host, path, query, file }: Call): Promise<Reply> {
     const url = serviceUrl(this.hosts[host], issuer.environment, path, query);
     const token = await this.sessions.token(issuer);
     const reply = await this.transport.send({ url, file, token });

@@ -1,1 +1,3 @@
+export * from './reception';
 export * from './refusals';
+export * from './urls';

@@ -1,1 +1,3 @@
-export const receivingHandlers = { commands: {}, queries: {} };
+import { listTestReceptions } from './test-receptions';
+
+export const receivingHandlers = { commands: {}, queries: { listTestReceptions } };
