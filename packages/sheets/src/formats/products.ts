@@ -100,19 +100,27 @@ const priceField = ({ pricesIncludeTax }: Shop): FieldFormat => ({
   numeric: true,
 });
 
-function warehouseFields({ warehouses }: Shop): FieldFormat[] {
+const shortName = (name: string): string => foldText(name).replace(/^(almacen|sucursal|tienda|deposito)( de)? /, '');
+
+/** "Sucursal Santiago" is also "Santiago", unless another warehouse is too. */
+function namesOf(name: string, { warehouses }: Shop): string[] {
+  const isAlone = warehouses.filter((other) => shortName(other.name) === shortName(name)).length === 1;
+  return [name, ...(isAlone ? [shortName(name)] : [])].map((spelling) => spelling.replace(/,/g, ' '));
+}
+
+function warehouseFields(shop: Shop): FieldFormat[] {
+  const warehouses = shop.warehouses.map(({ id, name }) => ({ id, names: namesOf(name, shop) }));
   const byRow: FieldFormat = {
     field: 'warehouse',
     headings: ['almacen, sucursal, warehouse, branch'],
     read: readChoice(
-      warehouses.map(({ id, name }) => [id, wordKey(name)]),
+      warehouses.map(({ id, names }) => [id, names.map(wordKey).join(' ')]),
       'warehouse_unknown',
     ),
   };
-  const byColumn = warehouses.map(({ id, name }): FieldFormat => {
-    const place = name.replace(/,/g, ' ');
-    const headings = [STOCK_WORDS.map((word) => `${word} ${place}, ${place} ${word}`).join(), place];
-    return { field: stockField(id), headings, read: readLevel, numeric: true };
+  const byColumn = warehouses.map(({ id, names }): FieldFormat => {
+    const worded = names.flatMap((name) => STOCK_WORDS.map((word) => `${word} ${name}, ${name} ${word}`));
+    return { field: stockField(id), headings: [worded.join(), names.join()], read: readLevel, numeric: true };
   });
   return [byRow, ...byColumn];
 }

@@ -5,6 +5,7 @@ import { Pending, useCan, useQuery, useSearch } from '@/data';
 import { useText } from '@/i18n';
 import { accountsText } from '@/i18n/accounts';
 import { Button, Divider, IconButton, Row, Screen, SearchField, Tabs, Text, useIsWide } from '@/ui';
+import { ExportButton } from '../spreadsheets';
 import { HistoryList, OpenList } from './account-lists';
 import { AgeingSummary } from './ageing-summary';
 import { ApplyCreditSheet } from './apply-credit-sheet';
@@ -69,7 +70,9 @@ function Account({ account }: { account: PartyAccount }) {
         value={tab}
         onChange={setTab}
       />
-      <SearchField label={t.searchNumber} maxLength={100} value={typed} onChange={setTyped} />
+      <ExportButton endpoint={queries.exportAccountMoves} title={party.name} filters={{ id: party.id, search }}>
+        <SearchField label={t.searchNumber} maxLength={100} value={typed} onChange={setTyped} />
+      </ExportButton>
       {tab === 'open' ? (
         <OpenList account={account} search={typed} />
       ) : (

@@ -15,6 +15,7 @@ import { Pending, usePagedQuery, useQuery, useSearch } from '@/data';
 import { commonText, termsText, useText } from '@/i18n';
 import { accountsText } from '@/i18n/accounts';
 import { Amount, DataList, EmptyState, FormRow, Row, SearchField, Segmented, useIsWide } from '@/ui';
+import { ExportButton } from '../spreadsheets';
 import { AgeAmount, AgeingSummary, Balance, OverdueChip } from './ageing-summary';
 
 export function BalanceList({ kind }: { kind: PartyKind }) {
@@ -45,7 +46,13 @@ export function BalanceList({ kind }: { kind: PartyKind }) {
         </Row>
       )}
       <FormRow>
-        <SearchField label={t.searchParty[kind]} maxLength={100} value={typed} onChange={setTyped} />
+        <ExportButton
+          endpoint={queries.exportBalances}
+          title={t.tabs[kind]}
+          filters={{ partyKind: kind, only, search }}
+        >
+          <SearchField label={t.searchParty[kind]} maxLength={100} value={typed} onChange={setTyped} />
+        </ExportButton>
         <Segmented
           label={t.show}
           options={BALANCE_FILTERS.map((value) => ({ value, label: t.filters[value] }))}

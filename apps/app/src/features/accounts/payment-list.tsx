@@ -5,6 +5,7 @@ import { commonText, termsText, textOf, useText } from '@/i18n';
 import { accountsText } from '@/i18n/accounts';
 import { paymentsText } from '@/i18n/payments';
 import { DataList, EmptyState, SearchField, StatusChip } from '@/ui';
+import { ExportButton } from '../spreadsheets';
 
 export const paymentKindName = ({ kind, party }: PartyPaymentSummary): string =>
   textOf(paymentsText).kinds[kind === 'payment' ? party.kind : kind];
@@ -23,7 +24,9 @@ export function PaymentList() {
   );
   return (
     <>
-      <SearchField label={t.search} maxLength={100} value={typed} onChange={setTyped} />
+      <ExportButton endpoint={queries.exportPayments} title={tabs.payments} filters={{ search }}>
+        <SearchField label={t.search} maxLength={100} value={typed} onChange={setTyped} />
+      </ExportButton>
       <DataList<PartyPaymentSummary>
         label={tabs.payments}
         items={list.error && search ? [] : list.items}

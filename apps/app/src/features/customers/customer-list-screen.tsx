@@ -7,6 +7,7 @@ import { commonText, termsText, useText } from '@/i18n';
 import { customersText } from '@/i18n/customers';
 import { shellText } from '@/i18n/shell';
 import { DataList, EmptyState, Screen, SearchField } from '@/ui';
+import { ImportExportButtons } from '../spreadsheets';
 import { contactLine } from './customer-picker';
 
 export function CustomerListScreen() {
@@ -22,7 +23,11 @@ export function CustomerListScreen() {
       title={title}
       back="/"
       scroll={false}
-      toolbar={<SearchField label={t.search} value={search} onChange={setSearch} />}
+      toolbar={
+        <ImportExportButtons kind="customers">
+          <SearchField label={t.search} value={search} onChange={setSearch} />
+        </ImportExportButtons>
+      }
       primaryAction={mayAdd ? { label: t.add, icon: 'plus', onPress: () => router.push('/customers/new') } : undefined}
     >
       <DataList

@@ -11,6 +11,7 @@ import { documentsText } from '@/i18n/documents';
 import { shellText } from '@/i18n/shell';
 import { Amount, DataList, EmptyState, IconButton, Notice, Row, Screen, SearchField, Text } from '@/ui';
 import { useMayTakeReturns } from '../returns';
+import { ExportButton } from '../spreadsheets';
 import { useDeviceSales } from './device-sales';
 import { DocumentChip, numberOf } from './document-status';
 import { FilterBar, FilterSheet, NO_FILTERS, toListInput, viewOf } from './list-filters';
@@ -42,11 +43,12 @@ export function DocumentListScreen() {
     const timer = setTimeout(() => setSearch(typed), TYPING_PAUSE_MS);
     return () => clearTimeout(timer);
   }, [typed]);
-  const { items, isLoading, error, retry, loadMore, loadingMore } = usePagedQuery(queries.listDocuments, {
+  const listed = {
     search,
     shiftId,
     ...toListInput(filters),
-  });
+  };
+  const { items, isLoading, error, retry, loadMore, loadingMore } = usePagedQuery(queries.listDocuments, listed);
   const isFiltered = Object.values(filters).some(Boolean);
 
   const isOffline = useShopState((snapshot) => !snapshot.status.online) || error instanceof Unreachable;
@@ -83,6 +85,7 @@ export function DocumentListScreen() {
       title={title}
       back="/"
       scroll={false}
+      actions={<ExportButton endpoint={queries.exportDocuments} title={title} filters={listed} />}
       primaryAction={create}
       toolbar={
         <>

@@ -7,6 +7,7 @@ import { commonText, termsText, useText } from '@/i18n';
 import { productsText } from '@/i18n/products';
 import { shellText } from '@/i18n/shell';
 import { Amount, Button, DataList, EmptyState, IconButton, Screen, SearchField, Tabs, useIsWide } from '@/ui';
+import { ImportExportButtons } from '../spreadsheets';
 import { useCategoryOptions } from './categories';
 import { RepriceButton } from './reprice-button';
 
@@ -65,7 +66,9 @@ export function ProductListScreen() {
       primaryAction={mayWrite ? { label: t.add, icon: 'plus', onPress: () => router.push('/products/new') } : undefined}
       toolbar={
         <>
-          <SearchField label={t.search} value={search} onChange={setSearch} />
+          <ImportExportButtons kind="products">
+            <SearchField label={t.search} value={search} onChange={setSearch} />
+          </ImportExportButtons>
           <Tabs label={t.categories} options={tabs} value={tab} onChange={setTab} />
         </>
       }

@@ -7,6 +7,7 @@ import { termsText, useText } from '@/i18n';
 import { calendarText } from '@/i18n/calendar';
 import { purchasesText } from '@/i18n/purchases';
 import { Button, DataList, EmptyState, Row, Screen, SearchField, SelectInput, Tabs, useIsWide } from '@/ui';
+import { ExportButton } from '../spreadsheets';
 import { kindName, PurchaseChip, signedTotal } from './wording';
 
 const FILTERS = {
@@ -39,12 +40,13 @@ export function PurchaseListScreen() {
   const { typed, setTyped, search } = useSearch();
   const [filter, setFilter] = useState<Filter>('all');
   const [month, setMonth] = useState('');
-  const list = usePagedQuery(queries.listPurchases, {
+  const filters = {
     search,
     supplierId,
     ...FILTERS[filter],
     ...(month && monthRange(month)),
-  });
+  };
+  const list = usePagedQuery(queries.listPurchases, filters);
   const isFiltered = Boolean(search || month || filter !== 'all');
   const months = recentMonths().map((value) => ({
     value,
@@ -65,7 +67,12 @@ export function PurchaseListScreen() {
       subtitle={supplier?.name}
       back="/"
       scroll={false}
-      actions={isWide && <Button variant="secondary" icon="plus" {...addExpense} />}
+      actions={
+        <>
+          <ExportButton endpoint={queries.exportPurchases} title={t.title} filters={filters} />
+          {isWide && <Button variant="secondary" icon="plus" {...addExpense} />}
+        </>
+      }
       primaryAction={isWide ? { ...addPurchase, icon: 'plus' } : undefined}
       footer={
         !isWide && (

@@ -4,6 +4,7 @@ import { Pending, useQuery, useShop } from '@/data';
 import { fieldErrorText, useText } from '@/i18n';
 import { reportsText } from '@/i18n/reports';
 import { DateInput, FormRow, Screen, Tabs } from '@/ui';
+import { ExportButton } from '../spreadsheets';
 import { SalesTable } from './sales-table';
 
 const PERIODS = ['today', 'month', 'lastMonth', 'custom'] as const;
@@ -35,6 +36,7 @@ export function ReportsScreen() {
     <Screen
       title={t.title}
       back="/"
+      actions={!invalid && <ExportButton endpoint={queries.exportSales} title={t.title} filters={range} />}
       toolbar={<Tabs label={t.period} options={options} value={period} onChange={setPeriod} />}
     >
       {period === 'custom' && (

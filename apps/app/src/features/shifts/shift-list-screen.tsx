@@ -6,6 +6,7 @@ import { termsText, useText } from '@/i18n';
 import { shellText } from '@/i18n/shell';
 import { shiftsText } from '@/i18n/shifts';
 import { DataList, EmptyState, Screen, Tabs } from '@/ui';
+import { ExportButton } from '../spreadsheets';
 import { Verdict } from './verdict';
 
 export function ShiftListScreen() {
@@ -27,6 +28,7 @@ export function ShiftListScreen() {
       title={title}
       back="/"
       scroll={false}
+      actions={<ExportButton endpoint={queries.exportShifts} title={title} filters={{ status: status || undefined }} />}
       toolbar={<Tabs label={terms.status} options={filters} value={status} onChange={setStatus} />}
     >
       <DataList

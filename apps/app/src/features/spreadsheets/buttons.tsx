@@ -1,11 +1,12 @@
 import { dayOf, type ExportName, foldText, type ImportKind, type InputOf, type queries, XLSX } from '@pos/core';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useCan } from '@/data';
 import { currentLanguage, errorText, useText } from '@/i18n';
 import { spreadsheetsText } from '@/i18n/spreadsheets';
 import { shareFile } from '@/platform/files';
-import { type Action, Button, IconButton, type IconName, ListRow, Sheet, toast, useIsWide } from '@/ui';
+import { type Action, Button, IconButton, type IconName, ListRow, Row, Sheet, toast, useIsWide } from '@/ui';
 import { LISTS, useLongCall } from './calls';
 
 type ExportEndpoint = (typeof queries)[ExportName];
@@ -41,43 +42,62 @@ export function useExport<E extends ExportEndpoint>({
   return { label: t.export, icon: 'tray-arrow-down', loading, onPress: () => void run() };
 }
 
-export function ExportButton<E extends ExportEndpoint>(props: ExportProps<E>) {
-  const action = useExport(props);
-  return useIsWide() ? (
-    <Button variant="secondary" {...action} />
-  ) : (
-    <IconButton {...action} disabled={action.loading} />
+/** A crowded header has no room for more buttons, so they can share a row with the list's search field. */
+function Beside({ field, children }: { field: ReactNode; children: ReactNode }) {
+  if (!field) return children;
+  return (
+    <Row>
+      <View style={styles.fill}>{field}</View>
+      {children}
+    </Row>
   );
 }
 
-/** A phone's header has room for one button, which opens both. */
-export function ImportExportButtons({ kind }: { kind: ImportKind }) {
+export function ExportButton<E extends ExportEndpoint>({ children, ...list }: PropsWithChildren<ExportProps<E>>) {
+  const [action, mayExport, isWide] = [useExport(list), useCan(list.endpoint.permission), useIsWide()];
+  const button = isWide ? (
+    <Button variant="secondary" {...action} />
+  ) : (
+    <IconButton {...action} outlined={Boolean(children)} disabled={action.loading} />
+  );
+  return <Beside field={children}>{mayExport && button}</Beside>;
+}
+
+/** A phone has room for one button, which offers both. */
+export function ImportExportButtons({ kind, children }: PropsWithChildren<{ kind: ImportKind }>) {
   const t = useText(spreadsheetsText);
   const [mayImport, isWide] = [useCan('imports.run'), useIsWide()];
   const [isOpen, setIsOpen] = useState(false);
   const list = { endpoint: LISTS[kind].exporting, title: t.kinds[kind], filters: {} };
   const exporting = useExport(list);
   const toImport = (): void => router.push(`/import?kind=${kind}`);
-  if (!mayImport) return <ExportButton {...list} />;
-  if (isWide) {
-    return (
-      <>
-        <Button variant="secondary" icon="tray-arrow-up" label={t.import} onPress={toImport} />
-        <Button variant="secondary" {...exporting} />
-      </>
-    );
-  }
   const closing = (then: () => void) => () => {
     setIsOpen(false);
     then();
   };
+  if (!mayImport) return <ExportButton {...list}>{children}</ExportButton>;
   return (
-    <>
-      <IconButton icon="table-large" label={t.both} disabled={exporting.loading} onPress={() => setIsOpen(true)} />
+    <Beside field={children}>
+      {isWide ? (
+        <>
+          <Button variant="secondary" icon="tray-arrow-up" label={t.import} onPress={toImport} />
+          <Button variant="secondary" {...exporting} />
+        </>
+      ) : (
+        <IconButton
+          outlined
+          icon="table-large"
+          label={t.both}
+          disabled={exporting.loading}
+          onPress={() => setIsOpen(true)}
+        />
+      )}
       <Sheet visible={isOpen} title={t.both} onClose={() => setIsOpen(false)} padded={false}>
         <ListRow icon="tray-arrow-up" title={t.importLong} onPress={closing(toImport)} />
         <ListRow icon="tray-arrow-down" title={t.exportLong} onPress={closing(exporting.onPress)} />
       </Sheet>
-    </>
+    </Beside>
   );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -13,6 +13,7 @@ import { commonText, termsText, useText } from '@/i18n';
 import { productsText } from '@/i18n/products';
 import { stockText } from '@/i18n/stock';
 import { DataList, EmptyState, Screen, SearchField, Tabs } from '@/ui';
+import { ExportButton } from '../spreadsheets';
 import { useWarehouseName } from './levels';
 
 export function EntryListScreen() {
@@ -35,7 +36,13 @@ export function EntryListScreen() {
       scroll={false}
       toolbar={
         <>
-          <SearchField label={t.searchEntries} maxLength={100} value={search} onChange={setSearch} />
+          <ExportButton
+            endpoint={queries.exportStockEntries}
+            title={t.entriesTitle}
+            filters={{ search, kind: kind || undefined }}
+          >
+            <SearchField label={t.searchEntries} maxLength={100} value={search} onChange={setSearch} />
+          </ExportButton>
           <Tabs label={t.kind} options={tabs} value={kind} onChange={setKind} />
         </>
       }

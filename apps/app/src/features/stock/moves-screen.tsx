@@ -14,6 +14,7 @@ import { termsText, useText } from '@/i18n';
 import { stockText } from '@/i18n/stock';
 import { DataList, EmptyState, Screen, SelectInput, Tabs, Text, useIsWide } from '@/ui';
 import { useWarehouseOptions } from '../pickers';
+import { ExportButton } from '../spreadsheets';
 import { Change, formatChange, formatQty } from './figures';
 import { useLevels, useWarehouseName } from './levels';
 import { StockActions } from './stock-actions';
@@ -28,7 +29,8 @@ function Moves({ product }: { product: Product }) {
   const [levelOf, nameOf, warehouses, isWide] = [useLevels(), useWarehouseName(), useWarehouseOptions(), useIsWide()];
   const [warehouseId, setWarehouseId] = useState('');
   const [reason, setReason] = useState<StockReason | ''>('');
-  const moves = usePagedQuery(queries.listStockMoves, { id: product.id, warehouseId, reason: reason || undefined });
+  const filters = { id: product.id, warehouseId, reason: reason || undefined };
+  const moves = usePagedQuery(queries.listStockMoves, filters);
   const labelOf = ({ entry, source }: StockMove): string | null =>
     entry ? formatStockEntry(entry) : source && (source.label ?? t.unnumbered);
   const why = (move: StockMove): string => {
@@ -52,7 +54,12 @@ function Moves({ product }: { product: Product }) {
       subtitle={`${t.moves} · ${t.inAll(formatQty(levelOf(product.id) ?? 0))}`}
       back="/stock"
       scroll={false}
-      actions={isWide && actions}
+      actions={
+        <>
+          <ExportButton endpoint={queries.exportStockMoves} title={product.name} filters={filters} />
+          {isWide && actions}
+        </>
+      }
       footer={!isWide && actions}
       toolbar={
         <>

@@ -1,4 +1,4 @@
-import { isLowStock, type Product } from '@pos/core';
+import { isLowStock, type Product, queries } from '@pos/core';
 import { searchProducts } from '@pos/sync';
 import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
@@ -20,6 +20,7 @@ import {
   useIsWide,
 } from '@/ui';
 import { useWarehouseOptions } from '../pickers';
+import { ExportButton } from '../spreadsheets';
 import { useCount } from './count-store';
 import { formatQty, LowChip } from './figures';
 import { useLevels } from './levels';
@@ -89,7 +90,9 @@ export function StockScreen() {
       toolbar={
         <>
           <FormRow>
-            <SearchField label={words.search} value={search} onChange={setSearch} />
+            <ExportButton endpoint={queries.exportStock} title={t.title} filters={{ search, warehouseId, show: tab }}>
+              <SearchField label={words.search} value={search} onChange={setSearch} />
+            </ExportButton>
             {warehouses.length > 1 && (
               <SelectInput
                 hideLabel

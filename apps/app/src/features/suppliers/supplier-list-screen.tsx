@@ -6,6 +6,7 @@ import { commonText, termsText, useText } from '@/i18n';
 import { customersText } from '@/i18n/customers';
 import { suppliersText } from '@/i18n/suppliers';
 import { DataList, EmptyState, Screen, SearchField } from '@/ui';
+import { ImportExportButtons } from '../spreadsheets';
 
 export function SupplierListScreen() {
   const [t, parties] = [useText(suppliersText), useText(customersText)];
@@ -23,7 +24,11 @@ export function SupplierListScreen() {
       title={t.title}
       back="/"
       scroll={false}
-      toolbar={<SearchField label={parties.search} maxLength={100} value={typed} onChange={setTyped} />}
+      toolbar={
+        <ImportExportButtons kind="suppliers">
+          <SearchField label={parties.search} maxLength={100} value={typed} onChange={setTyped} />
+        </ImportExportButtons>
+      }
       primaryAction={{ label: t.add, icon: 'plus', onPress: () => router.push('/suppliers/new') }}
     >
       <DataList<SupplierSummary>

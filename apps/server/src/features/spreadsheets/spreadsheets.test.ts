@@ -1,6 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { request } from 'node:http';
-import { commands, MAX_IMPORT_BYTES, queries } from '@pos/core';
+import { commands, dayOf, MAX_IMPORT_BYTES, queries } from '@pos/core';
 import { readSheet } from 'read-excel-file/node';
 import { afterAll, describe, expect, test } from 'vitest';
 import { createTestShop, freeTextSale, startTestServer } from '../../testing';
@@ -123,5 +124,73 @@ describe('the route', async () => {
   test('says why it cannot read a file', async () => {
     const refusal = await shop.admin.refusal(queries.importProducts, { file: manyProducts(200_001) });
     expect(refusal).toMatchObject({ code: 'file_unreadable', fault: 'too_many_rows' });
+  });
+});
+
+describe('the other lists', async () => {
+  const shop = await createTestShop(server);
+  const product = await shop.addProduct({ sku: '007', stock: 200 });
+  const customer = await shop.addCustomer({ taxId: '101000007' });
+  const supplier = await shop.admin.call(commands.saveSupplier, {
+    id: randomUUID(),
+    name: '=Aceros',
+    taxId: '130000018',
+  });
+  const day = dayOf(server.now());
+  await shop.openShift();
+  await shop.admin.call(
+    commands.issueInvoice,
+    freeTextSale({ customerId: customer.id, payments: [{ method: 'credit', amount: '1062.00' }] }),
+  );
+  await shop.admin.call(commands.recordPayment, {
+    id: randomUUID(),
+    partyId: customer.id,
+    method: 'transfer',
+    amount: '62',
+  });
+  await shop.admin.call(commands.recordPurchase, {
+    id: randomUUID(),
+    supplierId: supplier.id,
+    day,
+    ncf: 'B0100000001',
+    expenseCode: '02',
+    services: '100',
+    tax: '18',
+  });
+  await shop.admin.call(commands.adjustStock, {
+    id: randomUUID(),
+    warehouseId: shop.register.warehouseId,
+    direction: 'out',
+    reason: 'damaged',
+    lines: [{ productId: product.id, qty: '2.5' }],
+  });
+
+  test.each([
+    ['Documents', {}, { Tipo: 'Factura', Fecha: new Date(day), 'RNC o cédula': '1-01-00000-7', Pendiente: 1000 }],
+    ['Purchases', {}, { Suplidor: '=Aceros', 'Tipo de gasto': '02', Total: 118 }],
+    ['Balances', { partyKind: 'supplier', language: 'en' }, { Supplier: '=Aceros', Balance: 118 }],
+    ['AccountMoves', { id: customer.id }, { Tipo: 'Pago', Monto: -62, Saldo: 1000 }],
+    ['Payments', {}, { Número: 'RI-000001', Monto: 62 }],
+    ['Stock', {}, { Código: '007', 'Existencia Almacén principal': 197.5 }],
+    ['StockMoves', { id: product.id }, { Motivo: 'Dañado', Movido: -2.5, Quedan: 197.5 }],
+    ['StockEntries', {}, { Tipo: 'Ajuste', Almacén: 'Almacén principal', Líneas: 1 }],
+    ['Shifts', {}, { Cajero: 'Caja uno', Fondo: 1000 }],
+    ['Sales', { from: day, to: day }, { ITBIS: 162, Total: 1062 }],
+  ])('export: %s', async (list, filters, expected) => {
+    const [headings, first] = await readSheet(await shop.admin.call(queries[`export${list}`], filters));
+    expect(Object.fromEntries(headings.map((heading, index) => [heading, first[index]]))).toMatchObject(expected);
+  });
+
+  test('hold only what the person may read', async () => {
+    expect(await readSheet(await shop.seller.call(queries.exportDocuments))).toHaveLength(1);
+  });
+
+  test('hold every page, and that of stock imports again', async () => {
+    const rows = Array.from({ length: 120 }, (_, index) => `Clavo ${index},5,18,3`);
+    await shop.admin.call(queries.importProducts, {
+      file: Buffer.from(['Nombre,Precio,ITBIS,Stock', ...rows].join('\n')),
+    });
+    const file = await shop.admin.call(queries.exportStock);
+    expect(await shop.admin.call(queries.importProducts, { file })).toMatchObject({ updated: 0, unchanged: 121 });
   });
 });
