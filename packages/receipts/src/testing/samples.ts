@@ -132,3 +132,34 @@ export const VARIANTS = {
   simulated: invoice({ simulated: true }),
   rejected: invoice({ fiscalStatus: 'rejected' }),
 };
+
+const trade = { ...unsigned, fiscalStatus: 'not_fiscal', payments: [], number: 7 };
+const source = (type, number) => ({ id: `${type}${number}`, type, number });
+const modifies = {
+  ...{ invoiceId: 'invoice', number: 123, encf: 'E310000000042', issuedOn: '2027-01-20' },
+  ...{ annuls: false, late: false, reason: 'Fundas rotas', restocked: true },
+  ...{ debtLowered: '3000.00', refunded: '2423.60', kept: '0.00' },
+};
+const note = { type: 'credit_note', number: 7, ecfType: 'E34', sources: [source('invoice', 123)] };
+
+export const TYPES = {
+  quote: invoice({ ...trade, type: 'quote', dueOn: '2027-02-15', note: 'Incluye transporte hasta la obra.' }),
+  order: invoice({ ...trade, type: 'order', dueOn: '2027-02-10', sources: [source('quote', 3)] }),
+  delivery: invoice({ ...trade, type: 'delivery', sources: [source('order', 4)], note: 'Entregar al maestro Ramón.' }),
+  draft: invoice({ ...trade, status: 'draft', number: null, fiscalStatus: 'queued' }),
+  voided: invoice({
+    ...trade,
+    type: 'delivery',
+    status: 'void',
+    voided: { byName: 'Ana Báez', at: '2027-02-03T01:00:00Z' },
+  }),
+  billed: invoice({ sources: [source('delivery', 7), source('delivery', 9)], note: 'Orden de compra 5521.' }),
+  creditNote: invoice({
+    ...{ ...note, modifies, encf: 'E340000000003', sequenceExpiresOn: null },
+    payments: [payment('cash', '2423.60')],
+  }),
+  nonFiscalNote: invoice({
+    ...{ ...trade, ...note, balance: '5423.60' },
+    modifies: { ...modifies, encf: null, annuls: true, debtLowered: '0.00', refunded: '0.00', kept: '5423.60' },
+  }),
+};

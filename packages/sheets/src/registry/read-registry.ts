@@ -34,7 +34,7 @@ const OPENING_LINES = 50;
 const NAMED_LINES = 5;
 const MAX_NAME = 150;
 /** In DGII's own file, fewer than one row in a thousand is broken or fails the check digit. */
-const MOST_FAULTY_SHARE = 0.1;
+const MOST_FAULTY_SHARE = 0.05;
 
 const NOT_THE_REGISTRY =
   'It is neither DGII_RNC.TXT (11 fields split by |) nor RNC_CONTRIBUYENTES (with the headings RNC, RAZÓN SOCIAL and ESTADO).';

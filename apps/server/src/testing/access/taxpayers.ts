@@ -1,5 +1,5 @@
 import { commands } from '@pos/core';
-import { testPng } from '../logos';
+import { testPng } from '../taxpayers';
 import { ADMIN, ALL, NOBODY, OFFICE } from './roles';
 
 export const routes = {

@@ -1,4 +1,8 @@
+import { join } from 'node:path';
 import { PNG } from 'pngjs';
+
+/** Eleven invented taxpayers, in DGII's form. */
+export const REGISTRY_SAMPLE = join(import.meta.dirname, '../../../../packages/sheets/samples/DGII_RNC.TXT');
 
 /** A mahogany rectangle with a transparent left half. */
 export function testPng(width = 40, height = 20) {
