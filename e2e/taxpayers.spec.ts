@@ -68,8 +68,10 @@ test('a large picture becomes the logo, which a till puts on a letter receipt wi
   expect((await shop.admin.call(queries.getLogo)).logo).toMatchObject({ width: 800, height: 200 });
   await shot('logo');
 
+  // The app fetches its PDF library once it is idle.
+  const fetched = page.waitForResponse(/\/pdf-\w+\.js/).then((response) => response.finished());
   await page.goto('/till');
-  await page.evaluate(() => navigator.serviceWorker.ready);
+  await fetched;
   await expect(main(page).getByText('Cemento 42.5kg')).toBeVisible();
   await context.setOffline(true);
   await till.sell('Cemento');

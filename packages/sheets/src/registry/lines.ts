@@ -16,7 +16,8 @@ const windows1252 = new TextDecoder('windows-1252');
 function decode(latin1: string): string {
   if (!/[\x80-\xff]/.test(latin1)) return latin1;
   const bytes = Buffer.from(latin1, 'latin1');
-  return isUtf8(bytes) ? bytes.toString().replace(/^\ufeff/, '') : windows1252.decode(bytes);
+  // Without `stream`, Node 20 decodes Windows-1252 as Latin-1 and loses its curly quotes.
+  return isUtf8(bytes) ? bytes.toString().replace(/^\ufeff/, '') : windows1252.decode(bytes, { stream: true });
 }
 
 async function openText(path: string): Promise<{ stream: Readable; size: number; close(): void }> {

@@ -23,9 +23,12 @@ interface Layout {
   at: { taxId: number; legalName: number; tradeName: number; status: number };
 }
 
-/** DGII_RNC.TXT, which has no header. */
+const unquoted = (cell: string): string =>
+  /^"([^"]|"")*"$/.test(cell) ? cell.slice(1, -1).replaceAll('""', '"') : cell;
+
+/** DGII_RNC.TXT, which has no header. DGII quotes nothing in it, so a quote may stand anywhere in a name. */
 const PIPES: Layout = {
-  split: (line) => line.split('|'),
+  split: (line) => line.split('|').map(unquoted),
   fields: 11,
   at: { taxId: 0, legalName: 1, tradeName: 2, status: 9 },
 };

@@ -23,6 +23,7 @@ test.each([
   ['DGII_RNC.TXT', latin1(TXT)],
   ['its zip', zipped],
   ['it in UTF-8, with a mark and line feeds', Buffer.from(`\ufeff${TXT.replaceAll('\r', '').trim()}`)],
+  ['it with a quoted name', latin1(TXT.replace('TRANSPORTE "EL FICTICIO" EIRL', '"TRANSPORTE ""EL FICTICIO"" EIRL"'))],
   ['RNC_CONTRIBUYENTES', latin1(CSV)],
   ['it with a title and semicolons', latin1(`Contribuyentes\r\n\r\n${CSV.replaceAll('","', '";"')}`)],
 ])('%s gives its taxpayers', async (_name, bytes) => {
@@ -34,6 +35,10 @@ test.each([
     ['199990031', 'TRANSPORTE "EL FICTICIO" EIRL', 'DADO DE BAJA'],
     ['00199999012', 'MARÍA INVENTADA NÚÑEZ', 'ACTIVO'],
   ]);
+});
+
+test("Windows-1252's own punctuation is kept", async () => {
+  expect((await read(latin1(TXT.replace("'", '\x92')))).found[4].legalName).toBe('JOSÉ D’EJEMPLO MUÑOZ');
 });
 
 test('a broken row is skipped and named, wherever the reads happen to end', async () => {
