@@ -38,6 +38,7 @@ export const purchaseFormText = defineText({
     scanned: (name: string, qty: string) => `${name}: ${qty}`,
     unknownCode: (code: string) => `Ningún producto tiene el código ${code}.`,
     costsIncludeTax: 'Los costos incluyen ITBIS',
+    costsIncludeTaxHelp: 'Enciéndalo si la factura trae los precios con el impuesto adentro.',
     beforeTaxes: 'Antes de impuestos',
     rate: (percent: number) => `${percent} %`,
     taxHelp: 'Como sale en la factura; 0 si no trae.',
@@ -64,6 +65,8 @@ export const purchaseFormText = defineText({
     changeWithholding: 'Cambiar la retención',
     withholdingDue:
       'A una persona se le retiene el ITBIS de sus servicios, y todo el de un comprobante de compras. Sin esa retención la DGII rechaza la línea del 606.',
+    withholdingStale: 'Los montos cambiaron después de calcular la retención. Revísela.',
+    paidHelp: 'Con la fecha de la factura. Si se pagó otro día, déjela a crédito y luego toque «Pagar».',
     toPay: 'Se paga',
     redoPayment: (number: string) => `Corregir también el pago ${number}`,
     redoPaymentHelp: (amount: string) => `Se anula el de ${amount} y vale lo de abajo.`,
@@ -113,6 +116,7 @@ export const purchaseFormText = defineText({
     scanned: (name, qty) => `${name}: ${qty}`,
     unknownCode: (code) => `No product has the code ${code}.`,
     costsIncludeTax: 'Costs include ITBIS',
+    costsIncludeTaxHelp: 'Turn it on if the invoice prints its prices with the tax in them.',
     beforeTaxes: 'Before taxes',
     rate: (percent) => `${percent} %`,
     taxHelp: 'As printed on the invoice; 0 if it has none.',
@@ -138,6 +142,8 @@ export const purchaseFormText = defineText({
     changeWithholding: 'Change the withholding',
     withholdingDue:
       "The ITBIS on a person's services is withheld, as is all of it on a purchase receipt. Without that DGII refuses the line of the 606.",
+    withholdingStale: 'The amounts have changed since the withholding was worked out. Check it.',
+    paidHelp: 'On the invoice’s date. If it was paid another day, leave it on credit and then tap "Pay".',
     toPay: 'Paid out',
     redoPayment: (number) => `Also correct payment ${number}`,
     redoPaymentHelp: (amount) => `The payment of ${amount} is reversed, and what is below stands.`,

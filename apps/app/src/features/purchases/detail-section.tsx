@@ -37,7 +37,14 @@ export function DetailSection({ values, priced, supplier }: DetailSectionProps) 
           {hasLines && (
             <FormRow>
               {isTaxed && <TaxField figures={figures} ofLines={ofLines} />}
-              {isTaxed && <SwitchField control={control} name="costsIncludeTax" label={t.costsIncludeTax} />}
+              {isTaxed && (
+                <SwitchField
+                  control={control}
+                  name="costsIncludeTax"
+                  label={t.costsIncludeTax}
+                  helper={t.costsIncludeTaxHelp}
+                />
+              )}
             </FormRow>
           )}
           {hasLines && Math.abs(figures.tax - ofLines) > taxTolerance(values.lines.length) && (

@@ -5,7 +5,7 @@ import { type FieldValues, FormProvider } from 'react-hook-form';
 import { type ApiForm, useIsOnline, useSaveNotice } from '@/data';
 import { commonText, termsText, textOf, useText } from '@/i18n';
 import { purchaseFormText } from '@/i18n/purchase-form';
-import { goBack, Screen, SummaryRow, toast, useIsWide } from '@/ui';
+import { Amount, goBack, Row, Screen, Text, toast, useIsWide } from '@/ui';
 
 /** A new record opens, to be checked or paid; a corrected one is already behind the form. */
 export function showSaved(id: string, isNew: boolean): void {
@@ -25,7 +25,7 @@ interface FormFrameProps<Values extends FieldValues> {
   children: ReactNode;
 }
 
-/** These forms are long, so their foot says that something above is wrong, and on a phone keeps the total in view. */
+/** These forms are long, so their foot says that something above is wrong, and keeps the total in view. */
 export function FormFrame<Values extends FieldValues>(props: FormFrameProps<Values>) {
   const { title, subtitle, api, total, conflict, width, children } = props;
   const [t, common, terms] = [useText(purchaseFormText), useText(commonText), useText(termsText)];
@@ -41,14 +41,13 @@ export function FormFrame<Values extends FieldValues>(props: FormFrameProps<Valu
       width={width}
       primaryAction={{ label: common.save, loading: api.saving, disabled: !isOnline, onPress: api.submit }}
       footer={
-        isWide ? (
-          notice
-        ) : (
-          <>
-            {notice}
-            <SummaryRow emphasis="strong" label={terms.total} value={formatMoney(total)} />
-          </>
-        )
+        <>
+          {notice}
+          <Row accessible gap="xl" justify={isWide ? 'flex-end' : 'space-between'}>
+            <Text variant="strong">{terms.total}</Text>
+            <Amount variant="heading">{formatMoney(total)}</Amount>
+          </Row>
+        </>
       }
     >
       <FormProvider {...api.form}>{children}</FormProvider>

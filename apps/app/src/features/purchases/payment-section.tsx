@@ -77,6 +77,7 @@ export function PaymentSection({ values, figures, supplier, old }: PaymentSectio
           control={control}
           name="payment.method"
           label={payments.method}
+          helper={t.paidHelp}
           options={COUNTED_METHODS.map((value) => ({ value, label: terms.methods[value] }))}
         />
       )}

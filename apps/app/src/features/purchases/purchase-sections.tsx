@@ -141,5 +141,5 @@ export function History({ purchase }: Props) {
 
 const styles = StyleSheet.create({
   facts: { alignItems: 'flex-start', padding: spacing.lg },
-  fact: { flexGrow: 1, flexBasis: '28%', minWidth: 130 },
+  fact: { width: '30%', minWidth: 138 },
 });

@@ -14,6 +14,7 @@ import {
   normalizeTypedNumber,
   type Priced,
   type Purchase,
+  type PurchaseFigures,
   pricePurchase,
   purchaseLineTermsOf,
   purchaseTermsOf,
@@ -55,6 +56,8 @@ export interface PurchaseValues extends Record<Extra | 'goods' | 'services' | 't
   dueOn: string;
   /** Whether the payment made with it is corrected too. Null until the person says. */
   redoesPayment: boolean | null;
+  /** The amounts that the withholding was worked out on. */
+  withheldOn: Pick<PurchaseFigures, 'services' | 'tax'>;
   payment: {
     method: CountedMethod | '';
     reference: string;
@@ -183,6 +186,7 @@ export const newValues = (mode: Mode, supplierId: string, warehouseId: string): 
   terms: mode === 'lines' ? 'credit' : 'paid',
   dueOn: '',
   redoesPayment: null,
+  withheldOn: { services: 0, tax: 0 },
   payment: { method: '', reference: '', shiftId: null, itbisWithheld: '', isrWithheld: '', isrType: null },
 });
 
@@ -207,6 +211,7 @@ export function valuesOf(old: Purchase, mainWarehouseId: string): PurchaseValues
     services: isByLines ? '' : blankIfZero(old.services),
     terms: payment ? 'paid' : 'credit',
     dueOn: old.dueOn ?? '',
+    withheldOn: { services: toCents(old.services), tax: toCents(old.tax) },
     payment: {
       method: payment?.method ?? '',
       reference: payment?.reference ?? '',

@@ -69,8 +69,10 @@ export function Withholding({ values, figures, open, supplier }: WithholdingProp
     setValue('payment.itbisWithheld', blankIfZero(itbisWithheld), { shouldDirty: true });
     setValue('payment.isrWithheld', blankIfZero(isrWithheld), { shouldDirty: true });
     setValue('payment.isrType', isrType);
+    setValue('withheldOn', { services: figures.services, tax: figures.tax });
     clearErrors(['payment.itbisWithheld', 'payment.isrWithheld', 'payment.isrType']);
   }
+  const isStale = hasAny && (values.withheldOn.services !== figures.services || values.withheldOn.tax !== figures.tax);
   const errors = formState.errors.payment;
   const error = (errors?.itbisWithheld ?? errors?.isrWithheld ?? errors?.isrType)?.message;
   return (
@@ -78,6 +80,7 @@ export function Withholding({ values, figures, open, supplier }: WithholdingProp
       {mustWithholdItbis(type, taxId, figures) && toCents(withheld.itbisWithheld) === 0 && (
         <Notice tone="warning" message={t.withholdingDue} />
       )}
+      {isStale && <Notice tone="warning" message={t.withholdingStale} />}
       <Row>
         <Button
           variant="text"

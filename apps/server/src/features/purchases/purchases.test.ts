@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { addDays, commands, dayOf, queries } from '@pos/core';
+import { addDays, commands, dayOf, fromCents, queries, sumOf, toCents } from '@pos/core';
+import fc from 'fast-check';
 import { afterAll, describe, expect, test } from 'vitest';
 import { createTestShop, startTestServer } from '../../testing';
 import { buyerOf } from '../../testing/purchases';
@@ -457,4 +458,55 @@ describe('correcting and voiding', () => {
     expect(await codeOf(commands.correctPurchase, correction(voided))).toBe('purchase_voided');
     expect(await buy({ ncf: voided.ncf })).toMatchObject({ voided: false });
   });
+});
+
+test('after any history stock and debt equal the records that stand, and voiding them all restores the cost', async () => {
+  const { shop, supplier, input, noteInput, correction, voiding, read, owed, costOf, void: voidIt } = await open();
+  const product = await shop.addProduct({ stock: 10, cost: '300' });
+  const step = fc.record({
+    action: fc.constantFrom('buy', 'correct', 'correct', 'note', 'note', 'rebate', 'pay', 'void'),
+    pick: fc.nat(99),
+    qty: fc.integer({ min: 1, max: 9 }).map(String),
+    amount: fc.integer({ min: 1, max: 50_000 }).map(fromCents),
+    flag: fc.boolean(),
+  });
+  const standing = async () =>
+    Promise.all((await shop.accountant.call(queries.listPurchases)).items.reverse().map(read));
+  const lineId = randomUUID();
+  for (const { action, pick, qty, amount, flag } of fc.sample(step, { seed: 606, numRuns: 80, unbiased: true })) {
+    const { items } = await shop.accountant.call(queries.listPurchases);
+    const record = items[pick % items.length];
+    const bought = { lines: [of(product, qty, amount, { id: lineId })], payment: flag ? { method: 'card' } : null };
+    const [command, body] = {
+      buy: () => [commands.recordPurchase, input(bought)],
+      correct: () => [commands.correctPurchase, correction(record, { ...bought, undoPayment: pick % 2 ? {} : null })],
+      note: () => [
+        commands.recordSupplierNote,
+        noteInput(record, { lines: [{ lineId, qty: '2' }], returnsStock: flag }),
+      ],
+      rebate: () => [commands.recordSupplierNote, noteInput(record, { goods: amount, tax: '0' })],
+      pay: () => [commands.recordPayment, { id: randomUUID(), partyId: supplier.id, method: 'card', amount }],
+      void: () => [commands.voidPurchase, voiding(record, { undoPayment: flag ? {} : null })],
+    }[record ? action : 'buy']();
+    expect((await shop.accountant.send(command, body)).status).toBeLessThan(500);
+  }
+  const records = await standing();
+  const signed = (amountOf) => sumOf(records, (record) => amountOf(record) * (record.kind === 'credit_note' ? -1 : 1));
+  const [{ paid }] = await server.sql(
+    `select sum(case kind when 'payment' then amount_cents else -amount_cents end)::bigint as paid
+     from party_payments where party_id = $1`,
+    [supplier.id],
+  );
+  expect(new Set(records.map(({ kind, revision }) => `${kind} ${revision > 1}`)).size).toBe(3);
+  expect(await owed()).toBe(fromCents(signed(({ total }) => toCents(total)) - paid));
+  const moved = signed(({ lines }) => sumOf(lines, ({ qty, stocked }) => (stocked ? Number(qty) : 0)));
+  expect(await shop.stockOf(product)).toBe(String(10 + moved));
+  for (const { total, notes } of records)
+    expect(sumOf(notes, (note) => toCents(note.total))).toBeLessThanOrEqual(toCents(total));
+  for (const record of records.sort((a, b) => a.notes.length - b.notes.length)) await voidIt(record);
+  expect([await shop.stockOf(product), await costOf(product), await owed()]).toEqual([
+    '10',
+    '300.00',
+    fromCents(-paid),
+  ]);
 });
