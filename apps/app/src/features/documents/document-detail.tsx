@@ -1,13 +1,13 @@
 import { type Document, formatDateTime, isBilling, type Paper, toCents } from '@pos/core';
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useCallback, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useBusiness, useCan, useShop } from '@/data';
 import { useText } from '@/i18n';
 import { documentDetailText } from '@/i18n/document-detail';
 import { documentTypesText } from '@/i18n/document-types';
-import { Column, Notice, Screen, spacing, useIsWide } from '@/ui';
+import { Column, Notice, Screen, useIsWide } from '@/ui';
 import { SettlementsSection } from '../accounts';
+import { FactsAndPaper } from '../handover';
 import { ActionList, useDocumentActions } from './document-actions';
 import { numberOf } from './document-status';
 import { DocumentSummarySection } from './document-summary';
@@ -82,24 +82,18 @@ export function DocumentDetail({ document }: { document: Document }) {
       footer={outcome}
       primaryAction={isFresh && !mayBrowse ? toTill : main}
     >
-      <View style={[styles.halves, isWide && styles.sideBySide]}>
-        <Column style={isWide && styles.facts}>
-          {standing}
-          {!isWide && course}
-          {handling}
-        </Column>
-        <Column style={isWide && styles.fill}>
-          {isWide && course}
-          {preview}
-        </Column>
-      </View>
+      <FactsAndPaper
+        preview={
+          <Column>
+            {isWide && course}
+            {preview}
+          </Column>
+        }
+      >
+        {standing}
+        {!isWide && course}
+        {handling}
+      </FactsAndPaper>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  fill: { flex: 3 },
-  halves: { gap: spacing.xl },
-  sideBySide: { flexDirection: 'row', alignItems: 'flex-start' },
-  facts: { flex: 2, minWidth: 340 },
-});

@@ -51,8 +51,8 @@ export function FactsAndPaper({ preview, children }: { preview: ReactNode; child
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  fill: { flex: 3 },
   halves: { gap: spacing.xl },
   sideBySide: { flexDirection: 'row', alignItems: 'flex-start' },
-  facts: { width: 440 },
+  facts: { flex: 2, minWidth: 340 },
 });
