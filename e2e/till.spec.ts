@@ -327,7 +327,7 @@ test('a sale needs only a keyboard and a scanner, which also reads scale labels 
   await page.keyboard.press('Enter');
   await expect(dialog(page, 'Cliente')).toBeHidden();
   await page.keyboard.press('F1');
-  await expect(dialog(page, 'Atajos de teclado')).toBeVisible();
+  await expect(button(dialog(page, 'Atajos de teclado'), 'Cerrar')).toBeFocused();
   await shot('shortcuts');
   await page.keyboard.press('Escape');
   await expect(dialog(page, 'Atajos de teclado')).toBeHidden();
