@@ -67,9 +67,9 @@ test('a hardware shop moves in from spreadsheets and lives a month @computer', a
   await expect(main(page).getByRole('status')).toContainText('Aceptado');
 
   await press('Hacer nota de crédito');
-  await field(page, 'Devolver Cemento gris').fill('10');
+  await field(page, 'Devolver Cemento gris').last().fill('10');
   await press('Emitir nota de crédito');
-  await page.getByRole('dialog').getByRole('button').last().click();
+  await confirm('Emitir nota de crédito');
   await expect(heading(page, 'NC-000001')).toBeVisible();
   await expect(main(page).getByRole('status')).toContainText('Aceptado');
 

@@ -22,7 +22,7 @@ export const shellText = defineText({
       documents: 'Cotizaciones, pedidos, conduces y facturas',
       customers: 'Crédito y precios acordados',
       products: 'Precios y existencias',
-      stock: 'Conteos, traslados y lo que se acaba',
+      stock: 'Conteos, transferencias y lo que se acaba',
       purchases: 'Mercancía y gastos, con su comprobante',
       suppliers: 'A quién se le compra',
       accounts: 'Cuentas por cobrar y por pagar',

@@ -67,8 +67,8 @@ export function NavigationRail({ items, footerItems = [], footer }: NavigationRa
 
 const styles = StyleSheet.create({
   rail: { width: 104 },
-  content: { flexGrow: 1, padding: spacing.sm, gap: spacing.xs },
-  logo: { alignItems: 'center', paddingTop: spacing.sm, paddingBottom: spacing.lg },
-  item: { alignItems: 'center', gap: 2, paddingVertical: spacing.sm, borderRadius: sizes.radius },
+  content: { flexGrow: 1, padding: spacing.sm },
+  logo: { alignItems: 'center', paddingBottom: spacing.sm },
+  item: { alignItems: 'center', paddingVertical: spacing.xs, borderRadius: sizes.radius },
   spacer: { flex: 1 },
 });
