@@ -1,5 +1,5 @@
 import { type Customer, commands, customerInput, normalizeTypedNumber, type PartyKind } from '@pos/core';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useApiForm, useCall, useCan, useIsOnline, useSaveNotice } from '@/data';
 import { commonText, useText } from '@/i18n';
@@ -18,6 +18,17 @@ interface PartyFormProps {
   children?: ReactNode;
 }
 
+const valuesOf = (party: Customer | undefined) => ({
+  name: party?.name ?? '',
+  taxId: party?.taxId ?? '',
+  taxIdConfirmed: party?.taxIdConfirmed ?? false,
+  phone: party?.phone ?? '',
+  email: party?.email ?? '',
+  creditLimit: party?.creditLimit ?? '',
+  agreedPrices: party?.agreedPrices ?? [],
+  active: party?.active ?? true,
+});
+
 /** Customers and suppliers have the same fields, and differ in what is said about them. */
 export function PartyForm({ kind, party, children }: PartyFormProps) {
   const [t, suppliers] = [useText(customersText), useText(suppliersText)];
@@ -27,28 +38,9 @@ export function PartyForm({ kind, party, children }: PartyFormProps) {
   const common = useText(commonText);
   const [call, mayConfirm, isOnline] = [useCall(), useCan('taxIds.confirm'), useIsOnline()];
   const [id] = useState(() => party?.id ?? newId());
-  const {
-    name = '',
-    taxId,
-    taxIdConfirmed = false,
-    phone,
-    email,
-    creditLimit,
-    agreedPrices = [],
-    active = true,
-  } = party ?? {};
   const { form, control, submit, saving, error } = useApiForm({
     schema: customerInput,
-    defaultValues: {
-      name,
-      taxId: taxId ?? '',
-      taxIdConfirmed,
-      phone: phone ?? '',
-      email: email ?? '',
-      creditLimit: creditLimit ?? '',
-      agreedPrices,
-      active,
-    },
+    defaultValues: valuesOf(party),
     toInput: (values) => ({
       ...values,
       id,
@@ -65,7 +57,15 @@ export function PartyForm({ kind, party, children }: PartyFormProps) {
       goBack(list);
     },
   });
-  const guard = useLeaveGuard(form.formState.isDirty);
+  const { isDirty } = form.formState;
+  const guard = useLeaveGuard(isDirty);
+  // The cache may be behind when the screen opens, and saving its values would undo someone else's change.
+  const shown = useRef(party);
+  useEffect(() => {
+    if (isDirty || shown.current === party) return;
+    shown.current = party;
+    form.reset(valuesOf(party));
+  }, [party, isDirty, form]);
   return (
     <Screen
       title={party?.name ?? (isCustomer ? t.newCustomer : suppliers.newSupplier)}
