@@ -114,6 +114,8 @@ test('a phone signs in to its server, is denied the camera, sells offline with t
     ['/customers', 'Clientes'],
     ['/customers/new', 'Nuevo cliente'],
     ['/documents', 'Documentos'],
+    ['/documents/new?type=quote', 'Nueva cotización'],
+    ['/returns', 'Devolución'],
     ['/shifts', 'Turnos'],
     [`/shifts/${sale.shiftId}`, 'Cuadre de caja'],
     [`/shifts/${sale.shiftId}/close`, 'Cerrar turno'],

@@ -20,6 +20,7 @@ export const BUSINESS: Business = {
     scaleDecimals: null,
     publicUrl: null,
   },
+  ...{ rncConfirmation: null, logoId: null },
   ...{ certStatus: 'none', certificateExpiresAt: null, authorizedAt: null, simulated: false },
 };
 
