@@ -4,7 +4,7 @@ export const purchaseFormText = defineText({
   es: {
     newPurchase: 'Nueva compra',
     newExpense: 'Nuevo gasto',
-    newNote: 'Nota de crédito del suplidor',
+    newNote: 'Nueva nota de crédito',
     correcting: (label: string) => `Corregir ${label}`,
     recorded: 'Quedó registrado',
     checkFields: 'Revise los campos marcados.',
@@ -82,7 +82,7 @@ export const purchaseFormText = defineText({
   en: {
     newPurchase: 'New purchase',
     newExpense: 'New expense',
-    newNote: "Supplier's credit note",
+    newNote: 'New credit note',
     correcting: (label) => `Correct ${label}`,
     recorded: 'Recorded',
     checkFields: 'Check the marked fields.',

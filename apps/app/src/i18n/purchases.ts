@@ -3,7 +3,7 @@ import { defineText } from './text';
 export const purchasesText = defineText({
   es: {
     title: 'Compras y gastos',
-    search: 'Suplidor, NCF o concepto',
+    search: 'Suplidor o NCF',
     month: 'Mes',
     allMonths: 'Todos los meses',
     filters: {
@@ -99,7 +99,7 @@ export const purchasesText = defineText({
   },
   en: {
     title: 'Purchases and expenses',
-    search: 'Supplier, NCF or description',
+    search: 'Supplier or NCF',
     month: 'Month',
     allMonths: 'All months',
     filters: {

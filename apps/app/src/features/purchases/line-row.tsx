@@ -1,7 +1,7 @@
 import { type Cents, formatMoney, ITEM_KINDS, SHOP_TAXES } from '@pos/core';
 import { memo, type ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useShopState } from '@/data';
 import { termsText, useText } from '@/i18n';
 import { purchaseFormText } from '@/i18n/purchase-form';
@@ -9,19 +9,17 @@ import { purchasesText } from '@/i18n/purchases';
 import { suppliersText } from '@/i18n/suppliers';
 import { Amount, Column, IconButton, Row, SelectField, sizes, spacing, Text, TextField, useAppTheme } from '@/ui';
 import type { LineValues, PurchaseValues } from './purchase-values';
+import { useIsPageWide } from './use-is-page-wide';
 
 interface Columns {
   isTaxed: boolean;
   showsDiscount: boolean;
 }
 
-/** A whole line fits in one row only on a window as wide as a page. */
-const useIsTable = (): boolean => useWindowDimensions().width >= sizes.page;
-
 export function LineHeads({ isTaxed, showsDiscount }: Columns) {
   const [names, terms] = [useText(purchasesText), useText(termsText)];
   const { colors } = useAppTheme();
-  if (!useIsTable()) return null;
+  if (!useIsPageWide()) return null;
   const heads = [
     [names.item, styles.fill],
     [names.qty, table.qty],
@@ -58,7 +56,7 @@ export const LineRow = memo(function LineRow(props: LineRowProps) {
   const { control, line, index, amount, isTaxed, showsDiscount, onRemove } = props;
   const [t, names, terms] = [useText(purchaseFormText), useText(purchasesText), useText(termsText)];
   const { colors } = useAppTheme();
-  const [suppliers, isTable] = [useText(suppliersText), useIsTable()];
+  const [suppliers, isTable] = [useText(suppliersText), useIsPageWide()];
   const cost = useShopState(({ products }) => (line.productId ? products.get(line.productId)?.cost : null));
   const name = line.productId ? line.description : t.lineNumber(index + 1);
   const bound = (field: keyof LineValues, title: string) =>

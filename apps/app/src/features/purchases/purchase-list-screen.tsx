@@ -8,6 +8,7 @@ import { calendarText } from '@/i18n/calendar';
 import { purchasesText } from '@/i18n/purchases';
 import { Button, DataList, EmptyState, Row, Screen, SearchField, SelectInput, Tabs, useIsWide } from '@/ui';
 import { ExportButton } from '../spreadsheets';
+import { useIsPageWide } from './use-is-page-wide';
 import { kindName, PurchaseChip, signedTotal } from './wording';
 
 const FILTERS = {
@@ -34,7 +35,7 @@ const owedOn = ({ kind, balance }: PurchaseSummary): string =>
 
 export function PurchaseListScreen() {
   const [t, terms, calendar] = [useText(purchasesText), useText(termsText), useText(calendarText)];
-  const isWide = useIsWide();
+  const [isWide, isPageWide] = [useIsWide(), useIsPageWide()];
   const { supplier: supplierId } = useLocalSearchParams<{ supplier?: string }>();
   const supplier = useQuery(queries.getSupplier, supplierId ? { id: supplierId } : null).data;
   const { typed, setTyped, search } = useSearch();
@@ -119,10 +120,10 @@ export function PurchaseListScreen() {
           { title: t.supplier, flex: 2.2, cell: (purchase) => purchase.supplier.name },
           { title: terms.date, width: 84, cell: ({ day }) => formatDay(day) },
           { title: t.ncf, width: 116, cell: ({ label }) => label },
-          { title: t.kind, cell: kindName },
+          ...(isPageWide ? [{ title: t.kind, width: 112, cell: kindName }] : []),
           { title: terms.status, width: 104, cell: (purchase) => <PurchaseChip purchase={purchase} /> },
-          { title: terms.total, flex: 1.3, numeric: true, cell: (purchase) => formatMoney(signedTotal(purchase)) },
-          { title: t.balance, flex: 1.3, numeric: true, cell: owedOn },
+          { title: terms.total, width: 124, numeric: true, cell: (purchase) => formatMoney(signedTotal(purchase)) },
+          ...(isPageWide ? [{ title: t.balance, width: 124, numeric: true, cell: owedOn }] : []),
         ]}
         row={(purchase) => ({
           title: purchase.supplier.name,

@@ -5,16 +5,17 @@ import { StyleSheet } from 'react-native';
 import { SettlementsSection } from '@/features/accounts';
 import { useText } from '@/i18n';
 import { purchasesText } from '@/i18n/purchases';
-import { Button, Column, Notice, Row, Screen, SummaryRow, useIsWide } from '@/ui';
+import { Button, Column, Notice, Row, Screen, SummaryRow } from '@/ui';
 import { Facts, History, Lines, Notes } from './purchase-sections';
 import { Totals } from './totals';
+import { useIsPageWide } from './use-is-page-wide';
 import { VoidSheet } from './void-sheet';
 import { WithPurchase } from './with-purchase';
 import { kindName } from './wording';
 
 function Detail({ purchase }: { purchase: Purchase }) {
   const t = useText(purchasesText);
-  const isWide = useIsWide();
+  const isPageWide = useIsPageWide();
   const [isVoiding, setIsVoiding] = useState(false);
   const { id, supplier, balance, voided } = purchase;
   const isNote = purchase.kind === 'credit_note';
@@ -50,7 +51,7 @@ function Detail({ purchase }: { purchase: Purchase }) {
       primaryAction={isOpen && !isNote ? { label: t.pay, icon: 'cash', onPress: pay } : undefined}
     >
       {voided && <Notice tone="warning" icon="cancel" message={t.voided} />}
-      {isWide ? (
+      {isPageWide ? (
         <Row gap="lg" style={styles.columns}>
           <Column style={styles.main}>
             {facts}

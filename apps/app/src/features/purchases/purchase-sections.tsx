@@ -93,9 +93,9 @@ export function Lines({ purchase }: Props) {
           ),
         },
         { title: t.qty, width: 60, numeric: true, cell: ({ qty }) => groupThousands(qty) },
-        { title: t.unitCost, numeric: true, cell: ({ unitCost }) => groupThousands(unitCost) },
+        { title: t.unitCost, width: 96, numeric: true, cell: ({ unitCost }) => groupThousands(unitCost) },
         { title: terms.itbis, width: 52, numeric: true, cell: ({ tax }) => terms.taxes[tax] },
-        { title: t.lineAmount, flex: 1.4, numeric: true, cell: amountOf },
+        { title: t.lineAmount, width: 124, numeric: true, cell: amountOf },
       ]}
       row={(line) => ({
         title: line.description,

@@ -40,10 +40,10 @@ export function SupplierListScreen() {
         loadingMore={list.loadingMore}
         columns={[
           { title: terms.name, flex: 2.2, cell: nameOf },
-          { title: parties.taxId, cell: ({ taxId }) => taxId && formatTaxId(taxId) },
-          { title: terms.phone, cell: ({ phone }) => phone },
+          { title: parties.taxId, width: 112, cell: ({ taxId }) => taxId && formatTaxId(taxId) },
+          { title: terms.phone, width: 104, cell: ({ phone }) => phone },
           { title: terms.email, flex: 1.6, cell: ({ email }) => email },
-          { title: t.balance, numeric: true, cell: ({ balance }) => formatMoney(balance) },
+          { title: t.balance, width: 124, numeric: true, cell: ({ balance }) => formatMoney(balance) },
         ]}
         row={(supplier) => ({
           title: nameOf(supplier),

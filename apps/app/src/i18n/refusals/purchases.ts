@@ -49,7 +49,7 @@ export const purchasesFieldText: Catalogue<Record<keyof typeof purchasesFieldErr
     itbis_parts_exceed: 'Lo llevado al costo y lo sujeto a proporcionalidad no pueden pasar del ITBIS facturado.',
     withheld_over_total: 'Las retenciones pasan de lo que hay que pagar.',
     return_over_stock: 'Es más de lo que hay en ese almacén.',
-    exceeds_purchase: 'Pasa de lo que queda por acreditar de la compra.',
+    exceeds_purchase: 'Pasa de lo que queda por acreditar.',
   },
   en: {
     ncf_format: 'Enter B and 10 digits, or E and 12, like B0100000123.',
@@ -70,6 +70,6 @@ export const purchasesFieldText: Catalogue<Record<keyof typeof purchasesFieldErr
     itbis_parts_exceed: 'What is carried to cost and what is prorated cannot exceed the ITBIS billed.',
     withheld_over_total: 'What is withheld is more than there is to pay.',
     return_over_stock: 'That is more than the warehouse holds.',
-    exceeds_purchase: 'That is more than is left to credit on the purchase.',
+    exceeds_purchase: 'That is more than is left to credit.',
   },
 };
