@@ -6,6 +6,7 @@ import {
   checkSources,
   composedInput,
   type Document,
+  ecfTypeFor,
   type FieldErrorCode,
   fieldErrorsOf,
   fromCents,
@@ -56,8 +57,8 @@ export function inFormOrder(refusal: Refusal, lines: ReadLine[]): Refusal {
 
 function objectionsTo(input: ComposedInput, priced: PricedSale, context: SaleContext): Refusal[] {
   if (input.type !== 'invoice') return assessComposed(input, context).objections;
-  const { buyer } = unpaidBody(input, priced, context);
-  return [...priced.objections, ...buyerObjections(input, buyer, priced.total, context.customer)];
+  const body = unpaidBody({ ...input, ecfType: ecfTypeFor(input.ecfType, context.customer) }, priced, context);
+  return [...priced.objections, ...buyerObjections(body, body.buyer, priced.total, context.customer)];
 }
 
 export function billOf(id: string, form: DocumentForm, sources: Document[], context: SaleContext): Bill {
