@@ -23,9 +23,12 @@ interface Layout {
   at: { taxId: number; legalName: number; tradeName: number; status: number };
 }
 
-/** DGII_RNC.TXT, which has no header. */
+const unquoted = (cell: string): string =>
+  /^"([^"]|"")*"$/.test(cell) ? cell.slice(1, -1).replaceAll('""', '"') : cell;
+
+/** DGII_RNC.TXT, which has no header. DGII quotes nothing in it, so a quote may stand anywhere in a name. */
 const PIPES: Layout = {
-  split: (line) => line.split('|'),
+  split: (line) => line.split('|').map(unquoted),
   fields: 11,
   at: { taxId: 0, legalName: 1, tradeName: 2, status: 9 },
 };
@@ -34,7 +37,7 @@ const OPENING_LINES = 50;
 const NAMED_LINES = 5;
 const MAX_NAME = 150;
 /** In DGII's own file, fewer than one row in a thousand is broken or fails the check digit. */
-const MOST_FAULTY_SHARE = 0.1;
+const MOST_FAULTY_SHARE = 0.05;
 
 const NOT_THE_REGISTRY =
   'It is neither DGII_RNC.TXT (11 fields split by |) nor RNC_CONTRIBUYENTES (with the headings RNC, RAZÓN SOCIAL and ESTADO).';
