@@ -91,6 +91,7 @@ test('a hardware shop moves in from spreadsheets and lives a month @computer', a
   await field(dialog(page, 'Nuevo suplidor'), 'Nombre').fill('Cementos del Caribe SRL');
   await field(page, 'RNC o cédula').fill('199999012');
   await button(dialog(page, 'Nuevo suplidor'), 'Guardar').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
   await field(page, 'NCF').fill('E310000000101');
   await press('Agregar producto');
   await button(dialog(page, 'Agregar producto'), /Cemento/).click();
