@@ -20,6 +20,8 @@ export type FiscalAlert =
   | { code: 'sequence_low'; ecfType: EcfType; left: number }
   | { code: 'sequence_expiring'; ecfType: EcfType; expiresOn: Day };
 
+export const isVoidedWhole = ({ start, end }: Sequence): boolean => end < start;
+
 /** The range that gives the next number of a type: the lowest usable one. Otherwise, why there is none. */
 export function pickSequence<Range extends Pick<Sequence, 'ecfType' | 'next' | 'end' | 'expiresOn'>>(
   sequences: readonly Range[],
@@ -55,8 +57,9 @@ export function fiscalAlerts(
 ): FiscalAlert[] {
   if (business.certStatus !== 'authorized' || !business.certificateExpiresAt) return [{ code: 'not_enabled' }];
   const today = dayOf(now);
-  // A shop needs no range of a type that it never issues.
-  const inUse = new Set<EcfType>([...TILL_ECF_TYPES, ...sequences.map(({ ecfType }) => ecfType)]);
+  // A shop needs no range of a type that it never issues, as when it has voided the whole range.
+  const held = sequences.filter((range) => !isVoidedWhole(range));
+  const inUse = new Set<EcfType>([...TILL_ECF_TYPES, ...held.map(({ ecfType }) => ecfType)]);
   const alerts = ECF_TYPES.filter((type) => inUse.has(type)).flatMap((type) => sequenceAlerts(sequences, type, today));
   const expiresOn = dayOf(business.certificateExpiresAt);
   if (new Date(business.certificateExpiresAt) <= now) return [{ code: 'certificate_expired', expiresOn }, ...alerts];

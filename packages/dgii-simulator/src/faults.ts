@@ -12,6 +12,7 @@ export type Service =
   | 'findSummary'
   | 'trackIds'
   | 'validity'
+  | 'voiding'
   | 'qr';
 
 export interface ForcedMessage {

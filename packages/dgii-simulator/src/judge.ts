@@ -62,6 +62,9 @@ function judgeContent(document: FiscalDocument, call: Call): Verdict {
   if (state.ledger.find(environment, rnc, encf)?.spentBy) {
     return rejection([message('numberUsed', `El eNCF ${encf} ya fue utilizado.`)], true);
   }
+  if (state.ledger.isVoided(environment, rnc, encf)) {
+    return rejection([message('numberNotAuthorised', `El eNCF ${encf} fue anulado.`)], true);
+  }
   const reject = fault('reject');
   if (reject) {
     const flag = reject === true ? true : (reject.secuenciaUtilizada ?? true);

@@ -42,6 +42,7 @@ export class Ledger {
     MAX_LOGGED_CHARACTERS,
     ({ xml }) => xml.length + 1000,
   );
+  private readonly voided = new BoundedMap<string, [from: string, to: string]>(MAX_NUMBERS);
 
   record(judged: Submission, xml: string): Submission {
     // A copy, because a string cut from the XML keeps the whole XML in memory.
@@ -76,6 +77,23 @@ export class Ledger {
   findByTrackId(environment: Environment, trackId: string): Submission | undefined {
     const submission = this.tracked.get(trackId);
     return submission?.environment === environment ? submission : undefined;
+  }
+
+  /** Voids the numbers from `first` to `last`, unless one of them is used or already voided. */
+  voidSpan(environment: Environment, rnc: string, first: string, last: string): boolean {
+    const [from, to] = [numberKey(environment, rnc, first), numberKey(environment, rnc, last)];
+    const isUsed = this.numbers.values().some(({ spentBy }) => {
+      const key = spentBy && numberKey(spentBy.environment, spentBy.rnc, spentBy.encf);
+      return key !== undefined && from <= key && key <= to;
+    });
+    if (isUsed || this.isVoided(environment, rnc, first, last)) return false;
+    this.voided.set(from, [from, to]);
+    return true;
+  }
+
+  isVoided(environment: Environment, rnc: string, first: string, last = first): boolean {
+    const [from, to] = [numberKey(environment, rnc, first), numberKey(environment, rnc, last)];
+    return this.voided.values().some(([start, end]) => start <= to && from <= end);
   }
 
   received(): ReceivedDocument[] {

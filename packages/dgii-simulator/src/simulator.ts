@@ -11,6 +11,7 @@ import { findSummary, trackIds, validity, verdict } from './services/look-ups';
 import { fullQrPage, summaryQrPage } from './services/qr-pages';
 import { reception, summary } from './services/reception';
 import { seed, token } from './services/sign-in';
+import { voiding } from './services/voiding';
 import type { State } from './state';
 import { Schemas } from './xml/schemas';
 
@@ -50,6 +51,7 @@ const ENDPOINTS = [
   directory,
   directoryEntry,
   trackIds,
+  voiding,
   validity,
   fullQrPage,
   summaryQrPage,

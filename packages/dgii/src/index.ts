@@ -3,4 +3,5 @@ export type { Numbering } from './invoice-fields';
 export { qrUrl } from './qr';
 export { type ApprovalFields, signAcknowledgement, signApproval } from './replies';
 export { type SignedInvoice, signInvoice, signSummary } from './sign-invoice';
+export { signVoiding } from './sign-voiding';
 export { type Signer, signCanonicalXml } from './signature';

@@ -15,6 +15,7 @@ export const shellText = defineText({
       accounts: 'Cobros y pagos',
       shifts: 'Turnos',
       reports: 'Reportes',
+      fiscal: 'DGII',
       settings: 'Ajustes',
     },
     about: {
@@ -28,6 +29,7 @@ export const shellText = defineText({
       accounts: 'Cuentas por cobrar y por pagar',
       shifts: 'Cajas abiertas y cuadres',
       reports: 'Ventas por día',
+      fiscal: 'Envíos, rechazos y archivo de e-CF',
       settings: 'Negocio y facturación electrónica',
     },
     shiftOpen: (count: number, total: string) =>
@@ -66,6 +68,7 @@ export const shellText = defineText({
       accounts: 'Receivables/Payables',
       shifts: 'Shifts',
       reports: 'Reports',
+      fiscal: 'DGII',
       settings: 'Settings',
     },
     about: {
@@ -79,6 +82,7 @@ export const shellText = defineText({
       accounts: 'What is owed to the shop and by it',
       shifts: 'Open tills and closings',
       reports: 'Sales by day',
+      fiscal: 'Sending, rejections and the e-CF archive',
       settings: 'Business and e-invoicing',
     },
     shiftOpen: (count, total) => `Shift open · ${count === 1 ? '1 sale' : `${count} sales`} · ${total}`,

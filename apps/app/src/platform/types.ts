@@ -46,3 +46,10 @@ export interface GuardedField {
   onChange(text: string): void;
   onSubmitEditing?(): void;
 }
+
+export interface ServerFile {
+  /** From the server's root. */
+  path: string;
+  name: string;
+  mimeType: string;
+}

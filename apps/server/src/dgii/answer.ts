@@ -1,4 +1,4 @@
-import { type DgiiMessage, foldText } from '@pos/core';
+import { type DgiiMessage, foldText, saysNumberUsed } from '@pos/core';
 import { dataOf, failureOf, isSuccess, messagesOf, textOf } from './reply';
 import type { Reply } from './transport';
 
@@ -20,7 +20,6 @@ const STATES: { code: number; name: string; state: State }[] = [
   { code: 3, name: 'enproceso', state: 'processing' },
   { code: 4, name: 'aceptadocondicional', state: 'conditional' },
 ];
-const ALREADY_USED_CODE = 1209;
 
 export const NOT_FOUND: DgiiAnswer = {
   state: 'not_found',
@@ -43,10 +42,6 @@ function trackIdOf(data: unknown): string | null {
   return trackId && /^[!-~]{1,100}$/.test(trackId) ? trackId : null;
 }
 
-/** DGII publishes no catalogue of message codes, so the wording counts too. */
-const saysAlreadyUsed = ({ code, text }: DgiiMessage): boolean =>
-  Number(code) === ALREADY_USED_CODE || /(secuencia|ncf).*\bya (\w+ ){0,2}utilizad/.test(foldText(text));
-
 function answerOf(data: unknown, state: State): DgiiAnswer {
   const messages = messagesOf(data);
   return {
@@ -54,7 +49,7 @@ function answerOf(data: unknown, state: State): DgiiAnswer {
     trackId: trackIdOf(data),
     messages,
     numberSpent: state !== 'not_found' && textOf(data, 'secuenciautilizada')?.toLowerCase() !== 'false',
-    alreadyUsed: state === 'rejected' && messages.some(saysAlreadyUsed),
+    alreadyUsed: state === 'rejected' && saysNumberUsed(messages),
   };
 }
 

@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import {
   type BusinessEndpoint,
   type Command,
@@ -105,7 +106,9 @@ export function addBusinessRoutes(
       if (typeof output !== 'string') return answer;
       const file = answer as File;
       reply.type(output).header('content-disposition', `attachment; filename="${file.name}"`);
-      return Buffer.from(file.content);
+      const { content } = file;
+      if (typeof content === 'string' || content instanceof Uint8Array) return Buffer.from(content);
+      return Readable.from(content, { objectMode: false });
     });
   }
 

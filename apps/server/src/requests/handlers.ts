@@ -48,7 +48,8 @@ export interface QueryContext extends RequestContext {
 
 export interface File {
   name: string;
-  content: Uint8Array | string;
+  /** An iterable is streamed as it is made. */
+  content: Uint8Array | string | AsyncIterable<Uint8Array>;
 }
 
 type Answer<E extends Endpoint> = E['output'] extends string ? File : OutputOf<E>;

@@ -1,1 +1,4 @@
+export * from './causes';
 export * from './refusals';
+export * from './standing';
+export * from './voidings';

@@ -7,6 +7,7 @@ import { documentDetailText } from '@/i18n/document-detail';
 import { documentTypesText } from '@/i18n/document-types';
 import { Column, Notice, Screen, useIsWide } from '@/ui';
 import { SettlementsSection } from '../accounts';
+import { FiscalRecordButton } from '../fiscal';
 import { FactsAndPaper } from '../handover';
 import { ActionList, useDocumentActions } from './document-actions';
 import { numberOf } from './document-status';
@@ -53,6 +54,7 @@ export function DocumentDetail({ document }: { document: Document }) {
       {isDraft && <Notice tone="info" message={t.isDraft} />}
       {voided && <Notice tone="warning" message={t.voidedBy(voided.byName, formatDateTime(voided.at))} />}
       {isBilling(type) && !isDraft && <FiscalNotice document={document} hasLink={hasLink} />}
+      <FiscalRecordButton document={document} />
     </>
   );
   const course = (

@@ -3,7 +3,7 @@ import { textOf, useText } from '@/i18n';
 import { documentTypesText } from '@/i18n/document-types';
 import { documentsText } from '@/i18n/documents';
 import { type IconName, StatusChip } from '@/ui';
-import { FiscalChip } from './fiscal-status';
+import { FiscalChip } from '../fiscal';
 
 export const TYPE_ICONS: Record<DocumentType, IconName> = {
   quote: 'file-document-edit-outline',

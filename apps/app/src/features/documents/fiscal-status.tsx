@@ -1,27 +1,8 @@
-import type { Document, DocumentSummary } from '@pos/core';
+import type { Document } from '@pos/core';
 import { useText } from '@/i18n';
 import { documentsText } from '@/i18n/documents';
-import { type IconName, Notice, StatusChip, type Tone } from '@/ui';
-
-type Status = Document['fiscalStatus'] | 'undelivered';
-
-const LOOKS: Record<Status, { tone: Tone; icon?: IconName }> = {
-  not_fiscal: { tone: 'info' },
-  queued: { tone: 'warning', icon: 'clock-outline' },
-  sent: { tone: 'info', icon: 'send-outline' },
-  accepted: { tone: 'success' },
-  conditional: { tone: 'success', icon: 'alert-circle-check-outline' },
-  rejected: { tone: 'error' },
-  undelivered: { tone: 'warning' },
-};
-
-const statusOf = ({ fiscalStatus, undelivered }: DocumentSummary): Status =>
-  undelivered ? 'undelivered' : fiscalStatus;
-
-export function FiscalChip({ document }: { document: DocumentSummary }) {
-  const status = statusOf(document);
-  return <StatusChip {...LOOKS[status]} label={useText(documentsText).statuses[status]} />;
-}
+import { Notice } from '@/ui';
+import { STATUS_LOOKS, statusOf } from '../fiscal';
 
 export function FiscalNotice({ document, hasLink }: { document: Document; hasLink: boolean }) {
   const { about, statuses } = useText(documentsText);
@@ -35,5 +16,5 @@ export function FiscalNotice({ document, hasLink }: { document: Document; hasLin
     meaning,
     ...document.fiscalMessages.map(({ text }) => `«${text}»`),
   ];
-  return <Notice {...LOOKS[status]} title={statuses[status]} message={lines.join('\n')} />;
+  return <Notice {...STATUS_LOOKS[status]} title={statuses[status]} message={lines.join('\n')} />;
 }

@@ -20,6 +20,7 @@ import {
   useAppTheme,
   useIsWide,
 } from '@/ui';
+import { DgiiNotices } from '../fiscal';
 import { ReviewNotices } from '../review';
 import { FiscalBanner } from '../settings';
 import { DeviceNotices, type Place, usePlaces } from '../shell';
@@ -89,6 +90,7 @@ export function HomeScreen() {
       }
     >
       <FiscalBanner />
+      <DgiiNotices />
       <DeviceNotices />
       {mayReview && <ReviewNotices />}
       {mayReview && <InterruptedSalesOfOthers />}

@@ -3,4 +3,5 @@ export { BusinessScreen } from './business-screen';
 export { FiscalBanner } from './fiscal-banner';
 export { FiscalScreen } from './fiscal-screen';
 export { PlacesScreen } from './places-screen';
+export { readSequenceNumber } from './ranges-section';
 export { SettingsScreen } from './settings-screen';

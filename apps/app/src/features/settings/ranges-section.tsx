@@ -7,6 +7,7 @@ import {
   formatDay,
   formatEncf,
   groupThousands,
+  isVoidedWhole,
   normalizeTypedNumber,
   numbersLeft,
   type Sequence,
@@ -14,6 +15,7 @@ import {
   sequenceInput,
   sequenceState,
 } from '@pos/core';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useApiForm, useCall, useSaveNotice, useShop, useShopState } from '@/data';
@@ -34,7 +36,7 @@ import {
 } from '@/ui';
 
 /** "5", "1,000", or a whole eNCF of this type as DGII's grant prints it. */
-function readNumber(typed: string, type: EcfType): number {
+export function readSequenceNumber(typed: string, type: EcfType): number {
   const digits = normalizeTypedNumber(typed.trim().replace(new RegExp(`^${type}(?=\\d{10}$)`, 'i'), ''));
   return /^\d+$/.test(digits) ? Number(digits) : Number.NaN;
 }
@@ -53,9 +55,9 @@ function RangeSheet({ range, onClose }: { range: Sequence | undefined; onClose()
       expiresOn: range?.expiresOn ?? '',
     },
     toInput: ({ ecfType, next, end, expiresOn }) => ({
-      ...{ id, ecfType, end: readNumber(end, ecfType) },
+      ...{ id, ecfType, end: readSequenceNumber(end, ecfType) },
       // Sales made while the form was open have moved it on.
-      next: range && next === shownNext ? undefined : readNumber(next, ecfType),
+      next: range && next === shownNext ? undefined : readSequenceNumber(next, ecfType),
       expiresOn: sequenceExpires(ecfType) || range?.expiresOn ? expiresOn : null,
     }),
     submit: (input) => call(commands.saveSequence, input).then(onClose),
@@ -104,9 +106,9 @@ export function RangesSection() {
       <DataList
         scroll={false}
         label={t.ranges}
-        items={[...sequences].sort((a, b) =>
-          formatEncf(a.ecfType, a.start) < formatEncf(b.ecfType, b.start) ? -1 : 1,
-        )}
+        items={sequences
+          .filter((range) => !isVoidedWhole(range))
+          .sort((a, b) => (formatEncf(a.ecfType, a.start) < formatEncf(b.ecfType, b.start) ? -1 : 1))}
         keyOf={({ id }) => id}
         onPress={setEdited}
         columns={[
@@ -123,6 +125,14 @@ export function RangesSection() {
         empty={<EmptyState icon="counter" title={t.noRanges} message={t.noRangesHelp} />}
       />
       <Button variant="secondary" icon="plus" label={t.addRange} onPress={() => setEdited('new')} />
+      {sequences.length > 0 && (
+        <Button
+          variant="text"
+          icon="cancel"
+          label={t.voidNumbers}
+          onPress={() => router.push('/fiscal?tab=voidings')}
+        />
+      )}
       {edited && <RangeSheet range={edited === 'new' ? undefined : edited} onClose={() => setEdited(undefined)} />}
     </Section>
   );

@@ -194,6 +194,7 @@ export interface Tables
     /** Null while it is in force. `freed`: rejected, and its number given to the next. */
     ending: 'rejected' | 'freed' | 'replaced' | null;
     ended_at: Date | null;
+    left_free: Generated<boolean>;
     verdict: { status: FiscalStatus; trackId: string | null; messages: DgiiMessage[] } | null;
     issuer: Issuer | null;
   };

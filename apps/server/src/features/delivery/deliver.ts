@@ -1,4 +1,4 @@
-import { goesAsSummary, toCents } from '@pos/core';
+import { goesAsSummary, saysNumberUsed, toCents } from '@pos/core';
 import { signSummary } from '@pos/dgii';
 import { sql } from 'kysely';
 import { lockBusiness } from '../../db/business-lock';
@@ -10,13 +10,16 @@ import { loadBusiness } from '../business';
 import { loadDocuments } from '../documents';
 import { certificateBlock, issuerOf, PRODUCTION } from '../fiscal';
 import { exchange, type Parcel } from './exchange';
-import { recordAnswer, recordFailure } from './record';
+import { POLLS_UNTIL_LOST, recordAnswer, recordFailure } from './record';
 
 const BATCH_SIZE = 20;
 /** A slow DGII ends the batch early, so that the verdicts so far reach the tills. */
 const BATCH_TIME_MS = 2000;
 
-type Entry = Row<'outbox'> & Pick<Row<'ecfs'>, 'encf' | 'security_code' | 'xml' | 'summary_xml'>;
+type Entry = Row<'outbox'> &
+  Pick<Row<'ecfs'>, 'encf' | 'security_code' | 'xml' | 'summary_xml'> & {
+    earlier_verdicts: Parcel['earlierVerdicts'] | null;
+  };
 
 interface Batch {
   issuer: DgiiIssuer | DgiiFailure;
@@ -27,7 +30,10 @@ interface Batch {
 async function dueEntries(tx: Tx, businessId: string, now: Date): Promise<Entry[]> {
   const queued = sql`o.business_id = ${businessId} and o.environment = ${PRODUCTION} and task = 'deliver'`;
   const { rows } = await sql<Entry>`
-    select o.*, e.* from (
+    select o.*, e.*, (
+      select json_agg(verdict) from ecfs
+      where business_id = o.business_id and document_id = o.document_id and ending is not null and encf = e.encf
+    ) as earlier_verdicts from (
       select * from outbox o
       where ${queued} and (due_at <= ${now}
         or held_by_outage and exists (select from outbox o where ${queued} and due_at <= ${now}))
@@ -40,23 +46,26 @@ async function dueEntries(tx: Tx, businessId: string, now: Date): Promise<Entry[
   return rows;
 }
 
+export async function issuerOrFailure(tx: Tx, services: Services, businessId: string): Promise<Batch['issuer']> {
+  const business = await loadBusiness(tx, businessId);
+  return certificateBlock(business, services.now())
+    ? new DgiiFailure('sign_in_refused', 'El certificado digital está vencido')
+    : issuerOf(tx, services, business, PRODUCTION);
+}
+
 /** Signs the summaries that are missing, and stores them and the intent to send before anything is sent. */
 async function prepareBatch(services: Services, businessId: string): Promise<Batch | undefined> {
   const { db } = services;
   const loaded = await db.transaction(async (tx) => {
     const entries = await dueEntries(tx, businessId, services.now());
     if (entries.length === 0) return undefined;
-    const business = await loadBusiness(tx, businessId);
     const documents = await loadDocuments(
       tx,
       services,
       businessId,
       entries.map((entry) => entry.document_id),
     );
-    const issuer = certificateBlock(business, services.now())
-      ? new DgiiFailure('sign_in_refused', 'El certificado digital está vencido')
-      : await issuerOf(tx, services, business, PRODUCTION);
-    return { entries, documents, issuer };
+    return { entries, documents, issuer: await issuerOrFailure(tx, services, businessId) };
   }, 'background');
   if (!loaded) return undefined;
 
@@ -73,7 +82,7 @@ async function prepareBatch(services: Services, businessId: string): Promise<Bat
       xml = await signSummary(document, identity, issuer.signer);
       summaries.push({ document_id: document.id, xml });
     }
-    const { trackId, buyer } = document;
+    const { trackId, buyer, fiscalStatus, fiscalMessages } = document;
     const parcel = {
       ...identity,
       xml,
@@ -81,6 +90,9 @@ async function prepareBatch(services: Services, businessId: string): Promise<Bat
       trackId,
       buyerTaxId: buyer?.taxId ?? null,
       maybeSent: entry.maybe_sent,
+      earlierVerdicts: entry.earlier_verdicts ?? [],
+      dispute: fiscalStatus === 'sent' && saysNumberUsed(fiscalMessages) ? fiscalMessages : null,
+      isOverdue: entry.polls >= POLLS_UNTIL_LOST,
     };
     items.push({ entry, parcel });
   }

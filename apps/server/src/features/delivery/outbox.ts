@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { ChangeFeed } from '../../db/change-feed';
 import type { Services } from '../../services';
 import { deliverBatch } from './deliver';
+import { deliverVoiding } from './deliver-voidings';
 import { withLease } from './lease';
 import { numberWaitingSales } from './number-waiting';
 
@@ -9,6 +10,16 @@ import { numberWaitingSales } from './number-waiting';
 const GATHER_MS = 150;
 /** Picks up what no write announced: retries, and the work of a process that died. */
 const SWEEP_MS = 5000;
+
+interface Backlog {
+  id: string;
+  /** When there is next something to send. */
+  due: Date | null;
+  /** A sale waits for a number. */
+  waiting: boolean;
+  /** An ANECF waits for DGII's answer. */
+  voids: boolean;
+}
 
 export interface Outbox {
   /** Does everything that is due now, for every business. */
@@ -25,11 +36,15 @@ export function createOutbox(services: Services, { soleProcess }: { soleProcess:
   let sweeper: NodeJS.Timeout | undefined;
   let stopped = false;
 
-  /** When each business, or the one given, next has a document to send, and whether a sale waits for a number. */
-  async function backlog(businessId?: string): Promise<{ id: string; due: Date | null; waiting: boolean }[]> {
-    const query = sql<{ id: string; due: Date | null; waiting: boolean }>`
-      select business_id as id, min(due_at) filter (where task = 'deliver') as due, bool_or(task = 'number') as waiting
-      from outbox ${businessId ? sql`where business_id = ${businessId}` : sql``} group by business_id`;
+  /** Of every business, or of the one given. */
+  async function backlog(businessId?: string): Promise<Backlog[]> {
+    const query = sql<Backlog>`
+      select business_id as id, min(due_at) filter (where task in ('deliver', 'void')) as due,
+        bool_or(task = 'number') as waiting, bool_or(task = 'void') as voids
+      from (
+        select business_id, task, due_at from outbox
+        union all select business_id, 'void', due_at from voidings where due_at is not null
+      ) as work ${businessId ? sql`where business_id = ${businessId}` : sql``} group by business_id`;
     return (await services.db.transaction((tx) => query.execute(tx), 'background')).rows;
   }
 
@@ -43,6 +58,8 @@ export function createOutbox(services: Services, { soleProcess }: { soleProcess:
       if (work?.waiting) await numberWaitingSales(services, businessId, mayGoOn);
       let more = true;
       while (more && mayGoOn()) more = await deliverBatch(services, businessId, mayGoOn);
+      more = work?.voids ?? false;
+      while (more && mayGoOn()) more = await deliverVoiding(services, businessId);
     };
     await (soleProcess ? send(() => true) : withLease(services.db, businessId, send));
   }

@@ -9,10 +9,14 @@ const FAILURES_UNTIL_UNDELIVERED = RETRY_DELAYS_S.length;
 const FIRST_POLL_MS = 250;
 const LAST_POLL_MS = 300_000;
 /** About a quarter of an hour. A track id still unknown by then is given up, and the number looked for instead. */
-const POLLS_UNTIL_LOST = 12;
+export const POLLS_UNTIL_LOST = 12;
+
+export const retryDelayMs = (earlierFailures: number): number =>
+  (RETRY_DELAYS_S[Math.min(earlierFailures, FAILURES_UNTIL_UNDELIVERED - 1)] ?? 0) * 1000;
 
 type Entry = Pick<Row<'outbox'>, 'business_id' | 'id' | 'document_id' | 'polls'>;
 
+/** The notes that follow a document go once it is valid: behind a rejected one they wait for its reissue. */
 export async function recordAnswer(tx: Tx, entry: Entry, answer: DgiiAnswer, now: Date): Promise<void> {
   const { state } = answer;
   const pending = state === 'processing' || state === 'not_found';
@@ -26,7 +30,8 @@ export async function recordAnswer(tx: Tx, entry: Entry, answer: DgiiAnswer, now
         : sql`delete from outbox where ${thisEntry}`
     }), followers as (
       update outbox set task = 'deliver', follows_id = null
-      where business_id = ${entry.business_id} and follows_id = ${entry.document_id} and not ${pending}
+      where business_id = ${entry.business_id} and follows_id = ${entry.document_id}
+        and ${!pending && state !== 'rejected'}
     )
     update documents
     set fiscal_status = ${pending ? 'sent' : state}, track_id = ${lost ? null : answer.trackId},

@@ -19,7 +19,7 @@ import { together } from '../../db/statements';
 import { type CommandContext, type CommandHandler, found } from '../../requests/handlers';
 import { loadBusiness, toBusiness } from '../business';
 import { findCustomer } from '../customers';
-import type { SigningTerms } from '../fiscal';
+import { confirmRejection, type SigningTerms } from '../fiscal';
 import { ecfColumns } from './insert-document';
 import { findDocument } from './records';
 import { afterVerdictOn, signOrRefuse } from './signing';
@@ -60,6 +60,7 @@ async function reissueNote(note: Document, terms: SigningTerms, context: Command
 }
 
 export const reissueDocument: CommandHandler<'reissueDocument'> = {
+  prepare: confirmRejection,
   async handle(input, context) {
     const document = await documentToReplace(input, context);
     if (!isVoidedByDgii(document)) throw new Refused({ code: 'not_rejected' });

@@ -7,5 +7,6 @@ export {
   saveCertificate,
 } from './certificates';
 export type { SigningTerms } from './numbering';
-export { enqueue, numberAndSign, type SignedEcf } from './numbering';
-export { listSequences, saveSequence, toSequence } from './sequences';
+export { enqueue, numberAndSign, rangeHolding, type SignedEcf } from './numbering';
+export { confirmRejection } from './second-look';
+export { listSequences, loadSequences, saveSequence, toSequence } from './sequences';

@@ -34,7 +34,8 @@ export interface SigningTerms {
   hasNewIssuer?: boolean;
 }
 
-function rangeHolding(sequences: Sequence[], encf: string, today: Day): Sequence | undefined {
+/** The range, if it is still in force, that issued a number. */
+export function rangeHolding(sequences: Sequence[], encf: string, today: Day): Sequence | undefined {
   const number = Number(encf.slice(3));
   return sequences.find(
     ({ ecfType, start, next, expiresOn }) =>

@@ -1,6 +1,7 @@
 import { dayOf, type FieldErrorCode, fieldRefusal, Refused, type Sequence } from '@pos/core';
 import { sql } from 'kysely';
 import type { Tx } from '../../db/database';
+import { refuseViolations } from '../../db/statements';
 import type { Row } from '../../db/tables';
 import type { CommandHandler, QueryHandler } from '../../requests/handlers';
 import { PRODUCTION } from './certificates';
@@ -45,7 +46,7 @@ export const saveSequence: CommandHandler<'saveSequence'> = {
       (other) =>
         other !== current &&
         other.ecf_type === input.ecfType &&
-        other.start_number <= input.end &&
+        other.start_number <= Math.min(input.end, other.end_number) &&
         other.end_number >= start,
     );
     if (overlapped) {
@@ -66,7 +67,8 @@ export const saveSequence: CommandHandler<'saveSequence'> = {
           .insertInto('sequences')
           .values({ id: input.id, environment: PRODUCTION, ...values })
           .returningAll();
-    return toSequence(await save.executeTakeFirstOrThrow());
+    const voided = fieldRefusal(current && next === current.next_number ? 'end' : 'next', 'number_voided');
+    return toSequence(await save.executeTakeFirstOrThrow().catch(refuseViolations({ sequences_voided: voided })));
   },
 };
 
