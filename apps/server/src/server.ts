@@ -5,6 +5,7 @@ import { openChangeFeed } from './db/change-feed';
 import { scheduleMaintenance } from './db/maintenance';
 import { DgiiClient } from './dgii';
 import { isSetUpPending, setUpToken } from './features/accounts';
+import { startTestRunner } from './features/certification';
 import { createOutbox, type Outbox } from './features/delivery';
 import { prepareDemo } from './features/demo';
 import { folderMailer, smtpMailer, startPostman } from './features/mail';
@@ -98,6 +99,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     const { smtp, dataDir } = options;
     const mailer = smtp && kind !== 'demo' ? smtpMailer(smtp.url, smtp.from) : folderMailer(join(dataDir, 'outbox'));
     closers.push(startPostman(services, mailer, feed));
+    closers.push(await startTestRunner(services, feed, { soleProcess: store.embedded }));
 
     const url = urlOf(app.server.address() as AddressInfo);
     const setUpUrl = (await db.transaction(isSetUpPending))

@@ -44,23 +44,28 @@ export class Ledger {
   );
   private readonly voided = new BoundedMap<string, [from: string, to: string]>(MAX_NUMBERS);
 
+  /** In `certecf` a rejection restarts the issuer's test set, which frees all its numbers. */
+  private readonly restarts = new BoundedMap<string, number>(MAX_NUMBERS);
+
   record(judged: Submission, xml: string): Submission {
     // A copy, because a string cut from the XML keeps the whole XML in memory.
     const submission = structuredClone(judged);
     const { environment, rnc, encf, trackId } = submission;
+    const restarts = environment === 'certecf' && submission.status === 'Rechazado';
+    if (restarts) this.restarts.set(rnc, (this.restarts.get(rnc) ?? 0) + 1);
     const record = this.find(environment, rnc, encf) ?? { submissions: [], credited: new Big(0) };
     const recent = [...record.submissions, submission].slice(-MAX_SUBMISSIONS_PER_NUMBER);
     record.submissions = record.spentBy && !recent.includes(record.spentBy) ? [record.spentBy, ...recent] : recent;
-    if (submission.secuenciaUtilizada !== false) record.spentBy ??= submission;
+    if (submission.secuenciaUtilizada !== false && !restarts) record.spentBy ??= submission;
 
-    this.numbers.set(numberKey(environment, rnc, encf), record);
+    this.numbers.set(this.numberKey(environment, rnc, encf), record);
     if (trackId) this.tracked.set(trackId, submission);
     this.log.set(submission, { ...submission, xml });
     return submission;
   }
 
   find(environment: Environment, rnc: string, encf: string): NumberRecord | undefined {
-    return this.numbers.get(numberKey(environment, rnc, encf));
+    return this.numbers.get(this.numberKey(environment, rnc, encf));
   }
 
   /** Among a number's submissions that fit, the one that used it up, or else the latest. */
@@ -81,9 +86,9 @@ export class Ledger {
 
   /** Voids the numbers from `first` to `last`, unless one of them is used or already voided. */
   voidSpan(environment: Environment, rnc: string, first: string, last: string): boolean {
-    const [from, to] = [numberKey(environment, rnc, first), numberKey(environment, rnc, last)];
+    const [from, to] = [this.numberKey(environment, rnc, first), this.numberKey(environment, rnc, last)];
     const isUsed = this.numbers.values().some(({ spentBy }) => {
-      const key = spentBy && numberKey(spentBy.environment, spentBy.rnc, spentBy.encf);
+      const key = spentBy && this.numberKey(spentBy.environment, spentBy.rnc, spentBy.encf);
       return key !== undefined && from <= key && key <= to;
     });
     if (isUsed || this.isVoided(environment, rnc, first, last)) return false;
@@ -92,15 +97,15 @@ export class Ledger {
   }
 
   isVoided(environment: Environment, rnc: string, first: string, last = first): boolean {
-    const [from, to] = [numberKey(environment, rnc, first), numberKey(environment, rnc, last)];
+    const [from, to] = [this.numberKey(environment, rnc, first), this.numberKey(environment, rnc, last)];
     return this.voided.values().some(([start, end]) => start <= to && from <= end);
   }
 
   received(): ReceivedDocument[] {
     return this.log.values();
   }
-}
 
-function numberKey(environment: Environment, rnc: string, encf: string): string {
-  return `${environment}/${rnc}/${encf}`;
+  private numberKey(environment: Environment, rnc: string, encf: string): string {
+    return `${environment}/${rnc}/${encf}/${environment === 'certecf' ? (this.restarts.get(rnc) ?? 0) : 0}`;
+  }
 }

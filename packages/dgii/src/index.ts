@@ -1,6 +1,7 @@
+export * from './certification';
 export { DGII_HOSTS, type DgiiHosts, serviceUrl } from './hosts';
 export type { Numbering } from './invoice-fields';
-export { qrUrl } from './qr';
+export { qrUrl, qrUrlOfFields } from './qr';
 export { type ApprovalFields, signAcknowledgement, signApproval } from './replies';
 export { type SignedInvoice, signInvoice, signSummary } from './sign-invoice';
 export { signVoiding } from './sign-voiding';

@@ -36,7 +36,7 @@ const WITHHOLDING_AGENT = '1';
 const LEGAL_TIP_CODE = '001';
 const INCOME_FROM_OPERATIONS = '01';
 /** The schemas require a buyer element even on an anonymous sale, and DGII refuses an empty one. */
-const ANONYMOUS_BUYER = 'CONSUMIDOR FINAL';
+export const ANONYMOUS_BUYER = 'CONSUMIDOR FINAL';
 
 const fiscalDate = (day: Day): string => formatDay(day, '-');
 export const issueDate = (body: EcfBody): string => fiscalDate(fiscalDayOf(body));

@@ -1,4 +1,5 @@
 import { RECEPTION_FAULTS, type ReceptionFault } from '@pos/core';
+import { ACECF_LAYOUT } from './layouts';
 import { envelop, type Signer, signatureOf } from './signature';
 import { addDgiiEscapes, element, type Fields, type Layout, writeCanonicalXml } from './xml';
 
@@ -13,22 +14,6 @@ const ARECF = element(
     'Estado',
     'CodigoMotivoNoRecibido',
     'FechaHoraAcuseRecibo',
-  ),
-);
-
-const ACECF = element(
-  'ACECF',
-  element(
-    'DetalleAprobacionComercial',
-    'Version',
-    'RNCEmisor',
-    'eNCF',
-    'FechaEmision',
-    'MontoTotal',
-    'RNCComprador',
-    'Estado',
-    'DetalleMotivoRechazo',
-    'FechaHoraAprobacionComercial',
   ),
 );
 
@@ -56,4 +41,5 @@ export type ApprovalFields = Record<
 > & { DetalleMotivoRechazo: string | null };
 
 /** The ACECF, with which a buyer approves or refuses an e-CF. */
-export const signApproval = (fields: ApprovalFields, signer: Signer): Promise<string> => sign(ACECF, fields, signer);
+export const signApproval = (fields: ApprovalFields, signer: Signer): Promise<string> =>
+  sign(ACECF_LAYOUT, fields, signer);

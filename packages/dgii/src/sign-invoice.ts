@@ -11,7 +11,7 @@ export interface SignedInvoice {
   securityCode: string;
 }
 
-async function signDocument(layout: Layout, fields: Fields, signer: Signer): Promise<SignedInvoice> {
+export async function signDocument(layout: Layout, fields: Fields, signer: Signer): Promise<SignedInvoice> {
   const canonical = writeCanonicalXml(layout, fields);
   const signature = await signatureOf(canonical, signer);
   return {

@@ -1,13 +1,12 @@
+import type { EcfFields } from '@pos/core';
+
 /** An element and its children in the schema's order. A child given by name alone holds text. */
 export interface Layout {
   name: string;
   children: readonly (string | Layout)[];
 }
 
-/** Values by element name, at whatever depth. An element that repeats takes a list, with one entry for each repeat. */
-export interface Fields {
-  readonly [name: string]: string | null | readonly Fields[];
-}
+export type Fields = EcfFields;
 
 export const element = (name: string, ...children: Layout['children']): Layout => ({ name, children });
 
@@ -29,7 +28,7 @@ const escapeText = (text: string): string => text.replace(/[&<>\p{Cc}\p{Cs}\ufff
 /** DGII wants more escapes than the canonical form has. They do not alter the digest. For XML without attributes. */
 export const addDgiiEscapes = (xml: string): string => xml.replace(/["'©®€]/g, toEntity);
 
-function writeOnce({ name, children }: Layout, fields: Fields): string {
+function writeChildren(children: Layout['children'], fields: Fields): string {
   let content = '';
   for (const child of children) {
     if (typeof child !== 'string') {
@@ -37,9 +36,30 @@ function writeOnce({ name, children }: Layout, fields: Fields): string {
       continue;
     }
     const text = fields[child];
-    if (typeof text === 'string' && text !== '') content += `<${child}>${escapeText(text)}</${child}>`;
+    if (!text) continue;
+    if (typeof text === 'string') content += `<${child}>${escapeText(text)}</${child}>`;
+    else content += text.map((repeat) => writeChildren([child], repeat)).join('');
   }
+  return content;
+}
+
+function writeOnce({ name, children }: Layout, fields: Fields): string {
+  const content = writeChildren(children, fields);
   return content === '' ? '' : `<${name}>${content}</${name}>`;
+}
+
+function namesIn(repeats: readonly Fields[]): Set<string> {
+  const names = new Set<string>();
+  for (const repeat of repeats) for (const name in repeat) names.add(name);
+  return names;
+}
+
+/** A line has some sixty elements and a shop uses ten, so the rest are dropped once and not tried on every line. */
+function usedPart({ name, children }: Layout, names: Set<string>): Layout {
+  const used = children
+    .map((child) => (typeof child === 'string' || names.has(child.name) ? child : usedPart(child, names)))
+    .filter((child) => (typeof child === 'string' ? names.has(child) : child.children.length > 0));
+  return { name, children: used };
 }
 
 /**
@@ -48,7 +68,7 @@ function writeOnce({ name, children }: Layout, fields: Fields): string {
  */
 export function writeCanonicalXml(layout: Layout, fields: Fields): string {
   const repeats = fields[layout.name];
-  return Array.isArray(repeats)
-    ? repeats.map((repeat) => writeOnce(layout, repeat)).join('')
-    : writeOnce(layout, fields);
+  if (!Array.isArray(repeats)) return writeOnce(layout, fields);
+  const used = repeats.length > 1 ? usedPart(layout, namesIn(repeats)) : layout;
+  return repeats.map((repeat) => writeOnce(used, repeat)).join('');
 }

@@ -5,3 +5,4 @@ export { documentName, ownNumberOf, pdfFileName } from './names';
 export type { Anchor, BoxShape, Page, QrShape, RuleShape, Shape, TextShape, Weight } from './page';
 export { leftEdge } from './page';
 export type { PrintOptions } from './standing';
+export { layOutTestEcf } from './test-ecf';

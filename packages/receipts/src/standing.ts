@@ -39,7 +39,7 @@ export interface PrintOptions {
 }
 
 export const COPY: Notice = { kind: 'warning', text: 'COPIA' };
-const SIMULATED: Notice = { kind: 'warning', text: 'SIN VALOR FISCAL' };
+export const SIMULATED: Notice = { kind: 'warning', text: 'SIN VALOR FISCAL' };
 const PROVISIONAL: Notice = { kind: 'warning', text: 'Documento no válido para fines fiscales' };
 const REJECTED: Notice = { kind: 'warning', text: 'Rechazado por la DGII: sin validez fiscal' };
 /** DGII prescribes these words. */

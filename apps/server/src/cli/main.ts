@@ -9,6 +9,7 @@ import type { SecretKey } from '../store/secret-key';
 import { openStore } from '../store/store';
 import { addAccount, addBusiness, resetPassword } from './accounts';
 import { loadRegistryFile } from './registry';
+import { SANDBOX_BUYER, trySandbox } from './sandbox';
 import { serve } from './serve';
 import { DEFAULT_DATA_DIR, logError, storeOptions } from './settings';
 
@@ -89,6 +90,19 @@ program
   .action(async ({ port }: { port: number }) => {
     console.log(`Listening on ${(await startSimulator({ port, trustUnknownOriginals: true })).url}`);
   });
+
+program
+  .command('try-sandbox')
+  .description("send a few test e-CF to DGII's sandbox (testecf) and print its answers")
+  .requiredOption('--to <target>', '"dgii" for the real sandbox, or the address of a simulator')
+  .requiredOption('--certificate <file>', 'the .p12; its password is asked for, or read from POS_CERTIFICATE_PASSWORD')
+  .requiredOption('--rnc <number>')
+  .requiredOption('--legal-name <name>')
+  .requiredOption('--address <address>')
+  .option('--buyer <RNC>', 'whom the documents are for', SANDBOX_BUYER)
+  .option('--first-number <number>', 'of each type (default: from the clock, so that runs do not repeat one)')
+  .option('--all', 'send 25 documents of all ten types')
+  .action(trySandbox);
 
 await program.parseAsync().catch((error: unknown) => {
   if (error instanceof OperatorError) console.error(error.message);

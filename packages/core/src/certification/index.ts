@@ -1,1 +1,3 @@
+export * from './checklist';
 export * from './refusals';
+export * from './test-sets';

@@ -25,9 +25,9 @@ export const textOf = (cell: Cell = ''): string =>
   typeof cell === 'string' ? cell : 'number' in cell ? cell.number : cell.date;
 
 /** Null if every cell is empty. */
-export function toSheetRow(number: number, cells: Cell[]): SheetRow | null {
+export function toSheetRow(number: number, cells: Cell[], maxColumns = MAX_COLUMNS): SheetRow | null {
   const width = cells.findLastIndex((cell) => cell !== '') + 1;
-  if (width > MAX_COLUMNS) throw fileRefused('too_big');
+  if (width > maxColumns) throw fileRefused('too_big');
   return width === 0 ? null : { number, cells: cells.slice(0, width) };
 }
 

@@ -31,7 +31,7 @@ const columnNumber = (letters: string): number =>
   [...letters].reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0);
 
 /** How many cells the sheet spans. Refuses one past the limits, far sooner than reading it would. */
-function measure(xml: string): number {
+function measure(xml: string, maxColumns: number): number {
   let filledRows = 0;
   let lastFilledRow = 0;
   let lastRow = 0;
@@ -45,7 +45,7 @@ function measure(xml: string): number {
       width = Math.max(width, columnNumber(letters));
     }
     if (filledRows > MAX_IMPORT_ROWS + 1 || row > MAX_ROW_NUMBER) throw fileRefused('too_many_rows');
-    if (width > MAX_COLUMNS) throw fileRefused('too_big');
+    if (width > maxColumns) throw fileRefused('too_big');
   }
   return Math.max(lastRow, lastFilledRow * width);
 }
@@ -55,13 +55,13 @@ const showFailedFormulas = (xml: string): string =>
   xml.replace(FAILED_FORMULA, '$1str"').replace(UNCALCULATED_FORMULA, '<c $1 t="str"><v>#CALC!</v></c>');
 
 /** The workbook within its limits, stored without compression for the reader, which has no limits of its own. */
-export async function vetWorkbook(bytes: Uint8Array): Promise<Uint8Array> {
+export async function vetWorkbook(bytes: Uint8Array, maxColumns = MAX_COLUMNS): Promise<Uint8Array> {
   const parts = await unzip(bytes);
   let spanned = 0;
   for (const [name, part] of parts) {
     if (!part.includes('sheetData')) continue;
     const xml = part.toString('latin1');
-    spanned += measure(xml);
+    spanned += measure(xml, maxColumns);
     if (spanned > MAX_SPANNED_CELLS) throw fileRefused('too_big');
     parts.set(name, Buffer.from(showFailedFormulas(xml), 'latin1'));
   }

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useBusiness } from '@/data';
 import { useText } from '@/i18n';
+import { certificationText } from '@/i18n/certification';
 import { reviewText } from '@/i18n/review';
 import { settingsText } from '@/i18n/settings';
 import { shellText } from '@/i18n/shell';
@@ -10,6 +11,7 @@ import { ListRow, Screen, Section } from '@/ui';
 export function SettingsScreen() {
   const t = useText(settingsText);
   const places = useText(warehousesText);
+  const certification = useText(certificationText);
   const review = useText(reviewText);
   return (
     <Screen title={useText(shellText).places.settings} back="/" width="form">
@@ -25,6 +27,12 @@ export function SettingsScreen() {
           title={t.fiscal}
           subtitle={t.certStatuses[useBusiness().certStatus]}
           onPress={() => router.push('/settings/fiscal')}
+        />
+        <ListRow
+          icon="clipboard-check-outline"
+          title={certification.title}
+          subtitle={certification.about}
+          onPress={() => router.push('/settings/certification')}
         />
         <ListRow
           icon="warehouse"

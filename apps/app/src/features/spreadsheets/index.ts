@@ -1,2 +1,3 @@
 export { ExportButton, ImportExportButtons } from './buttons';
+export { useLongCall } from './calls';
 export { ImportScreen } from './import-screen';

@@ -2,6 +2,8 @@ import { exportParties, exportProducts } from './export-list';
 import { listExports } from './list-exports';
 import { getImportProgress, importHandler } from './run-import';
 
+export { runJob } from './run-job';
+
 export const spreadsheetsHandlers = {
   commands: {},
   queries: {

@@ -9,6 +9,7 @@ const MAX_HEAP_MB = 2048;
 const IDLE_MS = 30_000;
 const OUT_OF_MEMORY: Record<keyof SheetJobs, Refusal> = {
   plan: { code: 'file_unreadable', fault: 'too_big', row: null },
+  testSet: { code: 'file_unreadable', fault: 'too_big', row: null },
   write: { code: 'export_too_large' },
 };
 

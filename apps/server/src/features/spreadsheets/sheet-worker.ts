@@ -1,6 +1,7 @@
 import { parentPort } from 'node:worker_threads';
 import { type ImportReport, type Problem, Refused } from '@pos/core';
-import { type ImportRequest, planImport, type Table, writeXlsx } from '@pos/sheets';
+import { readTestWorkbook, type WorkbookRequest } from '@pos/dgii';
+import { type ImportRequest, planImport, readLiteralSheets, type Table, writeXlsx } from '@pos/sheets';
 
 // Long lists cross between threads as pages of JSON: cloning their objects at once would stall the server's thread.
 
@@ -11,6 +12,7 @@ export interface SheetJobs {
     input: Omit<ImportRequest, 'records'> & { pages: string[] };
     output: { report: ImportReport; pages: string[] };
   };
+  testSet: { input: WorkbookRequest & { bytes: Uint8Array }; output: ReturnType<typeof readTestWorkbook> };
   write: { input: Omit<Table, 'rows'> & { pages: string[] }; output: Uint8Array };
 }
 
@@ -27,6 +29,11 @@ const jobs: { [Job in keyof SheetJobs]: (input: SheetJobs[Job]['input']) => Prom
         JSON.stringify(changes.slice(page * CHANGES_PER_PAGE, (page + 1) * CHANGES_PER_PAGE)),
       ),
     };
+  },
+  async testSet({ bytes, ...request }) {
+    const sheets = await readLiteralSheets(bytes);
+    if (!sheets) throw new Refused({ code: 'not_a_test_set', fault: 'not_a_workbook' });
+    return readTestWorkbook(sheets, request);
   },
   write: ({ pages, ...table }) => writeXlsx({ ...table, rows: unpage(pages) }),
 };

@@ -1,0 +1,160 @@
+import { defineText } from './text';
+
+export const certificationText = defineText({
+  es: {
+    title: 'Certificación ante la DGII',
+    about: 'Los pasos para que le autoricen a emitir e-CF',
+    progress: (done: number, total: number) => `${done} de ${total} pasos listos`,
+    harmless: 'Las pruebas no tienen valor fiscal ni tocan su inventario, sus cuentas o sus secuencias.',
+    simulated: 'Este servidor usa una DGII simulada: lo que envíe aquí es solo un ensayo.',
+    done: 'Listo',
+    markDone: 'Marcar como listo',
+    markPending: 'Marcar como pendiente',
+    steps: {
+      requirements: {
+        title: 'Requisitos',
+        help: 'Necesita el RNC al día, acceso a la Oficina Virtual, autorización para emitir NCF y un certificado digital de quien administrará los e-CF. Envíe el formulario FI-GDF-016 y la DGII le dará acceso a su portal de certificación.',
+      },
+      application: {
+        title: 'Postulación',
+        help: 'Llene la postulación en el portal con estos datos. Descargue su XML, fírmelo aquí y suba el archivo firmado.',
+      },
+      data: {
+        title: 'Prueba de datos',
+        help: 'Descargue del portal el Excel con el set de pruebas y cárguelo sin modificarlo. Se revisan todas las filas antes de enviar, porque un solo rechazo reinicia el set.',
+      },
+      approvals: {
+        title: 'Prueba de aprobaciones',
+        help: 'Descargue del portal el Excel de aprobaciones comerciales y cárguelo sin modificarlo.',
+      },
+      simulation: {
+        title: 'Simulación',
+        help: 'Se preparan comprobantes de los diez tipos con sus productos, clientes y suplidores.',
+      },
+      prints: {
+        title: 'Representaciones impresas',
+        help: 'Suba al portal un PDF de cada tipo (10 MB como máximo) y espere a que la DGII los revise.',
+      },
+      reception: {
+        title: 'Pruebas de recepción',
+        help: 'Confirme estas direcciones en el portal. La DGII les enviará e-CF y aprobaciones, y este servidor responde solo.',
+      },
+      statement: {
+        title: 'Declaración jurada',
+        help: 'Declare en el portal las direcciones de producción. Descargue la declaración jurada, fírmela aquí y súbala.',
+      },
+      authorization: {
+        title: 'Autorización',
+        help: 'Cuando la DGII le autorice, pida sus secuencias en la Oficina Virtual. Regístrelas junto con la autorización, y sus ventas saldrán como e-CF.',
+      },
+    },
+    needsCertificate: 'Falta el certificado digital. Sin él no se puede firmar nada.',
+    hasCertificate: 'El certificado digital está cargado.',
+    openFiscal: 'Abrir facturación electrónica',
+    uploadCertificate: 'Cargarlo',
+    software: 'Nombre del software',
+    version: 'Versión',
+    urls: {
+      reception: 'URL de recepción',
+      approval: 'URL de aprobación comercial',
+      authentication: 'URL de autenticación',
+    },
+    copy: (label: string) => `Copiar ${label}`,
+    copied: 'Copiado',
+    refresh: 'Actualizar',
+    portalAdds: (path: string) => `La DGII le agrega ${path}`,
+    notPublic:
+      'La DGII solo llama a direcciones públicas con HTTPS. Pida a quien instaló el servidor que lo publique y defina POS_PUBLIC_URL.',
+    signXml: 'Firmar un XML del portal',
+    signed: (name: string) => `Se firmó ${name}. Súbalo al portal.`,
+    signedSuffix: 'firmado',
+    needsSimulation: 'Los PDF estarán aquí cuando la DGII acepte la simulación.',
+    summarized: 'menor de RD$250,000',
+    received: 'Recibido en las direcciones de prueba',
+    kinds: { ecf: 'e-CF', approval: 'Aprobación comercial', sign_in: 'Autenticación' },
+    faults: {
+      none: 'Recibido',
+      specification: 'Formato inválido',
+      signature: 'Firma inválida',
+      duplicate: 'Repetido',
+      wrong_buyer: 'Otro comprador',
+    },
+    nothingReceived: 'Todavía no ha llegado nada. Inicie la prueba en el portal.',
+  },
+  en: {
+    title: 'Certification with DGII',
+    about: 'The steps to being authorised to issue e-CF',
+    progress: (done, total) => `${done} of ${total} steps done`,
+    harmless: 'The tests have no fiscal value, and touch none of your stock, accounts or ranges.',
+    simulated: 'This server uses a simulated DGII: what you send here is only a rehearsal.',
+    done: 'Done',
+    markDone: 'Mark as done',
+    markPending: 'Mark as pending',
+    steps: {
+      requirements: {
+        title: 'Requirements',
+        help: 'You need an RNC in good standing, access to the Oficina Virtual, authorisation to issue NCF, and a digital certificate for whoever will manage the e-CF. Send form FI-GDF-016, and DGII will open its certification portal to you.',
+      },
+      application: {
+        title: 'Application',
+        help: 'Fill in the application in the portal with these details. Download its XML, sign it here and upload the signed file.',
+      },
+      data: {
+        title: 'Data test',
+        help: "Download the test set's Excel file from the portal and load it unchanged. Every row is checked before sending, because one rejection restarts the set.",
+      },
+      approvals: {
+        title: 'Approvals test',
+        help: 'Download the Excel file of commercial approvals from the portal and load it unchanged.',
+      },
+      simulation: {
+        title: 'Simulation',
+        help: 'Documents of all ten types are made from your products, customers and suppliers.',
+      },
+      prints: {
+        title: 'Printed forms',
+        help: 'Upload a PDF of each type to the portal (10 MB at most), and wait for DGII to review them.',
+      },
+      reception: {
+        title: 'Reception tests',
+        help: 'Confirm these addresses in the portal. DGII will send e-CF and approvals to them, and this server answers by itself.',
+      },
+      statement: {
+        title: 'Sworn statement',
+        help: 'Declare the production addresses in the portal. Download the sworn statement, sign it here and upload it.',
+      },
+      authorization: {
+        title: 'Authorisation',
+        help: 'Once DGII authorises you, ask for your ranges in the Oficina Virtual. Record them with the authorisation, and your sales will be e-CF.',
+      },
+    },
+    needsCertificate: 'The digital certificate is missing. Nothing can be signed without it.',
+    hasCertificate: 'The digital certificate is uploaded.',
+    openFiscal: 'Open electronic invoicing',
+    uploadCertificate: 'Upload it',
+    software: 'Software name',
+    version: 'Version',
+    urls: { reception: 'Reception URL', approval: 'Commercial approval URL', authentication: 'Authentication URL' },
+    copy: (label) => `Copy ${label}`,
+    copied: 'Copied',
+    refresh: 'Refresh',
+    portalAdds: (path) => `DGII adds ${path}`,
+    notPublic:
+      'DGII calls only public HTTPS addresses. Ask whoever installed the server to publish it and set POS_PUBLIC_URL.',
+    signXml: "Sign one of the portal's XML files",
+    signed: (name) => `${name} was signed. Upload it to the portal.`,
+    signedSuffix: 'signed',
+    needsSimulation: 'The PDFs will be here once DGII accepts the simulation.',
+    summarized: 'under RD$250,000',
+    received: 'Received at the test addresses',
+    kinds: { ecf: 'e-CF', approval: 'Commercial approval', sign_in: 'Sign-in' },
+    faults: {
+      none: 'Received',
+      specification: 'Bad format',
+      signature: 'Bad signature',
+      duplicate: 'Repeated',
+      wrong_buyer: 'Another buyer',
+    },
+    nothingReceived: 'Nothing has arrived yet. Start the test in the portal.',
+  },
+});

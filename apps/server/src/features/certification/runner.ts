@@ -1,0 +1,71 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { ChangeFeed } from '../../db/change-feed';
+import type { Services } from '../../services';
+import { type SetKey, sendNext } from './send-next';
+
+/** Picks up retries, and the work of a process that died. */
+const SWEEP_MS = 5000;
+
+/**
+ * Sends test sets, each on its own, until the returned function is called. Stopping waits for the replies in hand:
+ * one that is lost cannot be asked for again.
+ */
+export async function startTestRunner(
+  services: Services,
+  feed: ChangeFeed,
+  { soleProcess }: { soleProcess: boolean },
+): Promise<() => Promise<void>> {
+  const { db, logError } = services;
+  const running = new Map<string, Promise<void>>();
+  let sweep = Promise.resolve();
+  let stopped = false;
+
+  async function run(set: SetKey): Promise<void> {
+    while (!stopped) {
+      const waitMs = await sendNext(services, set);
+      if (waitMs === undefined || waitMs >= SWEEP_MS) return;
+      // A timer may fire a moment early, before the set is due.
+      if (waitMs > 0) await sleep(waitMs + 5);
+    }
+  }
+
+  async function startDue(): Promise<void> {
+    const due = await db.transaction(
+      (tx) =>
+        tx
+          .selectFrom('test_sets')
+          .select(['business_id', 'id'])
+          .where('status', '=', 'sending')
+          .where('due_at', '<=', services.now())
+          .execute(),
+      'background',
+    );
+    for (const set of due.filter(({ id }) => !running.has(id))) {
+      const ended = run(set).catch((error: unknown) => logError(error, `sending the test set ${set.id}`));
+      running.set(
+        set.id,
+        ended.finally(() => running.delete(set.id)),
+      );
+    }
+  }
+
+  function wake(): void {
+    if (!stopped) sweep = sweep.then(startDue).catch((error: unknown) => logError(error, 'looking for test sets'));
+  }
+
+  // With no other process, any claim is a dead one's.
+  if (soleProcess) {
+    await db.transaction((tx) =>
+      tx.updateTable('test_sets').set({ due_at: services.now() }).where('status', '<>', 'replaced').execute(),
+    );
+  }
+  const sweeper = setInterval(wake, SWEEP_MS);
+  feed.on('tests', wake);
+  wake();
+  return async () => {
+    stopped = true;
+    clearInterval(sweeper);
+    await sweep;
+    await Promise.all(running.values());
+  };
+}

@@ -1,0 +1,4 @@
+export type { WorkbookSheet } from './sheet';
+export { simulationCases } from './simulation';
+export { encfOf, type SignedCase, signerRncOf, signTestCase, type TestCase } from './test-case';
+export { readTestWorkbook, type WorkbookRequest } from './workbook';
