@@ -86,7 +86,7 @@ export function ImportExportButtons({ kind, children }: PropsWithChildren<{ kind
       ) : (
         <IconButton
           outlined
-          icon="table-large"
+          icon="swap-vertical"
           label={t.both}
           disabled={exporting.loading}
           onPress={() => setIsOpen(true)}

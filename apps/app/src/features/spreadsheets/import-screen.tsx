@@ -16,6 +16,7 @@ import {
   Segmented,
   SwitchInput,
   Text,
+  useIsWide,
 } from '@/ui';
 import { useExport } from './buttons';
 import { LISTS } from './calls';
@@ -36,10 +37,11 @@ function useFrame(kind: ImportKind) {
 
 function PickStep({ kind, importing: { pick, isReading, error } }: StepProps) {
   const t = useText(spreadsheetsText);
+  const isWide = useIsWide();
   const template = useExport({ endpoint: LISTS[kind].exporting, title: t.kinds[kind], filters: {} });
   const action: Action = { label: t.pick, icon: 'file-table-outline', onPress: pick, loading: isReading };
   return (
-    <Screen {...useFrame(kind)} primaryAction={action} footer={useSaveNotice(null)}>
+    <Screen {...useFrame(kind)} primaryAction={isWide ? undefined : action} footer={useSaveNotice(null)}>
       <Segmented
         label={t.list}
         disabled={isReading}
@@ -52,7 +54,12 @@ function PickStep({ kind, importing: { pick, isReading, error } }: StepProps) {
         {isReading ? (
           <LoadingState label={t.reading} />
         ) : (
-          <EmptyState icon="tray-arrow-up" title={t.pickTitle} message={t.pickHelp} />
+          <EmptyState
+            icon="tray-arrow-up"
+            title={t.pickTitle}
+            message={t.pickHelp}
+            action={isWide ? action : undefined}
+          />
         )}
       </Section>
       <Section title={t.whatToBring} gap="md">

@@ -82,8 +82,8 @@ export function ChangeList({ report: { changes, created, updated } }: { report: 
   if (changes.length === 0) return <EmptyState icon="equal" title={t.nothingChanges} />;
   const lines = changes.map((change) => ({
     key: String(change.row),
-    title: change.name,
-    detail: <Text variant="secondary">{t.place(change.row, wording.change(change))}</Text>,
+    title: t.place(change.row, change.name),
+    detail: <Text variant="secondary">{wording.change(change)}</Text>,
     aside:
       change.action === 'create' ? (
         <StatusChip tone="success" icon="plus" label={t.actions.create} />

@@ -66,6 +66,6 @@ export function useWording(): Wording {
           ({ field, from, to }) =>
             `${label(field)}: ${action === 'update' ? `${shown(field, from)} → ` : ''}${shown(field, to)}`,
         )
-        .join(' · '),
+        .join(action === 'update' ? '\n' : ' · '),
   };
 }
