@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describeImportProblem, type ImportKind, type ImportOptions, type ImportReport, Refused } from '@pos/core';
 import type { Change } from '@pos/sheets';
+import { sql } from 'kysely';
 import { lockBusiness } from '../../db/business-lock';
 import type { Tx } from '../../db/database';
 import type { SqlFault } from '../../db/engine';
@@ -12,6 +13,7 @@ import { saveProducts } from './save-products';
 import { upsertRows } from './upsert';
 
 const PROBLEMS_WORDED = 10;
+const ANALYZE_AT_PAGES = [3, 15];
 /** The class of SQL errors for a broken constraint. */
 const VIOLATION = '23';
 
@@ -39,12 +41,21 @@ async function advance(tx: Tx, { id, kind }: Run, progress: { done: number; tota
   return (await update.executeTakeFirstOrThrow()).numUpdatedRows > 0;
 }
 
+/** Plans made while a table was empty scan all of it for each row, so the planner is told early that it has grown. */
+async function refreshStatistics({ kind, services }: Run): Promise<void> {
+  const tables = kind === 'products' ? ['products', 'product_costs', 'stock_levels'] : ['parties', 'account_entries'];
+  for (const table of tables) {
+    await services.db.transaction((tx) => sql`analyze (skip_locked) ${sql.table(table)}`.execute(tx), 'background');
+  }
+}
+
 async function savePages(run: Run, pages: string[], total: number): Promise<void> {
   const { kind, slice, actor, services } = run;
   let done = 0;
   const interrupted = (): Refused => new Refused({ code: 'import_interrupted', done, total });
-  for (const page of pages) {
+  for (const [index, page] of pages.entries()) {
     const changes = JSON.parse(page) as Change[];
+    if (ANALYZE_AT_PAGES.includes(index) && changes.some(({ id }) => id === null)) await refreshStatistics(run);
     await slice(async (tx) => {
       await lockBusiness(tx, actor.businessId);
       if (!(await advance(tx, run, { done: done + changes.length, total }))) throw interrupted();
