@@ -24,3 +24,5 @@ jest.mock('expo-crypto', () => ({ getRandomValues: (bytes) => require('node:cryp
 
 // FlashList draws nothing until it has been measured.
 jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
+
+jest.mock('expo-image-manipulator', () => ({}));
