@@ -113,6 +113,44 @@ test('a quote is ordered, delivered in two parts and billed once, though the rep
   await expect(main(page)).toContainText('Ningún documento cumple estos filtros');
 });
 
+test('a power cut loses nothing that was typed, and cannot double an invoice @computer', async ({
+  page,
+  shop,
+  signIn,
+  shot,
+}) => {
+  await shop.addProduct();
+  await signIn(shop.seller, '/documents/new?type=invoice');
+  page.on('dialog', (warning) => warning.accept());
+  async function issueByTransfer() {
+    await button(page, 'Facturar').click();
+    await page.getByRole('radio', { name: 'Transferencia' }).click();
+    await button(page, 'Emitir factura').click();
+    await expect(page.getByRole('dialog')).toContainText('no se duplicará');
+  }
+  await addProduct(page, false, 'cemento');
+  await fillLine(page, false, 1, { Cantidad: '3' });
+  const sent = [];
+  page.on('request', (request) => request.url().includes('/invoices/') && sent.push(request.url()));
+  await page.route('**/invoices/*', (route) => route.abort(), { times: 1 });
+  await issueByTransfer();
+
+  await page.reload();
+  await expect(main(page)).toContainText('RD$1,593.00');
+  await shot('editor-unfinished');
+  await button(page, 'Continuar').click();
+  await expect(field(page, 'Cantidad, línea 1')).toHaveValue('3');
+  await loseReply(page, '**/invoices/*');
+  await issueByTransfer();
+  expect(sent).toEqual([sent[0], sent[0]]);
+
+  await page.reload();
+  await expect(heading(page, 'F-000001')).toBeVisible();
+  expect(await documentsOf(shop)).toMatchObject([{ total: '1593.00' }]);
+  await page.goto('/documents/new?type=invoice');
+  await expect(heading(page, 'Nueva factura')).toBeVisible();
+});
+
 test('two people edit one draft, and neither overwrites the other unawares', async ({
   page,
   server,

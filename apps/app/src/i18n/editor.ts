@@ -60,6 +60,11 @@ export const editorText = defineText({
     seeSaved: 'Abrir la versión guardada',
     replace: 'Reemplazarla con la mía',
     keepApart: 'Guardar la mía como otro borrador',
+    unfinished: 'Quedó sin terminar',
+    unfinishedHelp: 'Este equipo conservó lo que usted escribía. Continúe desde aquí y no se duplicará.',
+    resume: 'Continuar',
+    startAnother: 'Empezar otro documento',
+    landed: 'El documento que quedó sin respuesta sí se guardó. Aquí está: no lo repita.',
   },
   en: {
     opening: 'Document',
@@ -120,5 +125,10 @@ export const editorText = defineText({
     seeSaved: 'Open the saved version',
     replace: 'Replace it with mine',
     keepApart: 'Save mine as another draft',
+    unfinished: 'Left unfinished',
+    unfinishedHelp: 'This device kept what you were typing. Carry on from here and it will not be doubled.',
+    resume: 'Carry on',
+    startAnother: 'Start another document',
+    landed: 'The document that got no reply was saved. Here it is: do not make it again.',
   },
 });

@@ -18,10 +18,17 @@ function discardQuestion(): Question {
 }
 
 /** Asks before a screen with unsaved text is left. After saving, call `allowLeaving` and then navigate. */
-export function useLeaveGuard(isDirty: boolean): { allowLeaving: () => void } {
+export function useLeaveGuard(isDirty: boolean, onDiscard?: () => unknown): { allowLeaving: () => void } {
   const navigation = useNavigation();
   const isAllowed = useRef(false);
-  const mayLeave = useCallback(async () => isAllowed.current || confirm(discardQuestion()), []);
+  const discard = useRef(onDiscard);
+  discard.current = onDiscard;
+  const mayLeave = useCallback(async () => {
+    if (isAllowed.current) return true;
+    const isDiscarded = await confirm(discardQuestion());
+    if (isDiscarded) discard.current?.();
+    return isDiscarded;
+  }, []);
   useUnloadWarning(isDirty);
   useBrowserBackGuard(isDirty, mayLeave);
   usePreventRemove(isDirty, async ({ data }) => {

@@ -32,6 +32,7 @@ import type { PaymentForm } from './payment';
 import { PaymentSheet } from './payment-sheet';
 import { fieldErrors, firstRemark, lineViews } from './remarks';
 import { TotalsSection } from './totals-section';
+import { useKeeping } from './unfinished';
 import type { ChangeLines } from './use-line-actions';
 import { useSaving } from './use-saving';
 
@@ -54,10 +55,10 @@ function useSaleContext(id: string, { customerId, warehouseId }: DocumentForm, s
 export function Editor({ opening }: { opening: Opening }) {
   const [t, names, common] = [useText(editorText), useText(documentTypesText), useText(commonText)];
   const [till, words] = [useText(tillText), useText(termsText)];
-  const { stored, sources } = opening;
+  const { stored, sources, resumed } = opening;
   const isOnline = useIsOnline();
   const [form, setForm] = useState(opening.form);
-  const [payment, setPayment] = useState<Partial<PaymentForm>>({});
+  const [payment, setPayment] = useState<Partial<PaymentForm>>(resumed?.payment ?? {});
   const [panel, setPanel] = useState<'customer' | 'payment' | 'approval' | null>(null);
   const [isChecked, setIsChecked] = useState(false);
   const change = useCallback((part: Partial<DocumentForm>) => setForm((old) => ({ ...old, ...part })), []);
@@ -65,15 +66,29 @@ export function Editor({ opening }: { opening: Opening }) {
   const changePayment = useCallback((part: Partial<PaymentForm>) => setPayment((old) => ({ ...old, ...part })), []);
   const close = (): void => setPanel(null);
 
-  const saving = useSaving(stored, ({ id }) => {
+  const saving = useSaving(resumed ?? stored, ({ id }) => {
     close();
+    forget();
     guard.allowLeaving();
-    if (id === stored?.id) router.dismissTo(`/documents/${id}?issued=1`);
+    if (id === stored?.id && !resumed) router.dismissTo(`/documents/${id}?issued=1`);
     else router.replace(`/documents/${id}?issued=1`);
   });
-  const guard = useLeaveGuard(form !== opening.form || saving.isUnanswered);
+  const isDirty = form !== opening.form || resumed !== undefined || saving.isUnanswered || saving.isSaving;
+  // What may have landed is kept even when it is given up, so that the next visit finds out.
+  const guard = useLeaveGuard(isDirty, () => saving.isUnanswered || saving.isSaving || forget());
   const context = useSaleContext(saving.id, form, sources);
   const bill = billOf(saving.id, form, sources, context);
+  const forget = useKeeping(
+    {
+      id: saving.id,
+      revision: saving.revision,
+      sourceIds: sources.map(({ id }) => id),
+      form,
+      payment,
+      total: bill.total,
+    },
+    isDirty,
+  );
   const views = lineViews(form, bill, { sources, context, isChecked });
   const errors = fieldErrors(bill, isChecked);
   const remark = firstRemark(bill, views, isChecked);

@@ -1,45 +1,40 @@
-import {
-  type ComposedType,
-  type DocumentLine,
-  fromHundredths,
-  type LineLink,
-  type Product,
-  type ProposedLine,
-  type SaleEcfType,
-} from '@pos/core';
+import { COMPOSED_TYPES, fromHundredths, type Product, proposal } from '@pos/core';
+import { z } from 'zod';
 import { newId } from '@/platform/ids';
 import { readTyped } from '../till';
 
+const proposed = proposal.shape.lines.element;
+
 /** Figures are kept as typed. A discount that ends in "%" is a percentage. */
-export interface FormLine extends Pick<DocumentLine, 'productId' | 'description' | 'kind' | 'unit' | 'tax' | 'qty'> {
-  key: string;
+const formLine = proposed.pick({ productId: true, description: true, kind: true, unit: true, tax: true }).extend({
+  key: z.string(),
+  qty: z.string(),
   /** Null follows the product's price, or the one agreed with the customer. */
-  unitPrice: string | null;
+  unitPrice: z.string().nullable(),
   /** Null follows the share of its source's discount that goes with the quantity. */
-  discount: string | null;
-  source: LineLink | null;
-  origin: ProposedLine['origin'] | null;
-}
+  discount: z.string().nullable(),
+  source: proposed.shape.source.nullable(),
+  origin: proposed.shape.origin.nullable(),
+});
+export type FormLine = z.output<typeof formLine>;
 
-export interface Buyer {
-  name: string;
-  taxId: string;
-}
-
-export interface DocumentForm {
-  type: ComposedType;
-  customerId: string | null;
+/** A schema, since the device keeps the form and reads it back. */
+export const documentForm = z.object({
+  type: z.enum(COMPOSED_TYPES),
+  customerId: z.string().nullable(),
   /** Counts only when there is no customer. */
-  buyer: Buyer;
-  ecfType: SaleEcfType;
-  warehouseId: string;
-  dueOn: string;
-  pricesIncludeTax: boolean;
-  legalTip: boolean;
-  discount: string;
-  note: string;
-  lines: FormLine[];
-}
+  buyer: z.object({ name: z.string(), taxId: z.string() }),
+  ecfType: proposal.shape.ecfType,
+  warehouseId: z.string(),
+  dueOn: z.string(),
+  pricesIncludeTax: z.boolean(),
+  legalTip: z.boolean(),
+  discount: z.string(),
+  note: z.string(),
+  lines: z.array(formLine),
+});
+export type DocumentForm = z.output<typeof documentForm>;
+export type Buyer = DocumentForm['buyer'];
 
 export const freeTextLine = (): FormLine => ({
   key: newId(),

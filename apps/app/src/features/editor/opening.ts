@@ -19,6 +19,7 @@ import type { ShopSnapshot } from '@pos/sync';
 import type { useCall } from '@/data';
 import { newId } from '@/platform/ids';
 import type { DocumentForm, FormLine } from './form';
+import type { Unfinished } from './unfinished';
 
 type Call = ReturnType<typeof useCall>;
 
@@ -28,6 +29,8 @@ export interface Opening {
   /** The version being edited. */
   stored: Document | undefined;
   sources: Document[];
+  /** Given when it is taken up again after an interruption. */
+  resumed?: Unfinished;
 }
 
 export interface OpeningRequest {
@@ -53,7 +56,7 @@ export const fetchDocument = (call: Call, id: string): Promise<Document | undefi
     throw error;
   });
 
-async function fetchSources(call: Call, links: Document['sources']): Promise<Document[]> {
+async function fetchSources(call: Call, links: { id: string }[]): Promise<Document[]> {
   return (await Promise.all(links.map(({ id }) => fetchDocument(call, id)))).flatMap((source) => source ?? []);
 }
 
@@ -139,4 +142,23 @@ export async function open({ type, id, from, copy, customer = '' }: OpeningReque
   if (copy) return openCopy(type, copy, place);
   const customerId = place.shop.customers.get(customer)?.id ?? null;
   return { form: { ...blankForm(type, place), customerId }, stored: undefined, sources: [] };
+}
+
+/** The id of a work whose last attempt did reach the server. One that can still take what was typed since is not. */
+export async function findLanded(call: Call, works: Unfinished[]): Promise<string | null> {
+  const saved = await Promise.all(works.map(({ id }) => fetchDocument(call, id)));
+  const landed = works.find(({ revision, total }, index) => {
+    const found = saved[index];
+    return found && (!isEditable(found) || (found.revision !== revision && toCents(found.total) === total));
+  });
+  return landed?.id ?? null;
+}
+
+export async function reopen(call: Call, resumed: Unfinished): Promise<Opening> {
+  const stored = resumed.revision ? await fetchDocument(call, resumed.id) : undefined;
+  const sources = await fetchSources(
+    call,
+    resumed.sourceIds.map((id) => ({ id })),
+  );
+  return { form: resumed.form, stored, sources, resumed };
 }

@@ -12,18 +12,22 @@ import {
   Refused,
   type SaleContext,
 } from '@pos/core';
+import { z } from 'zod';
 import type { Terms } from './bill';
 import type { Attempt } from './use-saving';
 
-export interface PaymentForm {
+const typedByMethod = z.partialRecord(z.enum(PAYMENT_METHODS), z.string());
+
+export const paymentForm = z.object({
   /** Null when it is split. */
-  method: PaymentMethod | null;
+  method: z.enum(PAYMENT_METHODS).nullable(),
   /** Of each part of a split, and of the cash handed over. */
-  amounts: Partial<Record<PaymentMethod, string>>;
-  references: Partial<Record<PaymentMethod, string>>;
-  shiftId: string | null;
-  dueOn: string;
-}
+  amounts: typedByMethod,
+  references: typedByMethod,
+  shiftId: z.string().nullable(),
+  dueOn: z.string(),
+});
+export type PaymentForm = z.output<typeof paymentForm>;
 
 export interface ReadPayment {
   /** Those that pay something. */

@@ -19,9 +19,13 @@ export interface Conflict {
   isReplaceable: boolean;
 }
 
-export interface Saving {
+interface Target {
   /** The same through every attempt, so that a lost reply cannot make a second document. */
   id: string;
+  revision?: number | undefined;
+}
+
+export interface Saving extends Target {
   save(attempt: Attempt): void;
   isSaving: boolean;
   error: string | null;
@@ -35,9 +39,9 @@ export interface Saving {
 
 const CONFLICTS = ['document_changed', 'document_locked', 'id_reused', 'not_found'];
 
-export function useSaving(stored: Document | undefined, onSaved: (document: Document) => void): Saving {
+export function useSaving(from: Target | undefined, onSaved: (document: Document) => void): Saving {
   const [call, task] = [useCall(), useTask()];
-  const [target, setTarget] = useState(() => ({ id: stored?.id ?? newId(), revision: stored?.revision }));
+  const [target, setTarget] = useState(() => ({ id: from?.id ?? newId(), revision: from?.revision }));
   const [isUnanswered, setIsUnanswered] = useState(false);
   const [conflict, setConflict] = useState<Conflict | null>(null);
 
@@ -64,7 +68,7 @@ export function useSaving(stored: Document | undefined, onSaved: (document: Docu
   }
 
   return {
-    id: target.id,
+    ...target,
     save: (attempt) => void task.run(() => send(attempt, target)),
     isSaving: task.isRunning,
     error: task.error,
