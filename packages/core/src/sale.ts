@@ -8,7 +8,7 @@ import { fieldRefusal, type Refusal, Refused } from './refusals';
 import type { SaleContext, SaleCustomer } from './sale-context';
 import { type Cart, priceLines, stockShortages } from './sale-lines';
 import { checkTaxId } from './tax-id';
-import { availableCredit, roundToPeso, settleTenders, tenderedBy } from './tenders';
+import { availableCredit, creditInFavour, roundToPeso, settleTenders, type Tender, tenderedBy } from './tenders';
 import { type Amounts, legalTipOn, sumAmounts } from './totals';
 
 export const DEFAULT_CREDIT_DAYS = 30;
@@ -87,9 +87,12 @@ export function assessSale(input: InvoiceInput, context: SaleContext): AssessedS
   if (input.customerId && !customer) objections.push({ code: 'unknown_customer' });
   objections.push(...buyerObjections(input, unpaid.buyer, total, customer));
 
-  const { payments, change: exactChange, credit } = settle(input, total);
+  const { payments, change: exactChange, tenders } = settle(input, total);
   const change = input.roundChange ? roundToPeso(exactChange) : exactChange;
-  if (credit > 0) objections.push(...creditObjections(credit, customer));
+  objections.push(...creditObjections(tenders, customer));
+  const credit = tenderedBy(tenders, 'credit');
+  // Only a sale completed offline gets this far with credit that is no longer there.
+  const uncovered = Math.max(0, tenderedBy(tenders, 'storeCredit') - creditInFavour(customer));
   const today = dayOf(context.issuedAt);
   if (input.dueOn && input.dueOn < today) objections.push(fieldRefusal('dueOn', 'date_in_past'));
   const dueOn = input.dueOn && input.dueOn >= today ? input.dueOn : addDays(today, DEFAULT_CREDIT_DAYS);
@@ -101,7 +104,7 @@ export function assessSale(input: InvoiceInput, context: SaleContext): AssessedS
     payments,
     change: fromCents(change),
     rounding: fromCents(change - exactChange),
-    balance: fromCents(credit),
+    balance: fromCents(credit + uncovered),
   };
   return { body, objections };
 }
@@ -118,7 +121,7 @@ export function buyerObjections(
   return problem && !confirmed ? [fieldRefusal('buyer.taxId', problem)] : [];
 }
 
-function settle(input: InvoiceInput, total: Cents): { payments: Payment[]; change: Cents; credit: Cents } {
+function settle(input: InvoiceInput, total: Cents): { payments: Payment[]; change: Cents; tenders: Tender[] } {
   const tenders = input.payments.map(({ method, amount }) => ({ method, amount: toCents(amount) }));
   const { missing, nonCashExcess, change, changes } = settleTenders(total, tenders);
   if (missing > 0) throw new Refused({ code: 'underpaid', missing: fromCents(missing) });
@@ -133,17 +136,24 @@ function settle(input: InvoiceInput, total: Cents): { payments: Payment[]; chang
       reference,
     };
   });
-  return { payments, change, credit: tenderedBy(tenders, 'credit') };
+  return { payments, change, tenders };
 }
 
+/** Against the tenders that go through the customer's account. */
 export function creditObjections(
-  credit: Cents,
+  tenders: readonly Tender[],
   customer: Pick<Customer, 'creditLimit' | 'balance'> | undefined,
 ): Refusal[] {
+  const [credit, spent] = [tenderedBy(tenders, 'credit'), tenderedBy(tenders, 'storeCredit')];
+  if (credit + spent === 0) return [];
   if (!customer) return [{ code: 'credit_needs_customer' }];
+  const objections: Refusal[] = [];
+  const inFavour = creditInFavour(customer);
+  if (spent > inFavour) objections.push({ code: 'not_enough_credit', available: fromCents(inFavour) });
   const limit = customer.creditLimit === null ? null : toCents(customer.creditLimit);
-  const available = availableCredit(limit, toCents(customer.balance));
-  return available !== null && credit > available
-    ? [{ code: 'credit_limit_exceeded', available: fromCents(available) }]
-    : [];
+  const available = availableCredit(limit, toCents(customer.balance) + spent);
+  if (available !== null && credit > available) {
+    objections.push({ code: 'credit_limit_exceeded', available: fromCents(available) });
+  }
+  return objections;
 }

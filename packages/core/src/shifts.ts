@@ -4,7 +4,7 @@ import { type Cents, fromCents, sumOf, toCents } from './money';
 import type { Refusal } from './refusals';
 import type { PaymentMethod } from './tenders';
 
-/** Credit leaves nothing in the drawer to count. */
+/** Credit, given or spent, leaves nothing in the drawer to count. */
 export const COUNTED_METHODS = ['cash', 'card', 'transfer'] as const;
 export type CountedMethod = (typeof COUNTED_METHODS)[number];
 
@@ -19,6 +19,7 @@ export const EMPTY_SHIFT_TOTALS: ShiftTotals = {
   card: '0.00',
   transfer: '0.00',
   credit: '0.00',
+  storeCredit: '0.00',
   discounts: '0.00',
   tips: '0.00',
   rounding: '0.00',
@@ -81,6 +82,7 @@ export function addSaleToShift(
     card: withTendered('card'),
     transfer: withTendered('transfer'),
     credit: withTendered('credit'),
+    storeCredit: withTendered('storeCredit'),
     discounts: plus(
       totals.discounts,
       sumOf(sale.lines, (line) => toCents(line.discount)),

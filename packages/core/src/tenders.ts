@@ -1,7 +1,8 @@
 import { multiplyDivide } from './decimal';
-import { type Cents, sumOf } from './money';
+import { type Cents, sumOf, toCents } from './money';
 
-export const PAYMENT_METHODS = ['cash', 'card', 'transfer', 'credit'] as const;
+/** `credit` leaves a debt; `storeCredit` spends what the customer has in their favour. */
+export const PAYMENT_METHODS = ['cash', 'card', 'transfer', 'credit', 'storeCredit'] as const;
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
 
 export interface Tender {
@@ -39,6 +40,17 @@ export function settleTenders(total: Cents, tenders: readonly Tender[]): Settlem
 export function availableCredit(creditLimit: Cents | null, balance: Cents): Cents | null {
   return creditLimit === null ? null : Math.max(0, creditLimit - balance);
 }
+
+/** What a customer can spend on a sale: their credit, less anything that they owe. */
+export const creditInFavour = (customer: { balance: string } | undefined): Cents =>
+  Math.max(0, -toCents(customer?.balance ?? '0'));
+
+export const methodsFor = (customer: { balance: string } | undefined): PaymentMethod[] =>
+  PAYMENT_METHODS.filter((method) => method !== 'storeCredit' || creditInFavour(customer) > 0);
+
+/** What a sale adds to its customer's balance. */
+export const chargedToAccount = (payments: readonly { method: PaymentMethod; amount: string }[]): Cents =>
+  sumOf(payments, ({ method, amount }) => (method === 'credit' || method === 'storeCredit' ? toCents(amount) : 0));
 
 export const roundToPeso = (cents: Cents): Cents => multiplyDivide(cents, 1, 100) * 100;
 

@@ -30,7 +30,14 @@ export interface Numbering {
 
 const TAX_CODES: Record<Tax, string> = { '18': '1', '16': '2', '0': '3', exempt: '4' };
 const KIND_CODES: Record<ItemKind, string> = { goods: '1', service: '2' };
-const PAYMENT_CODES: Record<PaymentMethod, string> = { cash: '1', transfer: '2', card: '3', credit: '4' };
+/** Credit in favour is 8, other forms: it may come of advances as well as of credit notes, which alone would be 7. */
+const PAYMENT_CODES: Record<PaymentMethod, string> = {
+  cash: '1',
+  transfer: '2',
+  card: '3',
+  credit: '4',
+  storeCredit: '8',
+};
 const TERMS_CODES = { paid: '1', credit: '2', free: '3' };
 const MODIFICATION_CODES = { annuls: '1', correctsAmounts: '3' };
 const LEGAL_TIP_CODE = '001';

@@ -22,6 +22,7 @@ export const PAYMENT_NAMES: Record<PaymentMethod, string> = {
   card: 'Tarjeta',
   transfer: 'Transferencia',
   credit: 'A crédito',
+  storeCredit: 'Saldo a favor',
 };
 
 function moneyOf(document: Document): Pick<Closing, 'payments' | 'settlement'> {

@@ -2,6 +2,7 @@ import {
   addEventToShift,
   addSaleToShift,
   type Customer,
+  chargedToAccount,
   fromCents,
   fromHundredths,
   reconcileShift,
@@ -35,7 +36,7 @@ export function overlayStock(stock: Table<StockLevel>, effects: readonly Effect[
 }
 
 export const affectsCustomers = (effect: Effect): boolean =>
-  effect.type === 'customerAdded' || (effect.type === 'sale' && toCents(effect.document.balance) > 0);
+  effect.type === 'customerAdded' || (effect.type === 'sale' && chargedToAccount(effect.document.payments) > 0);
 
 export function overlayCustomers(customers: Table<Customer>, effects: readonly Effect[]): Table<Customer> {
   const changed = new Map<string, Customer>();
@@ -43,10 +44,13 @@ export function overlayCustomers(customers: Table<Customer>, effects: readonly E
     if (effect.type === 'customerAdded' && !customers.get(effect.customer.id)) {
       changed.set(effect.customer.id, effect.customer);
     } else if (effect.type === 'sale' && effect.document.customerId) {
-      const { customerId, balance } = effect.document;
+      const { customerId, payments } = effect.document;
       const debtor = changed.get(customerId) ?? customers.get(customerId);
       if (debtor)
-        changed.set(customerId, { ...debtor, balance: fromCents(toCents(debtor.balance) + toCents(balance)) });
+        changed.set(customerId, {
+          ...debtor,
+          balance: fromCents(toCents(debtor.balance) + chargedToAccount(payments)),
+        });
     }
   }
   return customers.with([...changed.values()]);

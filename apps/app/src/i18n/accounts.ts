@@ -2,7 +2,6 @@ import { defineText } from './text';
 
 export const accountsText = defineText({
   es: {
-    title: 'Cuentas',
     tabs: { customer: 'Por cobrar', supplier: 'Por pagar', payments: 'Pagos' },
     party: { customer: 'Cliente', supplier: 'Suplidor' },
     searchParty: { customer: 'Buscar un cliente', supplier: 'Buscar un suplidor' },
@@ -33,7 +32,6 @@ export const accountsText = defineText({
     older: 'Ver movimientos anteriores',
     searchNumber: 'Buscar por número',
     document: 'Documento',
-    due: 'Vence',
     dueOn: (day: string) => `Vence el ${day}`,
     late: (days: number) => (days === 1 ? '1 día de atraso' : `${days} días de atraso`),
     pending: 'Pendiente',
@@ -69,7 +67,6 @@ export const accountsText = defineText({
     noSettlements: 'Aún no tiene pagos ni abonos.',
   },
   en: {
-    title: 'Accounts',
     tabs: { customer: 'Receivable', supplier: 'Payable', payments: 'Payments' },
     party: { customer: 'Customer', supplier: 'Supplier' },
     searchParty: { customer: 'Search for a customer', supplier: 'Search for a supplier' },
@@ -100,7 +97,6 @@ export const accountsText = defineText({
     older: 'Show earlier moves',
     searchNumber: 'Search by number',
     document: 'Document',
-    due: 'Due',
     dueOn: (day) => `Due on ${day}`,
     late: (days) => (days === 1 ? '1 day late' : `${days} days late`),
     pending: 'Open',

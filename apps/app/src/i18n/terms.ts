@@ -7,7 +7,13 @@ const spanishUnits = Object.fromEntries(UNIT_KEYS.map((unit) => [unit, UNITS[uni
 export const termsText = defineText({
   es: {
     roles: { admin: 'Administrador', seller: 'Vendedor', cashier: 'Cajero', accountant: 'Contador' },
-    methods: { cash: 'Efectivo', card: 'Tarjeta', transfer: 'Transferencia', credit: 'Crédito' },
+    methods: {
+      cash: 'Efectivo',
+      card: 'Tarjeta',
+      transfer: 'Transferencia',
+      credit: 'Crédito',
+      storeCredit: 'Saldo a favor',
+    },
     taxes: { '18': '18 %', '16': '16 %', exempt: 'Exento' },
     ecfTypes: { E31: 'Crédito fiscal', E32: 'Consumo', E34: 'Nota de crédito' },
     papers: { letter: 'Carta', '80mm': '80 mm', '58mm': '58 mm' },
@@ -35,7 +41,7 @@ export const termsText = defineText({
   },
   en: {
     roles: { admin: 'Administrator', seller: 'Seller', cashier: 'Cashier', accountant: 'Accountant' },
-    methods: { cash: 'Cash', card: 'Card', transfer: 'Transfer', credit: 'Credit' },
+    methods: { cash: 'Cash', card: 'Card', transfer: 'Transfer', credit: 'Credit', storeCredit: 'Store credit' },
     taxes: { '18': '18 %', '16': '16 %', exempt: 'Exempt' },
     ecfTypes: { E31: 'Tax credit', E32: 'Consumer', E34: 'Credit note' },
     papers: { letter: 'Letter', '80mm': '80 mm', '58mm': '58 mm' },

@@ -63,6 +63,7 @@ const shiftTotals = z.object({
   card: z.string(),
   transfer: z.string(),
   credit: z.string(),
+  storeCredit: z.string(),
   discounts: z.string(),
   tips: z.string(),
   /** The part of `change` that came of rounding it. */

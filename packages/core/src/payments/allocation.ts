@@ -84,6 +84,3 @@ export function planPayment(
   else if (cents + withheld === 0) errors.push({ field: 'amount', code: 'not_positive' });
   return { parts, withheld, advance, errors };
 }
-
-/** What a customer can spend at the till: their credit, less anything that they owe. */
-export const creditInFavour = (balance: string): Cents => Math.max(0, -toCents(balance));

@@ -8,7 +8,7 @@ export interface PaymentsRefusals {
 }
 
 export const paymentsRefusals: Descriptions<PaymentsRefusals> = {
-  not_enough_credit: [422, ({ available }) => `amount: the party has only ${available} of credit in its favour`],
+  not_enough_credit: [422, ({ available }) => `The party has only ${available} of credit in its favour`],
   nothing_to_apply: [422, 'partyId: the party has no unspent credit, or no open document'],
   already_reversed: [409, ({ number }) => `paymentId: it was already reversed by ${number}`],
   reversal_is_final: [422, 'paymentId: a reversal cannot be reversed; record the payment again'],

@@ -1,4 +1,4 @@
-import { AGES, type Age, type Ageing, formatMoney, type PartyKind, toCents } from '@pos/core';
+import { AGES, type Age, type Ageing, formatMoney, groupThousands, type PartyKind, toCents } from '@pos/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useText } from '@/i18n';
@@ -13,9 +13,14 @@ const INKS: Record<Age, ColorName> = {
   over90: 'error',
 };
 
-export function AgeAmount({ ageing, age }: { ageing: Ageing; age: Age | 'credit' }) {
+/** `inTable` leaves out the currency and is smaller, so that seven columns fit a small laptop. */
+export function AgeAmount({ ageing, age, inTable }: { ageing: Ageing; age: Age | 'credit'; inTable?: boolean }) {
   if (toCents(ageing[age]) === 0) return <Amount color="onSurfaceVariant">–</Amount>;
-  return <Amount color={age === 'credit' ? 'success' : INKS[age]}>{formatMoney(ageing[age])}</Amount>;
+  return (
+    <Amount variant={inTable ? 'secondary' : 'body'} color={age === 'credit' ? 'success' : INKS[age]}>
+      {(inTable ? groupThousands : formatMoney)(ageing[age])}
+    </Amount>
+  );
 }
 
 export function OverdueChip({ ageing }: { ageing: Ageing }) {

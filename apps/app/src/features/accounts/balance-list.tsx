@@ -68,14 +68,15 @@ export function BalanceList({ kind }: { kind: PartyKind }) {
         onEndReached={list.loadMore}
         loadingMore={list.loadingMore}
         columns={[
-          { title: t.party[kind], flex: 1.8, cell: ({ party }) => party.name },
+          { title: t.party[kind], flex: 1.6, cell: ({ party }) => party.name },
           ...[...AGES, 'credit' as const].map((age) => ({
             title: age === 'credit' ? t.credit : t.ages[age],
             numeric: true,
-            cell: ({ ageing }: PartyBalance) => <AgeAmount ageing={ageing} age={age} />,
+            cell: ({ ageing }: PartyBalance) => <AgeAmount inTable ageing={ageing} age={age} />,
           })),
           {
             title: t.balance,
+            width: 125,
             numeric: true,
             cell: ({ ageing }) => <Amount variant="strong">{formatMoney(ageing.balance)}</Amount>,
           },

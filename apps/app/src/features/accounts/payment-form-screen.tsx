@@ -47,7 +47,7 @@ function ChangeDue({ cents }: { cents: number }) {
 
 function PaymentForm({ account, atTill, entryId }: { account: PartyAccount; atTill: boolean; entryId?: string }) {
   const t = useText(paymentsText);
-  const accounts = useText(accountsText);
+  const [accounts, terms] = [useText(accountsText), useText(termsText)];
   const [isWide, isOnline, manages] = [useIsWide(), useIsOnline(), useCan('accounts.manage')];
   const { party, ageing, charges } = account;
   const { form, control, submit, saving, error, values, day, plan, centsToShare, setParts } = usePaymentForm(
@@ -70,7 +70,16 @@ function PaymentForm({ account, atTill, entryId }: { account: PartyAccount; atTi
       title={accounts.pay[party.kind]}
       subtitle={party.name}
       back={atTill ? '/till' : `/accounts/${party.id}`}
-      footer={notice}
+      footer={
+        isWide ? (
+          notice
+        ) : (
+          <>
+            {notice}
+            <SummaryRow emphasis="strong" label={terms.methods[values.method]} value={formatMoney(cents)} />
+          </>
+        )
+      }
       primaryAction={{
         label: t.confirm[party.kind],
         icon: 'check',

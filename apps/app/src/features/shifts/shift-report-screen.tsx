@@ -111,6 +111,9 @@ function Report({ shift }: { shift: Shift }) {
           value={formatMoney(totals.sales)}
         />
         <SummaryRow label={t.creditSales} value={formatMoney(totals.credit)} />
+        {toCents(totals.storeCredit) > 0 && (
+          <SummaryRow label={terms.methods.storeCredit} value={formatMoney(totals.storeCredit)} />
+        )}
         {toCents(totals.tips) > 0 && <SummaryRow label={terms.tip} value={formatMoney(totals.tips)} />}
         <SummaryRow label={t.discounts} value={formatMoney(totals.discounts)} />
         {eventRow('removedLine')}

@@ -195,7 +195,7 @@ create table payments (
   ${OWNED},
   document_id uuid not null,
   position integer not null,
-  method text not null check (method in ('cash', 'card', 'transfer', 'credit')),
+  method text not null check (method in ('cash', 'card', 'transfer', 'credit', 'storeCredit')),
   tendered_cents bigint not null,
   change_cents bigint not null check (change_cents between 0 and tendered_cents),
   reference text,

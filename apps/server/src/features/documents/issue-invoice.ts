@@ -6,7 +6,6 @@ import {
   type Document,
   type InvoiceInput,
   type Refusal,
-  toCents,
   unnumberedDocument,
 } from '@pos/core';
 import type { RawBuilder } from 'kysely';
@@ -15,10 +14,9 @@ import { demand } from '../../requests/actor';
 import type { CommandContext, CommandHandler } from '../../requests/handlers';
 import { loadBusiness, mainWarehouseId, toBusiness } from '../business';
 import { enqueue, numberAndSign } from '../fiscal';
-import { postEntries } from '../ledger';
 import { addToShift, findSellingShift, type SellingShift } from '../shifts';
 import { moveStock } from '../stock';
-import { entryOf } from './account-entry';
+import { chargeAccount } from './account-entry';
 import { documentToChange, fileDocument, type Heritage, removeDocument } from './filing';
 import { withEcf } from './records';
 import { chosenWarehouse, loadSaleSetting, stockLeaving, withSources } from './sale-setting';
@@ -83,7 +81,7 @@ export const issueInvoice: CommandHandler<'issueInvoice'> = {
     );
     await moveStock(tx, stockLeaving(document, setting), { reason: 'sale', documentId: document.id, at });
     if (shift) await addToShift(tx, shift, document);
-    await postEntries(tx, [entryOf(document, toCents(document.balance))]);
+    await chargeAccount(tx, document);
     return document;
   },
 };

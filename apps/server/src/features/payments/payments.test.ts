@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { addDays, commands, dayOf, expectedInShift, queries } from '@pos/core';
+import { addDays, commands, dayOf, expectedInShift, push, queries } from '@pos/core';
 import PostalMime from 'postal-mime';
 import { afterAll, afterEach, describe, expect, test } from 'vitest';
 import { pdfText } from '../../../../../testing/pdf';
 import { lacks } from '../../../../../testing/prerequisites';
-import { accountOf, createTestShop, startTestServer } from '../../testing';
+import { accountOf, createTestShop, freeTextSale, startTestServer } from '../../testing';
 
 const DAY_MS = 86_400_000;
 const server = await startTestServer({ manualOutbox: true });
@@ -196,6 +196,66 @@ describe('credit in favour', () => {
     await reverse(given);
     expect((await expectedIn(shift)).cash).toBe(40_000);
     expect(await account.read()).toMatchObject({ charges: [], credits: [{ open: '-500.00' }] });
+  });
+});
+
+describe('a sale paid with credit in favour', () => {
+  const paidWith = (...tenders) => ({ payments: tenders.map(([method, amount]) => ({ method, amount })) });
+
+  test('settles against the oldest credits, leaves no cash, and is "other forms" to DGII', async () => {
+    const { shop, account, expectedIn } = await setUp();
+    await shop.authorize();
+    const product = await shop.addProduct({ price: '500' });
+    const [first, second] = [await account.pay('200'), await account.pay('300')];
+    const shift = await shop.openShift();
+    const sale = await shop.cashier.call(commands.issueInvoice, {
+      id: randomUUID(),
+      customerId: account.id,
+      lines: [{ productId: product.id, qty: '1' }],
+      ...paidWith(['storeCredit', '450'], ['cash', '200']),
+    });
+    expect(sale).toMatchObject({ total: '590.00', change: '60.00', balance: '0.00', dueOn: null });
+    expect((await shop.admin.call(queries.listSettlements, { id: sale.id })).items).toMatchObject([
+      { id: first.id, part: '200.00' },
+      { id: second.id, part: '250.00' },
+    ]);
+    expect(await account.read()).toMatchObject({ charges: [], ageing: { balance: '-50.00' } });
+    expect((await expectedIn(shift)).cash).toBe(114_000);
+    const xml = String(await shop.admin.call(queries.getDocumentXml, { id: sale.id }));
+    expect(xml).toContain('<TipoPago>1</TipoPago>');
+    expect(xml).toContain('<FormaPago>8</FormaPago><MontoPago>450.00</MontoPago>');
+    await server.running.outbox.flush();
+    expect((await shop.admin.call(queries.getDocument, { id: sale.id })).fiscalStatus).toBe('accepted');
+  });
+
+  test('spends no more than there is, and not again as room under the credit limit', async () => {
+    const shop = await createTestShop(server);
+    const account = accountOf(shop, await shop.addCustomer({ creditLimit: '100' }));
+    await account.pay('900');
+    const refusal = (...tenders) =>
+      shop.seller.refusal(commands.issueInvoice, freeTextSale({ customerId: account.id, ...paidWith(...tenders) }));
+    expect(await refusal(['storeCredit', '1062'])).toMatchObject({ code: 'not_enough_credit', available: '900.00' });
+    expect(await refusal(['storeCredit', '900'], ['credit', '162'])).toMatchObject({
+      code: 'credit_limit_exceeded',
+      available: '100.00',
+    });
+    const sale = await account.sell('1000', paidWith(['storeCredit', '900'], ['credit', '100']));
+    expect((await account.read()).charges).toMatchObject([{ id: sale.id, amount: '1000.00', open: '100.00' }]);
+  });
+
+  test('offline, when some was spent meanwhile, is stored, left as debt and flagged', async () => {
+    const { shop, account, balanceOf } = await setUp();
+    const phone = await shop.seller.onPhone();
+    await account.pay('1062');
+    await account.sell('1000', paidWith(['storeCredit', '1000']));
+    const input = freeTextSale({ customerId: account.id, ...paidWith(['storeCredit', '1062']) });
+    const completedOfflineAt = server.now().toISOString();
+    await phone.call(push, { commands: [{ id: input.id, name: 'issueInvoice', input, completedOfflineAt }] });
+    expect(await balanceOf(input)).toBe('1000.00');
+    expect(await account.read()).toMatchObject({ charges: [{ id: input.id, open: '1000.00' }], credits: [] });
+    expect((await shop.admin.call(queries.listReviewFlags, { status: 'open' })).items).toMatchObject([
+      { document: { id: input.id }, problems: [{ code: 'not_enough_credit', available: '62.00' }] },
+    ]);
   });
 });
 
