@@ -1,6 +1,6 @@
-import { queries } from '@pos/core';
+import { expectedInShift, queries } from '@pos/core';
 import { accountOf } from '../apps/server/src/testing';
-import { button, dialog, expect, field, main, test } from './testing/fixtures';
+import { button, dialog, expect, field, main, row, test } from './testing/fixtures';
 
 test('an accountant collects with withholding, reverses it, uses an advance and sends the statement', async ({
   page,
@@ -75,4 +75,46 @@ test('an accountant collects with withholding, reverses it, uses an advance and 
   await page.goto('/accounts?tab=payments');
   await expect(button(page, /RI-000001/)).toContainText('Anulado');
   await shot('payments');
+});
+
+test('a cashier collects a debt into the shift, and offline can spend credit in favour but not collect', async ({
+  page,
+  context,
+  shop,
+  signIn,
+  till,
+  shot,
+}) => {
+  await shop.addProduct();
+  const account = accountOf(shop, await shop.addCustomer());
+  await account.sell('300');
+  const shift = await shop.openShift();
+  await signIn(shop.cashier, '/till');
+  await till.choose('Cobrar una deuda');
+  await button(dialog(page, 'Cliente'), /Constructora.*Debe RD\$300.00/).click();
+  await button(page, 'Todo: RD$300.00').click();
+  await field(page, 'Monto recibido').fill('700');
+  await field(page, 'Efectivo entregado').fill('1000');
+  await expect(row(page, 'Devuelta')).toContainText('RD$300.00');
+  await shot('collect');
+  await button(page, 'Confirmar cobro').click();
+  await button(page, 'Volver a la caja').click();
+
+  await till.add('Cemento');
+  await context.setOffline(true);
+  await till.choose('Cobrar una deuda');
+  await expect(dialog(page, 'Cobrar una deuda')).toContainText('cuando vuelva la conexión');
+  await button(dialog(page, 'Cobrar una deuda'), 'Cerrar').click();
+  await till.pickCustomer('Constructora.*A favor');
+  await till.charge();
+  await till.tender('Saldo a favor: RD$400.00');
+  await shot('store-credit');
+  await button(page, /^Agregar/).click();
+  await till.tender('Efectivo', '131');
+  await till.confirm();
+  await context.setOffline(false);
+  const read = () => shop.admin.call(queries.getShift, { id: shift.id });
+  await expect.poll(async () => (await read()).totals).toMatchObject({ sales: '531.00', storeCredit: '400.00' });
+  expect(expectedInShift(await read()).cash).toBe(183_100);
+  expect(await account.read()).toMatchObject({ charges: [], credits: [] });
 });

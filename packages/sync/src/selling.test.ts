@@ -110,6 +110,17 @@ test('offline credit sales count against the limit', async () => {
   expect(await shop.sell(creditCart())).toMatchObject({ outcome: 'refused' });
 });
 
+test('credit in favour is spent offline only once, and leaves the drawer alone', async () => {
+  const { world, shop, server } = await openTill();
+  server.save('customers', { ...MARIA, balance: '-250.00' });
+  await shop.pull();
+  world.network = down;
+  const spending = (qty) => cart(qty, 'storeCredit', { customerId: MARIA.id });
+  expect((await shop.sell(spending(2))).document.balance).toBe('0.00');
+  expect(shop.getSnapshot().openShift.totals).toMatchObject({ cash: '0.00', credit: '0.00', storeCredit: '200.00' });
+  expect(await shop.sell(spending(1))).toMatchObject({ problem: { code: 'not_enough_credit', available: '50.00' } });
+});
+
 test('killed as the receipt appears, the app restarts with no network and has everything', async () => {
   const { world, shop } = await openTill();
   world.network = down;

@@ -60,8 +60,8 @@ function QuickCustomerSheet({
 }
 
 interface CustomerPickerProps {
-  /** What to call the choice of no customer, where that does not mean a walk-in one. */
-  anyone?: string;
+  /** What to call the choice of no customer, where that does not mean a walk-in one. Null offers no such choice. */
+  anyone?: string | null;
   onPick(customer: Customer | null): void;
   onClose(): void;
 }
@@ -78,7 +78,15 @@ export function CustomerPicker({ anyone, onPick, onClose }: CustomerPickerProps)
     onPick(customer);
     onClose();
   }
-  const pickFirst = (): void => (!search ? pick(null) : found[0] ? pick(found[0]) : setIsAdding(true));
+  function pickFirst(): void {
+    if (search && found[0]) pick(found[0]);
+    else if (search) setIsAdding(true);
+    else if (anyone !== null) pick(null);
+  }
+  function standing({ balance }: Customer): string | undefined {
+    const cents = toCents(balance);
+    return cents === 0 ? undefined : (cents > 0 ? t.owes : t.inFavour)(formatMoney(Math.abs(cents)));
+  }
   return (
     <Sheet
       visible
@@ -98,13 +106,15 @@ export function CustomerPicker({ anyone, onPick, onClose }: CustomerPickerProps)
         />
       </View>
       <ScrollView keyboardShouldPersistTaps="handled">
-        {!search && <ListRow icon="account-off-outline" title={anyone ?? terms.anonymous} onPress={() => pick(null)} />}
+        {!search && anyone !== null && (
+          <ListRow icon="account-off-outline" title={anyone ?? terms.anonymous} onPress={() => pick(null)} />
+        )}
         {found.map((customer) => (
           <ListRow
             key={customer.id}
             title={customer.name}
             subtitle={contactLine(customer)}
-            trailing={toCents(customer.balance) > 0 ? t.owes(formatMoney(customer.balance)) : undefined}
+            trailing={standing(customer)}
             onPress={() => pick(customer)}
           />
         ))}

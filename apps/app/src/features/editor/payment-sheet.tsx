@@ -1,4 +1,4 @@
-import { type Cents, formatMoney, fromCents, PAYMENT_METHODS, type SaleContext, toCents } from '@pos/core';
+import { type Cents, formatMoney, fromCents, methodsFor, type SaleContext, toCents } from '@pos/core';
 import { useCallback } from 'react';
 import { fieldErrorText, refusalText, termsText, useText } from '@/i18n';
 import { documentTypesText } from '@/i18n/document-types';
@@ -63,24 +63,28 @@ export function PaymentSheet({ terms, total, context, form, saving, onChange, on
           {formatMoney(total)}
         </Amount>
       </Column>
-      {form.method && <MethodPicker value={form.method} onChange={(method) => onChange({ method })} />}
+      {form.method && (
+        <MethodPicker customer={context.customer} value={form.method} onChange={(method) => onChange({ method })} />
+      )}
       <SwitchInput
         label={t.split}
         value={isSplit}
         onChange={(splits) => onChange({ method: splits ? null : (methods[0] ?? 'cash'), amounts: {} })}
       />
-      {PAYMENT_METHODS.filter((method) => isSplit || (method === 'cash' && form.method === 'cash')).map((method) => (
-        <TextInput
-          key={method}
-          kind="amount"
-          label={isSplit ? words.methods[method] : till.received}
-          placeholder={isSplit ? '0.00' : fromCents(total)}
-          value={form.amounts[method] ?? ''}
-          error={problems[method] && fieldErrorText(problems[method])}
-          onChange={(amount) => onChange({ amounts: { ...form.amounts, [method]: amount } })}
-          onSubmitEditing={issue}
-        />
-      ))}
+      {[...new Set([...methodsFor(context.customer), ...methods])]
+        .filter((method) => isSplit || (method === 'cash' && form.method === 'cash'))
+        .map((method) => (
+          <TextInput
+            key={method}
+            kind="amount"
+            label={isSplit ? words.methods[method] : till.received}
+            placeholder={isSplit ? '0.00' : fromCents(total)}
+            value={form.amounts[method] ?? ''}
+            error={problems[method] && fieldErrorText(problems[method])}
+            onChange={(amount) => onChange({ amounts: { ...form.amounts, [method]: amount } })}
+            onSubmitEditing={issue}
+          />
+        ))}
       {methods.includes('cash') && <DrawerSelect value={form.shiftId} onChange={chooseDrawer} />}
       {methods
         .filter((method) => method === 'card' || method === 'transfer')

@@ -1,4 +1,4 @@
-import { formatMoney, fromCents, PAYMENT_METHODS, type PaymentMethod, roundToPeso, settleTenders } from '@pos/core';
+import { formatMoney, fromCents, methodsFor, type PaymentMethod, roundToPeso } from '@pos/core';
 import { Redirect, router } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { type TextInput as NativeInput, StyleSheet, View } from 'react-native';
@@ -28,7 +28,7 @@ import { useCart, useCartStore } from './cart-store';
 import { useIsCartHeld } from './charged-cart';
 import { isSaleOf } from './same-sale';
 import { CreditCustomer, MethodPicker, QuickCash } from './tender-inputs';
-import { exactAmount, judgeTenders } from './tendering';
+import { dueBy, exactAmount, judgeTenders } from './tendering';
 import { readTyped } from './typed';
 import { useBill } from './use-bill';
 
@@ -72,7 +72,7 @@ export function PaymentScreen() {
   const amountField = useRef<NativeInput>(null);
 
   const { method, reference } = entry;
-  const exact = exactAmount(settleTenders(bill.total, added).missing, method, roundChange);
+  const exact = exactAmount(dueBy(method, bill.total, added, bill.customer), method, roundChange);
   const text = entry.typed ?? fromCents(exact);
   const { value: amount, problem } = readTyped(text || '0', 'amount');
   const tenders = amount ? [...added, { method, amount, reference }] : added;
@@ -111,8 +111,8 @@ export function PaymentScreen() {
     amountField.current?.blur();
   }
   const stepMethod = (step: number) => (): void => {
-    const index = PAYMENT_METHODS.indexOf(method) + step + PAYMENT_METHODS.length;
-    setEntry(entryOf(PAYMENT_METHODS[index % PAYMENT_METHODS.length] ?? 'cash'));
+    const methods = methodsFor(bill.customer);
+    setEntry(entryOf(methods[(methods.indexOf(method) + step + methods.length) % methods.length] ?? 'cash'));
     amountField.current?.blur();
   };
   const leave = (): void => void (task.isRunning || goBack('/till'));
@@ -192,7 +192,7 @@ export function PaymentScreen() {
           </Row>
         ))}
       </Section>
-      <MethodPicker value={method} onChange={(next) => setEntry(entryOf(next))} />
+      <MethodPicker customer={bill.customer} value={method} onChange={(next) => setEntry(entryOf(next))} />
       <TextInput
         ref={amountField}
         kind="amount"

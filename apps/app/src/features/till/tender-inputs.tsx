@@ -1,10 +1,11 @@
 import {
   availableCredit,
   type Cents,
+  creditInFavour,
   formatMoney,
   fromCents,
   groupThousands,
-  PAYMENT_METHODS,
+  methodsFor,
   type PaymentMethod,
   type SaleCustomer,
   toCents,
@@ -12,7 +13,7 @@ import {
 import { StyleSheet } from 'react-native';
 import { termsText, useText } from '@/i18n';
 import { tillText } from '@/i18n/till';
-import { Button, Icon, type IconName, ListRow, Row, sizes, spacing, Text, Touchable, useAppTheme } from '@/ui';
+import { Button, Column, Icon, type IconName, ListRow, Row, sizes, spacing, Text, Touchable, useAppTheme } from '@/ui';
 import { quickCash } from './tendering';
 
 const ICONS: Record<PaymentMethod, IconName> = {
@@ -20,36 +21,48 @@ const ICONS: Record<PaymentMethod, IconName> = {
   card: 'credit-card-outline',
   transfer: 'bank-outline',
   credit: 'notebook-outline',
+  storeCredit: 'wallet-outline',
 };
 
-export function MethodPicker({ value, onChange }: { value: PaymentMethod; onChange(method: PaymentMethod): void }) {
+interface MethodPickerProps {
+  customer: SaleCustomer | undefined;
+  value: PaymentMethod;
+  onChange(method: PaymentMethod): void;
+}
+
+/** Credit in favour gets a row of its own, with its amount, when the customer has any. */
+export function MethodPicker({ customer, value, onChange }: MethodPickerProps) {
   const { methods } = useText(termsText);
   const { colors } = useAppTheme();
+  function choice(method: PaymentMethod) {
+    const isChosen = method === value;
+    const look = {
+      backgroundColor: isChosen ? colors.primaryContainer : colors.surface,
+      borderColor: isChosen ? colors.primary : colors.outline,
+    };
+    const ink = isChosen ? 'onPrimaryContainer' : 'onSurfaceVariant';
+    const isInFavour = method === 'storeCredit';
+    return (
+      <Touchable
+        key={method}
+        role="radio"
+        aria-checked={isChosen}
+        onPress={() => onChange(method)}
+        style={[styles.method, isInFavour && styles.wholeRow, look]}
+      >
+        <Icon name={ICONS[method]} color={ink} />
+        <Text variant="label" color={ink}>
+          {isInFavour ? `${methods[method]}: ${formatMoney(creditInFavour(customer))}` : methods[method]}
+        </Text>
+      </Touchable>
+    );
+  }
+  const offered = methodsFor(customer);
   return (
-    <Row role="radiogroup" aria-label={useText(tillText).method} gap="xs">
-      {PAYMENT_METHODS.map((method) => {
-        const isChosen = method === value;
-        const look = {
-          backgroundColor: isChosen ? colors.primaryContainer : colors.surface,
-          borderColor: isChosen ? colors.primary : colors.outline,
-        };
-        const ink = isChosen ? 'onPrimaryContainer' : 'onSurfaceVariant';
-        return (
-          <Touchable
-            key={method}
-            role="radio"
-            aria-checked={isChosen}
-            onPress={() => onChange(method)}
-            style={[styles.method, look]}
-          >
-            <Icon name={ICONS[method]} color={ink} />
-            <Text variant="label" color={ink}>
-              {methods[method]}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </Row>
+    <Column role="radiogroup" aria-label={useText(tillText).method} gap="xs">
+      <Row gap="xs">{offered.filter((method) => method !== 'storeCredit').map(choice)}</Row>
+      {[...offered, value].includes('storeCredit') && choice('storeCredit')}
+    </Column>
   );
 }
 
@@ -100,4 +113,5 @@ const styles = StyleSheet.create({
     borderWidth: sizes.rule,
     borderRadius: sizes.radius,
   },
+  wholeRow: { flexDirection: 'row', justifyContent: 'center', gap: spacing.sm, minHeight: sizes.target },
 });

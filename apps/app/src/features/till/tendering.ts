@@ -1,5 +1,6 @@
 import {
   type Cents,
+  creditInFavour,
   creditObjections,
   DENOMINATIONS,
   fromCents,
@@ -22,14 +23,25 @@ export function quickCash(due: Cents): Cents[] {
 export const exactAmount = (due: Cents, method: PaymentMethod, roundsChange: boolean): Cents =>
   method === 'cash' && roundsChange ? Math.ceil(due / 100) * 100 : due;
 
+/** What the next tender should cover: all that is missing, or as much of it as the credit in favour reaches. */
+export function dueBy(
+  method: PaymentMethod,
+  total: Cents,
+  added: TillTender[],
+  customer: SaleCustomer | undefined,
+): Cents {
+  const { missing } = settleTenders(total, added);
+  if (method !== 'storeCredit') return missing;
+  return Math.min(missing, Math.max(0, creditInFavour(customer) - tenderedBy(added, method)));
+}
+
 export function judgeTenders(
   total: Cents,
   tenders: TillTender[],
   customer: SaleCustomer | undefined,
 ): Settlement & { objection: Refusal | undefined } {
   const settlement = settleTenders(total, tenders);
-  const credit = tenderedBy(tenders, 'credit');
-  const [overCredit] = credit > 0 ? creditObjections(credit, customer) : [];
+  const [overCredit] = creditObjections(tenders, customer);
   const overpaid: Refusal | false = settlement.nonCashExcess > 0 && {
     code: 'only_cash_may_overpay',
     excess: fromCents(settlement.nonCashExcess),

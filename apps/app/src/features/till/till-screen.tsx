@@ -3,6 +3,7 @@ import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { knowsPin, useOwnerKey, useShopState } from '@/data';
 import { useText } from '@/i18n';
+import { paymentsText } from '@/i18n/payments';
 import { returnsText } from '@/i18n/returns';
 import { shiftsText } from '@/i18n/shifts';
 import { tillText } from '@/i18n/till';
@@ -26,12 +27,13 @@ import { CartPane } from './cart-pane';
 import { useCart, useCartStore } from './cart-store';
 import { CataloguePane } from './catalogue-pane';
 import { useClearSoldCart, useIsCartHeld } from './charged-cart';
+import { CollectSheet } from './collect-sheet';
 import { AnswerFirst, InterruptedSales } from './interrupted-sales';
 import { LockSheet } from './lock-sheet';
 import { ParkedSheet } from './parked-sheet';
 import { TillNotices } from './till-notices';
 
-type Panel = 'menu' | 'parked' | 'shortcuts' | 'cashIn' | 'cashOut' | 'lock';
+type Panel = 'menu' | 'parked' | 'shortcuts' | 'cashIn' | 'cashOut' | 'collect' | 'lock';
 
 function ParkedButton({ onPress }: { onPress(): void }) {
   const t = useText(tillText);
@@ -56,6 +58,7 @@ const Till = memo(function Till({ shiftId, registerId }: { shiftId: string; regi
   const t = useText(tillText);
   const shifts = useText(shiftsText);
   const [returns, takesReturns] = [useText(returnsText), useMayTakeReturns()];
+  const payments = useText(paymentsText);
   const isWide = useIsWide();
   const [lockNow, owner] = [useLockTill(), useOwnerKey()];
   const registerName = useShopState(({ registers }) => registers.get(registerId)?.name ?? '');
@@ -108,6 +111,7 @@ const Till = memo(function Till({ shiftId, registerId }: { shiftId: string; regi
       <Sheet visible={panel === 'menu'} title={t.menu} padded={false} onClose={close}>
         {option('receipt-text-outline', t.shiftSales, () => router.push(`/documents?shift=${shiftId}`))}
         {takesReturns && option('keyboard-return', returns.title, () => router.push('/returns'))}
+        {option('hand-coin-outline', payments.collect, () => setPanel('collect'))}
         {option('cash-plus', shifts.events.cashIn, () => setPanel('cashIn'))}
         {option('cash-minus', shifts.events.cashOut, () => setPanel('cashOut'))}
         {option('lock-outline', t.lock, lock)}
@@ -119,6 +123,7 @@ const Till = memo(function Till({ shiftId, registerId }: { shiftId: string; regi
         ))}
       </Sheet>
       {panel === 'lock' && <LockSheet onClose={close} />}
+      {panel === 'collect' && <CollectSheet onClose={close} />}
       {panel === 'parked' && <ParkedSheet onClose={close} />}
       {(panel === 'cashIn' || panel === 'cashOut') && <CashMoveSheet kind={panel} shiftId={shiftId} onClose={close} />}
     </Screen>
