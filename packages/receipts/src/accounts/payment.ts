@@ -40,7 +40,7 @@ function describePayment(payment: PartyPayment, { copy, logo }: PrintOptions): P
     logo,
     issuer: describeIssuer(payment.issuer),
     title: paymentTitle(payment),
-    number: { label: 'No.', value: payment.number },
+    number: { label: 'Número', value: payment.number },
     references: [],
     notices: [...voided, ...(copy ? [COPY] : [])],
     issued: { label: 'Fecha', value: printedDay(payment.day) },
@@ -84,7 +84,7 @@ function onLetter(content: PaymentContent): Page[] {
     { title: 'Documento', anchor: 'start', cell: entryName },
     { title: 'Fecha', width: 50, anchor: 'start', cell: ({ day }) => printedDay(day) },
     ...(content.withheld.length > 0 ? withholding : []),
-    { title: 'Pendiente', width: 64, cell: ({ left }) => amount(left) },
+    { title: 'Resta', width: 64, cell: ({ left }) => amount(left) },
     { title: 'Abono', width: 64, cell: (part) => amount(part.amount) },
   ];
   const closing = stack([
@@ -101,7 +101,7 @@ function rollPart(part: PaymentPart, { column, text, strong }: Roll): Block {
     Abono: amount(part.amount),
     'ITBIS retenido': unlessZero(part.itbisWithheld),
     'ISR retenido': unlessZero(part.isrWithheld),
-    Pendiente: amount(part.left),
+    Resta: amount(part.left),
   });
   const lines = figures.map((entry) => pair(entry, inset(column, 8, 0), text));
   return stack([paragraph(entryName(part), column, strong), ...lines, gap(3)]);

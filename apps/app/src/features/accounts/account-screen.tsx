@@ -1,6 +1,7 @@
 import { formatMoney, formatTaxId, type PartyAccount, queries, toCents } from '@pos/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Pending, useCan, useQuery, useSearch } from '@/data';
 import { useText } from '@/i18n';
 import { accountsText } from '@/i18n/accounts';
@@ -26,7 +27,7 @@ function CreditActions({ account }: { account: PartyAccount }) {
             <Text variant="strong" color="success">
               {t.hasCredit(formatMoney(account.ageing.credit))}
             </Text>
-            <Row wrap>
+            <Row wrap style={styles.shrink}>
               {account.charges.length > 0 && (
                 <Button variant="secondary" label={t.apply} onPress={() => setSheet('apply')} />
               )}
@@ -93,3 +94,5 @@ export function AccountScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ shrink: { flexShrink: 1 } });

@@ -27,9 +27,21 @@ export function AccountSection({ partyId }: { partyId: string }) {
           </Row>
           <Row wrap>
             {collects && (
-              <Button variant="secondary" icon="cash-plus" label={t.pay[account.party.kind]} onPress={go('/pay')} />
+              <Button
+                variant="secondary"
+                icon="cash-plus"
+                label={t.pay[account.party.kind]}
+                style={styles.grow}
+                onPress={go('/pay')}
+              />
             )}
-            <Button variant="secondary" icon="file-document-outline" label={t.statement} onPress={go('/statement')} />
+            <Button
+              variant="secondary"
+              icon="file-document-outline"
+              label={t.statement}
+              style={styles.grow}
+              onPress={go('/statement')}
+            />
           </Row>
         </Column>
       ) : (
@@ -50,4 +62,4 @@ export function AccountSection({ partyId }: { partyId: string }) {
   );
 }
 
-const styles = StyleSheet.create({ body: { padding: spacing.lg } });
+const styles = StyleSheet.create({ body: { padding: spacing.lg }, grow: { flexGrow: 1 } });

@@ -4,6 +4,7 @@ import {
   type BalanceFilter,
   formatMoney,
   formatTaxId,
+  groupThousands,
   type PartyBalance,
   type PartyKind,
   queries,
@@ -33,7 +34,12 @@ export function BalanceList({ kind }: { kind: PartyKind }) {
     return <EmptyState icon="book-open-outline" title={t.noBalances[kind]} message={t.noBalancesHelp[kind]} />;
   }
   function standing({ ageing }: PartyBalance) {
-    if (toCents(ageing.overdue) > 0) return <OverdueChip ageing={ageing} />;
+    if (toCents(ageing.overdue) > 0)
+      return (
+        <Amount variant="secondary" color="warning">
+          {t.overdue(groupThousands(ageing.overdue))}
+        </Amount>
+      );
     return toCents(ageing.balance) < 0 ? t.credit : t.upToDate;
   }
   return (

@@ -16,7 +16,7 @@ import { fieldErrorText, useText } from '@/i18n';
 import { accountsText } from '@/i18n/accounts';
 import { paymentsText } from '@/i18n/payments';
 import { Amount, Button, Divider, Icon, Row, sizes, spacing, Text, TextInput, Touchable } from '@/ui';
-import { entryName } from './entries';
+import { shortName } from './entries';
 import { amountInput } from './typed-parts';
 
 function ChargeWords({ charge }: { charge: OpenItem }) {
@@ -24,7 +24,7 @@ function ChargeWords({ charge }: { charge: OpenItem }) {
   const days = daysOverdue(charge, dayOf(Date.now()));
   return (
     <View style={styles.fill}>
-      <Text variant="strong">{entryName(charge)}</Text>
+      <Text variant="strong">{shortName(charge)}</Text>
       <Text variant="secondary" color={days > 0 ? 'warning' : undefined}>
         {days > 0 ? t.late(days) : t.dueOn(formatDay(charge.dueOn ?? charge.day))}
       </Text>
@@ -65,7 +65,7 @@ interface ChosenChargeProps {
 
 export function ChosenCharge({ charge, part, left = '0', problem, onToggle, onChange, onWithhold }: ChosenChargeProps) {
   const t = useText(paymentsText);
-  const name = charge.label || entryName(charge);
+  const name = shortName(charge);
   const error = part && (field.amount.safeParse(amountInput(part.amount)).error?.issues[0]?.message ?? problem);
   const withheld = part ? withheldOf(part) : 0;
   return (

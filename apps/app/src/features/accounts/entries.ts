@@ -35,3 +35,6 @@ export function useEntryLink(): (entry: Linked) => (() => void) | undefined {
 /** "Factura E310000000012". */
 export const entryName = ({ kind, label }: Pick<AccountEntry, 'kind' | 'label'>): string =>
   `${textOf(accountsText).kinds[kind]} ${label}`.trim();
+
+/** Its number alone, if it has one. */
+export const shortName = (entry: AccountEntry): string => entry.label || entryName(entry);

@@ -109,7 +109,7 @@ function PaymentForm({ account, atTill, entryId }: { account: PartyAccount; atTi
             <MethodFields atTill={atTill} forCash={party.kind === 'customer' && <ChangeDue cents={cents} />} />
           </FormProvider>
         </Section>
-        <Column style={isWide && styles.fill}>
+        <Column style={isWide && styles.documents}>
           <Section title={t.documents} padded={false}>
             {charges.length === 0 ? (
               <EmptyState icon="check" title={accounts.nothingOpen} message={accounts.nothingOpenHelp} />
@@ -169,8 +169,8 @@ export function PaymentFormScreen() {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  documents: { flex: 3 },
   sideBySide: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xl },
-  money: { width: 400 },
+  money: { flex: 2, minWidth: 340 },
   modes: { padding: spacing.lg },
 });

@@ -38,7 +38,7 @@ function Facts({ payment }: { payment: PartyPayment }) {
   );
 }
 
-function Parts({ parts }: Pick<PartyPayment, 'parts'>) {
+function Parts({ parts, reversedBy }: PartyPayment) {
   const t = useText(paymentsText);
   const linkOf = useEntryLink();
   return (
@@ -49,7 +49,7 @@ function Parts({ parts }: Pick<PartyPayment, 'parts'>) {
           title={entryName(part)}
           subtitle={withheldOf(part) > 0 ? `${t.withheld} ${formatMoney(withheldOf(part))}` : formatDay(part.day)}
           value={formatMoney(part.amount)}
-          trailing={toCents(part.left) === 0 ? t.paidOff : t.stillOpen(formatMoney(part.left))}
+          trailing={!reversedBy && (toCents(part.left) === 0 ? t.paidOff : t.stillOpen(formatMoney(part.left)))}
           onPress={linkOf({ kind: part.kind, recordId: part.entryId })}
         />
       ))}
@@ -89,7 +89,7 @@ function Payment({ payment, atTill }: { payment: PartyPayment; atTill: boolean }
           message={{ phone: contact?.phone, words }}
           onEmail={() => setSheet('email')}
         />
-        {payment.parts.length > 0 && <Parts parts={payment.parts} />}
+        {payment.parts.length > 0 && <Parts {...payment} />}
         {manages && !payment.reverses && !payment.reversedBy && (
           <Button variant="text" color="error" icon="cancel" label={t.reverse} onPress={() => setSheet('reverse')} />
         )}

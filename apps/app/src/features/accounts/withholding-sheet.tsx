@@ -20,7 +20,7 @@ import { fieldError, useApiForm } from '@/data';
 import { useText } from '@/i18n';
 import { paymentsText } from '@/i18n/payments';
 import { FormSheet, Notice, SelectField, SelectInput, TextField } from '@/ui';
-import { entryName } from './entries';
+import { shortName } from './entries';
 import { amountInput, typedCents } from './typed-parts';
 
 interface WithholdingSheetProps {
@@ -91,7 +91,7 @@ export function WithholdingSheet({ charge, part, day, partyKind, onDone, onClose
     <FormSheet
       visible
       isDirty={form.formState.isDirty}
-      title={t.withholdingOf(charge.label || entryName(charge))}
+      title={t.withholdingOf(shortName(charge))}
       onClose={onClose}
       primaryAction={{ label: t.done, onPress: submit }}
     >
