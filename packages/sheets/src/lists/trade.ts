@@ -119,6 +119,7 @@ export const shiftList: ListFormat<Shift> = {
     [word.METHODS.card, 'money', ({ totals }) => totals.card],
     [word.METHODS.transfer, 'money', ({ totals }) => totals.transfer],
     [['Crédito', 'Credit'], 'money', ({ totals }) => totals.credit],
+    [['Saldo a favor', 'Store credit'], 'money', ({ totals }) => totals.storeCredit],
     [['Efectivo contado', 'Cash counted'], 'money', ({ counted }) => counted?.cash],
     [['Diferencia', 'Difference'], 'money', ({ difference }) => difference],
     [word.NOTE, 'text', ({ note }) => note],
