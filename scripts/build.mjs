@@ -24,6 +24,7 @@ async function buildServer() {
     entryPoints: {
       main: 'apps/server/src/cli/main.ts',
       'embedded-worker': 'apps/server/src/db/embedded-worker.ts',
+      'signature-worker': 'apps/server/src/dgii/signature-worker.ts',
       'sheet-worker': 'apps/server/src/features/spreadsheets/sheet-worker.ts',
     },
     outdir: out,

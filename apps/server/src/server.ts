@@ -8,6 +8,7 @@ import { isSetUpPending, setUpToken } from './features/accounts';
 import { createOutbox, type Outbox } from './features/delivery';
 import { prepareDemo } from './features/demo';
 import { folderMailer, smtpMailer, startPostman } from './features/mail';
+import { type Courier, createCourier } from './features/receiving';
 import { createApp } from './http/app';
 import { closerOf } from './http/closing';
 import type { Services } from './services';
@@ -28,7 +29,7 @@ export interface ServerOptions extends StoreOptions {
   /** Without it, messages are saved in the data folder's `outbox`. */
   smtp?: { url: string; from: string } | undefined;
   now?: (() => Date) | undefined;
-  /** Leaves sending to calls of `outbox.flush()`. */
+  /** Leaves sending to calls of `outbox.flush()` and `courier.flush()`. */
   manualOutbox?: boolean | undefined;
   logError(error: unknown, during: string): void;
 }
@@ -39,6 +40,7 @@ export interface RunningServer {
   setUpUrl: string | null;
   services: Services;
   outbox: Outbox;
+  courier: Courier;
   routes: string[];
   close(): Promise<void>;
 }
@@ -79,7 +81,9 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
       logError,
     };
     const outbox = createOutbox(services, { soleProcess: store.embedded });
-    closers.push(outbox.stop);
+    const courier = createCourier(services);
+    // The outbox stops first, which cuts off the calls to DGII that the courier waits for.
+    closers.push(courier.stop, outbox.stop);
     if (kind === 'demo' && !installation.demo_ready) {
       await prepareDemo(services);
       await outbox.flush();
@@ -94,7 +98,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
         `Cannot listen on ${options.host}:${options.port} (${error.code}). Choose another --port or --host.`,
       );
     });
-    if (!options.manualOutbox) outbox.start(feed);
+    if (!options.manualOutbox) for (const sender of [outbox, courier]) sender.start(feed);
     const { smtp, dataDir } = options;
     const mailer = smtp && kind !== 'demo' ? smtpMailer(smtp.url, smtp.from) : folderMailer(join(dataDir, 'outbox'));
     closers.push(startPostman(services, mailer, feed));
@@ -103,7 +107,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     const setUpUrl = (await db.transaction(isSetUpPending))
       ? `${options.publicUrl ?? url}/setup?token=${setUpToken(services)}`
       : null;
-    return { url, setUpUrl, services, outbox, routes, close };
+    return { url, setUpUrl, services, outbox, courier, routes, close };
   } catch (error) {
     await close();
     throw error;

@@ -16,6 +16,10 @@ export function readXml<Result>(text: string, read: (root: XmlElement) => Result
   }
 }
 
+/** A seed in canonical form, or null: a key signs nothing else at sign-in, whatever the reply holds. */
+export const readSeed = (text: string): string | null =>
+  readXml(text, (root) => (root.name === 'SemillaModel' ? root.canonicalizeToString() : null));
+
 const childrenOf = (element: XmlElement): XmlElement[] =>
   element.find('*').filter((node) => node instanceof XmlElement);
 const isNamedAsList = ({ name }: XmlElement): boolean => /^(mensajes$|ArrayOf)/i.test(name);

@@ -1,6 +1,6 @@
 import type { DgiiEnvironment } from '@pos/core';
 import { type Signer, serviceUrl, signCanonicalXml } from '@pos/dgii';
-import { readXml } from './foreign-xml';
+import { readSeed } from './foreign-xml';
 import { dataOf, failureOf, textOf } from './reply';
 import type { Transport } from './transport';
 
@@ -60,8 +60,7 @@ export class Sessions {
   private async signIn({ environment, signer }: DgiiIssuer): Promise<Session> {
     const url = serviceUrl(this.host, environment, 'autenticacion/api/autenticacion');
     const seedReply = await this.transport.send({ url: `${url}/semilla`, accept: '*/*' });
-    // The key signs nothing but a seed here, whatever the reply holds.
-    const seed = readXml(seedReply.text, (root) => (root.name === 'SemillaModel' ? root.canonicalizeToString() : null));
+    const seed = readSeed(seedReply.text);
     if (!seed) throw failureOf(seedReply);
 
     const file = { name: 'semilla.xml', xml: await signCanonicalXml(seed, signer) };

@@ -16,7 +16,7 @@ export interface Reply {
   text: string;
 }
 
-function formOf({ name, xml }: NonNullable<DgiiRequest['file']>): FormData {
+export function formOf({ name, xml }: NonNullable<DgiiRequest['file']>): FormData {
   const form = new FormData();
   form.append('xml', new Blob([xml], { type: 'text/xml' }), name);
   return form;

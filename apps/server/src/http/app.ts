@@ -13,6 +13,7 @@ import { createCredentials } from './credentials';
 import { describeApi } from './openapi';
 import { refusalOf, sendProblem } from './problems';
 import { addPublicRoutes } from './public-routes';
+import { addReceiverRoutes, foldReceiverUrl } from './receiver-routes';
 
 const REQUEST_TIMEOUT_MS = 120_000;
 
@@ -42,6 +43,7 @@ export async function createApp(
   const app = fastify({
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    rewriteUrl: ({ url = '/' }) => foldReceiverUrl(url),
     frameworkErrors: (error, _request, reply) =>
       sendProblem(reply, { code: 'malformed_request', reason: error.message }),
   });
@@ -82,6 +84,7 @@ export async function createApp(
     api.get('/api/openapi.json', async () => (description ??= describeApi()));
     const credentials = await createCredentials(services.key);
     addPublicRoutes(api, services);
+    await api.register((scope) => addReceiverRoutes(scope, services));
     addAccountRoutes(api, services, credentials);
     addBusinessRoutes(api, services, credentials, feed);
   });

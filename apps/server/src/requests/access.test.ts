@@ -183,7 +183,7 @@ describe('routes', () => {
     const business = Object.keys(BUSINESS_ROUTES).map((route) => route.replace(' ', ' /api/businesses/:businessId/'));
     const api = [...OPEN_ROUTES.slice(2), ...SESSION_ROUTES, ...business];
     expect([...server.running.routes].sort()).toEqual(
-      [...api, ...OPEN_ROUTES.slice(0, 2), ...CAPABILITY_ROUTES, SOCKET_ROUTE].sort(),
+      [...api, ...OPEN_ROUTES.slice(0, 2), ...CAPABILITY_ROUTES, ...receiving.publicRoutes, SOCKET_ROUTE].sort(),
     );
     const { paths } = await (await fetch(`${server.url}/api/openapi.json`)).json();
     const described = Object.entries(paths).flatMap(([path, methods]) =>

@@ -30,7 +30,7 @@ export class SecretKey {
     return new SecretKey(fs.readFileSync(path, 'utf8').trim());
   }
 
-  derive(purpose: 'fingerprint' | 'sessions' | 'set-up' | 'certificates' | 'mail'): Buffer<ArrayBuffer> {
+  derive(purpose: 'fingerprint' | 'sessions' | 'set-up' | 'certificates' | 'mail' | 'reception'): Buffer<ArrayBuffer> {
     return Buffer.from(hkdfSync('sha256', this.#master, '', purpose, KEY_BYTES));
   }
 

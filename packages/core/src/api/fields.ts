@@ -104,6 +104,9 @@ export const page = <Item extends z.ZodType>(
 ): z.ZodObject<{ items: z.ZodArray<Item>; next: z.ZodNullable<z.ZodString> }> =>
   z.object({ items: z.array(item), next: z.string().nullable() });
 
+/** The body of an upload. */
+export const file = z.any().refine((value) => value instanceof Uint8Array, 'required') as z.ZodType<Uint8Array, Uint8Array>;
+
 export const nothing = z.strictObject({});
 export const byId = z.strictObject({ id });
 export const search = z.strictObject(pageInput);

@@ -1,11 +1,10 @@
 import { z } from 'zod';
 import type { BusinessEndpoint, Command } from '../api/endpoint';
+import { file } from '../api/fields';
 import { exportQueries } from './exports';
 import { importReport } from './import-report';
 import { IMPORT_KINDS, type ImportKind, importOptions } from './imports';
 import { MAX_IMPORT_BYTES } from './refusals';
-
-const file = z.any().refine((value) => value instanceof Uint8Array, 'required') as z.ZodType<Uint8Array, Uint8Array>;
 
 /** Not a command: it saves in many short transactions, and importing a file again is what makes it safe to repeat. */
 const importOf = <Kind extends ImportKind>(kind: Kind) =>

@@ -1,0 +1,111 @@
+import {
+  type InboxItem,
+  type InboxObstacle,
+  type InboxSummary,
+  type InboxTray,
+  NCF_RULES,
+  ncfTypeOf,
+  type ReceivedEcf,
+  toCents,
+} from '@pos/core';
+import { type RawBuilder, sql } from 'kysely';
+import { z } from 'zod';
+import type { Tx } from '../../db/database';
+import { matchesSearch, PAGE_FETCH, readCursor, toPage } from '../../db/paging';
+import type { Row } from '../../db/tables';
+import { found, type QueryHandler } from '../../requests/handlers';
+import { toExchange } from './exchanges';
+import { propose } from './matching';
+
+const purchaseNumbered = (ncf: RawBuilder<unknown>) => sql<string | null>`(
+  select p.id from purchases p
+  where p.business_id = inbox.business_id and p.supplier_tax_id = inbox.issuer_tax_id and p.ncf = ${ncf} and not p.voided
+  limit 1)`;
+const PURCHASE = sql<string | null>`case when standing = 'valid' then ${purchaseNumbered(sql`inbox.encf`)} end`;
+const TRAY = sql<InboxTray>`case
+  when filed or ${PURCHASE} is not null then 'done'
+  when standing in ('pending', 'valid') then 'waiting' else 'unconfirmed' end`;
+
+const selectInbox = (tx: Tx) =>
+  tx
+    .selectFrom('inbox')
+    .select(['id', 'position', 'standing', 'decision', 'received_at', PURCHASE.as('purchase_id'), TRAY.as('tray')]);
+
+type Listed = Pick<Row<'inbox'>, 'id' | 'standing' | 'decision' | 'received_at'> & {
+  content: Omit<ReceivedEcf, 'lines'>;
+  purchase_id: string | null;
+  tray: InboxTray;
+};
+
+function toSummary({ id, standing, decision, tray, content, ...row }: Listed): InboxSummary {
+  const { ecfType, encf, issuerTaxId, issuerName, issuedOn, total } = content;
+  const about = { ecfType, encf, issuerTaxId, issuerName, issuedOn, total };
+  return { id, ...about, standing, decision, tray, purchaseId: row.purchase_id, receivedAt: row.received_at.toISOString() };
+}
+
+function obstacleOf({ content, standing, decision }: Listed, hasOriginal: boolean): InboxObstacle | null {
+  if (standing !== 'valid') return 'unconfirmed';
+  if (decision === 'refused') return 'refused';
+  const type = ncfTypeOf(content.encf);
+  if (!type || NCF_RULES[type].selfIssued || toCents(content.total) === 0) return 'not_a_purchase';
+  if (NCF_RULES[type].role === 'invoice') return hasOriginal ? 'replaces_recorded' : null;
+  return hasOriginal ? null : 'original_missing';
+}
+
+export async function loadItem(tx: Tx, id: string): Promise<InboxItem> {
+  const row = found(
+    await selectInbox(tx)
+      .select([
+        'content',
+        'security_code',
+        'signer_name',
+        'refusal_reason',
+        purchaseNumbered(sql`inbox.content -> 'reference' ->> 'ncf'`).as('original_id'),
+        sql<string | null>`(select id from parties where kind = 'supplier' and tax_id = issuer_tax_id)`.as('supplier_id'),
+        sql<boolean>`exists (select from inbox other where other.issuer_tax_id = inbox.issuer_tax_id
+          and other.encf = inbox.encf and other.id <> inbox.id and other.standing = 'valid')`.as('has_rival'),
+      ])
+      .where('id', '=', id)
+      .executeTakeFirst(),
+  );
+  const exchanges = await tx.selectFrom('exchanges').selectAll().where('inbox_id', '=', id).orderBy('kind').execute();
+  return {
+    ...toSummary(row),
+    ecf: row.content,
+    securityCode: row.security_code,
+    signerName: row.signer_name,
+    refusalReason: row.refusal_reason,
+    hasRival: row.has_rival,
+    supplierId: row.supplier_id,
+    originalId: row.original_id,
+    obstacle: obstacleOf(row, row.original_id !== null),
+    proposal: await propose(tx, row.content, row.supplier_id),
+    exchanges: exchanges.map(toExchange),
+  };
+}
+
+export const getReceived: QueryHandler<'getReceived'> = ({ id }, { tx }) => loadItem(tx, id);
+
+export const listInbox: QueryHandler<'listInbox'> = async ({ search, after, tray }, { tx }) => {
+  let query = selectInbox(tx)
+    .select(sql<Listed['content']>`content - 'lines'`.as('content'))
+    .where(matchesSearch(search))
+    .where(TRAY, '=', tray);
+  if (tray !== 'done') query = query.where(sql<boolean>`not filed`);
+  if (after) query = query.where('position', '<', readCursor(after, z.int()));
+  const rows = await query.orderBy('position', 'desc').limit(PAGE_FETCH).execute();
+  return toPage(rows, ({ position }) => position, toSummary);
+};
+
+export const countInbox: QueryHandler<'countInbox'> = async (_input, { tx }) => {
+  const { rows } = await sql<{ tray: InboxTray; count: number }>`
+    select ${TRAY} as tray, count(*) from inbox where not filed group by 1`.execute(tx);
+  const countOf = (tray: InboxTray): number => rows.find((row) => row.tray === tray)?.count ?? 0;
+  return { waiting: countOf('waiting'), unconfirmed: countOf('unconfirmed') };
+};
+
+export const getReceivedXml: QueryHandler<'getReceivedXml'> = async ({ id }, { tx }) => {
+  const query = tx.selectFrom('inbox').select(['issuer_tax_id', 'encf', 'xml']).where('id', '=', id);
+  const row = found(await query.executeTakeFirst());
+  return { name: `${row.issuer_tax_id}${row.encf}.xml`, content: row.xml };
+};
