@@ -1,14 +1,14 @@
+export { senderOf } from './addresses';
 export type { DgiiAnswer } from './answer';
 export { type ApprovalAnswer, sendApproval } from './approvals';
 export { DgiiClient } from './client';
 export { findListing, type Listing } from './directory';
 export { DgiiFailure } from './failure';
 export { type OpenedCertificate, openP12 } from './p12';
-export type { DgiiIssuer } from './sessions';
-export { createSigner } from './signer';
-export { senderOf } from './addresses';
 export { PeerFailure, Peers } from './peers';
 export { failureOf, isSuccess } from './reply';
+export type { DgiiIssuer } from './sessions';
 export type { Signed, XmlTree } from './signature-check';
 export { allAt, readSignedXml, textAt } from './signed-xml';
+export { createSigner } from './signer';
 export { checkReceived } from './validity';

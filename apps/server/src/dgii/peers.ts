@@ -87,7 +87,10 @@ export class Peers {
       ...(form && { 'content-type': form.headers.get('content-type') ?? '' }),
     };
     const options = { method: body ? 'POST' : 'GET', headers, agent: false, lookup: this.lookup };
-    const request = (url.protocol === 'https:' ? https : http).request(url, { ...options, signal: this.closing.signal });
+    const request = (url.protocol === 'https:' ? https : http).request(url, {
+      ...options,
+      signal: this.closing.signal,
+    });
     const late = new PeerFailure('unreachable', `No reply in ${this.timeoutMs / 1000} s`);
     const timer = setTimeout(() => request.destroy(late), this.timeoutMs);
     try {

@@ -53,14 +53,16 @@ export async function addReceiverRoutes(app: FastifyInstance, services: Services
     errorResponseBuilder: () => new Refused({ code: 'receiver_busy' }),
   });
   app.addHook('preParsing', async ({ headers }) => {
-    if (Number(headers['content-length']) > MAX_ECF_BYTES + FORM_OVERHEAD_BYTES) throw new Refused({ code: 'too_large' });
+    if (Number(headers['content-length']) > MAX_ECF_BYTES + FORM_OVERHEAD_BYTES)
+      throw new Refused({ code: 'too_large' });
   });
 
   /** Any certificate earns a token, so demanding one would keep nobody out. One that is sent must be good. */
   async function admit({ params, headers }: FastifyRequest<AtReceiver>): Promise<Receiver> {
     const receiver = await findReceiver(services, params);
     const token = /^Bearer +(\S+)/i.exec(headers.authorization ?? '')?.[1];
-    if (token && !(await isPassValid(services, receiver, 'token', token))) throw new Refused({ code: 'unauthenticated' });
+    if (token && !(await isPassValid(services, receiver, 'token', token)))
+      throw new Refused({ code: 'unauthenticated' });
     return receiver;
   }
 
@@ -77,7 +79,11 @@ export async function addReceiverRoutes(app: FastifyInstance, services: Services
     return reply.type(XML).send(seed);
   });
   app.post<AtReceiver>(routes.token, async (request, reply) => {
-    const grant = await grantToken(services, await findReceiver(services, request.params), (await uploadOf(request)).bytes);
+    const grant = await grantToken(
+      services,
+      await findReceiver(services, request.params),
+      (await uploadOf(request)).bytes,
+    );
     const { accept = '' } = request.headers;
     if (!accept.includes('xml') || accept.includes('json')) return grant;
     const fields = Object.entries(grant).map(([name, value]) => `<${name}>${value}</${name}>`);

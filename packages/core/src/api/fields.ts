@@ -105,7 +105,10 @@ export const page = <Item extends z.ZodType>(
   z.object({ items: z.array(item), next: z.string().nullable() });
 
 /** The body of an upload. */
-export const file = z.any().refine((value) => value instanceof Uint8Array, 'required') as z.ZodType<Uint8Array, Uint8Array>;
+export const file = z.any().refine((value) => value instanceof Uint8Array, 'required') as z.ZodType<
+  Uint8Array,
+  Uint8Array
+>;
 
 export const nothing = z.strictObject({});
 export const byId = z.strictObject({ id });

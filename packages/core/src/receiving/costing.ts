@@ -1,7 +1,16 @@
 import { multiplyDivide } from '../decimal';
 import { spread } from '../discounts';
 import type { ItemKind } from '../ecf';
-import { type Cents, fromCents, fromCostUnits, fromHundredths, type Hundredths, sumOf, toCents, toCostUnits } from '../money';
+import {
+  type Cents,
+  fromCents,
+  fromCostUnits,
+  fromHundredths,
+  type Hundredths,
+  sumOf,
+  toCents,
+  toCostUnits,
+} from '../money';
 import type { PurchaseFigures } from '../purchases/figures';
 import { foldText } from '../text';
 import { SHOP_TAXES } from '../totals';

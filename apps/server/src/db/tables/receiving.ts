@@ -1,4 +1,13 @@
-import type { DgiiEnvironment, ExchangeKind, ExchangeStatus, InboxSummary, ReceivedEcf, ReceptionFault, Standing, TestReception } from '@pos/core';
+import type {
+  DgiiEnvironment,
+  ExchangeKind,
+  ExchangeStatus,
+  InboxSummary,
+  ReceivedEcf,
+  ReceptionFault,
+  Standing,
+  TestReception,
+} from '@pos/core';
 import type { ColumnType, Generated } from 'kysely';
 import type { Entity, Owned, Versioned } from './columns';
 

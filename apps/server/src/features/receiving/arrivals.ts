@@ -64,7 +64,8 @@ async function makeRoom(tx: Tx, businessId: string): Promise<void> {
     .where('uploaded', '=', false)
     .orderBy('position', 'desc')
     .offset(MAX_UNCONFIRMED - 1);
-  if (await unconfirmed.where('standing', '=', 'pending').executeTakeFirst()) throw new Refused({ code: 'receiver_busy' });
+  if (await unconfirmed.where('standing', '=', 'pending').executeTakeFirst())
+    throw new Refused({ code: 'receiver_busy' });
   const oldest = unconfirmed.where('standing', '<>', 'pending');
   await tx.deleteFrom('inbox').where('business_id', '=', businessId).where('id', 'in', oldest).execute();
 }

@@ -17,8 +17,10 @@ async function keep(tx: Tx, businessId: string, { content, ...file }: Verified<A
   const { rows } = await sql<{ id: string }>`
     select d.id from ecfs e join documents d on d.business_id = e.business_id and d.id = e.document_id
     where e.business_id = ${businessId} and e.environment = ${PRODUCTION} and e.encf = ${content.encf}
-      and e.ending is distinct from 'freed' and e.ending is null and d.buyer_tax_id = ${content.buyerTaxId}
-      and coalesce(d.ecf_issued_on, d.day) = ${content.issuedOn} and d.total_cents = ${toCents(content.total)}`.execute(tx);
+      and e.ending is distinct from 'freed' and d.encf = e.encf and d.buyer_tax_id = ${content.buyerTaxId}
+      and coalesce(d.ecf_issued_on, d.day) = ${content.issuedOn} and d.total_cents = ${toCents(content.total)}`.execute(
+    tx,
+  );
   const documentId = rows[0]?.id;
   if (!documentId) return false;
   await lockBusiness(tx, businessId);
@@ -39,7 +41,9 @@ async function keep(tx: Tx, businessId: string, { content, ...file }: Verified<A
   const ofDocument = sql`business_id = ${businessId} and document_id = ${documentId}`;
   await sql`
     delete from buyer_approvals where ${ofDocument} and version in (
-      select version from buyer_approvals where ${ofDocument} order by version desc offset ${MAX_BUYER_APPROVALS})`.execute(tx);
+      select version from buyer_approvals where ${ofDocument} order by version desc offset ${MAX_BUYER_APPROVALS})`.execute(
+    tx,
+  );
   return true;
 }
 
@@ -65,7 +69,12 @@ export const getBuyerExchange: QueryHandler<'getBuyerExchange'> = async ({ id },
   const { encf } = found(await tx.selectFrom('documents').select('encf').where('id', '=', id).executeTakeFirst());
   const inForce = sql<boolean>`document_id = ${id} and encf = ${encf}`;
   const delivery = await tx.selectFrom('exchanges').selectAll().where(inForce).executeTakeFirst();
-  const approvals = await tx.selectFrom('buyer_approvals').selectAll().where(inForce).orderBy('version', 'desc').execute();
+  const approvals = await tx
+    .selectFrom('buyer_approvals')
+    .selectAll()
+    .where(inForce)
+    .orderBy('version', 'desc')
+    .execute();
   return {
     delivery: delivery ? toExchange(delivery) : null,
     approvals: approvals.map(({ approved, reason, xml, ...row }) => ({

@@ -30,7 +30,11 @@ export async function decide(item: InboxItem, reason: string | null, context: Co
     FechaHoraAprobacionComercial: formatFiscalTime(at),
   };
   const xml = await signApproval(fields, (await issuerOf(tx, services, business, PRODUCTION)).signer);
-  await tx.updateTable('inbox').set({ decision, refusal_reason: reason, approval_xml: xml }).where('id', '=', id).execute();
+  await tx
+    .updateTable('inbox')
+    .set({ decision, refusal_reason: reason, approval_xml: xml })
+    .where('id', '=', id)
+    .execute();
   await queueExchanges(tx, { id, encf, issuer_tax_id: issuerTaxId }, ['approval_to_dgii', 'approval_to_issuer'], at);
 }
 

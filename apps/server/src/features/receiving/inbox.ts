@@ -40,7 +40,15 @@ type Listed = Pick<Row<'inbox'>, 'id' | 'standing' | 'decision' | 'received_at'>
 function toSummary({ id, standing, decision, tray, content, ...row }: Listed): InboxSummary {
   const { ecfType, encf, issuerTaxId, issuerName, issuedOn, total } = content;
   const about = { ecfType, encf, issuerTaxId, issuerName, issuedOn, total };
-  return { id, ...about, standing, decision, tray, purchaseId: row.purchase_id, receivedAt: row.received_at.toISOString() };
+  return {
+    id,
+    ...about,
+    standing,
+    decision,
+    tray,
+    purchaseId: row.purchase_id,
+    receivedAt: row.received_at.toISOString(),
+  };
 }
 
 function obstacleOf({ content, standing, decision }: Listed, hasOriginal: boolean): InboxObstacle | null {
@@ -61,7 +69,9 @@ export async function loadItem(tx: Tx, id: string): Promise<InboxItem> {
         'signer_name',
         'refusal_reason',
         purchaseNumbered(sql`inbox.content -> 'reference' ->> 'ncf'`).as('original_id'),
-        sql<string | null>`(select id from parties where kind = 'supplier' and tax_id = issuer_tax_id)`.as('supplier_id'),
+        sql<string | null>`(select id from parties where kind = 'supplier' and tax_id = issuer_tax_id)`.as(
+          'supplier_id',
+        ),
         sql<boolean>`exists (select from inbox other where other.issuer_tax_id = inbox.issuer_tax_id
           and other.encf = inbox.encf and other.id <> inbox.id and other.standing = 'valid')`.as('has_rival'),
       ])

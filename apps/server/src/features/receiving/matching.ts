@@ -28,13 +28,14 @@ async function matchLines(tx: Tx, { lines, ecfType }: ReceivedEcf, supplierId: s
     name: foldText(line.description),
     written: line.description,
   }));
+  // A search key is the folded name and then the codes, so the length tells the name from a longer one.
   const { rows } = await sql<{ product_id: string | null; pack: number | null }>`
     select known.pack_hundredths as pack, case
       when known.item_key is not null then (select id from products where id = known.product_id and active)
       else coalesce(
         (select id from products where barcode_key = line.barcode and active),
         (select (array_agg(id))[1] from products
-         where search_key between line.name collate "C" and (line.name || '!') collate "C" and active
+         where search_key between line.name and (line.name || '!') and active
            and length(name) = length(line.written) having count(*) = 1))
       end as product_id
     from json_to_recordset(${JSON.stringify(wanted)})

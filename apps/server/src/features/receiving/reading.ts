@@ -31,7 +31,11 @@ const NOT_EXCISE = new Map<number, 'tip' | 'otherTaxes'>([
   [2, 'otherTaxes'],
   [5, 'otherTaxes'],
 ]);
-const TAX_AMOUNTS = ['MontoImpuestoSelectivoConsumoEspecifico', 'MontoImpuestoSelectivoConsumoAdvalorem', 'OtrosImpuestosAdicionales'];
+const TAX_AMOUNTS = [
+  'MontoImpuestoSelectivoConsumoEspecifico',
+  'MontoImpuestoSelectivoConsumoAdvalorem',
+  'OtrosImpuestosAdicionales',
+];
 
 const dayAt = (tree: XmlTree, path: string): string | null =>
   textAt(tree, path)

@@ -8,7 +8,10 @@ import { issuerOf } from '../fiscal';
 export type Receiver = DgiiIssuer;
 
 /** A business with no certificate could sign no answer, so it has no routes yet. */
-export async function findReceiver(services: Services, at: { businessId: string; environment: string }): Promise<Receiver> {
+export async function findReceiver(
+  services: Services,
+  at: { businessId: string; environment: string },
+): Promise<Receiver> {
   const id = found(field.id.safeParse(at.businessId).data);
   const environment = found(DGII_ENVIRONMENTS.find((name) => name === at.environment));
   return services.db.transaction(async (tx) => {

@@ -40,7 +40,8 @@ export async function grantToken(
 ): Promise<Record<'token' | 'expira' | 'expedido', string>> {
   const seed = await readSignedSeed(file);
   const isOurs =
-    'content' in seed && (await isPassValid(services, receiver, 'seed', Buffer.from(seed.content, 'base64').toString()));
+    'content' in seed &&
+    (await isPassValid(services, receiver, 'seed', Buffer.from(seed.content, 'base64').toString()));
   const fault = 'fault' in seed ? seed.fault : isOurs ? null : 'specification';
   if (isTest(receiver)) await logTestCall(services, receiver, { kind: 'sign_in', fault });
   if (fault) throw new Refused({ code: 'malformed_request', reason: 'Send a recent seed of this service, signed' });

@@ -1,0 +1,2 @@
+export { BuyerExchange } from './buyer-exchange';
+export { ExchangeStatus } from './exchange-status';
