@@ -7,7 +7,11 @@ export const inboxText = defineText({
     search: 'Suplidor, RNC o eNCF',
     upload: 'Subir XML',
     trays: { waiting: 'Por revisar', unconfirmed: 'Sin validar', done: 'Archivados' },
-    none: { waiting: 'No hay e-CF por revisar', unconfirmed: 'No hay e-CF sin validar', done: 'No hay e-CF archivados' },
+    none: {
+      waiting: 'No hay e-CF por revisar',
+      unconfirmed: 'No hay e-CF sin validar',
+      done: 'No hay e-CF archivados',
+    },
     noneHelp: {
       waiting: 'Las facturas de sus suplidores electrónicos llegan solas. Si le mandaron el XML por correo, súbalo.',
       unconfirmed: 'Aquí quedan los que la DGII no reconoce, para que no se mezclen con los buenos.',

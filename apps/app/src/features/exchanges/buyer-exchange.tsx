@@ -40,7 +40,13 @@ export function BuyerExchange({ document: { id, encf, buyer } }: { document: Doc
           {files.map(
             ({ label, kind, xml }) =>
               xml && (
-                <Button key={kind} variant="text" icon="download" label={label} onPress={() => task.run(() => share(kind, xml))} />
+                <Button
+                  key={kind}
+                  variant="text"
+                  icon="download"
+                  label={label}
+                  onPress={() => task.run(() => share(kind, xml))}
+                />
               ),
           )}
         </Row>

@@ -31,7 +31,10 @@ export function ExchangeStatus({ exchange }: { exchange: Exchange }) {
         <Text variant="strong" style={styles.shrink}>
           {t.kinds[kind]}
         </Text>
-        <StatusChip tone={TONES[status]} label={kind === 'check' && status === 'done' ? t.checked : t.statuses[status]} />
+        <StatusChip
+          tone={TONES[status]}
+          label={kind === 'check' && status === 'done' ? t.checked : t.statuses[status]}
+        />
       </Row>
       {explanation.length > 0 && <Text variant="secondary">{explanation.join('\n')}</Text>}
       {task.error && <Notice tone="error" message={task.error} />}

@@ -18,7 +18,8 @@ import { pickFile } from '@/platform/files';
 import { DataList, EmptyState, Notice, Screen, SearchField, Tabs, toast } from '@/ui';
 import { StateChip } from './state-chip';
 
-const totalOf = ({ ecfType, total }: InboxSummary): string => formatMoney(toCents(total) * (ecfType === 'E34' ? -1 : 1));
+const totalOf = ({ ecfType, total }: InboxSummary): string =>
+  formatMoney(toCents(total) * (ecfType === 'E34' ? -1 : 1));
 
 export function InboxScreen() {
   const [t, names] = [useText(inboxText), useText(purchasesText)];
@@ -51,7 +52,12 @@ export function InboxScreen() {
       title={t.title}
       back="/purchases"
       scroll={false}
-      primaryAction={{ label: t.upload, icon: 'upload', loading: uploading.isRunning, onPress: () => uploading.run(upload) }}
+      primaryAction={{
+        label: t.upload,
+        icon: 'upload',
+        loading: uploading.isRunning,
+        onPress: () => uploading.run(upload),
+      }}
       footer={uploading.error && <Notice tone="error" message={uploading.error} />}
       toolbar={
         <>

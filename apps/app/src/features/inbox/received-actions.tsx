@@ -59,7 +59,11 @@ export function ReceivedActions({ item }: { item: InboxItem }) {
           <Button variant="secondary" icon="cancel" label={t.refuse} onPress={() => setIsRefusing(true)} />
         )}
         {item.tray !== 'done' && (
-          <Button variant="text" icon="archive-outline" {...action(t.file, () => call(commands.fileReceived, { id }))} />
+          <Button
+            variant="text"
+            icon="archive-outline"
+            {...action(t.file, () => call(commands.fileReceived, { id }))}
+          />
         )}
         <Button variant="text" icon="download" {...action(t.xml, download)} />
       </Row>

@@ -30,7 +30,9 @@ function Match({ control, index, line }: { control: Control<RecordingValues>; in
             onPress={() => setIsPicking(true)}
           />
         </View>
-        {field.value && <IconButton icon="close" label={t.noProduct(line.description)} onPress={() => field.onChange(null)} />}
+        {field.value && (
+          <IconButton icon="close" label={t.noProduct(line.description)} onPress={() => field.onChange(null)} />
+        )}
       </Row>
       {field.value && (
         <Row>
@@ -46,7 +48,9 @@ function Match({ control, index, line }: { control: Control<RecordingValues>; in
           </View>
         </Row>
       )}
-      {isPicking && <ProductPicker title={label} onPick={({ id }) => field.onChange(id)} onClose={() => setIsPicking(false)} />}
+      {isPicking && (
+        <ProductPicker title={label} onPick={({ id }) => field.onChange(id)} onClose={() => setIsPicking(false)} />
+      )}
     </Row>
   );
 }

@@ -41,7 +41,11 @@ function Received({ item }: { item: InboxItem }) {
       </Section>
     </>
   );
-  const record = { label: item.decision ? t.recordApproved : t.record, loading: recording.saving, onPress: recording.submit };
+  const record = {
+    label: item.decision ? t.recordApproved : t.record,
+    loading: recording.saving,
+    onPress: recording.submit,
+  };
   return (
     <Screen
       title={item.encf}
@@ -82,4 +86,8 @@ export function ReceivedScreen() {
   );
 }
 
-const styles = StyleSheet.create({ halves: { alignItems: 'flex-start' }, document: { flex: 1 }, handling: { width: 340 } });
+const styles = StyleSheet.create({
+  halves: { alignItems: 'flex-start' },
+  document: { flex: 1 },
+  handling: { width: 340 },
+});

@@ -50,7 +50,13 @@ export function Facts({ item }: { item: InboxItem }) {
   );
 }
 
-export function Choices({ item, recording: { form, control } }: { item: InboxItem; recording: ApiForm<RecordingValues> }) {
+export function Choices({
+  item,
+  recording: { form, control },
+}: {
+  item: InboxItem;
+  recording: ApiForm<RecordingValues>;
+}) {
   const [t, names, terms] = [useText(inboxText), useText(purchasesText), useText(termsText)];
   const warehouses = useWarehouseOptions();
   const [method, shiftId, warehouseId] = form.watch(['method', 'shiftId', 'warehouseId']);
@@ -66,7 +72,12 @@ export function Choices({ item, recording: { form, control } }: { item: InboxIte
   return (
     <Section title={t.recording}>
       <SelectField control={control} name="expenseCode" label={names.expenseCode} options={codes} />
-      <SelectField control={control} name="method" label={t.payment} options={[{ value: 'owed', label: t.owed }, ...methods]} />
+      <SelectField
+        control={control}
+        name="method"
+        label={t.payment}
+        options={[{ value: 'owed', label: t.owed }, ...methods]}
+      />
       {method === 'cash' && <DrawerSelect value={shiftId} onChange={(id) => form.setValue('shiftId', id)} />}
       {warehouses.length > 1 && (
         <SelectInput

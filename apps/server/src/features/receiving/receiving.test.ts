@@ -16,7 +16,11 @@ import { MAX_UNCONFIRMED } from './arrivals';
 
 const selling = await startTestServer({ manualOutbox: true });
 const { simulator } = selling;
-const buying = await startTestServer({ manualOutbox: true, clock: selling.now, target: { simulator: simulator.hosts } });
+const buying = await startTestServer({
+  manualOutbox: true,
+  clock: selling.now,
+  target: { simulator: simulator.hosts },
+});
 afterAll(async () => {
   await buying.close();
   await selling.close();
@@ -47,7 +51,10 @@ const answerTo = async (...request) => stateOf(await acknowledge(...request));
 /** A supplier on one server and its customer on the other, both in DGII's directory. */
 async function trade(sellerProfile = {}) {
   const [seller, buyer] = await Promise.all([createTestShop(selling, sellerProfile), createTestShop(buying)]);
-  const ranges = ECF_TYPES.slice(0, 4).map((ecfType) => ({ ecfType, expiresOn: sequenceExpires(ecfType) ? '2048-12-31' : null }));
+  const ranges = ECF_TYPES.slice(0, 4).map((ecfType) => ({
+    ecfType,
+    expiresOn: sequenceExpires(ecfType) ? '2048-12-31' : null,
+  }));
   await Promise.all([seller.authorize(ranges), buyer.authorize([])]);
   listInDirectory(simulator, selling, seller);
   listInDirectory(simulator, buying, buyer);
@@ -91,7 +98,12 @@ describe('two businesses on two servers', () => {
     expect(await inbox()).toEqual([]);
 
     const item = await arrived(invoice);
-    expect(item).toMatchObject({ standing: 'valid', supplierId: null, obstacle: null, securityCode: invoice.securityCode });
+    expect(item).toMatchObject({
+      standing: 'valid',
+      supplierId: null,
+      obstacle: null,
+      securityCode: invoice.securityCode,
+    });
     expect(await call(queries.countInbox)).toEqual({ waiting: 1, unconfirmed: 0 });
     expect(String(await call(queries.getReceivedXml, { id: item.id }))).toBe(await xmlOf(invoice));
     const [purchase, again] = await Promise.all([record(item), record(item)]);
@@ -115,25 +127,28 @@ describe('two businesses on two servers', () => {
     expect(simulator.approvals().filter(({ rnc }) => rnc === seller.profile.rnc)).toMatchObject([{ approved: true }]);
   });
 
-  test.skipIf(lacks('dgii-reference', 'xmlsec1'))('their ARECF and ACECF fit the schemas, and xmlsec1 verifies them', async () => {
-    const { call, sell, arrived, exchangeOf, urls, xmlOf } = await trade();
-    const [good, bad] = [await sell(), await sell()];
-    await call(commands.approveReceived, { id: (await arrived(good)).id });
-    const reason = 'Faltan 2 fundas de "cemento" & <arena> ®, señor';
-    await call(commands.refuseReceived, { id: (await arrived(bad)).id, reason });
-    await settle();
-    const [approved, refused] = [await exchangeOf(good), await exchangeOf(bad)];
-    expect(refused.approvals).toMatchObject([{ approved: false, reason }]);
-    for (const [schema, xml] of [
-      ['arecf', approved.delivery.acknowledgement],
-      ['arecf', await acknowledge(urls.reception, await xmlOf(good))],
-      ['acecf', approved.approvals[0].xml],
-      ['acecf', refused.approvals[0].xml],
-    ]) {
-      validate(xml, schema);
-      expect(spawnSync('xmlsec1', ['--verify', '--insecure', '-'], { input: xml }).status).toBe(0);
-    }
-  });
+  test.skipIf(lacks('dgii-reference', 'xmlsec1'))(
+    'their ARECF and ACECF fit the schemas, and xmlsec1 verifies them',
+    async () => {
+      const { call, sell, arrived, exchangeOf, urls, xmlOf } = await trade();
+      const [good, bad] = [await sell(), await sell()];
+      await call(commands.approveReceived, { id: (await arrived(good)).id });
+      const reason = 'Faltan 2 fundas de "cemento" & <arena> ®, señor';
+      await call(commands.refuseReceived, { id: (await arrived(bad)).id, reason });
+      await settle();
+      const [approved, refused] = [await exchangeOf(good), await exchangeOf(bad)];
+      expect(refused.approvals).toMatchObject([{ approved: false, reason }]);
+      for (const [schema, xml] of [
+        ['arecf', approved.delivery.acknowledgement],
+        ['arecf', await acknowledge(urls.reception, await xmlOf(good))],
+        ['acecf', approved.approvals[0].xml],
+        ['acecf', refused.approvals[0].xml],
+      ]) {
+        validate(xml, schema);
+        expect(spawnSync('xmlsec1', ['--verify', '--insecure', '-'], { input: xml }).status).toBe(0);
+      }
+    },
+  );
 
   test('matches and pack sizes are remembered, and notes follow their purchase once', async () => {
     const { seller, buyer, call, refusal, sell, arrived, record } = await trade({ pricesIncludeTax: true });
@@ -174,7 +189,11 @@ describe('two businesses on two servers', () => {
   test('a purchase that was typed in is not made again, and an answer is final', async () => {
     const { seller, call, refusal, sell, arrived, record } = await trade();
     const [typed, unwanted] = [await arrived(await sell()), await arrived(await sell())];
-    const supplier = await call(commands.saveSupplier, { id: randomUUID(), name: 'Suplidor', taxId: seller.profile.rnc });
+    const supplier = await call(commands.saveSupplier, {
+      id: randomUUID(),
+      name: 'Suplidor',
+      taxId: seller.profile.rnc,
+    });
     const paper = { supplierId: supplier.id, ncf: typed.encf, day: typed.issuedOn, expenseCode: '09' };
     const { id } = await call(commands.recordPurchase, { ...paper, id: randomUUID(), goods: '900', tax: '162' });
     expect((await call(queries.countInbox)).waiting).toBe(1);
@@ -310,7 +329,9 @@ describe('the public routes', () => {
     expect((await inbox()).map(({ standing }) => standing)).toEqual(['valid', 'valid']);
     expect(await inbox('unconfirmed')).toMatchObject([{ standing: 'differs', total: '9062.00' }]);
     const elsewhere = await signAgain(await xmlOf(late), (text) => text.replace(buyer.profile.rnc, '101000007'));
-    expect(await refusal(queries.uploadReceived, { file: Buffer.from(elsewhere) })).toMatchObject({ fault: 'wrong_buyer' });
+    expect(await refusal(queries.uploadReceived, { file: Buffer.from(elsewhere) })).toMatchObject({
+      fault: 'wrong_buyer',
+    });
   });
 
   test('each fault has its code, and nothing of it is kept', async () => {
@@ -343,14 +364,21 @@ describe('the public routes', () => {
     expect(await inbox()).toEqual([]);
 
     const smuggled = '<Object><Encabezado><Totales><MontoTotal>1.00</MontoTotal></Totales></Encabezado></Object>';
-    const padded = xml.replace('</Signature>', `${smuggled}</Signature>`).replace('>1062.00</MontoT', '>1<!---->062.00</MontoT');
+    const padded = xml
+      .replace('</Signature>', `${smuggled}</Signature>`)
+      .replace('>1062.00</MontoT', '>1<!---->062.00</MontoT');
     expect(await answerTo(urls.reception.toUpperCase(), padded.replaceAll('><Enc', '>\r\n  <Enc'))).toBe('0');
     expect(await inbox()).toMatchObject([{ total: '1062.00' }]);
   });
 
   test('the longest invoice is received, and recorded by its amounts', async () => {
     const { sell, arrived, record } = await trade();
-    const lines = Array.from({ length: 1000 }, (_, n) => ({ description: `Pieza ${n}`, qty: '1', unitPrice: '1', tax: '18' }));
+    const lines = Array.from({ length: 1000 }, (_, n) => ({
+      description: `Pieza ${n}`,
+      qty: '1',
+      unitPrice: '1',
+      tax: '18',
+    }));
     expect(await record(await arrived(await sell({ lines }, '1180')))).toMatchObject({ lines: [], total: '1180.00' });
   }, 60_000);
 
@@ -399,7 +427,12 @@ describe('the public routes', () => {
     for (const file of [xml, xml, xml.replace('Cemento', 'Oro')]) answers.push(await answerTo(reception, file));
     expect(answers).toEqual(['0', '1 3', '1 2']);
     expect((await buyer.admin.call(queries.listTestReceptions)).items).toMatchObject(
-      ['signature', 'duplicate', null].map((fault) => ({ environment: 'certecf', kind: 'ecf', encf: invoice.encf, fault })),
+      ['signature', 'duplicate', null].map((fault) => ({
+        environment: 'certecf',
+        kind: 'ecf',
+        encf: invoice.encf,
+        fault,
+      })),
     );
     expect(await inbox()).toEqual([]);
   });
