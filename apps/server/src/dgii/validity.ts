@@ -1,4 +1,4 @@
-import { type Day, formatDay, type Standing } from '@pos/core';
+import { type Day, formatDay, type ReceivedStanding } from '@pos/core';
 import { readValidity } from './answer';
 import type { DgiiClient } from './client';
 import { dataOf, textOf } from './reply';
@@ -7,7 +7,7 @@ import type { DgiiIssuer } from './sessions';
 type Claims = Record<'issuerTaxId' | 'encf' | 'securityCode' | 'total' | 'tax', string> & { issuedOn: Day };
 
 /** Asks DGII about a supplier's e-CF. A security code is short and is printed, so the figures must agree too. */
-export async function checkReceived(dgii: DgiiClient, buyer: DgiiIssuer, claims: Claims): Promise<Standing> {
+export async function checkReceived(dgii: DgiiClient, buyer: DgiiIssuer, claims: Claims): Promise<ReceivedStanding> {
   const query = {
     rncemisor: claims.issuerTaxId,
     ncfelectronico: claims.encf,

@@ -7,8 +7,8 @@ import { exchange } from './exchanges';
 import { receivedEcf } from './received-ecf';
 
 /** What DGII says of a received e-CF. `differs`: it has that number and code, with another date or amount. */
-export const STANDINGS = ['pending', 'valid', 'not_found', 'rejected', 'differs'] as const;
-export type Standing = (typeof STANDINGS)[number];
+export const RECEIVED_STANDINGS = ['pending', 'valid', 'not_found', 'rejected', 'differs'] as const;
+export type ReceivedStanding = (typeof RECEIVED_STANDINGS)[number];
 
 /** What DGII does not confirm is kept apart, so that forgeries cannot bury the work. */
 export const INBOX_TRAYS = ['waiting', 'unconfirmed', 'done'] as const;
@@ -34,7 +34,7 @@ export const inboxSummary = z.object({
   issuerName: z.string(),
   issuedOn: z.string(),
   total: z.string(),
-  standing: z.enum(STANDINGS),
+  standing: z.enum(RECEIVED_STANDINGS),
   decision: z.enum(['approved', 'refused']).nullable(),
   /** The purchase or note in force with its issuer and number, even one that was typed in. */
   purchaseId: z.string().nullable(),

@@ -5,7 +5,7 @@ import type {
   InboxSummary,
   ReceivedEcf,
   ReceptionFault,
-  Standing,
+  ReceivedStanding,
   TestReception,
 } from '@pos/core';
 import type { ColumnType, Generated } from 'kysely';
@@ -23,7 +23,7 @@ export interface ReceivingTables {
     content: ColumnType<ReceivedEcf, string, never>;
     uploaded: boolean;
     received_at: Date;
-    standing: Generated<Standing>;
+    standing: Generated<ReceivedStanding>;
     decision: InboxSummary['decision'];
     refusal_reason: string | null;
     approval_xml: string | null;

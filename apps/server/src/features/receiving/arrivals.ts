@@ -62,6 +62,7 @@ async function makeRoom(tx: Tx, businessId: string): Promise<void> {
     .where('business_id', '=', businessId)
     .where('standing', '<>', 'valid')
     .where('uploaded', '=', false)
+    .where('filed', '=', false)
     .orderBy('position', 'desc')
     .offset(MAX_UNCONFIRMED - 1);
   if (await unconfirmed.where('standing', '=', 'pending').executeTakeFirst())
@@ -115,7 +116,9 @@ export async function receiveEcf(services: Services, receiver: Receiver, upload:
 
 export const uploadReceived: QueryHandler<'uploadReceived'> = async ({ file }, { tx, actor, services }) => {
   const { businessId } = actor;
-  const { rnc } = await loadBusiness(tx, businessId);
+  const { rnc, certificate_id } = await loadBusiness(tx, businessId);
+  // DGII answers only those who sign in, so it could never be checked.
+  if (!certificate_id) throw new Refused({ code: 'certificate_missing' });
   return async (slice) => {
     const ecf = await readEcf(file, rnc);
     if ('fault' in ecf) throw new Refused({ code: 'ecf_not_received', fault: ecf.fault });

@@ -54,6 +54,8 @@ export async function receiveApproval(services: Services, receiver: Receiver, by
   const content = 'content' in reading ? reading.content : undefined;
   let isTaken = content?.issuerTaxId === receiver.rnc;
   if (isTest(receiver)) {
+    // DGII does not say on which side its test approvals put the business.
+    isTaken ||= content?.buyerTaxId === receiver.rnc;
     const fault = 'fault' in reading ? reading.fault : isTaken ? null : 'specification';
     const about = { issuer_tax_id: content?.issuerTaxId ?? null, encf: content?.encf ?? null };
     await logTestCall(services, receiver, { ...about, kind: 'approval', fault });

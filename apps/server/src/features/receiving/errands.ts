@@ -1,4 +1,4 @@
-import { type ExchangeKind, type ExchangeStatus, RECEIVER_PATHS, type ReceptionFault, type Standing } from '@pos/core';
+import { type ExchangeKind, type ExchangeStatus, RECEIVER_PATHS, type ReceptionFault, type ReceivedStanding } from '@pos/core';
 import type { Tx } from '../../db/database';
 import type { Row } from '../../db/tables';
 import {
@@ -27,7 +27,7 @@ export interface Result {
   detail?: string | null;
   fault?: ReceptionFault | null;
   acknowledgement?: string;
-  standing?: Standing;
+  standing?: ReceivedStanding;
 }
 
 const read = <Value>({ services }: Errand, work: (tx: Tx) => Promise<Value>): Promise<Value> =>
