@@ -4,8 +4,8 @@ import type {
   ExchangeStatus,
   InboxSummary,
   ReceivedEcf,
-  ReceptionFault,
   ReceivedStanding,
+  ReceptionFault,
   TestReception,
 } from '@pos/core';
 import type { ColumnType, Generated } from 'kysely';

@@ -1,4 +1,10 @@
-import { type ExchangeKind, type ExchangeStatus, RECEIVER_PATHS, type ReceptionFault, type ReceivedStanding } from '@pos/core';
+import {
+  type ExchangeKind,
+  type ExchangeStatus,
+  RECEIVER_PATHS,
+  type ReceivedStanding,
+  type ReceptionFault,
+} from '@pos/core';
 import type { Tx } from '../../db/database';
 import type { Row } from '../../db/tables';
 import {

@@ -437,23 +437,26 @@ describe('the public routes', () => {
     expect(await inbox()).toEqual([]);
   });
 
-  test.skipIf(lacks('dgii-reference')).each(['E310000000002-alcohol-isc', 'E310000000009-line-discounts'])('%s, which others made, is received and recorded to the cent; altered, it is refused', async (name) => {
-    const xml = readFileSync(join(dgiiReferenceDir, 'samples', `${name}.xml`), 'utf8');
-    const textOf = (element) => textsOf(xml, element)[0];
-    const shop = await createTestShop(buying, { rnc: textOf('RNCComprador') });
-    await shop.authorize([]);
-    const { reception } = receptionUrls(buying.url, shop.id, 'ecf');
-    expect(await answerTo(reception, xml.replace('<MontoTotal>', '<MontoTotal>1'))).toBe('1 2');
-    expect(await answerTo(reception, xml.replace('<NombreItem>', '<NombreItem>x'))).toBe('1 2');
-    expect(await answerTo(reception, xml)).toBe('0');
+  test.skipIf(lacks('dgii-reference')).each(['E310000000002-alcohol-isc', 'E310000000009-line-discounts'])(
+    '%s, which others made, is received and recorded to the cent; altered, it is refused',
+    async (name) => {
+      const xml = readFileSync(join(dgiiReferenceDir, 'samples', `${name}.xml`), 'utf8');
+      const textOf = (element) => textsOf(xml, element)[0];
+      const shop = await createTestShop(buying, { rnc: textOf('RNCComprador') });
+      await shop.authorize([]);
+      const { reception } = receptionUrls(buying.url, shop.id, 'ecf');
+      expect(await answerTo(reception, xml.replace('<MontoTotal>', '<MontoTotal>1'))).toBe('1 2');
+      expect(await answerTo(reception, xml.replace('<NombreItem>', '<NombreItem>x'))).toBe('1 2');
+      expect(await answerTo(reception, xml)).toBe('0');
 
-    const issuer = { key: name, rnc: textOf('RNCEmisor'), environment: 'ecf', signer: stranger() };
-    await buying.running.services.dgii.sendEcf(issuer, { encf: textOf('eNCF'), xml });
-    await settle();
-    const [{ id }] = (await shop.admin.call(queries.listInbox)).items;
-    const { purchaseId } = await shop.admin.call(commands.recordReceived, { id });
-    const purchase = await shop.admin.call(queries.getPurchase, { id: purchaseId });
-    expect(purchase).toMatchObject({ total: textOf('MontoTotal'), tax: textOf('TotalITBIS') ?? '0.00' });
-    expect(purchase.excise).toBe(textOf('MontoImpuestoAdicional') ?? '0.00');
-  });
+      const issuer = { key: name, rnc: textOf('RNCEmisor'), environment: 'ecf', signer: stranger() };
+      await buying.running.services.dgii.sendEcf(issuer, { encf: textOf('eNCF'), xml });
+      await settle();
+      const [{ id }] = (await shop.admin.call(queries.listInbox)).items;
+      const { purchaseId } = await shop.admin.call(commands.recordReceived, { id });
+      const purchase = await shop.admin.call(queries.getPurchase, { id: purchaseId });
+      expect(purchase).toMatchObject({ total: textOf('MontoTotal'), tax: textOf('TotalITBIS') ?? '0.00' });
+      expect(purchase.excise).toBe(textOf('MontoImpuestoAdicional') ?? '0.00');
+    },
+  );
 });
