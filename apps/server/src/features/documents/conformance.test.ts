@@ -79,9 +79,14 @@ describe.skipIf(lacks('dgii-reference', 'xmlsec1', 'pdftotext', 'pdftoppm'))('an
 
   test("keeps people's text as text", async () => {
     const name = 'Muñoz & Hijos "El Rey" <SRL>';
-    const { xml, printed } = await sellAndCheck({ ecfType: 'E31', buyer: { taxId: '101000007', name } }, 'letter');
+    const { xml, printed, document } = await sellAndCheck(
+      { ecfType: 'E31', buyer: { taxId: '101000007', name } },
+      'letter',
+    );
     expect(one(xml, 'RazonSocialComprador')).toBe(name);
     expect(printed).toContain(name);
+    const page = await (await fetch(server.url + document.publicPath)).text();
+    expect(page).toContain('Muñoz &#38; Hijos &#34;El Rey&#34; &#60;SRL&#62;');
   });
 
   const pesos = (cents) => `${cents / 100n}.${String(cents % 100n).padStart(2, '0')}`;

@@ -288,6 +288,18 @@ describe('voiding', () => {
     });
   });
 
+  test('is not undone or repeated by a range that steps over the voided numbers', async () => {
+    const shop = await fiscalShop({}, []);
+    const { id } = await shop.addRange({ end: 10 });
+    await shop.sell();
+    await shop.voidNumbers(E32(2, 10));
+    await shop.addRange({ id, next: 11, end: 20 });
+    expect(await rangeErrors(shop, { id, next: 10, end: 20 })).toEqual([{ field: 'next', code: 'number_voided' }]);
+    const again = { id: randomUUID(), spans: [E32(2, 20)] };
+    expect((await shop.admin.refusal(commands.voidNumbers, again)).code).toBe('not_voidable');
+    await after();
+  });
+
   test('takes a freed number only once its document has left it, and only once', async () => {
     const shop = await fiscalShop();
     const freed = async () => (await shop.admin.call(queries.listFreedNumbers)).items;

@@ -82,11 +82,13 @@ export const voidNumbers: CommandHandler<'voidNumbers'> = {
     const { tx, actor } = context;
     const ranges = await loadSequences(tx, actor.businessId);
     const freed = await freedNumbers(tx, null);
-    for (const [index, span] of spans.entries()) {
+    const taken = (await tx.selectFrom('voidings').select('spans').execute()).flatMap((voiding) => voiding.spans);
+    for (const span of spans) {
       const range = ranges.find((candidate) => isUnusedEndOf(candidate, span));
       const isFreed = span.from === span.to && freed.some((number) => spansOverlap(number, span));
-      const isRepeated = spans.slice(0, index).some((other) => spansOverlap(other, span));
+      const isRepeated = taken.some((other) => spansOverlap(other, span));
       if (isRepeated || !(range || isFreed)) throw new Refused({ code: 'not_voidable', numbers: formatSpan(span) });
+      taken.push(span);
       if (!range) continue;
       const shortened = { end_number: span.from - 1, next_number: Math.min(range.next_number, span.from) };
       await tx.updateTable('sequences').set(shortened).where('id', '=', range.id).execute();
