@@ -47,7 +47,7 @@ function ChangeDue({ cents }: { cents: number }) {
 
 function PaymentForm({ account, atTill, entryId }: { account: PartyAccount; atTill: boolean; entryId?: string }) {
   const t = useText(paymentsText);
-  const accounts = useText(accountsText);
+  const [accounts, terms] = [useText(accountsText), useText(termsText)];
   const [isWide, isOnline, manages] = [useIsWide(), useIsOnline(), useCan('accounts.manage')];
   const { party, ageing, charges } = account;
   const { form, control, submit, saving, error, values, day, plan, centsToShare, setParts } = usePaymentForm(
@@ -70,7 +70,16 @@ function PaymentForm({ account, atTill, entryId }: { account: PartyAccount; atTi
       title={accounts.pay[party.kind]}
       subtitle={party.name}
       back={atTill ? '/till' : `/accounts/${party.id}`}
-      footer={notice}
+      footer={
+        isWide ? (
+          notice
+        ) : (
+          <>
+            {notice}
+            <SummaryRow emphasis="strong" label={terms.methods[values.method]} value={formatMoney(cents)} />
+          </>
+        )
+      }
       primaryAction={{
         label: t.confirm[party.kind],
         icon: 'check',
@@ -100,7 +109,7 @@ function PaymentForm({ account, atTill, entryId }: { account: PartyAccount; atTi
             <MethodFields atTill={atTill} forCash={party.kind === 'customer' && <ChangeDue cents={cents} />} />
           </FormProvider>
         </Section>
-        <Column style={isWide && styles.fill}>
+        <Column style={isWide && styles.documents}>
           <Section title={t.documents} padded={false}>
             {charges.length === 0 ? (
               <EmptyState icon="check" title={accounts.nothingOpen} message={accounts.nothingOpenHelp} />
@@ -160,8 +169,8 @@ export function PaymentFormScreen() {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  documents: { flex: 3 },
   sideBySide: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xl },
-  money: { width: 400 },
+  money: { flex: 2, minWidth: 340 },
   modes: { padding: spacing.lg },
 });
