@@ -1,3 +1,4 @@
+export { senderOf } from './addresses';
 export type { DgiiAnswer } from './answer';
 export { type ApprovalAnswer, sendApproval } from './approvals';
 export { DgiiClient } from './client';
@@ -6,7 +7,12 @@ export { DgiiFailure } from './failure';
 export { readXml } from './foreign-xml';
 export { securityCodeHeld } from './number-holder';
 export { type OpenedCertificate, openP12 } from './p12';
+export { PeerFailure, Peers } from './peers';
 export { pollDelayMs } from './polling';
+export { failureOf, isSuccess } from './reply';
 export type { DgiiIssuer } from './sessions';
+export type { Signed, XmlTree } from './signature-check';
+export { allAt, readSignedXml, textAt } from './signed-xml';
 export { createSigner } from './signer';
+export { checkReceived } from './validity';
 export { sendVoiding, type VoidingAnswer } from './voiding';

@@ -109,6 +109,7 @@ export const file = z.any().refine((value) => value instanceof Uint8Array, 'requ
   Uint8Array,
   Uint8Array
 >;
+
 export const nothing = z.strictObject({});
 export const byId = z.strictObject({ id });
 export const search = z.strictObject(pageInput);

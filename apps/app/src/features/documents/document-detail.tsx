@@ -7,6 +7,7 @@ import { documentDetailText } from '@/i18n/document-detail';
 import { documentTypesText } from '@/i18n/document-types';
 import { Column, Notice, Screen, useIsWide } from '@/ui';
 import { SettlementsSection } from '../accounts';
+import { BuyerExchange } from '../exchanges';
 import { FiscalRecordButton } from '../fiscal';
 import { FactsAndPaper } from '../handover';
 import { ActionList, useDocumentActions } from './document-actions';
@@ -66,6 +67,7 @@ export function DocumentDetail({ document }: { document: Document }) {
           debtorId={toCents(document.balance) > 0 ? document.customerId : null}
         />
       )}
+      <BuyerExchange document={document} />
       <RelatedDocuments document={document} />
     </>
   );
