@@ -23,7 +23,11 @@ const ENTITIES: Record<string, string> = {
 /** A character with no entity is one that XML cannot hold, or that a parser would change. */
 const toEntity = (character: string): string => ENTITIES[character] ?? ' ';
 
-const escapeText = (text: string): string => text.replace(/[&<>\p{Cc}\p{Cs}\ufffe\uffff]/gu, toEntity);
+/** Printable ASCII bar `&<>`, which most values are. Testing for it costs far less than replacing. */
+const PLAIN = /^[ -%'-;=?-~]*$/;
+
+const escapeText = (text: string): string =>
+  PLAIN.test(text) ? text : text.replace(/[&<>\p{Cc}\p{Cs}\ufffe\uffff]/gu, toEntity);
 
 /** DGII wants more escapes than the canonical form has. They do not alter the digest. For XML without attributes. */
 export const addDgiiEscapes = (xml: string): string => xml.replace(/["'©®€]/g, toEntity);

@@ -129,7 +129,7 @@ function totalsOf(fields: EcfFields): Totals {
 
 function buyerOf({ type, fields }: TestEcf): Content['buyer'] {
   const [name, taxId] = [textIn(fields, 'RazonSocialComprador'), textIn(fields, 'RNCComprador')];
-  if (!name || type === 'E43') return null;
+  if (!name) return null;
   const ids = {
     [taxId?.length === 11 ? 'Cédula' : 'RNC']: taxId,
     Identificación: textIn(fields, 'IdentificadorExtranjero'),

@@ -44,12 +44,14 @@ function formAt(rule: Rule, path: string): Form | null {
   return found?.form ?? null;
 }
 
-/** Free text is kept to the letter. A number has lost its last zeros, which some elements demand. */
-function textOf({ text, stored }: Entry, { expected }: Form): string {
+/** Free text is kept to the letter. An amount gains zeros only where its element cannot go without them. */
+function textOf({ text, stored }: Entry, { expected, accepts }: Form): string {
   if (expected.kind === 'text') return text;
-  if (stored !== 'number' || expected.kind !== 'decimal' || !expected.padded) return text.trim();
-  const [whole, fraction = ''] = text.split('.');
-  return `${whole}.${fraction.padEnd(expected.places, '0')}`;
+  const given = text.trim();
+  const [, whole, fraction = ''] = /^(-?\d+)(?:\.(\d+))?$/.exec(given) ?? [];
+  if (!whole || accepts(given)) return given;
+  if (expected.kind === 'decimal' && expected.padded) return `${whole}.${fraction.padEnd(expected.places, '0')}`;
+  return stored === 'number' && Number(fraction) === 0 ? whole : given;
 }
 
 const byRepeat = (a: Entry, b: Entry): number =>

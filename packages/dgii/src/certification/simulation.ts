@@ -21,7 +21,10 @@ import {
   toCents,
   type Unit,
 } from '@pos/core';
+import { ECF_RULES } from '../format/ecf';
+import type { Rule } from '../format/rule';
 import { invoiceFields } from '../invoice-fields';
+import type { Fields } from '../xml';
 import { encfOf, inSendingOrder, type TestCase } from './test-case';
 
 export interface SampleItem {
@@ -94,6 +97,14 @@ function lineOf(type: EcfType, item: SampleItem, qty: number, pricesIncludeTax: 
   };
 }
 
+const namesOf = ({ name, children }: Rule): string[] => [name, ...children.flatMap(namesOf)];
+
+/** So that the printed form, which is made from these values, says nothing that the XML does not. */
+function admittedBy(rule: Rule, fields: Fields): Fields {
+  const names = new Set(namesOf(rule));
+  return Object.fromEntries(Object.entries(fields).filter(([name]) => names.has(name)));
+}
+
 type Goods = [item: SampleItem, qty: number][];
 
 function bodyOf(setting: SimulationSetting, ecfType: EcfType, goods: Goods, terms: Partial<EcfBody>): EcfBody {
@@ -131,7 +142,7 @@ export function simulationCases(setting: SimulationSetting): TestCase[] {
     const body = bodyOf(setting, format, goods, terms);
     const encf = formatEncf(format, firstNumber + cases.filter((some) => some.format === format).length);
     const sequenceExpiresOn = sequenceExpires(format) ? setting.sequenceExpiresOn : null;
-    const fields = invoiceFields(body, { encf, sequenceExpiresOn, signedAt: now });
+    const fields = admittedBy(ECF_RULES[format], invoiceFields(body, { encf, sequenceExpiresOn, signedAt: now }));
     const made = { format, fields, summary: goesAsSummary(format, toCents(body.total)) ? fields : null };
     cases.push(made);
     return encfOf(made);

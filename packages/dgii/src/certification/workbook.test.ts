@@ -108,6 +108,23 @@ test('a summary needs its invoice, with the same total', () => {
   expect(codesOf(summary({ MontoTotal: '119.00' }))).toEqual(['RFCE other_total']);
 });
 
+test.each([
+  ['41450', '41450.00'],
+  [{ text: '1180.5', stored: 'number' }, '1180.50'],
+])("an approval's total of %j has the two decimals that its schema demands", (MontoTotal, written) => {
+  const row = {
+    Version: '1.0',
+    RNCEmisor: '101000007',
+    eNCF: 'E310000000001',
+    FechaEmision: '06-01-2027',
+    MontoTotal,
+    RNCComprador: TEST_RNC,
+    Estado: { text: '1.0', stored: 'number' },
+    FechaHoraAprobacionComercial: '06-01-2027 09:00:00',
+  };
+  expect(read({ Hoja1: [row] }, 'approvals').cases[0].fields).toMatchObject({ MontoTotal: written, Estado: '1' });
+});
+
 test('the wrong workbook is refused whole', () => {
   expect(() => read({ ECF: [small()] }, 'approvals')).toThrow(/other test set/);
   expect(() => read({ Hoja1: [{ Nombre: 'Cemento', Precio: '450' }] })).toThrow(/no rows/);

@@ -73,8 +73,7 @@ function invoiceOf(row: TestRow, summaryRow: TestRow | undefined): TestCase[] {
     return [{ format, fields, summary: fieldsOf(summaryRow, RFCE_RULE) }];
   }
   // With no row of its own, the summary is the part of the invoice that it has room for.
-  const shared = row.entries.map((entry) => ({ ...entry, stored: 'number' as const }));
-  return [{ format, fields, summary: buildRow(shared, RFCE_RULE, ONCE_SIGNED).fields }];
+  return [{ format, fields, summary: buildRow(row.entries, RFCE_RULE, ONCE_SIGNED).fields }];
 }
 
 function dataCases(invoices: TestRow[], summaries: TestRow[]): TestCase[] {
