@@ -45,6 +45,7 @@ test('a quote is ordered, delivered in two parts and billed once, though the rep
   await expect(main(page)).toContainText('RD$13,400.00');
   await page.getByRole('combobox', { name: 'Cliente' }).click();
   await button(dialog(page, 'Cliente'), /Constructora/).click();
+  await page.getByRole('combobox', { name: 'Comprobante' }).click();
   await page.getByRole('radio', { name: 'Crédito fiscal' }).click();
   await button(page, 'Línea libre').click();
   await shot('editor-line');

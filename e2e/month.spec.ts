@@ -40,6 +40,7 @@ test('a hardware shop moves in from spreadsheets and lives a month @computer', a
   await press('Nuevo documento', /^Cotización/);
   await page.getByRole('combobox', { name: 'Cliente' }).click();
   await button(dialog(page, 'Cliente'), /Constructora/).click();
+  await page.getByRole('combobox', { name: 'Comprobante' }).click();
   await page.getByRole('radio', { name: 'Crédito fiscal' }).click();
   await main(page).getByRole('searchbox').fill('cemento');
   await main(page).getByRole('searchbox').press('Enter');

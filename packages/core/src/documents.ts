@@ -3,6 +3,7 @@ import type { Document, DocumentLine, EcfBody, InvoiceBody, Reference } from './
 import { type Day, dayOf } from './calendar';
 import type { ModificationKind } from './ecf';
 import { sumOf, toCents } from './money';
+import type { Refusal } from './refusals';
 import { type Amounts, TAXES, type Tax } from './totals';
 
 /** A sale made before the business was authorized is non-fiscal, whenever it reaches the server. */
@@ -96,3 +97,14 @@ export const isUpgradable = (document: Document): boolean =>
   document.type === 'invoice' &&
   isValidAtDgii(document) &&
   document.lines.every(({ taken }) => taken === '0');
+
+export function upgradeObstacle(document: Document): Refusal | null {
+  if (isUpgradable(document)) return null;
+  const isPending = document.ecfType === 'E32' && document.fiscalStatus !== 'not_fiscal' && !isValidAtDgii(document);
+  return { code: isPending ? 'verdict_pending' : 'not_upgradable' };
+}
+
+const OVERTAKEN: Refusal['code'][] = ['insufficient_stock', 'credit_limit_exceeded', 'product_inactive'];
+
+/** A sale written on paper has already happened, so some objections come too late for it. */
+export const standsAgainstPaper = ({ code }: Refusal): boolean => !OVERTAKEN.includes(code);

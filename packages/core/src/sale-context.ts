@@ -4,10 +4,10 @@ import type { InvoiceBody } from './api/documents';
 import type { Product } from './api/products';
 import type { SourceFinder } from './conversion';
 import { multiplyDivide } from './decimal';
-import { FIXED_TAXES, type SaleEcfType } from './ecf';
+import { type EcfType, FIXED_TAXES, type SaleEcfType } from './ecf';
 import { type Cents, fromCents, type Hundredths, toCents } from './money';
 import type { Role } from './permissions';
-import { taxPercent } from './totals';
+import { type Tax, taxPercent } from './totals';
 
 export type SaleProduct = Pick<Product, 'id' | 'name' | 'kind' | 'unit' | 'price' | 'tax' | 'tracksStock' | 'active'>;
 export type SaleCustomer = Omit<Customer, 'phone' | 'email' | 'emailInvalid' | 'active'>;
@@ -51,9 +51,9 @@ export function buyerOf({
 
 /** What a product costs on a receipt of this type. One that carries no ITBIS takes it out of a shelf price. */
 export function priceOnReceipt(
-  product: Pick<Product, 'id' | 'price' | 'tax'>,
+  product: Pick<Product, 'id' | 'price'> & { tax: Tax },
   customer: Pick<Customer, 'agreedPrices'> | undefined,
-  ecfType: SaleEcfType,
+  ecfType: EcfType,
   { pricesIncludeTax }: Pick<Business, 'pricesIncludeTax'>,
 ): string {
   const price = priceFor(product, customer);

@@ -33,7 +33,7 @@ interface ResolvedLine extends LineTerms, Pick<DocumentLine, 'productId' | 'desc
 function resolveLine(
   given: InvoiceInput['lines'][number],
   index: number,
-  ecfType: SaleEcfType,
+  { ecfType, pricesIncludeTax }: { ecfType: SaleEcfType; pricesIncludeTax: boolean },
   context: SaleContext,
   objections: Refusal[],
 ): ResolvedLine {
@@ -47,8 +47,9 @@ function resolveLine(
     );
   }
   const source = context.sourceOf?.(given.source);
-  const listPrice =
-    source?.unitPrice ?? (product && priceOnReceipt(product, context.customer, ecfType, context.business));
+  const listPrice = source
+    ? priceOnReceipt({ ...source, price: source.unitPrice }, undefined, ecfType, { pricesIncludeTax })
+    : product && priceOnReceipt(product, context.customer, ecfType, context.business);
   const description = (composes ? given.description : undefined) ?? product?.name;
   const unitPrice = given.unitPrice ?? listPrice;
   const tax = FIXED_TAXES[ecfType] ?? given.tax ?? source?.tax ?? product?.tax;
@@ -115,7 +116,9 @@ export function priceLines(
   if (!composes && ecfType !== 'E31' && ecfType !== 'E32')
     throw new Refused({ code: 'forbidden', permission: 'invoices.compose' });
   if (input.legalTip && ecfType === 'E46') throw new Refused(fieldRefusal('legalTip', 'invalid'));
-  const resolved = input.lines.map((line, index) => resolveLine(line, index, ecfType, context, objections));
+  const resolved = input.lines.map((line, index) =>
+    resolveLine(line, index, { ecfType, pricesIncludeTax }, context, objections),
+  );
   const lines = withTicketDiscount(resolved, toCents(input.discount ?? '0'));
   objections.push(...capObjections(lines, context));
   return lines.map((line) => {

@@ -1,12 +1,16 @@
 import {
+  type Cents,
   DOCUMENT_TYPES,
   type Document,
   formatDay,
   formatDocumentNumber,
+  formatMoney,
   isBilling,
   type PaymentMethod,
+  sumOf,
+  toCents,
 } from '@pos/core';
-import { amount, type Entry, present, unlessZero } from './figures';
+import { amount, type Entry, figure, present, unlessZero } from './figures';
 import { TYPE_NAMES } from './names';
 
 export interface PaymentContent extends Entry {
@@ -16,7 +20,7 @@ export interface PaymentContent extends Entry {
 /** What follows the totals. */
 export interface Closing {
   payments: PaymentContent[];
-  /** Change, balance and due date; on a credit note, what became of the money. */
+  /** Change, balance and due date; on a credit note, what became of the money; on an expense, what is withheld. */
   settlement: Entry[];
   /** The documents that it comes from, and its author's note. */
   remarks: Entry[];
@@ -31,8 +35,21 @@ export const PAYMENT_NAMES: Record<PaymentMethod, string> = {
   credit: 'A crédito',
 };
 
+/** What the business keeps back from its supplier, for DGII, and what is left to pay. */
+function withholdingsOf({ lines, total }: Document): Entry[] {
+  const sum = (tax: 'itbis' | 'isr'): Cents => sumOf(lines, ({ withheld }) => toCents(withheld?.[tax] ?? '0'));
+  const [itbis, isr] = [sum('itbis'), sum('isr')];
+  if (itbis + isr === 0) return [];
+  return present({
+    'ITBIS retenido': itbis > 0 ? figure(itbis) : null,
+    'ISR retenido': isr > 0 ? figure(isr) : null,
+    'Neto a pagar': formatMoney(toCents(total) - itbis - isr),
+  });
+}
+
 function moneyOf(document: Document): Pick<Closing, 'payments' | 'settlement'> {
   const { type, status, payments, modifies, dueOn, balance } = document;
+  if (type === 'expense') return { payments: [], settlement: withholdingsOf(document) };
   if (modifies) {
     const method = payments[0] ? ` (${PAYMENT_NAMES[payments[0].method].toLowerCase()})` : '';
     const settlement = present({

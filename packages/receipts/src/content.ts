@@ -4,15 +4,18 @@ import {
   type Document,
   type DocumentLine,
   dayOf,
+  fiscalDayOf,
   formatDay,
   formatMoney,
   fromHundredths,
   groupThousands,
   type Issuer,
   isBilling,
+  isComposed,
   LEGAL_TIP_PERCENT,
   lineValue,
   sumOf,
+  taxPercent,
   timeOf,
   toCents,
   toHundredths,
@@ -83,11 +86,16 @@ export function describeIssuer({ tradeName, legalName, rnc, address, phone }: Is
   };
 }
 
-export function describeParty(label: string, { name, taxId }: NonNullable<Document['buyer']>): Content['buyer'] {
-  return {
-    name: { label, value: name },
-    taxId: taxId ? { label: taxId.length === 11 ? 'Cédula' : 'RNC', value: taxId } : null,
-  };
+export function describeParty(label: string, party: NonNullable<Document['buyer']>): Content['buyer'] {
+  const { name, taxId, foreignId } = party;
+  const [id] = present({ [taxId?.length === 11 ? 'Cédula' : 'RNC']: taxId, 'Identificador extranjero': foreignId });
+  return { name: { label, value: name }, taxId: id ?? null };
+}
+
+/** An e-CF that replaces another receipt has a date of its own, and then the sale's time is not its time. */
+function timeOfSale({ type, issuedAt, ecfIssuedOn }: Document): Record<string, string> {
+  if (!ecfIssuedOn) return { 'Hora de emisión': timeOf(issuedAt) };
+  return { [type === 'expense' ? 'Fecha de la compra' : 'Fecha de la venta']: formatDay(dayOf(issuedAt), '-') };
 }
 
 export function describeDocument(document: Document, options: PrintOptions): Content {
@@ -98,13 +106,13 @@ export function describeDocument(document: Document, options: PrintOptions): Con
     ...closingOf(document),
     logo: options.logo,
     issuer: describeIssuer(issuer),
-    issued: { label: 'Fecha de emisión', value: formatDay(dayOf(document.issuedAt), '-') },
+    issued: { label: 'Fecha de emisión', value: formatDay(fiscalDayOf(document), '-') },
     sale: present({
-      'Hora de emisión': timeOf(document.issuedAt),
+      ...timeOfSale(document),
       'No. interno': isBilling(type) ? ownNumberOf(document) : null,
-      [type === 'credit_note' ? 'Emitida por' : 'Vendedor']: document.sellerName,
+      [isComposed(type) ? 'Vendedor' : type === 'expense' ? 'Emitido por' : 'Emitida por']: document.sellerName,
     }),
-    buyer: buyer && describeParty('Cliente', buyer),
+    buyer: buyer && describeParty(type === 'expense' ? 'Suplidor' : 'Cliente', buyer),
     lines: lines.map((line) => describeLine(line, document.pricesIncludeTax, priced)),
     totals: priced ? totalsOf(lines, '', toCents(document.tip)) : null,
     pageTotals: (start, end) => (priced ? totalsOf(lines.slice(start, end), ' página') : null),
@@ -113,7 +121,7 @@ export function describeDocument(document: Document, options: PrintOptions): Con
 }
 
 const notesOf = ({ pricesIncludeTax, lines, modifies }: Document): string[] => [
-  ...(pricesIncludeTax ? ['Los precios incluyen ITBIS.'] : []),
+  ...(pricesIncludeTax && lines.some(({ tax }) => taxPercent(tax) > 0) ? ['Los precios incluyen ITBIS.'] : []),
   ...(modifies?.late ? ['Emitida a más de 30 días de la factura: no devuelve ITBIS.'] : []),
   ...(lines.some((line) => line.tax === 'exempt') ? [`${EXEMPT_MARK} = exento de ITBIS.`] : []),
 ];
@@ -137,7 +145,8 @@ function totalsOf(lines: readonly DocumentLine[], suffix: string, tip: Cents = 0
   const exempt = groups.filter(({ tax }) => tax === 'exempt');
   const sum = (some: typeof groups, key: 'subtotal' | 'taxAmount'): string | null =>
     some.length === 0 ? null : figure(sumOf(some, (group) => group[key]));
-  const rates = taxed.length > 1 && !suffix ? taxed : [];
+  const namesRates = taxed.length > 1 || taxed[0]?.tax === '0';
+  const rates = namesRates && !suffix ? taxed : [];
   return {
     parts: present({
       [`Subtotal Gravado${suffix}`]: sum(taxed, 'subtotal'),

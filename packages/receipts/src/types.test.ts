@@ -9,7 +9,11 @@ import { invoice, manyLines, TYPES } from './testing/samples';
 const NOT_FISCAL = 'Este documento no es un comprobante fiscal.';
 const OF_A_SALE = ['e-NCF', 'Recibo', 'Saldo pendiente', 'Fecha límite de pago'];
 const PRICES = ['450.00', 'ITBIS', 'Total', 'RD$'];
-const annulment = { ...TYPES.creditNote, modifies: { ...TYPES.creditNote.modifies, annuls: true, late: true } };
+const annulment = {
+  ...TYPES.creditNote,
+  reference: { ...TYPES.creditNote.reference, kind: 'annuls' },
+  modifies: { ...TYPES.creditNote.modifies, late: true },
+};
 
 const CASES = [
   [

@@ -31,10 +31,11 @@ export const documentListText = defineText({
     remove: (filter: string) => `Quitar filtro: ${filter}`,
     owes: (amount: string) => `Debe ${amount}`,
     none: 'Aún no hay documentos',
-    noneHelp: 'Aquí aparecen las cotizaciones, los pedidos, los conduces, las facturas y las notas de crédito.',
+    noneHelp: 'Aquí aparecen las cotizaciones, los pedidos, los conduces, las facturas y sus notas.',
     noneToDeliver: 'No hay pedidos por entregar',
     noneToBill: 'No hay conduces por facturar',
     noneFiltered: 'Ningún documento cumple estos filtros',
+    newPaper: 'Registra uno hecho a mano en una contingencia declarada.',
   },
   en: {
     new: 'New document',
@@ -70,5 +71,6 @@ export const documentListText = defineText({
     noneToDeliver: 'There are no orders to deliver',
     noneToBill: 'There are no delivery notes to bill',
     noneFiltered: 'No document matches these filters',
+    newPaper: 'Enters one written by hand in a declared contingency.',
   },
 });

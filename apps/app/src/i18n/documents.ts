@@ -40,7 +40,8 @@ export const documentsText = defineText({
     },
     preview: 'Vista previa del recibo',
     paper: 'Papel',
-    morePages: (count: number) => `El PDF tiene ${count} páginas más.`,
+    firstPages: (shown: number, count: number) =>
+      `Aquí se ven las primeras ${shown} de ${count} páginas. El PDF y la impresión llevan todas.`,
     whatsapp: 'WhatsApp',
     whatsappMessage: (kind: string, shop: string, total: string) => `Su ${kind} de ${shop} por ${total}`,
     attachPdf: 'Adjunte al mensaje el PDF descargado. Este servidor no tiene dirección pública para enviar un enlace.',
@@ -101,7 +102,8 @@ export const documentsText = defineText({
     },
     preview: 'Preview of the receipt',
     paper: 'Paper',
-    morePages: (count) => `The PDF has ${count} more pages.`,
+    firstPages: (shown, count) =>
+      `These are the first ${shown} of ${count} pages. The PDF and the print have them all.`,
     whatsapp: 'WhatsApp',
     whatsappMessage: (kind, shop, total) => `Your ${kind} from ${shop} for ${total}`,
     attachPdf: 'Attach the downloaded PDF to the message. This server has no public address to send a link to.',

@@ -65,6 +65,14 @@ export const editorText = defineText({
     resume: 'Continuar',
     startAnother: 'Empezar otro documento',
     landed: 'El documento que quedó sin respuesta sí se guardó. Aquí está: no lo repita.',
+    paper: 'Comprobante de papel',
+    paperAllowed:
+      'La DGII solo admite comprobantes de papel (serie B) si usted le declaró la contingencia en la Oficina Virtual, y por 15 días como máximo. Al terminar, tiene 30 días para registrar aquí cada uno, tal como se escribió.',
+    paperNcf: 'NCF del papel',
+    paperDay: 'Fecha del papel',
+    paperDayHelp: 'La venta cuenta en ese día.',
+    paperType: 'Lo decide el NCF del papel.',
+    paperCash: 'El efectivo ya se cobró ese día, así que no entra en ningún turno.',
   },
   en: {
     opening: 'Document',
@@ -130,5 +138,13 @@ export const editorText = defineText({
     resume: 'Carry on',
     startAnother: 'Start another document',
     landed: 'The document that got no reply was saved. Here it is: do not make it again.',
+    paper: 'Paper receipt',
+    paperAllowed:
+      'DGII allows paper receipts (series B) only if you declared the contingency in its Virtual Office, and for 15 days at most. Once it ends, you have 30 days to enter each one here, just as it was written.',
+    paperNcf: "The paper's NCF",
+    paperDay: "The paper's date",
+    paperDayHelp: 'The sale counts on that day.',
+    paperType: "The paper's NCF decides it.",
+    paperCash: 'The cash was taken on that day, so it goes into no shift.',
   },
 });

@@ -18,6 +18,23 @@ type Wording = RefusalWording<RefusalFacts> & Record<'unreachable' | 'storeFaile
 const fieldErrors = ({ errors }: RefusalFacts['invalid_input']): string =>
   [...new Set(errors.map(({ code }) => fieldErrorText(code)))].join(' ');
 
+const buyerNeeded: Catalogue<Partial<Record<string, string>>> = {
+  es: {
+    E31: 'El crédito fiscal necesita un cliente con RNC o cédula.',
+    E32: 'Una venta de RD$250,000.00 o más necesita un cliente con RNC o cédula, o con pasaporte.',
+    E44: 'El régimen especial necesita un cliente con RNC, cédula o documento extranjero.',
+    E45: 'El comprobante gubernamental necesita un cliente con RNC.',
+    E46: 'Una exportación necesita el nombre del comprador.',
+  },
+  en: {
+    E31: 'An E31 needs a customer with an RNC or cédula.',
+    E32: 'A sale of RD$250,000.00 or more needs a customer with an RNC or cédula, or with a passport.',
+    E44: 'An E44 needs a customer with an RNC, a cédula or a foreign id.',
+    E45: 'An E45 needs a customer with an RNC.',
+    E46: "An export needs its buyer's name.",
+  },
+};
+
 const wording: Catalogue<Wording> = {
   es: {
     ...issuingRefusalText.es,
@@ -74,7 +91,7 @@ const wording: Catalogue<Wording> = {
     total_too_large: 'El total es demasiado alto. Revise las cantidades.',
     unknown_customer: 'El cliente ya no existe. Elija otro.',
     buyer_required: ({ ecfType }) =>
-      `${ecfType === 'E31' ? 'El crédito fiscal' : 'Una venta de RD$250,000.00 o más'} necesita un cliente con RNC o cédula.`,
+      buyerNeeded.es[ecfType] ?? 'Este comprobante necesita el RNC o la cédula de la otra parte.',
     underpaid: ({ missing }) => `Faltan ${money(missing)} por pagar. Agregue otro pago.`,
     only_cash_may_overpay: ({ excess }) => `Sobran ${money(excess)}. Solo el efectivo puede pasar del total.`,
     credit_needs_customer: 'Para vender a crédito, elija un cliente.',
@@ -158,8 +175,7 @@ const wording: Catalogue<Wording> = {
     author_not_on_device: 'That person is not on record as a user of this device. They must sign in here themselves.',
     total_too_large: 'The total is too large. Check the quantities.',
     unknown_customer: 'The customer no longer exists. Choose another.',
-    buyer_required: ({ ecfType }) =>
-      `${ecfType === 'E31' ? 'An E31' : 'A sale of RD$250,000.00 or more'} needs a customer with an RNC or cédula.`,
+    buyer_required: ({ ecfType }) => buyerNeeded.en[ecfType] ?? "This receipt needs the other party's RNC or cédula.",
     underpaid: ({ missing }) => `${money(missing)} is still to pay. Add another payment.`,
     only_cash_may_overpay: ({ excess }) => `${money(excess)} too much. Only cash may exceed the total.`,
     credit_needs_customer: 'To sell on credit, choose a customer.',

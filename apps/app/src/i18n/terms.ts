@@ -8,7 +8,7 @@ export const termsText = defineText({
   es: {
     roles: { admin: 'Administrador', seller: 'Vendedor', cashier: 'Cajero', accountant: 'Contador' },
     methods: { cash: 'Efectivo', card: 'Tarjeta', transfer: 'Transferencia', credit: 'Crédito' },
-    taxes: { '18': '18 %', '16': '16 %', exempt: 'Exento' },
+    taxes: { '18': '18 %', '16': '16 %', '0': '0 %', exempt: 'Exento' },
     ecfTypes: {
       E31: 'Crédito fiscal',
       E32: 'Consumo',
@@ -47,7 +47,7 @@ export const termsText = defineText({
   en: {
     roles: { admin: 'Administrator', seller: 'Seller', cashier: 'Cashier', accountant: 'Accountant' },
     methods: { cash: 'Cash', card: 'Card', transfer: 'Transfer', credit: 'Credit' },
-    taxes: { '18': '18 %', '16': '16 %', exempt: 'Exempt' },
+    taxes: { '18': '18 %', '16': '16 %', '0': '0 %', exempt: 'Exempt' },
     ecfTypes: {
       E31: 'Tax credit',
       E32: 'Consumer',

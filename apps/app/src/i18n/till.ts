@@ -99,6 +99,8 @@ export const tillText = defineText({
     troubled: 'El servidor no aplicó una operación hecha sin conexión',
     troubledKept: 'Quedó guardada para que la revise un administrador.',
     understood: 'Entendido',
+    notAtTill: (type: string) =>
+      `Este cliente usa ${type}, que la caja no emite. Pida a un vendedor que le facture desde Documentos.`,
   },
   en: {
     search: 'Search or scan a product',
@@ -198,5 +200,7 @@ export const tillText = defineText({
     troubled: 'The server did not apply something done offline',
     troubledKept: 'It is kept for an administrator to review.',
     understood: 'Understood',
+    notAtTill: (type) =>
+      `This customer uses ${type}, which the till does not issue. Ask a seller to invoice them from Documents.`,
   },
 });

@@ -73,7 +73,7 @@ const BUSINESS_ROUTES = {
   'PUT debit-notes/:id': OFFICE,
   'POST documents/:id/reissue': OFFICE,
   'POST documents/:id/upgrade': ALL,
-  'GET invoice-lookup': 'admin cashier accountant',
+  'GET invoice-lookup': ALL,
   'GET documents/:id/xml': ALL,
   'GET documents/:id/pdf': ALL,
   'GET documents/:id/emails': ALL,

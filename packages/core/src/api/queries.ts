@@ -101,8 +101,8 @@ export const queries = {
   findInvoice: {
     method: 'GET',
     path: 'invoice-lookup',
-    permission: 'creditNotes.issue',
-    summary: 'The invoice with a number or eNCF, for a return',
+    permission: 'documents.read',
+    summary: 'The invoice with a number or eNCF, among those that one may read',
     input: invoiceLookupInput,
     output: document,
   },

@@ -65,7 +65,7 @@ export function invoice(given: Partial<Document> = {}): Document {
     id: '0194a1b2-7c3d-7e4f-8a5b-6c7d8e9f0a1b',
     type: 'invoice',
     status: 'confirmed',
-    ...{ note: null, sources: [], modifies: null, voided: null },
+    ...{ note: null, sources: [], modifies: null, reference: null, ecfIssuedOn: null, voided: null },
     ecfType: 'E31',
     number: 123,
     issuedAt: '2027-02-01T00:30:00.000Z',
@@ -136,11 +136,11 @@ export const VARIANTS = {
 const trade = { ...unsigned, fiscalStatus: 'not_fiscal', payments: [], number: 7 };
 const source = (type, number) => ({ id: `${type}${number}`, type, number });
 const modifies = {
-  ...{ invoiceId: 'invoice', number: 123, encf: 'E310000000042', issuedOn: '2027-01-20' },
-  ...{ annuls: false, late: false, reason: 'Fundas rotas', restocked: true },
+  ...{ invoiceId: 'invoice', number: 123, late: false, restocked: true },
   ...{ debtLowered: '3000.00', refunded: '2423.60', kept: '0.00' },
 };
-const note = { type: 'credit_note', number: 7, ecfType: 'E34', sources: [source('invoice', 123)] };
+const reference = { kind: 'amounts', ncf: 'E310000000042', issuedOn: '2027-01-20', reason: 'Fundas rotas' };
+const note = { type: 'credit_note', number: 7, ecfType: 'E34', reference, sources: [source('invoice', 123)] };
 
 export const TYPES = {
   quote: invoice({ ...trade, type: 'quote', dueOn: '2027-02-15', note: 'Incluye transporte hasta la obra.' }),
@@ -160,6 +160,7 @@ export const TYPES = {
   }),
   nonFiscalNote: invoice({
     ...{ ...trade, ...note, balance: '5423.60' },
-    modifies: { ...modifies, encf: null, annuls: true, debtLowered: '0.00', refunded: '0.00', kept: '5423.60' },
+    reference: { ...reference, kind: 'annuls', ncf: null },
+    modifies: { ...modifies, debtLowered: '0.00', refunded: '0.00', kept: '5423.60' },
   }),
 };

@@ -51,6 +51,8 @@ export function CustomerCard({ customer }: { customer: Customer }) {
       <Section gap="sm">
         <SummaryRow label={t.taxId} value={taxId ? formatTaxId(taxId) : t.notGiven} />
         {confirmation && <ConfirmedBy {...confirmation} />}
+        {customer.foreignId && <SummaryRow label={t.foreignId} value={customer.foreignId} />}
+        {customer.ecfType && <SummaryRow label={t.usualType} value={terms.ecfTypes[customer.ecfType]} />}
         <SummaryRow label={terms.phone} value={phone ?? t.notGiven} />
         <SummaryRow label={terms.email} value={email ?? t.notGiven} />
         <SummaryRow label={t.creditLimit} value={creditLimit === null ? t.unlimited : formatMoney(creditLimit)} />

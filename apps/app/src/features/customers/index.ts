@@ -3,4 +3,5 @@ export { CustomerListScreen } from './customer-list-screen';
 export { CustomerPicker, contactLine } from './customer-picker';
 export { CustomerScreen } from './customer-screen';
 export { PartyForm } from './party-form';
+export { useReceiptTypeOptions } from './receipt-types';
 export { TaxIdField } from './tax-id-field';

@@ -6,9 +6,10 @@ import { commonText, useText } from '@/i18n';
 import { customersText } from '@/i18n/customers';
 import { suppliersText } from '@/i18n/suppliers';
 import { newId } from '@/platform/ids';
-import { goBack, Screen, Section, SwitchField, TextField, toast, useLeaveGuard } from '@/ui';
+import { FormRow, goBack, Screen, Section, SelectField, SwitchField, TextField, toast, useLeaveGuard } from '@/ui';
 import { AgreedPrices } from './agreed-prices';
 import { ContactFields } from './contact-fields';
+import { useReceiptTypeOptions } from './receipt-types';
 
 interface PartyFormProps {
   kind: PartyKind;
@@ -22,6 +23,8 @@ const valuesOf = (party: Customer | undefined) => ({
   name: party?.name ?? '',
   taxId: party?.taxId ?? '',
   taxIdConfirmed: party?.taxIdConfirmed ?? false,
+  foreignId: party?.foreignId ?? '',
+  ecfType: party?.ecfType ?? 'E32',
   phone: party?.phone ?? '',
   email: party?.email ?? '',
   creditLimit: party?.creditLimit ?? '',
@@ -44,6 +47,7 @@ export function PartyForm({ kind, party, children }: PartyFormProps) {
     toInput: (values) => ({
       ...values,
       id,
+      ecfType: values.ecfType === 'E32' ? null : values.ecfType,
       creditLimit: normalizeTypedNumber(values.creditLimit),
       agreedPrices: values.agreedPrices.map(({ productId, price }) => ({
         productId,
@@ -57,6 +61,7 @@ export function PartyForm({ kind, party, children }: PartyFormProps) {
       goBack(list);
     },
   });
+  const receiptTypes = useReceiptTypeOptions();
   const { isDirty } = form.formState;
   const guard = useLeaveGuard(isDirty);
   // The cache may be behind when the screen opens, and saving its values would undo someone else's change.
@@ -77,6 +82,25 @@ export function PartyForm({ kind, party, children }: PartyFormProps) {
       <FormProvider {...form}>
         <Section>
           <ContactFields mayConfirm={mayConfirm} saved={party} />
+          <FormRow>
+            <TextField
+              control={control}
+              name="foreignId"
+              kind="code"
+              maxLength={20}
+              label={t.foreignId}
+              helper={t.foreignIdHelp}
+            />
+            {isCustomer && (
+              <SelectField
+                control={control}
+                name="ecfType"
+                label={t.usualType}
+                helper={t.usualTypeHelp}
+                options={receiptTypes}
+              />
+            )}
+          </FormRow>
           {party && <SwitchField control={control} name="active" label={t.active} helper={activeHelp} />}
         </Section>
         <Section title={t.credit}>

@@ -4,17 +4,21 @@ import {
   creditObstacle,
   type Document,
   type DocumentSummary,
+  isComposed,
   isDeletable,
   isEditable,
+  isUpgradable,
   isVoidable,
   MAX_SOURCES,
   nextTypesOf,
+  noteObstacle,
   queries,
 } from '@pos/core';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useCall, useCan, useTask } from '@/data';
 import { commonText, useText } from '@/i18n';
+import { correctionsText } from '@/i18n/corrections';
 import { documentDetailText } from '@/i18n/document-detail';
 import { type Action, confirm, goBack, ListRow, Notice, Section, toast } from '@/ui';
 import { useMayTakeReturns } from '../returns';
@@ -50,9 +54,12 @@ export function useDocumentActions(document: Document): DocumentActions {
   const [t, common] = [useText(documentDetailText), useText(commonText)];
   const [call, task] = [useCall(), useTask()];
   const [composes, browses] = [useCan('invoices.compose'), useCan('documents.browse')];
-  const takesReturns = useMayTakeReturns();
+  const [takesReturns, debits, upgrades] = [useMayTakeReturns(), useCan('debitNotes.issue'), useCan('ecf.upgrade')];
+  const { upgrade } = useText(correctionsText);
   const [deliveries, setDeliveries] = useState<DocumentSummary[] | null>(null);
-  const { id, revision, type, customerId } = document;
+  const { id, revision, type } = document;
+  // An expense's party is a supplier.
+  const customerId = type === 'expense' ? null : document.customerId;
   const name = document.number === null ? t.theDraft : numberOf(document);
 
   function carryOn(next: ComposedType, ids: string[]): void {
@@ -91,7 +98,13 @@ export function useDocumentActions(document: Document): DocumentActions {
     ...when(takesReturns && !creditObstacle(document), TYPE_ICONS.credit_note, t.creditNote, () =>
       router.push(`/returns/${id}`),
     ),
-    ...when(composes && type !== 'credit_note', 'content-copy', t.duplicate, () =>
+    ...when(debits && !noteObstacle(document), TYPE_ICONS.debit_note, t.debitNote, () =>
+      router.push(`/documents/debit/${id}`),
+    ),
+    ...when(upgrades && isUpgradable(document), 'swap-horizontal', upgrade, () =>
+      router.push(`/documents/upgrade/${id}`),
+    ),
+    ...when(composes && isComposed(type), 'content-copy', t.duplicate, () =>
       router.push(`/documents/new?type=${type}&copy=${id}`),
     ),
     ...when(customerId, 'notebook-outline', t.account, () => router.push(`/accounts/${customerId}`)),

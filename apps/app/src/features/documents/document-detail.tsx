@@ -10,7 +10,7 @@ import { SettlementsSection } from '../accounts';
 import { FiscalRecordButton } from '../fiscal';
 import { FactsAndPaper } from '../handover';
 import { ActionList, useDocumentActions } from './document-actions';
-import { numberOf } from './document-status';
+import { isCharge, numberOf } from './document-status';
 import { DocumentSummarySection } from './document-summary';
 import { FiscalNotice } from './fiscal-status';
 import { Handover, usePublicLink } from './handover';
@@ -60,7 +60,7 @@ export function DocumentDetail({ document }: { document: Document }) {
   const course = (
     <>
       <LineProgress document={document} />
-      {type === 'invoice' && !isDraft && (
+      {isCharge(document) && (
         <SettlementsSection
           entryId={document.id}
           debtorId={toCents(document.balance) > 0 ? document.customerId : null}
@@ -71,7 +71,9 @@ export function DocumentDetail({ document }: { document: Document }) {
   );
   const handling = (
     <>
-      {!isDraft && <Handover document={document} paper={paper} fresh={isFresh ? 'office' : undefined} />}
+      {!isDraft && (
+        <Handover key={document.encf} document={document} paper={paper} fresh={isFresh ? 'office' : undefined} />
+      )}
       <ActionList actions={others} />
     </>
   );

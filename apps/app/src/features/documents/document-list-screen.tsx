@@ -13,15 +13,16 @@ import { Amount, DataList, EmptyState, IconButton, Notice, Row, Screen, SearchFi
 import { useMayTakeReturns } from '../returns';
 import { ExportButton } from '../spreadsheets';
 import { useDeviceSales } from './device-sales';
-import { DocumentChip, numberOf } from './document-status';
+import { DocumentChip, isCharge, numberOf } from './document-status';
 import { FilterBar, FilterSheet, NO_FILTERS, toListInput, viewOf } from './list-filters';
 import { NewDocumentSheet } from './new-document-sheet';
 
 const TYPING_PAUSE_MS = 250;
 
-function Owed({ document: { type, status, balance } }: { document: DocumentSummary }) {
+function Owed({ document }: { document: DocumentSummary }) {
+  const { balance } = document;
   const { owes } = useText(documentListText);
-  const isOwed = type === 'invoice' && status === 'confirmed' && toCents(balance) > 0;
+  const isOwed = isCharge(document) && toCents(balance) > 0;
   return isOwed && <Amount variant="secondary">{owes(formatMoney(balance))}</Amount>;
 }
 
@@ -59,7 +60,8 @@ export function DocumentListScreen() {
   );
   const documents = onDevice.length > 0 ? [...onDevice, ...fetched].sort(unsentThenNewest) : fetched;
   const title = shiftId ? t.shiftSales : places.documents;
-  const buyerOf = ({ buyer }: DocumentSummary): string => buyer?.name ?? terms.anonymous;
+  const buyerOf = ({ buyer, type }: DocumentSummary): string =>
+    buyer?.name ?? (type === 'expense' ? types[type] : terms.anonymous);
   const create =
     !shiftId && (composes || takesReturns)
       ? { label: list.new, icon: 'plus' as const, onPress: () => setPanel('new') }

@@ -31,3 +31,7 @@ export function DocumentChip({ document }: { document: DocumentSummary }) {
   if (status === 'converted') return <StatusChip tone="success" label={t.converted[type]} />;
   return <StatusChip tone={type === 'quote' ? 'info' : 'warning'} icon="clock-outline" label={t.confirmed[type]} />;
 }
+
+/** Whether it is something that the customer pays. */
+export const isCharge = ({ type, status }: DocumentSummary): boolean =>
+  (type === 'invoice' || type === 'debit_note') && status === 'confirmed';

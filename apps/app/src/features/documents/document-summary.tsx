@@ -1,4 +1,4 @@
-import { type Document, dayOf, formatDay, formatMoney, formatTaxId, isBilling, isComposed, toCents } from '@pos/core';
+import { type Document, dayOf, formatDay, formatMoney, formatTaxId, isBilling, toCents } from '@pos/core';
 import { useShopState } from '@/data';
 import { termsText, useText } from '@/i18n';
 import { documentDetailText } from '@/i18n/document-detail';
@@ -6,18 +6,14 @@ import { documentTypesText } from '@/i18n/document-types';
 import { documentsText } from '@/i18n/documents';
 import { returnsText } from '@/i18n/returns';
 import { Amount, Column, Divider, Row, Section, StatusChip, SummaryRow, Text } from '@/ui';
-import { DocumentChip } from './document-status';
+import { DocumentChip, isCharge } from './document-status';
 
-function Credited({ document: { modifies, reference, payments, balance } }: { document: Document }) {
+function Credited({ document: { modifies, payments, balance } }: { document: Document }) {
   const [t, returns, { methods }] = [useText(documentDetailText), useText(returnsText), useText(termsText)];
   if (!modifies) return null;
   const part = (label: string, amount: string) =>
     toCents(amount) > 0 && <SummaryRow emphasis="strong" label={label} value={formatMoney(amount)} />;
-  const remarks = [
-    reference?.reason && `${t.reason}: ${reference.reason}`,
-    modifies.restocked ? t.restocked : t.notRestocked,
-    modifies.late && t.late,
-  ];
+  const remarks = [modifies.restocked ? t.restocked : t.notRestocked, modifies.late && t.late];
   return (
     <>
       {part(returns.debtLowered, modifies.debtLowered)}
@@ -25,6 +21,20 @@ function Credited({ document: { modifies, reference, payments, balance } }: { do
       {part(returns.kept, modifies.kept)}
       {balance !== modifies.kept && <SummaryRow label={t.unspent} value={formatMoney(balance)} />}
       <Text variant="secondary">{remarks.filter(Boolean).join('\n')}</Text>
+    </>
+  );
+}
+
+function Referred({ document: { reference, ecfIssuedOn } }: { document: Document }) {
+  const t = useText(documentDetailText);
+  if (!reference) return null;
+  const { kind, ncf, issuedOn, reason } = reference;
+  return (
+    <>
+      {ncf && <SummaryRow label={t.references[kind]} detail={t.issuedOn(formatDay(issuedOn))} value={ncf} />}
+      {ecfIssuedOn && <SummaryRow label={t.ecfIssuedOn} value={formatDay(ecfIssuedOn)} />}
+      {reason && <Text variant="secondary">{`${t.reason}: ${reason}`}</Text>}
+      {kind === 'paper' && <Text variant="secondary">{t.paperStays}</Text>}
     </>
   );
 }
@@ -37,9 +47,9 @@ export function DocumentSummarySection({ document, today }: { document: Document
     warehouses.values().length > 1 ? warehouses.get(document.warehouseId ?? '')?.name : undefined,
   );
   const { type, status, buyer, dueOn, balance, change } = document;
-  const isSale = type === 'invoice' && status === 'confirmed';
+  const isSale = isCharge(document);
   const isOwed = isSale && toCents(balance) > 0;
-  const isPending = type === 'invoice' ? isOwed : status === 'confirmed';
+  const isPending = isBilling(type) ? isOwed : status === 'confirmed';
   return (
     <Section gap="xs">
       <Column gap="xs" accessible>
@@ -58,22 +68,27 @@ export function DocumentSummarySection({ document, today }: { document: Document
       <Column gap="sm">
         <Divider />
         <Column gap="xs">
-          <SummaryRow
-            label={terms.customer}
-            detail={buyer?.taxId ? formatTaxId(buyer.taxId) : undefined}
-            value={buyer?.name ?? terms.anonymous}
-          />
+          {(buyer || type !== 'expense') && (
+            <SummaryRow
+              label={type === 'expense' ? t.supplier : terms.customer}
+              detail={buyer?.taxId ? formatTaxId(buyer.taxId) : buyer?.foreignId}
+              value={buyer?.name ?? terms.anonymous}
+            />
+          )}
           {document.encf && (
             <SummaryRow label={`${encf} · ${terms.ecfTypes[document.ecfType]}`} value={document.encf} />
           )}
-          {dueOn && type !== 'delivery' && isComposed(type) && (
+          <Referred document={document} />
+          {dueOn && type !== 'delivery' && (
             <SummaryRow
-              label={names.dueOn[type]}
+              label={names.dueOn[isBilling(type) ? 'invoice' : type]}
               value={formatDay(dueOn)}
               color={isPending && dueOn < dayOf(today) ? 'error' : undefined}
             />
           )}
-          {warehouse && <SummaryRow label={names.warehouse} value={warehouse} />}
+          {warehouse && type !== 'debit_note' && type !== 'expense' && (
+            <SummaryRow label={names.warehouse} value={warehouse} />
+          )}
           <SummaryRow label={t.seller} value={document.sellerName} />
         </Column>
       </Column>

@@ -1,4 +1,4 @@
-import { type Document, formatDateTime, formatDocumentNumber, formatMoney, queries } from '@pos/core';
+import { type Document, formatDateTime, formatDocumentNumber, formatMoney, isComposed, queries } from '@pos/core';
 import { router } from 'expo-router';
 import { useCan, usePagedQuery } from '@/data';
 import { commonText, errorText, useText } from '@/i18n';
@@ -31,12 +31,10 @@ function Offspring({ sourceId }: { sourceId: string }) {
   );
 }
 
-export function RelatedDocuments({ document: { id, type, status, sources, lines } }: { document: Document }) {
+export function RelatedDocuments({ document: { id, type, status, sources } }: { document: Document }) {
   const [t, { types }] = [useText(documentDetailText), useText(documentTypesText)];
   const mayBrowse = useCan('documents.browse');
-  // Most documents are sales with no return, and need no question to the server.
-  const mayHaveOffspring =
-    status !== 'draft' && type !== 'credit_note' && (type !== 'invoice' || lines.some(({ taken }) => taken !== '0'));
+  const mayHaveOffspring = status !== 'draft' && isComposed(type);
   return (
     <>
       {sources.length > 0 && (

@@ -10,11 +10,16 @@ import {
   type FieldErrorCode,
   fieldErrorsOf,
   fromCents,
+  hasRequiredBuyer,
+  type InvoiceInput,
+  invoiceInput,
+  MAX_CENTS,
   type PricedSale,
   priceSale,
   type Refusal,
   Refused,
   type SaleContext,
+  standsAgainstPaper,
   sumOf,
   toCents,
   unpaidBody,
@@ -33,6 +38,7 @@ export interface Bill extends Pick<PricedSale, 'subtotal' | 'taxAmount' | 'tip' 
   problems: Partial<Record<string, FieldErrorCode>>;
   /** Missing while something typed cannot be read. */
   terms: Terms | undefined;
+  paper: InvoiceInput['paper'];
   /** Why it cannot be confirmed. Their `line` counts the form's lines. */
   objections: Refusal[];
 }
@@ -61,8 +67,19 @@ function objectionsTo(input: ComposedInput, priced: PricedSale, context: SaleCon
   return [...priced.objections, ...buyerObjections(body, body.buyer, priced.total, context.customer)];
 }
 
+export const takesForeignId = ({ ecfType }: DocumentForm): boolean =>
+  hasRequiredBuyer(ecfType, MAX_CENTS, { taxId: null, foreignId: 'any' });
+
+function typedBuyer(form: DocumentForm): object | null {
+  const { name, taxId } = form.buyer;
+  const foreignId = (takesForeignId(form) && form.buyer.foreignId.trim()) || undefined;
+  return !form.customerId && (name.trim() || taxId.trim() || foreignId) ? { name, taxId, foreignId } : null;
+}
+
+const paperInput = invoiceInput.pick({ paper: true });
+
 export function billOf(id: string, form: DocumentForm, sources: Document[], context: SaleContext): Bill {
-  const { type, customerId, ecfType, warehouseId, pricesIncludeTax, buyer } = form;
+  const { type, customerId, ecfType, warehouseId, pricesIncludeTax } = form;
   const lines = form.lines.map((line) => readLine(line, form, context));
   const off = readDiscount(
     form.discount,
@@ -73,15 +90,20 @@ export function billOf(id: string, form: DocumentForm, sources: Document[], cont
     discount: fromCents(off.value ?? 0),
     legalTip: form.legalTip,
     pricesIncludeTax,
+    ecfType,
   };
   const { data, error } = composedInput.safeParse({
-    ...{ ...cart, id, type, draft: true, customerId, ecfType, warehouseId },
-    buyer: !customerId && (buyer.name.trim() || buyer.taxId.trim()) ? buyer : null,
+    ...{ ...cart, id, type, draft: true, customerId, warehouseId },
+    buyer: typedBuyer(form),
     dueOn: type === 'quote' || type === 'order' ? form.dueOn : null,
     note: form.note.trim() || undefined,
   });
+  const onPaper = paperInput.safeParse({ paper: form.paper });
+  const paper = onPaper.data?.paper;
   const problems: Bill['problems'] = Object.fromEntries([
-    ...(error ? fieldErrorsOf(error) : []).map(({ field, code }) => [field, code]),
+    ...[error, onPaper.error]
+      .flatMap((found) => (found ? fieldErrorsOf(found) : []))
+      .map(({ field, code }) => [field, code]),
     ...(off.problem ? [['discount', off.problem]] : []),
   ]);
 
@@ -97,10 +119,12 @@ export function billOf(id: string, form: DocumentForm, sources: Document[], cont
       amounts = { subtotal, taxAmount, tip, total, discounts: sumOf(priced.lines, (line) => toCents(line.discount)) };
       return data ? objectionsTo({ ...data, draft: false }, priced, context) : [];
     }),
-  ].map((refusal) => inFormOrder(refusal, lines));
+  ]
+    .filter((refusal) => !form.paper || standsAgainstPaper(refusal))
+    .map((refusal) => inFormOrder(refusal, lines));
 
-  const isReadable = !off.problem && lines.every((line) => Object.keys(line.problems).length === 0);
-  if (!data || !isReadable) return { ...amounts, lines, problems, objections, terms: undefined };
+  const isReadable = !off.problem && onPaper.success && lines.every((line) => Object.keys(line.problems).length === 0);
+  if (!data || !isReadable) return { ...amounts, lines, problems, objections, paper, terms: undefined };
   const { type: _type, draft: _draft, revision: _revision, ...terms } = data;
-  return { ...amounts, lines, problems, objections, terms };
+  return { ...amounts, lines, problems, objections, paper, terms };
 }

@@ -13,13 +13,13 @@ import { findLanded, open, reopen } from './opening';
 import { forgetUnfinished, type Unfinished, unfinishedOf } from './unfinished';
 import { UnfinishedScreen } from './unfinished-screen';
 
-type Params = Partial<Record<'id' | 'type' | 'from' | 'copy' | 'customer', string>>;
+type Params = Partial<Record<'id' | 'type' | 'from' | 'copy' | 'customer' | 'paper', string>>;
 
 const ONCE = { shouldRetryOnError: false };
 
 export function EditorScreen() {
   const t = useText(editorText);
-  const { type: named, id, from, copy, customer } = useLocalSearchParams<Params>();
+  const { type: named, id, from, copy, customer, paper } = useLocalSearchParams<Params>();
   const type = COMPOSED_TYPES.find((known) => known === named) ?? 'quote';
   const [call, shop, business, mainWarehouseId] = [useCall(), useShop(), useBusiness(), useMainWarehouseId()];
   const owner = useOwnerKey();
@@ -34,7 +34,10 @@ export function EditorScreen() {
     () =>
       resumed
         ? reopen(call, resumed)
-        : open({ type, id, from, copy, customer }, { call, shop: shop.getSnapshot(), business, mainWarehouseId }),
+        : open(
+            { type, id, from, copy, customer, paper },
+            { call, shop: shop.getSnapshot(), business, mainWarehouseId },
+          ),
     ONCE,
   );
   const landedId = landing.data;

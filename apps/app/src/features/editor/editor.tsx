@@ -7,14 +7,12 @@ import {
   dayOf,
   formatDocumentNumber,
   formatMoney,
-  type SaleContext,
-  sourceFinder,
+  type Refusal,
 } from '@pos/core';
-import { stockOf } from '@pos/sync';
 import { router } from 'expo-router';
-import { useCallback, useMemo, useState } from 'react';
-import { useIsOnline, useSaveNotice, useShop, useShopState } from '@/data';
-import { commonText, termsText, useText } from '@/i18n';
+import { useCallback, useState } from 'react';
+import { useIsOnline, useSaveNotice, useShop } from '@/data';
+import { commonText, fieldErrorText, termsText, useText } from '@/i18n';
 import { documentTypesText } from '@/i18n/document-types';
 import { editorText } from '@/i18n/editor';
 import { tillText } from '@/i18n/till';
@@ -28,51 +26,56 @@ import type { DocumentForm } from './form';
 import { HeadingSection } from './heading-section';
 import { LinesSection } from './lines-section';
 import type { Opening } from './opening';
+import { PaperSection } from './paper-section';
 import type { PaymentForm } from './payment';
 import { PaymentSheet } from './payment-sheet';
+import { changed, withCustomer } from './receipt-type';
 import { fieldErrors, firstRemark, lineViews } from './remarks';
 import { TotalsSection } from './totals-section';
 import { useKeeping } from './unfinished';
 import type { ChangeLines } from './use-line-actions';
+import { useSaleContext } from './use-sale-context';
 import { useSaving } from './use-saving';
 
 /** A numbered document keeps its type, as does one that carries others on. Only an invoice's draft can be issued. */
-function typesFor({ stored, sources }: Opening): readonly ComposedType[] {
-  if (sources.length > 0 || stored?.number) return [];
+function typesFor({ form, stored, sources }: Opening): readonly ComposedType[] {
+  if (sources.length > 0 || stored?.number || form.paper) return [];
   return COMPOSED_TYPES.filter((type) => type !== 'invoice' || !stored || stored.type === 'invoice');
-}
-
-/** The till's view of the shop, but of the chosen warehouse and with the document's sources. */
-function useSaleContext(id: string, { customerId, warehouseId }: DocumentForm, sources: Document[]): SaleContext {
-  const snapshot = useShopState((current) => current);
-  return {
-    ...useShop().saleContext({ id, customerId }),
-    sourceOf: useMemo(() => sourceFinder(sources), [sources]),
-    stock: (productId) => stockOf(snapshot, productId, warehouseId),
-  };
 }
 
 export function Editor({ opening }: { opening: Opening }) {
   const [t, names, common] = [useText(editorText), useText(documentTypesText), useText(commonText)];
   const [till, words] = [useText(tillText), useText(termsText)];
   const { stored, sources, resumed } = opening;
-  const isOnline = useIsOnline();
+  const [shop, isOnline] = [useShop(), useIsOnline()];
   const [form, setForm] = useState(opening.form);
   const [payment, setPayment] = useState<Partial<PaymentForm>>(resumed?.payment ?? {});
   const [panel, setPanel] = useState<'customer' | 'payment' | 'approval' | null>(null);
   const [isChecked, setIsChecked] = useState(false);
-  const change = useCallback((part: Partial<DocumentForm>) => setForm((old) => ({ ...old, ...part })), []);
+  const [refusedPaper, setRefusedPaper] = useState<Record<string, string>>({});
+  const change = useCallback(
+    (part: Partial<DocumentForm>) => setForm((old) => changed(old, part, shop.saleContext())),
+    [shop],
+  );
   const changeLines = useCallback<ChangeLines>((next) => setForm((old) => ({ ...old, lines: next(old.lines) })), []);
   const changePayment = useCallback((part: Partial<PaymentForm>) => setPayment((old) => ({ ...old, ...part })), []);
   const close = (): void => setPanel(null);
 
-  const saving = useSaving(resumed ?? stored, ({ id }) => {
+  function showSaved({ id }: Document): void {
     close();
     forget();
     guard.allowLeaving();
     if (id === stored?.id && !resumed) router.dismissTo(`/documents/${id}?issued=1`);
     else router.replace(`/documents/${id}?issued=1`);
-  });
+  }
+  /** Only the server knows that a paper receipt was already entered. */
+  function showRefusal(refusal: Refusal): void {
+    const ofPaper =
+      refusal.code === 'invalid_input' ? refusal.errors.filter(({ field }) => field.startsWith('paper')) : [];
+    setRefusedPaper(Object.fromEntries(ofPaper.map(({ field, code }) => [field, fieldErrorText(code)])));
+    if (ofPaper.length > 0) close();
+  }
+  const saving = useSaving(resumed ?? stored, showSaved, showRefusal);
   const isDirty = form !== opening.form || resumed !== undefined || saving.isUnanswered || saving.isSaving;
   // What may have landed is kept even when it is given up, so that the next visit finds out.
   const guard = useLeaveGuard(isDirty, () => saving.isUnanswered || saving.isSaving || forget());
@@ -95,7 +98,8 @@ export function Editor({ opening }: { opening: Opening }) {
   const overCap = bill.objections.find((objection) => objection.code === 'discount_over_cap');
   const { terms, lines } = bill;
   const { type } = form;
-  const mayDraft = !stored?.number;
+  const isNumbered = Boolean(stored?.number);
+  const mayDraft = !isNumbered && !form.paper;
 
   function saveDraft(): void {
     setIsChecked(true);
@@ -137,21 +141,30 @@ export function Editor({ opening }: { opening: Opening }) {
     </>
   );
   const numberOf = (document: Document): string => formatDocumentNumber(document.number ?? 0, document.type);
+  const newTitle = form.paper ? t.paper : names.newOf[type];
   return (
     <Screen
-      title={
-        stored ? `${names.types[type]} ${stored.number ? numberOf(stored) : `· ${names.draft}`}` : names.newOf[type]
-      }
+      title={stored ? `${names.types[type]} ${stored.number ? numberOf(stored) : `· ${names.draft}`}` : newTitle}
       subtitle={sources.length > 0 ? t.from(sources.map(numberOf).join(', ')) : undefined}
       back="/documents"
       footer={footer}
       primaryAction={{
-        label: mayDraft ? t.confirmOf[type] : common.save,
+        label: isNumbered ? common.save : t.confirmOf[type],
         loading: saving.isSaving,
         disabled: !isOnline,
         onPress: confirmDocument,
       }}
     >
+      {form.paper && (
+        <PaperSection
+          paper={form.paper}
+          errors={{ ...refusedPaper, ...errors }}
+          onChange={(paper) => {
+            setRefusedPaper({});
+            change({ paper });
+          }}
+        />
+      )}
       <HeadingSection
         form={form}
         types={typesFor(opening)}
@@ -163,15 +176,17 @@ export function Editor({ opening }: { opening: Opening }) {
       <LinesSection form={form} views={views} context={context} onChange={changeLines} />
       <TotalsSection form={form} bill={bill} errors={errors} onChange={change} />
       {panel === 'customer' && (
-        <CustomerPicker onPick={(customer) => change({ customerId: customer?.id ?? null })} onClose={close} />
+        <CustomerPicker
+          onPick={(customer) => change(withCustomer(form, context.customer, customer ?? undefined))}
+          onClose={close}
+        />
       )}
       {panel === 'approval' && overCap && (
         <ApprovalSheet saleId={() => saving.id} discount={overCap.discount} onClose={close} />
       )}
       {panel === 'payment' && terms && !saving.conflict && (
         <PaymentSheet
-          {...{ terms, context, saving }}
-          total={bill.total}
+          {...{ terms, bill, context, saving }}
           form={{
             method: form.customerId ? 'credit' : 'cash',
             dueOn: addDays(dayOf(context.issuedAt), DEFAULT_CREDIT_DAYS),

@@ -6,15 +6,22 @@ import { readTyped } from '../till';
 const proposed = proposal.shape.lines.element;
 
 /** Figures are kept as typed. A discount that ends in "%" is a percentage. */
-const formLine = proposed.pick({ productId: true, description: true, kind: true, unit: true, tax: true }).extend({
-  key: z.string(),
-  qty: z.string(),
+const figures = z.object({
   /** Null follows the product's price, or the one agreed with the customer. */
   unitPrice: z.string().nullable(),
   /** Null follows the share of its source's discount that goes with the quantity. */
   discount: z.string().nullable(),
-  source: proposed.shape.source.nullable(),
   origin: proposed.shape.origin.nullable(),
+});
+
+/** Its `tax` is the one that it has on a receipt whose type fixes none. */
+const formLine = proposed.pick({ productId: true, description: true, kind: true, unit: true, tax: true }).extend({
+  ...figures.shape,
+  key: z.string(),
+  qty: z.string(),
+  source: proposed.shape.source.nullable(),
+  /** Its figures before the receipt type last changed them, until they are typed over. */
+  former: figures.optional(),
 });
 export type FormLine = z.output<typeof formLine>;
 
@@ -23,7 +30,9 @@ export const documentForm = z.object({
   type: z.enum(COMPOSED_TYPES),
   customerId: z.string().nullable(),
   /** Counts only when there is no customer. */
-  buyer: z.object({ name: z.string(), taxId: z.string() }),
+  buyer: z.object({ name: z.string(), taxId: z.string(), foreignId: z.string().default('') }),
+  /** Given when it records a paper receipt of a contingency. */
+  paper: z.object({ ncf: z.string(), issuedOn: z.string() }).optional(),
   ecfType: proposal.shape.ecfType,
   warehouseId: z.string(),
   dueOn: z.string(),

@@ -1,4 +1,4 @@
-import { type ComposedType, formatMoney, formatTaxId, SALE_ECF_TYPES, toCents } from '@pos/core';
+import { type ComposedType, formatMoney, formatTaxId, toCents } from '@pos/core';
 import { Children, type ReactNode, useEffect, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -7,10 +7,12 @@ import { termsText, useText } from '@/i18n';
 import { customersText } from '@/i18n/customers';
 import { documentTypesText } from '@/i18n/document-types';
 import { editorText } from '@/i18n/editor';
-import { Button, DateInput, FormRow, PickerInput, Row, Section, SegmentedInput, SelectInput, TextInput } from '@/ui';
-import { TaxIdField } from '../customers';
+import { Button, DateInput, FormRow, PickerInput, Row, Section, SelectInput, TextInput } from '@/ui';
+import { TaxIdField, useReceiptTypeOptions } from '../customers';
 import { useWarehouseOptions } from '../pickers';
+import { takesForeignId } from './bill';
 import type { Buyer, DocumentForm } from './form';
+import { paperTypeOf } from './receipt-type';
 
 interface HeadingProps {
   form: DocumentForm;
@@ -31,14 +33,25 @@ function Flow({ children }: { children: ReactNode }) {
   );
 }
 
-function BuyerFields({ form: { buyer }, errors, onChange }: Pick<HeadingProps, 'form' | 'errors' | 'onChange'>) {
-  const t = useText(editorText);
+function BuyerFields({ form, errors, onChange }: Pick<HeadingProps, 'form' | 'errors' | 'onChange'>) {
+  const [t, customers] = [useText(editorText), useText(customersText)];
+  const { buyer } = form;
   const fields = useForm<Buyer>({ defaultValues: buyer });
   useEffect(() => fields.watch(() => onChange({ buyer: { ...fields.getValues() } })).unsubscribe, [fields, onChange]);
   return (
     <FormProvider {...fields}>
       <FormRow>
         <TaxIdField name="taxId" label={t.buyerTaxId} />
+        {takesForeignId(form) && (
+          <TextInput
+            kind="code"
+            maxLength={20}
+            label={customers.foreignId}
+            value={buyer.foreignId}
+            error={errors['buyer.foreignId']}
+            onChange={(foreignId) => fields.setValue('foreignId', foreignId)}
+          />
+        )}
         <TextInput
           label={t.buyerName}
           maxLength={150}
@@ -56,10 +69,11 @@ export function HeadingSection({ form, types, errors, isChoosing, onChange, onCh
   const { owes } = useText(customersText);
   const customer = useShopState(({ customers }) => customers.get(form.customerId ?? ''));
   const warehouses = useWarehouseOptions();
-  const [typesBuyer, setTypesBuyer] = useState(form.buyer.name !== '');
+  const [typesBuyer, setTypesBuyer] = useState(Object.values(form.buyer).some(Boolean));
+  const receiptTypes = useReceiptTypeOptions();
   const { type } = form;
   const about = [
-    customer?.taxId && formatTaxId(customer.taxId),
+    customer?.taxId ? formatTaxId(customer.taxId) : customer?.foreignId,
     customer && toCents(customer.balance) > 0 && owes(formatMoney(customer.balance)),
   ];
   return (
@@ -82,9 +96,11 @@ export function HeadingSection({ form, types, errors, isChoosing, onChange, onCh
           isOpen={isChoosing}
           onPress={onChooseCustomer}
         />
-        <SegmentedInput
+        <SelectInput
           label={t.receiptType}
-          options={[...SALE_ECF_TYPES].reverse().map((value) => ({ value, label: terms.ecfTypes[value] }))}
+          helper={form.paper && t.paperType}
+          disabled={paperTypeOf(form) !== undefined}
+          options={receiptTypes}
           value={form.ecfType}
           onChange={(ecfType) => onChange({ ecfType })}
         />

@@ -74,7 +74,8 @@ export function TableHead() {
 export const TableRow = memo(function TableRow({ actions, ...view }: RowProps) {
   const [t, names, terms] = [useText(editorText), useText(documentTypesText), useText(termsText)];
   const { colors } = useAppTheme();
-  const { line, number, value } = view;
+  const taxOptions = useTaxOptions();
+  const { line, number, value, fixedTax } = view;
   const { key } = line;
   const cell = (field: LineField, title: string, text: string, more?: Partial<ComponentProps<typeof CellInput>>) => (
     <CellInput
@@ -118,13 +119,17 @@ export const TableRow = memo(function TableRow({ actions, ...view }: RowProps) {
           <View style={styles.figure}>{cell('unitPrice', names.price, view.unitPrice)}</View>
           <View style={styles.qty}>{cell('discount', terms.discount, view.discount, { inputMode: 'text' })}</View>
           <View style={styles.tax}>
-            <SelectInput
-              hideLabel
-              label={t.ofLine(terms.itbis, number)}
-              options={useTaxOptions()}
-              value={line.tax}
-              onChange={(tax) => actions.change(key, { tax })}
-            />
+            {fixedTax ? (
+              <Text style={styles.inset}>{terms.taxes[fixedTax]}</Text>
+            ) : (
+              <SelectInput
+                hideLabel
+                label={t.ofLine(terms.itbis, number)}
+                options={taxOptions}
+                value={line.tax}
+                onChange={(tax) => actions.change(key, { tax })}
+              />
+            )}
           </View>
           <Amount variant="strong" style={styles.value}>
             {value === null ? '—' : formatMoney(value)}

@@ -10,7 +10,8 @@ import type { LineField } from './read-line';
 /** It edits the line itself, so closing it loses nothing. */
 export function LineSheet({ actions, onClose, ...view }: RowProps & { onClose(): void }) {
   const [t, names, terms] = [useText(editorText), useText(documentTypesText), useText(termsText)];
-  const { line, number, value } = view;
+  const taxOptions = useTaxOptions();
+  const { line, number, value, fixedTax } = view;
   const bound = (field: LineField, text: string) => ({
     value: text,
     error: view.errorField === field ? view.error : undefined,
@@ -39,12 +40,16 @@ export function LineSheet({ actions, onClose, ...view }: RowProps & { onClose():
       <TextInput kind="quantity" label={names.qty} helper={view.hint} {...bound('qty', line.qty)} />
       <TextInput kind="amount" label={names.price} {...bound('unitPrice', view.unitPrice)} />
       <DiscountField label={terms.discount} {...bound('discount', view.discount)} />
-      <SegmentedInput
-        label={terms.itbis}
-        options={useTaxOptions()}
-        value={line.tax}
-        onChange={(tax) => actions.change(line.key, { tax })}
-      />
+      {fixedTax ? (
+        <SummaryRow label={terms.itbis} value={terms.taxes[fixedTax]} />
+      ) : (
+        <SegmentedInput
+          label={terms.itbis}
+          options={taxOptions}
+          value={line.tax}
+          onChange={(tax) => actions.change(line.key, { tax })}
+        />
+      )}
       {view.error && !view.errorField && <Notice tone="error" message={view.error} />}
       <Button variant="text" icon="delete-outline" label={t.removeLine(number)} onPress={remove} />
     </Sheet>

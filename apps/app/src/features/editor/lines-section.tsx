@@ -1,4 +1,4 @@
-import { formatMoney, fromHundredths, type Product, priceFor, type SaleContext } from '@pos/core';
+import { FIXED_TAXES, formatMoney, fromHundredths, type Product, priceOnReceipt, type SaleContext } from '@pos/core';
 import { findByCode } from '@pos/sync';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -51,7 +51,7 @@ export function LinesSection({ form, views, context, onChange }: LinesProps) {
     else toast(message, { tone: product ? 'success' : 'error' });
   }
   function figureOf(product: Product): string {
-    const price = formatMoney(priceFor(product, context.customer));
+    const price = formatMoney(priceOnReceipt(product, context.customer, form.ecfType, context.business));
     return product.tracksStock ? `${t.inStock(fromHundredths(context.stock(product.id)))} · ${price}` : price;
   }
   useHotkeys({ F3: actions.search, F7: addFreeText, typing: actions.search });
@@ -74,7 +74,7 @@ export function LinesSection({ form, views, context, onChange }: LinesProps) {
       padded={false}
       title={t.lines}
       description={[
-        `${t.lineCount(views.length)} · ${form.pricesIncludeTax ? t.withItbis : t.withoutItbis}`,
+        `${t.lineCount(views.length)} · ${form.pricesIncludeTax && !FIXED_TAXES[form.ecfType] ? t.withItbis : t.withoutItbis}`,
         ...(isCarried ? [t.inParts] : []),
       ].join('\n')}
     >

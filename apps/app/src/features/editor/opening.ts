@@ -4,14 +4,18 @@ import {
   type Customer,
   type Document,
   discountOfPart,
+  type EcfType,
+  FIXED_TAXES,
   isComposed,
   isEditable,
   type Proposal,
   type ProposedLine,
-  priceFor,
+  priceOnReceipt,
   propose,
   queries,
   Refused,
+  SALE_ECF_TYPES,
+  type SaleContext,
   type StoredLine,
   toCents,
   toHundredths,
@@ -20,6 +24,7 @@ import type { ShopSnapshot } from '@pos/sync';
 import type { useCall } from '@/data';
 import { newId } from '@/platform/ids';
 import type { DocumentForm, FormLine } from './form';
+import { changed, restated, withCustomer } from './receipt-type';
 import type { Unfinished } from './unfinished';
 
 type Call = ReturnType<typeof useCall>;
@@ -41,6 +46,8 @@ export interface OpeningRequest {
   from?: string | undefined;
   copy?: string | undefined;
   customer?: string | undefined;
+  /** Given to enter a paper receipt. */
+  paper?: string | undefined;
 }
 
 export interface Place {
@@ -61,11 +68,21 @@ async function fetchSources(call: Call, links: { id: string }[]): Promise<Docume
   return (await Promise.all(links.map(({ id }) => fetchDocument(call, id)))).flatMap((source) => source ?? []);
 }
 
+const catalogueOf = ({ shop }: Place): Pick<SaleContext, 'product'> => ({ product: (id) => shop.products.get(id) });
+
+const saleTypeOf = ({ ecfType }: { ecfType: EcfType }): DocumentForm['ecfType'] =>
+  SALE_ECF_TYPES.find((known) => known === ecfType) ?? 'E32';
+
+/** A receipt that fixes the rate of its lines does not say what they pay on any other. */
+function withOwnTax<Line extends ProposedLine | StoredLine>(line: Line, of: EcfType, { shop, business }: Place): Line {
+  return FIXED_TAXES[of] ? { ...line, tax: shop.products.get(line.productId ?? '')?.tax ?? business.defaultTax } : line;
+}
+
 function blankForm(type: ComposedType, { business, mainWarehouseId }: Place): DocumentForm {
   const { pricesIncludeTax, legalTip } = business;
   return {
     ...{ type, pricesIncludeTax, legalTip, warehouseId: mainWarehouseId, customerId: null, ecfType: 'E32' },
-    ...{ buyer: { name: '', taxId: '' }, dueOn: '', discount: '', note: '', lines: [] },
+    ...{ buyer: { name: '', taxId: '', foreignId: '' }, dueOn: '', discount: '', note: '', lines: [] },
   };
 }
 
@@ -85,9 +102,10 @@ function formOf(type: ComposedType, given: Proposal | Document, place: Place): D
   return {
     ...blankForm(type, place),
     ...{ customerId, pricesIncludeTax },
-    ...(buyer && !customerId && { buyer: { name: buyer.name, taxId: buyer.taxId ?? '' } }),
+    ...(buyer &&
+      !customerId && { buyer: { name: buyer.name, taxId: buyer.taxId ?? '', foreignId: buyer.foreignId ?? '' } }),
     ...(warehouseId && place.shop.warehouses.get(warehouseId)?.active && { warehouseId }),
-    ecfType: given.ecfType === 'E31' ? 'E31' : 'E32',
+    ecfType: saleTypeOf(given),
     legalTip: 'tip' in given ? toCents(given.tip) > 0 : given.legalTip,
     note: given.note ?? '',
   };
@@ -96,7 +114,8 @@ function formOf(type: ComposedType, given: Proposal | Document, place: Place): D
 function listPriceOf(line: StoredLine, document: Document, { shop, business }: Place): string | undefined {
   const product = shop.products.get(line.productId ?? '');
   const customer: Customer | undefined = shop.customers.get(document.customerId ?? '');
-  return product && document.pricesIncludeTax === business.pricesIncludeTax ? priceFor(product, customer) : undefined;
+  const isInOurTerms = document.pricesIncludeTax === business.pricesIncludeTax;
+  return product && isInOurTerms ? priceOnReceipt(product, customer, saleTypeOf(document), business) : undefined;
 }
 
 /** By source line. A source that has nothing left has none. */
@@ -115,15 +134,24 @@ async function openStored(id: string, place: Place): Promise<Opening> {
   const sources = await fetchSources(place.call, stored.sources);
   const origins = originsIn(stored.type, sources);
   const lines = stored.lines.map((line) =>
-    formLine(line, origins.get(line.source?.lineId ?? '') ?? null, listPriceOf(line, stored, place)),
+    formLine(
+      withOwnTax(line, stored.ecfType, place),
+      origins.get(line.source?.lineId ?? '') ?? null,
+      listPriceOf(line, stored, place),
+    ),
   );
   return { form: { ...formOf(stored.type, stored, place), dueOn: stored.dueOn ?? '', lines }, stored, sources };
 }
 
 async function openProposal(type: ComposedType, from: string, place: Place): Promise<Opening> {
   const proposal = await place.call(queries.proposeDocument, { type, from });
-  const lines = proposal.lines.map((line) => formLine(line, line.origin));
   const sources = await fetchSources(place.call, proposal.sources);
+  const { ecfType: to, pricesIncludeTax } = proposal;
+  const lines = proposal.lines.map((line) => {
+    const from = sources.find(({ id }) => id === line.source.documentId)?.ecfType ?? to;
+    const own = formLine(withOwnTax(line, from, place), line.origin);
+    return restated(own, { from, to, pricesIncludeTax }, catalogueOf(place));
+  });
   return { form: { ...formOf(type, proposal, place), lines }, stored: undefined, sources };
 }
 
@@ -131,18 +159,20 @@ async function openProposal(type: ComposedType, from: string, place: Place): Pro
 async function openCopy(type: ComposedType, id: string, place: Place): Promise<Opening> {
   const original = await place.call(queries.getDocument, { id });
   const lines = original.lines.map((line) => {
-    const tax = place.shop.products.get(line.productId ?? '')?.tax ?? line.tax;
+    const tax = place.shop.products.get(line.productId ?? '')?.tax ?? withOwnTax(line, original.ecfType, place).tax;
     return formLine({ ...line, tax, source: null }, null, listPriceOf(line, original, place));
   });
   return { form: { ...formOf(type, original, place), lines }, stored: undefined, sources: [] };
 }
 
-export async function open({ type, id, from, copy, customer = '' }: OpeningRequest, place: Place): Promise<Opening> {
+export async function open(request: OpeningRequest, place: Place): Promise<Opening> {
+  const { type, id, from, copy, customer = '', paper } = request;
   if (id) return openStored(id, place);
   if (from) return openProposal(type, from, place);
   if (copy) return openCopy(type, copy, place);
-  const customerId = place.shop.customers.get(customer)?.id ?? null;
-  return { form: { ...blankForm(type, place), customerId }, stored: undefined, sources: [] };
+  const blank = { ...blankForm(type, place), ...(paper && type === 'invoice' && { paper: { ncf: '', issuedOn: '' } }) };
+  const form = changed(blank, withCustomer(blank, undefined, place.shop.customers.get(customer)), catalogueOf(place));
+  return { form, stored: undefined, sources: [] };
 }
 
 /** The id of a work whose last attempt did reach the server. One that can still take what was typed since is not. */

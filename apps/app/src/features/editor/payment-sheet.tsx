@@ -1,4 +1,4 @@
-import { type Cents, formatMoney, fromCents, PAYMENT_METHODS, type SaleContext, toCents } from '@pos/core';
+import { formatMoney, fromCents, PAYMENT_METHODS, type SaleContext, toCents } from '@pos/core';
 import { useCallback } from 'react';
 import { fieldErrorText, refusalText, termsText, useText } from '@/i18n';
 import { documentTypesText } from '@/i18n/document-types';
@@ -7,13 +7,13 @@ import { tillText } from '@/i18n/till';
 import { Amount, Column, DateInput, Notice, Sheet, SummaryRow, SwitchInput, Text, TextInput } from '@/ui';
 import { DrawerSelect } from '../pickers';
 import { MethodPicker } from '../till';
-import type { Terms } from './bill';
+import type { Bill, Terms } from './bill';
 import { type PaymentForm, readPayment } from './payment';
 import type { Attempt, Saving } from './use-saving';
 
 interface PaymentSheetProps {
   terms: Terms;
-  total: Cents;
+  bill: Bill;
   context: SaleContext;
   /** Kept by the editor, so that closing the sheet loses nothing. */
   form: PaymentForm;
@@ -23,17 +23,19 @@ interface PaymentSheetProps {
   onClose(): void;
 }
 
-export function PaymentSheet({ terms, total, context, form, saving, onChange, onIssue, onClose }: PaymentSheetProps) {
+export function PaymentSheet({ terms, bill, context, form, saving, onChange, onIssue, onClose }: PaymentSheetProps) {
   const [t, till, words, types] = [
     useText(editorText),
     useText(tillText),
     useText(termsText),
     useText(documentTypesText),
   ];
-  const { methods, problems, payment, change, objection } = readPayment(form, terms, total, context);
+  const { total, paper } = bill;
+  const { methods, problems, payment, change, objection } = readPayment(form, terms, bill, context);
   const chooseDrawer = useCallback((shiftId: string) => onChange({ shiftId }), [onChange]);
   const isSplit = form.method === null;
-  const lacksDrawer = methods.includes('cash') && !form.shiftId;
+  const takesCash = methods.includes('cash');
+  const lacksDrawer = takesCash && !paper && !form.shiftId;
   // If the last attempt landed, the customer's debt and the stock already count it.
   const isReady = payment && !lacksDrawer && (!objection || saving.isUnanswered);
   const issue = (): void => void (isReady && onIssue(payment));
@@ -81,7 +83,8 @@ export function PaymentSheet({ terms, total, context, form, saving, onChange, on
           onSubmitEditing={issue}
         />
       ))}
-      {methods.includes('cash') && <DrawerSelect value={form.shiftId} onChange={chooseDrawer} />}
+      {takesCash && !paper && <DrawerSelect value={form.shiftId} onChange={chooseDrawer} />}
+      {takesCash && paper && <Notice tone="info" message={t.paperCash} />}
       {methods
         .filter((method) => method === 'card' || method === 'transfer')
         .map((method) => (

@@ -11,9 +11,10 @@ import {
   type Refusal,
   Refused,
   type SaleContext,
+  standsAgainstPaper,
 } from '@pos/core';
 import { z } from 'zod';
-import type { Terms } from './bill';
+import type { Bill, Terms } from './bill';
 import type { Attempt } from './use-saving';
 
 const typedByMethod = z.partialRecord(z.enum(PAYMENT_METHODS), z.string());
@@ -46,17 +47,23 @@ function amountOf(method: PaymentMethod, form: PaymentForm, total: Cents): strin
   return (method === 'cash' && typed) || fromCents(total);
 }
 
-export function readPayment(form: PaymentForm, terms: Terms, total: Cents, context: SaleContext): ReadPayment {
+export function readPayment(
+  form: PaymentForm,
+  terms: Terms,
+  { total, paper }: Pick<Bill, 'total' | 'paper'>,
+  context: SaleContext,
+): ReadPayment {
   const methods = PAYMENT_METHODS.filter((method) => !/^[0.]*$/.test(amountOf(method, form, total)));
   const takesCash = methods.includes('cash');
   const { data, error } = invoiceInput.safeParse({
     ...terms,
+    paper,
     payments: methods.map((method) => ({
       method,
       amount: amountOf(method, form, total),
       reference: form.references[method],
     })),
-    shiftId: takesCash ? form.shiftId : null,
+    shiftId: takesCash && !paper ? form.shiftId : null,
     dueOn: methods.includes('credit') ? form.dueOn : null,
     roundChange: takesCash && context.business.roundChange,
   });
@@ -68,8 +75,13 @@ export function readPayment(form: PaymentForm, terms: Terms, total: Cents, conte
   try {
     const { body, objections } = assessSale(data, context);
     const { payments, shiftId, dueOn, roundChange } = data;
-    const payment = { payments, shiftId, dueOn, roundChange };
-    return { ...unread, payment, change: body.change, objection: objections[0] };
+    const payment = { payments, shiftId, dueOn, roundChange, paper };
+    return {
+      ...unread,
+      payment,
+      change: body.change,
+      objection: objections.find((refusal) => !paper || standsAgainstPaper(refusal)),
+    };
   } catch (refused) {
     if (refused instanceof Refused) return { ...unread, objection: refused.problem };
     throw refused;

@@ -1,6 +1,7 @@
 import {
   type Cents,
   discountOfPart,
+  FIXED_TAXES,
   type FieldErrorCode,
   fieldErrorsOf,
   fromCents,
@@ -9,7 +10,7 @@ import {
   lineGross,
   normalizeTypedNumber,
   percentDiscount,
-  priceFor,
+  priceOnReceipt,
   type SaleContext,
 } from '@pos/core';
 import { readTyped } from '../till';
@@ -42,10 +43,11 @@ export function readDiscount(typed: string, worth: Cents): ReturnType<typeof rea
 }
 
 export function readLine(line: FormLine, form: DocumentForm, context: SaleContext): ReadLine {
-  const { productId, description, kind, unit, tax, source, origin } = line;
+  const { productId, description, kind, unit, source, origin } = line;
+  const tax = FIXED_TAXES[form.ecfType] ?? line.tax;
   const product = productId ? context.product(productId) : undefined;
   const isInOurTerms = form.pricesIncludeTax === context.business.pricesIncludeTax;
-  const listPrice = product && isInOurTerms ? priceFor(product, context.customer) : undefined;
+  const listPrice = product && isInOurTerms ? priceOnReceipt(product, context.customer, form.ecfType, form) : undefined;
   const unitPrice = line.unitPrice ?? listPrice ?? '';
   const [qty, price] = [readTyped(line.qty, 'positiveQuantity'), readTyped(unitPrice, 'amount')];
   const share = origin && qty.value ? discountOfPart(origin, qty.value) : 0;

@@ -1,5 +1,6 @@
 import {
   type Document,
+  FIXED_TAXES,
   type FieldErrorCode,
   formatDocumentNumber,
   formatMoney,
@@ -7,6 +8,7 @@ import {
   qtyLeft,
   type SaleContext,
   stockShortages,
+  type Tax,
 } from '@pos/core';
 import { fieldErrorText, refusalText, textOf } from '@/i18n';
 import { editorText } from '@/i18n/editor';
@@ -18,6 +20,8 @@ import { LINE_FIELDS, type LineField, type ReadLine } from './read-line';
 export interface LineView extends Pick<ReadLine, 'unitPrice' | 'discount' | 'value'> {
   line: FormLine;
   number: number;
+  /** Given when the receipt's type leaves no choice. */
+  fixedTax: Tax | undefined;
   hint: string;
   error: string | undefined;
   errorField: LineField | undefined;
@@ -38,7 +42,9 @@ export function lineViews(
     description: '',
     qty: input?.qty ?? '0',
   }));
-  const shortages = new Map(stockShortages(leaving, context).map(({ line, available }) => [line, available]));
+  const shortages = new Map(
+    stockShortages(form.paper ? [] : leaving, context).map(({ line, available }) => [line, available]),
+  );
   return form.lines.flatMap((line, index) => {
     const read = bill.lines[index];
     if (!read) return [];
@@ -57,7 +63,7 @@ export function lineViews(
     const objection = bill.objections.find((refusal) => 'line' in refusal && refusal.line === index);
     const isOfQuantity = objection?.code === 'more_than_left' || objection?.code === 'insufficient_stock';
     return {
-      ...{ line, number: index + 1, unitPrice, discount, value },
+      ...{ line, number: index + 1, unitPrice, discount, value, fixedTax: FIXED_TAXES[form.ecfType] },
       hint: hints.filter(Boolean).join(' · '),
       error: wrong ? fieldErrorText(problems[wrong] ?? '') : objection && refusalText(objection),
       errorField: wrong ?? (isOfQuantity ? 'qty' : undefined),

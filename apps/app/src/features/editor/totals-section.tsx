@@ -17,7 +17,7 @@ interface TotalsProps {
 
 export function TotalsSection({ form, bill, errors, onChange }: TotalsProps) {
   const [t, till, terms] = [useText(editorText), useText(tillText), useText(termsText)];
-  const offersTip = useBusiness().legalTip || form.legalTip;
+  const offersTip = (useBusiness().legalTip && form.ecfType !== 'E46') || form.legalTip;
   const discounts = bill.discounts > 0 ? till.discountsIncluded(formatMoney(bill.discounts)) : undefined;
   return (
     <Section>

@@ -26,8 +26,10 @@ export function useLineActions(lines: FormLine[], changeLines: ChangeLines): Lin
     // A new line's cell is asked for before it is drawn.
     let awaited: string | undefined;
     return {
-      change: (key, change) =>
-        changeLines((all) => all.map((line) => (line.key === key ? { ...line, ...change } : line))),
+      change(key, change) {
+        const typed = 'qty' in change || 'description' in change ? change : { ...change, former: undefined };
+        changeLines((all) => all.map((line) => (line.key === key ? { ...line, ...typed } : line)));
+      },
       remove: (key) => changeLines((all) => all.filter((line) => line.key !== key)),
       open: setOpenKey,
       register(key, field, cell) {

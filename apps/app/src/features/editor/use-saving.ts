@@ -1,4 +1,12 @@
-import { type ComposedInput, commands, type Document, type InvoiceInput, isEditable, Refused } from '@pos/core';
+import {
+  type ComposedInput,
+  commands,
+  type Document,
+  type InvoiceInput,
+  isEditable,
+  type Refusal,
+  Refused,
+} from '@pos/core';
 import { Unreachable } from '@pos/sync';
 import { useState } from 'react';
 import { useCall, useTask } from '@/data';
@@ -9,7 +17,7 @@ import { fetchDocument } from './opening';
 export interface Attempt extends Pick<ComposedInput, 'type' | 'draft'>, Pick<Bill, 'lines'> {
   terms: Terms;
   /** Given to issue an invoice. */
-  payment?: Pick<InvoiceInput, 'payments' | 'shiftId' | 'dueOn' | 'roundChange'>;
+  payment?: Pick<InvoiceInput, 'payments' | 'shiftId' | 'dueOn' | 'roundChange' | 'paper'>;
 }
 
 export interface Conflict {
@@ -39,7 +47,11 @@ export interface Saving extends Target {
 
 const CONFLICTS = ['document_changed', 'document_locked', 'id_reused', 'not_found'];
 
-export function useSaving(from: Target | undefined, onSaved: (document: Document) => void): Saving {
+export function useSaving(
+  from: Target | undefined,
+  onSaved: (document: Document) => void,
+  onRefused: (refusal: Refusal) => void,
+): Saving {
   const [call, task] = [useCall(), useTask()];
   const [target, setTarget] = useState(() => ({ id: from?.id ?? newId(), revision: from?.revision }));
   const [isUnanswered, setIsUnanswered] = useState(false);
@@ -60,6 +72,7 @@ export function useSaving(from: Target | undefined, onSaved: (document: Document
       const { code } = error.problem;
       if (!CONFLICTS.includes(code)) {
         setConflict(null);
+        onRefused(error.problem);
         throw new Refused(inFormOrder(error.problem, attempt.lines));
       }
       const saved = await fetchDocument(call, to.id);

@@ -30,11 +30,11 @@ export function PaperPreview({
           onChange={onPaper}
         />
       )}
+      {pages.length > PREVIEWED_PAGES && <Notice tone="info" message={t.firstPages(PREVIEWED_PAGES, pages.length)} />}
       {pages.slice(0, PREVIEWED_PAGES).map((page, index) => (
         // biome-ignore lint/suspicious/noArrayIndexKey: a page is known by its number
         <PagePreview key={index} page={page} />
       ))}
-      {pages.length > PREVIEWED_PAGES && <Notice tone="info" message={t.morePages(pages.length - PREVIEWED_PAGES)} />}
     </Column>
   );
 }

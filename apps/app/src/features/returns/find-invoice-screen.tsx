@@ -1,12 +1,28 @@
-import { creditObstacle, invoiceLookupInput, queries, Refused } from '@pos/core';
+import {
+  creditObstacle,
+  type Document,
+  invoiceLookupInput,
+  queries,
+  type Refusal,
+  Refused,
+  upgradeObstacle,
+} from '@pos/core';
 import { router } from 'expo-router';
-import { useApiForm, useCall } from '@/data';
+import { useApiForm, useCall, useCan } from '@/data';
 import { useText } from '@/i18n';
+import { correctionsText } from '@/i18n/corrections';
 import { returnsText } from '@/i18n/returns';
-import { Notice, Screen, Section, TextField } from '@/ui';
+import { Notice, Screen, Section, Text, TextField } from '@/ui';
 import { ReturnsNotAllowed, useMayTakeReturns } from './returns-allowed';
 
-export function FindInvoiceScreen() {
+interface LookupProps {
+  title: string;
+  remark?: string | undefined;
+  obstacleOf(invoice: Document): Refusal | null;
+  onFound(id: string): void;
+}
+
+function InvoiceLookup({ title, remark, obstacleOf, onFound }: LookupProps) {
   const t = useText(returnsText);
   const call = useCall();
   const { control, submit, saving, error } = useApiForm({
@@ -15,15 +31,14 @@ export function FindInvoiceScreen() {
     toInput: (values) => values,
     async submit(input) {
       const invoice = await call(queries.findInvoice, input);
-      const obstacle = creditObstacle(invoice);
+      const obstacle = obstacleOf(invoice);
       if (obstacle) throw new Refused(obstacle);
-      router.replace(`/returns/${invoice.id}`);
+      onFound(invoice.id);
     },
   });
-  if (!useMayTakeReturns()) return <ReturnsNotAllowed />;
   return (
     <Screen
-      title={t.title}
+      title={title}
       back="/"
       width="form"
       primaryAction={{ label: t.find, icon: 'magnify', loading: saving, onPress: submit }}
@@ -41,8 +56,29 @@ export function FindInvoiceScreen() {
           helper={t.numberHelp}
           onSubmitEditing={submit}
         />
+        {remark && <Text variant="secondary">{remark}</Text>}
         {error && <Notice tone="error" message={error} />}
       </Section>
     </Screen>
+  );
+}
+
+export function FindInvoiceScreen() {
+  const { title } = useText(returnsText);
+  if (!useMayTakeReturns()) return <ReturnsNotAllowed />;
+  return <InvoiceLookup title={title} obstacleOf={creditObstacle} onFound={(id) => router.replace(`/returns/${id}`)} />;
+}
+
+export function FindUpgradableScreen() {
+  const t = useText(correctionsText);
+  const [readsAll, takesReturns] = [useCan('documents.readAll'), useMayTakeReturns()];
+  return (
+    <InvoiceLookup
+      title={t.upgrade}
+      remark={readsAll || takesReturns ? undefined : t.ownSalesOnly}
+      // One already changed opens as it is now, to be printed again.
+      obstacleOf={(invoice) => (invoice.reference?.kind === 'consumer' ? null : upgradeObstacle(invoice))}
+      onFound={(id) => router.replace(`/documents/upgrade/${id}`)}
+    />
   );
 }

@@ -21,6 +21,7 @@ import {
 import type { Bill } from './bill';
 import { CartLines } from './cart-lines';
 import { useAlreadyPaid, useCart, useCartStore } from './cart-store';
+import { UsualTypeNotice } from './usual-type';
 
 export type CartAction = 'customer' | 'discount' | 'park' | 'clear' | { line: number };
 
@@ -64,16 +65,19 @@ export function CartContents({ bill, onAction }: { bill: Bill; onAction(action: 
       <ListRow
         icon="account-outline"
         title={customer?.name ?? terms.anonymous}
-        subtitle={customer ? formatTaxId(customer.taxId ?? '') : t.chooseCustomer}
+        subtitle={
+          customer ? (customer.taxId ? formatTaxId(customer.taxId) : (customer.foreignId ?? '')) : t.chooseCustomer
+        }
         onPress={() => onAction('customer')}
       />
-      <Column style={styles.type}>
+      <Column gap="sm" style={styles.type}>
         <Segmented
           label={t.receiptType}
           options={types}
           value={ecfType}
           onChange={(next) => store.setState({ ecfType: next })}
         />
+        <UsualTypeNotice customer={customer} />
       </Column>
       <Divider />
       {isWide ? (

@@ -29,6 +29,7 @@ import { TicketDiscountSheet } from './discount-input';
 import { LineSheet } from './line-sheet';
 import { useBill } from './use-bill';
 import { useRemovals } from './use-removals';
+import { useChooseCustomer } from './usual-type';
 
 /** Beside the grid on a computer; on a phone, a bar at the thumb that opens into a sheet. */
 export function CartPane({ onResume }: { onResume(): void }) {
@@ -36,7 +37,7 @@ export function CartPane({ onResume }: { onResume(): void }) {
   const { colors } = useAppTheme();
   const isWide = useIsWide();
   const [shop, store, bill, { abandon }] = [useShop(), useCartStore(), useBill(), useRemovals()];
-  const paid = useAlreadyPaid();
+  const [paid, chooseCustomer] = [useAlreadyPaid(), useChooseCustomer()];
   const [isOpen, setIsOpen] = useState(false);
   const [action, setAction] = useState<CartAction | null>(null);
   const { lines, total, objection } = bill;
@@ -79,9 +80,7 @@ export function CartPane({ onResume }: { onResume(): void }) {
       <CartContents bill={bill} onAction={(next) => (next === 'park' ? park() : setAction(next))} />
       {edited && <LineSheet billed={edited} onClose={close} />}
       {action === 'discount' && <TicketDiscountSheet worth={sumOf(lines, ({ value }) => value)} onClose={close} />}
-      {action === 'customer' && (
-        <CustomerPicker onPick={(customer) => store.setState({ customerId: customer?.id ?? null })} onClose={close} />
-      )}
+      {action === 'customer' && <CustomerPicker onPick={chooseCustomer} onClose={close} />}
       <ConfirmDialog
         visible={action === 'clear'}
         danger

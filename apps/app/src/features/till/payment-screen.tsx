@@ -31,6 +31,7 @@ import { CreditCustomer, MethodPicker, QuickCash } from './tender-inputs';
 import { exactAmount, judgeTenders } from './tendering';
 import { readTyped } from './typed';
 import { useBill } from './use-bill';
+import { UsualTypeNotice, useChooseCustomer } from './usual-type';
 
 interface Entry {
   method: PaymentMethod;
@@ -67,6 +68,7 @@ export function PaymentScreen() {
   const { bill, added } = charged ?? live;
   const setAdded = (payments: TillTender[]): void => store.setState({ payments });
   const [entry, setEntry] = useState(added.length > 0 ? NOTHING_YET : entryOf('cash'));
+  const chooseCustomer = useChooseCustomer();
   const [sheet, setSheet] = useState<'customer' | 'approval' | null>(null);
   const [wasScanned, setWasScanned] = useState(false);
   const amountField = useRef<NativeInput>(null);
@@ -206,13 +208,9 @@ export function PaymentScreen() {
       {(method === 'card' || method === 'transfer') && (
         <TextInput kind="code" maxLength={40} label={t.reference} {...referenceInput} />
       )}
+      <UsualTypeNotice customer={bill.customer} />
       {wasScanned && <Notice tone="info" message={t.scanIgnored} />}
-      {sheet === 'customer' && (
-        <CustomerPicker
-          onPick={(customer) => store.setState({ customerId: customer?.id ?? null })}
-          onClose={() => setSheet(null)}
-        />
-      )}
+      {sheet === 'customer' && <CustomerPicker onPick={chooseCustomer} onClose={() => setSheet(null)} />}
       {sheet === 'approval' && objection?.code === 'discount_over_cap' && (
         <ApprovalSheet saleId={store.saleId} discount={objection.discount} onClose={() => setSheet(null)} />
       )}

@@ -3,6 +3,7 @@ import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { knowsPin, useOwnerKey, useShopState } from '@/data';
 import { useText } from '@/i18n';
+import { correctionsText } from '@/i18n/corrections';
 import { returnsText } from '@/i18n/returns';
 import { shiftsText } from '@/i18n/shifts';
 import { tillText } from '@/i18n/till';
@@ -56,6 +57,8 @@ const Till = memo(function Till({ shiftId, registerId }: { shiftId: string; regi
   const t = useText(tillText);
   const shifts = useText(shiftsText);
   const [returns, takesReturns] = [useText(returnsText), useMayTakeReturns()];
+  const { upgrade } = useText(correctionsText);
+  const isFiscal = useShopState(({ business }) => business?.certStatus === 'authorized');
   const isWide = useIsWide();
   const [lockNow, owner] = [useLockTill(), useOwnerKey()];
   const registerName = useShopState(({ registers }) => registers.get(registerId)?.name ?? '');
@@ -108,6 +111,7 @@ const Till = memo(function Till({ shiftId, registerId }: { shiftId: string; regi
       <Sheet visible={panel === 'menu'} title={t.menu} padded={false} onClose={close}>
         {option('receipt-text-outline', t.shiftSales, () => router.push(`/documents?shift=${shiftId}`))}
         {takesReturns && option('keyboard-return', returns.title, () => router.push('/returns'))}
+        {isFiscal && option('swap-horizontal', upgrade, () => router.push('/documents/upgrade'))}
         {option('cash-plus', shifts.events.cashIn, () => setPanel('cashIn'))}
         {option('cash-minus', shifts.events.cashOut, () => setPanel('cashOut'))}
         {option('lock-outline', t.lock, lock)}

@@ -138,6 +138,7 @@ test("a cashier takes another's sale back only if the business allows, and from 
     (await shop.cashier.refusal(commands.issueCreditNote, noteOf(invoice, '1', changes))).code;
   expect(await refusalOf()).toBe('forbidden');
   expect((await shop.cashier.refusal(queries.getDocument, { id: invoice.id })).code).toBe('not_found');
+  expect((await shop.cashier.refusal(queries.findInvoice, { number: '1' })).code).toBe('invoice_not_found');
   await shop.admin.call(commands.saveBusiness, { ...shop.profile, cashierReturns: true });
   for (const number of ['F-000001', '1', ' e320000000001']) {
     expect((await shop.cashier.call(queries.findInvoice, { number })).id).toBe(invoice.id);

@@ -110,9 +110,7 @@ async function invoiceIdOf(tx: Tx, typed: string): Promise<string | undefined> {
 }
 
 export const findInvoice: QueryHandler<'findInvoice'> = async ({ number }, context) => {
-  const { tx, actor, services } = context;
-  demandReturns(actor, toBusiness(await loadBusiness(tx, actor.businessId), services));
-  const id = await invoiceIdOf(tx, number);
+  const id = await invoiceIdOf(context.tx, number);
   const invoice = id ? await findDocument(id, context) : undefined;
   if (invoice?.type !== 'invoice') throw new Refused({ code: 'invoice_not_found' });
   return invoice;

@@ -6,6 +6,7 @@ import {
   PAPER_TYPES,
   type Refusal,
   Refused,
+  standsAgainstPaper,
   startOfDay,
 } from '@pos/core';
 import { refuseViolations } from '../../db/statements';
@@ -13,8 +14,6 @@ import type { Row } from '../../db/tables';
 import type { CommandContext } from '../../requests/handlers';
 
 const NOON_MS = 12 * 3_600_000;
-/** What a sale that has already happened cannot be refused for. */
-const OVERTAKEN: Refusal['code'][] = ['insufficient_stock', 'credit_limit_exceeded', 'product_inactive'];
 
 /** A sale written on paper is recorded on the paper's day, as the type that replaces it. */
 export function onPaperDay(
@@ -31,7 +30,7 @@ export function onPaperDay(
   }
   const noon = startOfDay(issuedOn).getTime() + NOON_MS;
   const at = new Date(Math.min(Math.max(noon, authorizedAt.getTime()), context.at.getTime()));
-  const object = (refusal: Refusal): void => void (OVERTAKEN.includes(refusal.code) || context.object(refusal));
+  const object = (refusal: Refusal): void => void (standsAgainstPaper(refusal) && context.object(refusal));
   return [
     { ...input, ecfType },
     { ...context, at, object },

@@ -5,14 +5,13 @@ import {
   FIXED_TAXES,
   fieldRefusal,
   issuerOf,
-  isUpgradable,
-  isValidAtDgii,
   isVoidedByDgii,
   noteObstacle,
   Refused,
   type ReissueInput,
   referenceTo,
   toCents,
+  upgradeObstacle,
 } from '@pos/core';
 import { sql } from 'kysely';
 import { together } from '../../db/statements';
@@ -84,9 +83,10 @@ export const reissueDocument: CommandHandler<'reissueDocument'> = {
 export const upgradeInvoice: CommandHandler<'upgradeInvoice'> = {
   async handle(input, context) {
     const invoice = await documentToReplace(input, context);
-    if (invoice.ecfType === 'E32' && !isValidAtDgii(invoice)) throw new Refused({ code: 'verdict_pending' });
+    const obstacle = upgradeObstacle(invoice);
+    if (obstacle) throw new Refused(obstacle);
     const { rows } = await sql<{ noted: boolean }>`select has_notes(${invoice.id}) as noted`.execute(context.tx);
-    if (!isUpgradable(invoice) || rows[0]?.noted) throw new Refused({ code: 'not_upgradable' });
+    if (rows[0]?.noted) throw new Refused({ code: 'not_upgradable' });
     const reference = referenceTo(invoice, 'consumer');
     return replaceEcf(
       { ...invoice, ecfType: 'E31', buyer: input.buyer, reference, ecfIssuedOn: dayOf(context.at) },
