@@ -33,6 +33,7 @@ export const PAYMENT_NAMES: Record<PaymentMethod, string> = {
   card: 'Tarjeta',
   transfer: 'Transferencia',
   credit: 'A crédito',
+  storeCredit: 'Saldo a favor',
 };
 
 /** What the business keeps back from its supplier, for DGII, and what is left to pay. */

@@ -4,6 +4,7 @@ import {
   type BalanceFilter,
   formatMoney,
   formatTaxId,
+  groupThousands,
   type PartyBalance,
   type PartyKind,
   queries,
@@ -33,7 +34,12 @@ export function BalanceList({ kind }: { kind: PartyKind }) {
     return <EmptyState icon="book-open-outline" title={t.noBalances[kind]} message={t.noBalancesHelp[kind]} />;
   }
   function standing({ ageing }: PartyBalance) {
-    if (toCents(ageing.overdue) > 0) return <OverdueChip ageing={ageing} />;
+    if (toCents(ageing.overdue) > 0)
+      return (
+        <Amount variant="secondary" color="warning">
+          {t.overdue(groupThousands(ageing.overdue))}
+        </Amount>
+      );
     return toCents(ageing.balance) < 0 ? t.credit : t.upToDate;
   }
   return (
@@ -68,14 +74,15 @@ export function BalanceList({ kind }: { kind: PartyKind }) {
         onEndReached={list.loadMore}
         loadingMore={list.loadingMore}
         columns={[
-          { title: t.party[kind], flex: 1.8, cell: ({ party }) => party.name },
+          { title: t.party[kind], flex: 1.6, cell: ({ party }) => party.name },
           ...[...AGES, 'credit' as const].map((age) => ({
             title: age === 'credit' ? t.credit : t.ages[age],
             numeric: true,
-            cell: ({ ageing }: PartyBalance) => <AgeAmount ageing={ageing} age={age} />,
+            cell: ({ ageing }: PartyBalance) => <AgeAmount inTable ageing={ageing} age={age} />,
           })),
           {
             title: t.balance,
+            width: 125,
             numeric: true,
             cell: ({ ageing }) => <Amount variant="strong">{formatMoney(ageing.balance)}</Amount>,
           },

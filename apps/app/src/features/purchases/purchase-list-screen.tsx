@@ -8,6 +8,7 @@ import { calendarText } from '@/i18n/calendar';
 import { purchasesText } from '@/i18n/purchases';
 import { Button, DataList, EmptyState, Row, Screen, SearchField, SelectInput, Tabs, useIsWide } from '@/ui';
 import { ExportButton } from '../spreadsheets';
+import { InboxLink } from './inbox-link';
 import { useIsPageWide } from './use-is-page-wide';
 import { kindName, PurchaseChip, signedTotal } from './wording';
 
@@ -70,6 +71,7 @@ export function PurchaseListScreen() {
       scroll={false}
       actions={
         <>
+          <InboxLink />
           <ExportButton endpoint={queries.exportPurchases} title={t.title} filters={filters} />
           {isWide && <Button variant="secondary" icon="plus" {...addExpense} />}
         </>

@@ -59,7 +59,7 @@ function CreditNoteForm({ invoice }: { invoice: Document }) {
       subtitle={aboutInvoice(invoice)}
       back="/"
       width="form"
-      footer={failure ?? (isChecked && !isUnanswered && !isSettled && lack && <Notice tone="warning" message={lack} />)}
+      footer={failure ?? (isChecked && !isSettled && lack && <Notice tone="warning" message={lack} />)}
       primaryAction={{
         label: t.issue,
         loading: isSettled,

@@ -11,7 +11,6 @@ import {
   fromCents,
   normalizeTypedNumber,
   noteObstacle,
-  PAYMENT_METHODS,
   priceDebitNote,
   Refused,
 } from '@pos/core';
@@ -27,6 +26,7 @@ import { blankCharge, ChargesSection, type DebitNoteValues } from './charges-sec
 import { useNoteIssuing } from './use-note-issuing';
 import { aboutInvoice, invoiceNumber, WithInvoice } from './with-invoice';
 
+const METHODS = debitNoteInput.shape.method.unwrap().options;
 const typedAmount = debitNoteInput.shape.lines.element.shape.amount;
 
 /** Of the charges whose amount can be read so far. Missing when they are too much for one note. */
@@ -76,7 +76,7 @@ function DebitNoteForm({ invoice }: { invoice: Document }) {
   const chooseDrawer = useCallback((chosen: string) => form.setValue('shiftId', chosen), [form]);
   const amounts = amountsOf(invoice, lines);
   const obstacle = noteObstacle(invoice);
-  const methods = PAYMENT_METHODS.filter((value) => value !== 'credit' || invoice.customerId);
+  const methods = METHODS.filter((value) => value !== 'credit' || invoice.customerId);
   return (
     <Screen
       title={names.types.debit_note}

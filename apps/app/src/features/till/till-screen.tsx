@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { knowsPin, useOwnerKey, useShopState } from '@/data';
 import { useText } from '@/i18n';
 import { correctionsText } from '@/i18n/corrections';
+import { paymentsText } from '@/i18n/payments';
 import { returnsText } from '@/i18n/returns';
 import { shiftsText } from '@/i18n/shifts';
 import { tillText } from '@/i18n/till';
@@ -27,12 +28,13 @@ import { CartPane } from './cart-pane';
 import { useCart, useCartStore } from './cart-store';
 import { CataloguePane } from './catalogue-pane';
 import { useClearSoldCart, useIsCartHeld } from './charged-cart';
+import { CollectSheet } from './collect-sheet';
 import { AnswerFirst, InterruptedSales } from './interrupted-sales';
 import { LockSheet } from './lock-sheet';
 import { ParkedSheet } from './parked-sheet';
 import { TillNotices } from './till-notices';
 
-type Panel = 'menu' | 'parked' | 'shortcuts' | 'cashIn' | 'cashOut' | 'lock';
+type Panel = 'menu' | 'parked' | 'shortcuts' | 'cashIn' | 'cashOut' | 'collect' | 'lock';
 
 function ParkedButton({ onPress }: { onPress(): void }) {
   const t = useText(tillText);
@@ -59,6 +61,7 @@ const Till = memo(function Till({ shiftId, registerId }: { shiftId: string; regi
   const [returns, takesReturns] = [useText(returnsText), useMayTakeReturns()];
   const { upgrade } = useText(correctionsText);
   const isFiscal = useShopState(({ business }) => business?.certStatus === 'authorized');
+  const payments = useText(paymentsText);
   const isWide = useIsWide();
   const [lockNow, owner] = [useLockTill(), useOwnerKey()];
   const registerName = useShopState(({ registers }) => registers.get(registerId)?.name ?? '');
@@ -112,6 +115,7 @@ const Till = memo(function Till({ shiftId, registerId }: { shiftId: string; regi
         {option('receipt-text-outline', t.shiftSales, () => router.push(`/documents?shift=${shiftId}`))}
         {takesReturns && option('keyboard-return', returns.title, () => router.push('/returns'))}
         {isFiscal && option('swap-horizontal', upgrade, () => router.push('/documents/upgrade'))}
+        {option('hand-coin-outline', payments.collect, () => setPanel('collect'))}
         {option('cash-plus', shifts.events.cashIn, () => setPanel('cashIn'))}
         {option('cash-minus', shifts.events.cashOut, () => setPanel('cashOut'))}
         {option('lock-outline', t.lock, lock)}
@@ -123,6 +127,7 @@ const Till = memo(function Till({ shiftId, registerId }: { shiftId: string; regi
         ))}
       </Sheet>
       {panel === 'lock' && <LockSheet onClose={close} />}
+      {panel === 'collect' && <CollectSheet onClose={close} />}
       {panel === 'parked' && <ParkedSheet onClose={close} />}
       {(panel === 'cashIn' || panel === 'cashOut') && <CashMoveSheet kind={panel} shiftId={shiftId} onClose={close} />}
     </Screen>
