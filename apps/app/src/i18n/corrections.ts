@@ -3,7 +3,7 @@ import { defineText } from './text';
 /** Debit notes, and a tax-credit invoice in place of a consumer one. */
 export const correctionsText = defineText({
   es: {
-    charges: '¿Qué se cobra de más?',
+    charges: 'Cargos adicionales',
     chargesHelp: 'Flete, intereses o una diferencia de precio. No mueve inventario.',
     chargesUntaxed: 'Flete, intereses o una diferencia de precio. Va sin ITBIS, como su factura.',
     charge: (number: number) => `Cargo ${number}`,
@@ -24,7 +24,7 @@ export const correctionsText = defineText({
       `${encf} se reemplaza por un crédito fiscal a nombre de ${buyer}. No se puede deshacer.`,
   },
   en: {
-    charges: 'What else is charged?',
+    charges: 'Further charges',
     chargesHelp: 'Freight, interest or a difference in price. It moves no stock.',
     chargesUntaxed: 'Freight, interest or a difference in price. It carries no ITBIS, like its invoice.',
     charge: (number) => `Charge ${number}`,

@@ -73,6 +73,7 @@ export const editorText = defineText({
     paperDayHelp: 'La venta cuenta en ese día.',
     paperType: 'Lo decide el NCF del papel.',
     paperCash: 'El efectivo ya se cobró ese día, así que no entra en ningún turno.',
+    paperEntered: 'Este comprobante de papel ya se registró. No lo repita; revise el NCF.',
   },
   en: {
     opening: 'Document',
@@ -146,5 +147,6 @@ export const editorText = defineText({
     paperDayHelp: 'The sale counts on that day.',
     paperType: "The paper's NCF decides it.",
     paperCash: 'The cash was taken on that day, so it goes into no shift.',
+    paperEntered: 'This paper receipt was already entered. Do not repeat it; check the NCF.',
   },
 });

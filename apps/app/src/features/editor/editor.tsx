@@ -72,7 +72,11 @@ export function Editor({ opening }: { opening: Opening }) {
   function showRefusal(refusal: Refusal): void {
     const ofPaper =
       refusal.code === 'invalid_input' ? refusal.errors.filter(({ field }) => field.startsWith('paper')) : [];
-    setRefusedPaper(Object.fromEntries(ofPaper.map(({ field, code }) => [field, fieldErrorText(code)])));
+    setRefusedPaper(
+      Object.fromEntries(
+        ofPaper.map(({ field, code }) => [field, code === 'duplicate' ? t.paperEntered : fieldErrorText(code)]),
+      ),
+    );
     if (ofPaper.length > 0) close();
   }
   const saving = useSaving(resumed ?? stored, showSaved, showRefusal);
@@ -115,7 +119,8 @@ export function Editor({ opening }: { opening: Opening }) {
   }
   useHotkeys({ F2: confirmDocument, F4: () => setPanel('customer'), F8: saveDraft });
 
-  const failure = useSaveNotice(saving.error && saving.isUnanswered ? `${saving.error} ${t.unanswered}` : saving.error);
+  const error = saving.error && (Object.values(refusedPaper)[0] ?? saving.error);
+  const failure = useSaveNotice(error && saving.isUnanswered ? `${error} ${t.unanswered}` : error);
   const approve = overCap && { label: till.approve, onPress: () => setPanel('approval') };
   const footer = (
     <>
