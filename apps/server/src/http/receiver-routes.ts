@@ -14,8 +14,10 @@ import {
   type Upload,
 } from '../features/receiving';
 import type { Services } from '../services';
+import { createTurns } from './turns';
 
 export const REQUESTS_A_MINUTE = 120;
+const FILES_WAITING = 10;
 const FORM_OVERHEAD_BYTES = 4096;
 const XML = 'application/xml; charset=utf-8';
 
@@ -28,6 +30,8 @@ export function foldReceiverUrl(url: string): string {
   const folded = url.toLowerCase();
   return folded.startsWith(RECEIVER_ROOT) ? folded.replace(/\/+/g, '/').replace(/\/$/, '') : url;
 }
+
+const senderKey = ({ ip, headers }: FastifyRequest): string => senderOf(ip, headers['x-forwarded-for']?.toString());
 
 async function uploadOf(request: FastifyRequest): Promise<Upload> {
   try {
@@ -49,7 +53,7 @@ export async function addReceiverRoutes(app: FastifyInstance, services: Services
   await app.register(rateLimit, {
     max: REQUESTS_A_MINUTE,
     timeWindow: 60_000,
-    keyGenerator: ({ ip, headers }) => senderOf(ip, headers['x-forwarded-for']?.toString()),
+    keyGenerator: senderKey,
     errorResponseBuilder: () => new Refused({ code: 'receiver_busy' }),
   });
   app.addHook('preParsing', async ({ headers }) => {
@@ -66,12 +70,22 @@ export async function addReceiverRoutes(app: FastifyInstance, services: Services
     return receiver;
   }
 
+  const inTurn = createTurns(FILES_WAITING);
+  async function withUpload<Result>(
+    request: FastifyRequest,
+    receiver: Receiver,
+    work: (services: Services, receiver: Receiver, upload: Upload) => Promise<Result>,
+  ): Promise<Result> {
+    const upload = await uploadOf(request);
+    return inTurn(senderKey(request), () => work(services, receiver, upload));
+  }
+
   app.post<AtReceiver>(routes.reception, async (request, reply) => {
-    const acknowledgement = await receiveEcf(services, await admit(request), await uploadOf(request));
+    const acknowledgement = await withUpload(request, await admit(request), receiveEcf);
     return reply.type(XML).send(acknowledgement);
   });
   app.post<AtReceiver>(routes.approval, async (request, reply) => {
-    await receiveApproval(services, await admit(request), (await uploadOf(request)).bytes);
+    await withUpload(request, await admit(request), receiveApproval);
     return reply.send();
   });
   app.get<AtReceiver>(routes.seed, async ({ params }, reply) => {
@@ -79,11 +93,7 @@ export async function addReceiverRoutes(app: FastifyInstance, services: Services
     return reply.type(XML).send(seed);
   });
   app.post<AtReceiver>(routes.token, async (request, reply) => {
-    const grant = await grantToken(
-      services,
-      await findReceiver(services, request.params),
-      (await uploadOf(request)).bytes,
-    );
+    const grant = await withUpload(request, await findReceiver(services, request.params), grantToken);
     const { accept = '' } = request.headers;
     if (!accept.includes('xml') || accept.includes('json')) return grant;
     const fields = Object.entries(grant).map(([name, value]) => `<${name}>${value}</${name}>`);

@@ -9,7 +9,7 @@ import { loadBusiness } from '../business';
 import { queueExchanges } from './exchanges';
 import { loadItem } from './inbox';
 import { readEcf, type Verified } from './reading';
-import type { Receiver } from './receiver';
+import type { Receiver, Upload } from './receiver';
 import { isTest, logTestCall } from './test-receptions';
 
 /** Of what strangers send: how many may await DGII's word, and how many that DGII disowns are kept. */
@@ -87,11 +87,6 @@ function claimedIdentity({ name, bytes }: Upload): Pick<ReceivedEcf, 'issuerTaxI
   const issuerTaxId = (/<RNCEmisor>(\d{9}|\d{11})</.exec(head) ?? /^(\d{9}|\d{11})E/.exec(name))?.[1];
   const encf = (/<eNCF>(E\d{12})</.exec(head) ?? /(E\d{12})/.exec(name))?.[1];
   return issuerTaxId && encf ? { issuerTaxId, encf } : undefined;
-}
-
-export interface Upload {
-  name: string;
-  bytes: Buffer;
 }
 
 /** Answers with the signed ARECF, once what it says was received is stored. */

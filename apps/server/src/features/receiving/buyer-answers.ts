@@ -7,7 +7,7 @@ import type { Services } from '../../services';
 import { PRODUCTION } from '../fiscal';
 import { toExchange } from './exchanges';
 import { type Approval, readApproval, type Verified } from './reading';
-import type { Receiver } from './receiver';
+import type { Receiver, Upload } from './receiver';
 import { isTest, logTestCall } from './test-receptions';
 
 const MAX_APPROVAL_BYTES = 64 * 1024;
@@ -48,7 +48,7 @@ async function keep(tx: Tx, businessId: string, { content, ...file }: Verified<A
 }
 
 /** Keeps a buyer's ACECF. It changes nothing else, since anyone who has seen the invoice could sign one. */
-export async function receiveApproval(services: Services, receiver: Receiver, bytes: Uint8Array): Promise<void> {
+export async function receiveApproval(services: Services, receiver: Receiver, { bytes }: Upload): Promise<void> {
   if (bytes.length > MAX_APPROVAL_BYTES) throw new Refused({ code: 'too_large' });
   const reading = await readApproval(bytes);
   const content = 'content' in reading ? reading.content : undefined;

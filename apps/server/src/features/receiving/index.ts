@@ -6,10 +6,10 @@ import { countInbox, getReceived, getReceivedXml, listInbox } from './inbox';
 import { recordReceived } from './recording';
 import { listTestReceptions } from './test-receptions';
 
-export { receiveEcf, type Upload } from './arrivals';
+export { receiveEcf } from './arrivals';
 export { receiveApproval } from './buyer-answers';
 export { type Courier, createCourier } from './courier';
-export { findReceiver, type Receiver } from './receiver';
+export { findReceiver, type Receiver, type Upload } from './receiver';
 export { grantToken, isPassValid, makeSeed } from './sign-in';
 
 export const receivingHandlers = {

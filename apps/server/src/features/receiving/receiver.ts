@@ -7,6 +7,11 @@ import { issuerOf } from '../fiscal';
 /** A business as its public routes know it. Its `key` is its id. */
 export type Receiver = DgiiIssuer;
 
+export interface Upload {
+  name: string;
+  bytes: Buffer;
+}
+
 /** A business with no certificate could sign no answer, so it has no routes yet. */
 export async function findReceiver(
   services: Services,

@@ -371,6 +371,14 @@ describe('the public routes', () => {
     expect(await inbox()).toMatchObject([{ total: '1062.00' }]);
   });
 
+  test('a signature holds over any script, after a byte-order mark, and over indentation that was signed', async () => {
+    const { sell, urls, xmlOf } = await trade();
+    const xml = await xmlOf(await sell());
+    const named = await signAgain(xml, (text) => text.replace('Cemento', 'Añil\u00a0水泥 🧱\u2028€ &amp;'));
+    const indented = await signAgain(xml, (text) => text.replaceAll('><', '>\n  <'));
+    for (const file of [named, `\ufeff${xml}`, indented]) expect(await answerTo(urls.reception, file)).toBe('0');
+  });
+
   test('the longest invoice is received, and recorded by its amounts', async () => {
     const { sell, arrived, record } = await trade();
     const lines = Array.from({ length: 1000 }, (_, n) => ({

@@ -3,7 +3,7 @@ import { Refused } from '@pos/core';
 import { jwtVerify, SignJWT } from 'jose';
 import type { Services } from '../../services';
 import { readSignedSeed } from './reading';
-import type { Receiver } from './receiver';
+import type { Receiver, Upload } from './receiver';
 import { isTest, logTestCall } from './test-receptions';
 
 const LIFE_S = { seed: 300, token: 3600 };
@@ -36,9 +36,9 @@ export async function makeSeed(services: Services, receiver: Receiver): Promise<
 export async function grantToken(
   services: Services,
   receiver: Receiver,
-  file: Uint8Array,
+  { bytes }: Upload,
 ): Promise<Record<'token' | 'expira' | 'expedido', string>> {
-  const seed = await readSignedSeed(file);
+  const seed = await readSignedSeed(bytes);
   const isOurs =
     'content' in seed &&
     (await isPassValid(services, receiver, 'seed', Buffer.from(seed.content, 'base64').toString()));
