@@ -14,7 +14,7 @@ export const termsText = defineText({
       credit: 'Crédito',
       storeCredit: 'Saldo a favor',
     },
-    taxes: { '18': '18 %', '16': '16 %', exempt: 'Exento' },
+    taxes: { '18': '18 %', '16': '16 %', '0': '0 %', exempt: 'Exento' },
     ecfTypes: {
       E31: 'Crédito fiscal',
       E32: 'Consumo',
@@ -53,7 +53,7 @@ export const termsText = defineText({
   en: {
     roles: { admin: 'Administrator', seller: 'Seller', cashier: 'Cashier', accountant: 'Accountant' },
     methods: { cash: 'Cash', card: 'Card', transfer: 'Transfer', credit: 'Credit', storeCredit: 'Store credit' },
-    taxes: { '18': '18 %', '16': '16 %', exempt: 'Exempt' },
+    taxes: { '18': '18 %', '16': '16 %', '0': '0 %', exempt: 'Exempt' },
     ecfTypes: {
       E31: 'Tax credit',
       E32: 'Consumer',

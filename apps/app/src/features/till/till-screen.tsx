@@ -3,6 +3,7 @@ import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { knowsPin, useOwnerKey, useShopState } from '@/data';
 import { useText } from '@/i18n';
+import { correctionsText } from '@/i18n/corrections';
 import { paymentsText } from '@/i18n/payments';
 import { returnsText } from '@/i18n/returns';
 import { shiftsText } from '@/i18n/shifts';
@@ -58,6 +59,8 @@ const Till = memo(function Till({ shiftId, registerId }: { shiftId: string; regi
   const t = useText(tillText);
   const shifts = useText(shiftsText);
   const [returns, takesReturns] = [useText(returnsText), useMayTakeReturns()];
+  const { upgrade } = useText(correctionsText);
+  const isFiscal = useShopState(({ business }) => business?.certStatus === 'authorized');
   const payments = useText(paymentsText);
   const isWide = useIsWide();
   const [lockNow, owner] = [useLockTill(), useOwnerKey()];
@@ -111,6 +114,7 @@ const Till = memo(function Till({ shiftId, registerId }: { shiftId: string; regi
       <Sheet visible={panel === 'menu'} title={t.menu} padded={false} onClose={close}>
         {option('receipt-text-outline', t.shiftSales, () => router.push(`/documents?shift=${shiftId}`))}
         {takesReturns && option('keyboard-return', returns.title, () => router.push('/returns'))}
+        {isFiscal && option('swap-horizontal', upgrade, () => router.push('/documents/upgrade'))}
         {option('hand-coin-outline', payments.collect, () => setPanel('collect'))}
         {option('cash-plus', shifts.events.cashIn, () => setPanel('cashIn'))}
         {option('cash-minus', shifts.events.cashOut, () => setPanel('cashOut'))}

@@ -1,12 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import {
-  assessSale,
-  can,
-  type Document,
-  type InvoiceInput,
-  type Refusal,
-  unnumberedDocument,
-} from '@pos/core';
+import { assessSale, can, type Document, type InvoiceInput, type Refusal, unnumberedDocument } from '@pos/core';
 import type { RawBuilder } from 'kysely';
 import type { Row } from '../../db/tables';
 import { demand } from '../../requests/actor';
