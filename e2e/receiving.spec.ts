@@ -29,9 +29,9 @@ test("a supplier's e-CF arrives, becomes a purchase, and the supplier sees it ap
   }
 
   await signIn(shop.accountant, '/purchases');
-  await expect(button(page, '1 e-CF recibido por revisar')).toBeVisible({ timeout: 20_000 });
+  await expect(main(page)).toContainText('1 e-CF recibido por revisar', { timeout: 20_000 });
   await shot('inbox-link');
-  await button(page, '1 e-CF recibido por revisar').click();
+  await button(page, 'Revisar').click();
   await upload(String(xml).replace('1770.00', '1870.00'));
   await expect(page.getByRole('alert')).toContainText('cambió después de firmado');
   await shot('inbox');
@@ -43,7 +43,7 @@ test("a supplier's e-CF arrives, becomes a purchase, and the supplier sees it ap
   await field(page, 'Unidades en cada Clavos caja 12').fill('12');
   await shot('received');
   await button(page, 'Aprobar y registrar').click();
-  await expect(main(page).getByText('Recibida', { exact: true })).toHaveCount(2);
+  await expect(main(page).getByText('Recibida', { exact: true })).toHaveCount(2, { timeout: 20_000 });
   await shot('received-recorded');
   await button(page, 'Ver la compra').click();
   await expect(page.getByRole('heading', { name: `Compra ${invoice.encf}` })).toBeVisible();

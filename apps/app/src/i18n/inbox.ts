@@ -4,6 +4,7 @@ export const inboxText = defineText({
   es: {
     title: 'e-CF recibidos',
     waiting: (count: number) => (count === 1 ? '1 e-CF recibido por revisar' : `${count} e-CF recibidos por revisar`),
+    review: 'Revisar',
     search: 'Suplidor, RNC o eNCF',
     upload: 'Subir XML',
     trays: { waiting: 'Por revisar', unconfirmed: 'Sin validar', done: 'Archivados' },
@@ -52,7 +53,7 @@ export const inboxText = defineText({
     recorded: 'Ya está registrado en Compras y gastos.',
     openPurchase: 'Ver la compra',
     issuerTaxId: 'RNC o cédula',
-    newSupplier: 'Nuevo: se creará al registrar',
+    newSupplier: 'Suplidor nuevo: se creará al registrar',
     securityCode: 'Código de seguridad',
     signer: 'Firmado por',
     receivedAt: 'Recibido',
@@ -82,6 +83,7 @@ export const inboxText = defineText({
   en: {
     title: 'Received e-CF',
     waiting: (count) => `${count} received e-CF to review`,
+    review: 'Review',
     search: 'Supplier, RNC or eNCF',
     upload: 'Upload XML',
     trays: { waiting: 'To review', unconfirmed: 'Unconfirmed', done: 'Filed' },
@@ -126,7 +128,7 @@ export const inboxText = defineText({
     recorded: 'It is recorded in Purchases and expenses.',
     openPurchase: 'See the purchase',
     issuerTaxId: 'RNC or cédula',
-    newSupplier: 'New: recording creates it',
+    newSupplier: 'New supplier: recording creates it',
     securityCode: 'Security code',
     signer: 'Signed by',
     receivedAt: 'Received',

@@ -23,16 +23,19 @@ function Received({ item }: { item: InboxItem }) {
   const notice = useSaveNotice(recording.error);
   useLeaveGuard(recording.form.formState.isDirty && isRecordable);
 
+  const choices = isRecordable && <Choices item={item} recording={recording} />;
   const document = (
     <>
       <Facts item={item} />
+      {/* Before the lines on a phone, so that a payment is seen before it is recorded. */}
+      {!isWide && choices}
       <ReceivedLines item={item} control={isMatching ? recording.control : undefined} />
     </>
   );
   const handling = (
     <>
       <Totals figures={receivedFigures(item.ecf)} />
-      {isRecordable && <Choices item={item} recording={recording} />}
+      {isWide && choices}
       <ReceivedActions item={item} />
       <Section title={exchanges.title}>
         {item.exchanges.map((exchange) => (

@@ -7,6 +7,9 @@ import {
   normalizeTypedNumber,
 } from '@pos/core';
 import { type ApiForm, useApiForm, useCall } from '@/data';
+import { textOf } from '@/i18n';
+import { inboxText } from '@/i18n/inbox';
+import { toast } from '@/ui';
 
 export interface RecordingValues extends Omit<InboxItem['proposal'], 'matches'> {
   matches: LineMatch[];
@@ -32,6 +35,6 @@ export function useRecording({ id, ecf, proposal }: InboxItem): ApiForm<Recordin
       })),
       payment: chosen === 'owed' ? null : { method: chosen, shiftId: chosen === 'cash' ? shiftId : null },
     }),
-    submit: (input) => call(commands.recordReceived, input),
+    submit: (input) => call(commands.recordReceived, input).then(() => toast(textOf(inboxText).recorded)),
   });
 }

@@ -8,7 +8,7 @@ import { calendarText } from '@/i18n/calendar';
 import { purchasesText } from '@/i18n/purchases';
 import { Button, DataList, EmptyState, Row, Screen, SearchField, SelectInput, Tabs, useIsWide } from '@/ui';
 import { ExportButton } from '../spreadsheets';
-import { InboxLink } from './inbox-link';
+import { InboxLink, InboxWaiting } from './inbox-link';
 import { useIsPageWide } from './use-is-page-wide';
 import { kindName, PurchaseChip, signedTotal } from './wording';
 
@@ -87,6 +87,7 @@ export function PurchaseListScreen() {
       }
       toolbar={
         <>
+          <InboxWaiting />
           <Row>
             <View style={styles.search}>
               <SearchField label={t.search} maxLength={100} value={typed} onChange={setTyped} />
