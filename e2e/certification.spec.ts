@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { receptionUrls } from '@pos/core';
 import { checkedArchive, verifyWithXmlsec } from '../apps/server/src/testing/certification';
 import { gridOf, invoiceRow, TEST_RNC } from '../packages/dgii/src/testing/workbooks';
 import { workbook } from '../packages/sheets/src/testing/files';
@@ -103,5 +104,10 @@ test('the application is signed, and a simulation gives the PDFs', async ({ page
   expect(pdfText(bytes)).toMatch(/SIN VALOR FISCAL.*Cemento 42.5kg/s);
   await button(page, /Pruebas de recepción/).click();
   await expect(main(page)).toContainText('Todavía no ha llegado nada');
+  const { xml } = server.simulator.received().find(({ rnc }) => rnc === shop.profile.rnc);
+  const multipart = { xml: { name: 'e-cf.xml', mimeType: 'text/xml', buffer: Buffer.from(xml) } };
+  await page.request.post(receptionUrls(server.url, shop.id, 'certecf').reception, { multipart });
+  await button(page, 'Actualizar').click();
+  await expect(main(page)).toContainText(/e-CF E310000000501.*Otro comprador/);
   await shot('certification-reception');
 });
