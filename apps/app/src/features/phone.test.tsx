@@ -117,6 +117,7 @@ test('a phone signs in to its server, is denied the camera, sells offline with t
     ['/documents/new?type=quote', 'Nueva cotización'],
     ['/returns', 'Devolución'],
     ['/shifts', 'Turnos'],
+    ['/fiscal', 'DGII'],
     [`/shifts/${sale.shiftId}`, 'Cuadre de caja'],
     [`/shifts/${sale.shiftId}/close`, 'Cerrar turno'],
     ['/reports', 'Ventas por día'],
