@@ -16,6 +16,7 @@ export default defineConfig({
       {
         test: {
           name: 'packages',
+          isolate: false,
           include: ['packages/**/*.test.ts', 'apps/app/src/**/*.node.test.ts'],
           testTimeout: 60_000,
           hookTimeout: 60_000,

@@ -81,13 +81,15 @@ export function propose(type: ComposedType, sources: readonly Document[]): Propo
 export const linksTo = (sources: readonly Document[]): Document['sources'] =>
   sources.map(({ id, type, number }) => ({ id, type, number: number ?? 0 }));
 
-export type SourceLine = StoredLine & { documentType: DocumentType };
+export type SourceLine = StoredLine & { documentType: DocumentType } & Pick<Document, 'ecfType'>;
 export type SourceFinder = (link: LineLink | undefined) => SourceLine | undefined;
 
 export function sourceFinder(sources: readonly Document[]): SourceFinder {
   const lines = new Map(
     sources.flatMap((source) =>
-      source.lines.map((line) => [`${source.id}/${line.id}`, { ...line, documentType: source.type }] as const),
+      source.lines.map(
+        (line) => [`${source.id}/${line.id}`, { ...line, documentType: source.type, ecfType: source.ecfType }] as const,
+      ),
     ),
   );
   return (link) => link && lines.get(`${link.documentId}/${link.lineId}`);

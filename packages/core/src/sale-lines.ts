@@ -47,6 +47,11 @@ function resolveLine(
     );
   }
   const source = context.sourceOf?.(given.source);
+  // A source without ITBIS cannot say what the line comes to with it.
+  if (source && FIXED_TAXES[source.ecfType] && !FIXED_TAXES[ecfType]) {
+    const missing = (['tax', 'unitPrice'] as const).find((name) => given[name] === undefined);
+    if (missing) throw new Refused(fieldRefusal(`lines.${index}.${missing}`, 'required'));
+  }
   const listPrice = source
     ? priceOnReceipt({ ...source, price: source.unitPrice }, undefined, ecfType, { pricesIncludeTax })
     : product && priceOnReceipt(product, context.customer, ecfType, context.business);

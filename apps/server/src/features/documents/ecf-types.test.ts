@@ -207,3 +207,13 @@ test("an import keeps a customer's usual type and foreign id", async () => {
   await shop.admin.call(queries.importCustomers, { file: Buffer.from(`RNC,Nombre\n${BUYER.taxId},Otro nombre`) });
   expect((await shop.everything()).customers).toMatchObject([{ ...kept, name: 'Otro nombre' }]);
 });
+
+test('a line of an exempt quote is not carried on to a taxed invoice without saying its rate', async () => {
+  const shop = await fiscalShop();
+  const { payments, ...terms } = shop.sale('900', { ecfType: 'E44', buyer: BUYER });
+  const quote = await shop.seller.call(commands.saveDocument, { ...terms, type: 'quote' });
+  const lines = [{ ...terms.lines[0], source: { documentId: quote.id, lineId: quote.lines[0].id } }];
+  expect((await shop.seller.refusal(commands.issueInvoice, shop.sale('900', { lines }))).errors).toEqual([
+    { field: 'lines.0.tax', code: 'required' },
+  ]);
+});
