@@ -20,10 +20,10 @@ import { type LineTerms, lineAmounts, lineGross } from './totals';
 export type Cart = Pick<InvoiceInput, 'lines' | 'pricesIncludeTax' | 'discount' | 'legalTip' | 'roundChange'>;
 
 interface ResolvedLine extends LineTerms, Pick<DocumentLine, 'productId' | 'description' | 'kind' | 'unit'> {
-  /** The product's or the agreed price; for free text, the line's own. */
+  /** The product's or the agreed price; for free text, its source's or its own. */
   listPrice: Cents;
-  /** The discount that its source line already had, which no cap judges again. */
-  granted: Cents;
+  /** What its source line asks for this quantity, which no cap judges again. Null without a source. */
+  granted: Cents | null;
 }
 
 /** Fills a line in from its product, and objects to what its author may not change. */
@@ -43,9 +43,9 @@ function resolveLine(
     );
   }
   const source = context.sourceOf?.(given.source);
-  const listPrice = source?.unitPrice ?? (product && priceFor(product, context.customer));
+  const listPrice = product ? priceFor(product, context.customer) : source?.unitPrice;
   const description = (composes ? given.description : undefined) ?? product?.name;
-  const unitPrice = given.unitPrice ?? listPrice;
+  const unitPrice = given.unitPrice ?? source?.unitPrice ?? listPrice;
   const tax = given.tax ?? source?.tax ?? product?.tax;
   if (!description || !unitPrice || !tax) throw new Refused({ code: 'unknown_product', line: index });
   const about = { line: index, description };
@@ -66,7 +66,10 @@ function resolveLine(
     kind: product?.kind ?? given.kind ?? 'goods',
     unit: product?.unit ?? given.unit ?? 'unit',
     listPrice: composes && listPrice ? toCents(listPrice) : terms.unitPrice,
-    granted: source ? multiplyDivide(toCents(source.discount), terms.qty, toHundredths(source.qty)) : 0,
+    granted: source
+      ? lineGross({ qty: terms.qty, unitPrice: toCents(source.unitPrice) }) -
+        multiplyDivide(toCents(source.discount), terms.qty, toHundredths(source.qty))
+      : null,
   };
 }
 
@@ -82,8 +85,12 @@ function capObjections(lines: ResolvedLine[], { business, role, approvedDiscount
   const cap = role === 'cashier' ? business.cashierDiscountCap : role === 'seller' ? business.sellerDiscountCap : null;
   if (cap === null) return [];
   const atList = (line: ResolvedLine): ResolvedLine => ({ ...line, unitPrice: line.listPrice });
-  const reduction = (line: ResolvedLine): Cents =>
-    Math.max(0, lineGross(atList(line)) - lineGross(line) + line.discount - line.granted);
+  function reduction(line: ResolvedLine): Cents {
+    const value = lineGross(line) - line.discount;
+    // A part's share of a discount may take the odd cent. Any more is judged whole, or each step would add a cap.
+    if (line.granted !== null && value >= line.granted - 1) return 0;
+    return Math.max(0, lineGross(atList(line)) - value);
+  }
   const isOver = lines.some(
     (line) => reduction(line) > discountAllowance(atList(line), toHundredths(cap), isSoldByMeasure(line.unit)),
   );

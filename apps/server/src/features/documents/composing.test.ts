@@ -206,6 +206,18 @@ test("a seller's cap spares the discount that a quote already gave, but no more"
   expect((await shop.seller.call(commands.saveDocument, order)).subtotal).toBe('600.00');
 });
 
+test("a seller's cap holds across steps: each cannot take its own five per cent", async () => {
+  const shop = await hardwareShop({ sellerDiscountCap: '5' });
+  const lines = [{ productId: shop.product.id, qty: '2', discount: '30' }];
+  const quote = await shop.seller.call(commands.saveDocument, shop.input('quote', '2', { lines }));
+  const order = { type: 'order', ...(await shop.next('order', [quote])) };
+  const changed = (terms) => ({ ...order, lines: [{ ...order.lines[0], ...terms }] });
+  for (const terms of [{ discount: '60' }, { unitPrice: '435' }]) {
+    expect((await shop.seller.refusal(commands.saveDocument, changed(terms))).code).toBe('discount_over_cap');
+  }
+  expect((await shop.seller.call(commands.saveDocument, changed({ discount: '45' }))).subtotal).toBe('855.00');
+});
+
 test("the list filters by type, status and customer, and a seller neither sees nor changes another's", async () => {
   const shop = await hardwareShop();
   const quote = await shop.save('quote', '1', { customerId: null });
