@@ -153,6 +153,15 @@ test("a cashier takes another's sale back only if the business allows, and from 
   expect((await shop.read(note)).fiscalStatus).toBe('accepted');
 });
 
+test("an administrator who runs a till refunds its card sales in that shift, but not the office's", async () => {
+  const shop = await fiscalShop();
+  const fromOffice = await shop.sell('1', 'transfer', '531');
+  const shift = await shop.openShift(shop.admin);
+  const atTill = await shop.sell('2', 'card', '1062', { shiftId: shift.id });
+  for (const invoice of [atTill, fromOffice]) await shop.admin.call(commands.issueCreditNote, noteOf(invoice, '1'));
+  expect(await shop.drawer(shift)).toEqual({ cash: 100_000, card: 53_100, transfer: 0 });
+});
+
 test('sold at 16 %, and the product is now at 18 %: the note uses 16 %', async () => {
   const shop = await fiscalShop({}, { tax: '16' });
   const invoice = await shop.sell('2', 'credit', '1044');

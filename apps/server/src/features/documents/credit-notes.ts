@@ -40,6 +40,12 @@ async function tillShiftOf({ tx, actor }: CommandContext): Promise<SellingShift 
   return shift;
 }
 
+/** The refund of a till's sale counts in its author's own shift, by any method, as the sale did in one. */
+async function refundShiftId(tx: Tx, input: CreditNoteInput, invoice: Document): Promise<string | null> {
+  if (input.shiftId || !invoice.shiftId) return input.shiftId;
+  return (await findSellingShift(tx, null))?.id ?? null;
+}
+
 async function warehouseFor(tx: Tx, input: CreditNoteInput, usual: string | null): Promise<string> {
   if (input.warehouseId) return chosenWarehouse(tx, input.warehouseId);
   return usual && (await isActiveWarehouse(tx, usual)) ? usual : mainWarehouseId(tx);
@@ -92,7 +98,7 @@ export const issueCreditNote: CommandHandler<'issueCreditNote'> = {
       (await moveInDrawer(context, {
         kind: 'refund',
         ...refund,
-        shiftId: input.shiftId,
+        shiftId: await refundShiftId(tx, input, invoice),
         description: nameOf(invoice),
       }));
     const unsigned = { ...made, shiftId: shiftId ?? tillShift?.id ?? null };
