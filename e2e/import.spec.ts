@@ -48,6 +48,7 @@ test('a price list is matched, previewed and imported without its bad row, and t
   await shot('import-problems');
   await page.getByRole('tab', { name: 'Cambios' }).click();
   await expect(main(page)).toContainText('RD$450.00 → RD$475.00');
+  await expect(main(page)).toContainText('La existencia del archivo reemplaza la actual');
   await shot('import-changes');
   expect((await shop.admin.call(queries.listProducts)).items).toHaveLength(1);
 

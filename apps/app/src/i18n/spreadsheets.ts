@@ -43,6 +43,8 @@ export const spreadsheetsText = defineText({
     review: 'Revisión',
     tabs: { problems: 'Problemas', changes: 'Cambios', columns: 'Columnas' },
     leftOut: (headings: string) => `No se importan estas columnas: ${headings}.`,
+    replacesStock:
+      'La existencia del archivo reemplaza la actual, aunque haya vendido o comprado desde que lo hizo. Si solo quiere cambiar otros datos, no importe esas columnas.',
     seeColumns: 'Ver columnas',
     ignore: 'No importar',
     columnLabel: (letter: string, heading: string) => `Columna ${letter}${heading && `: ${heading}`}`,
@@ -129,6 +131,8 @@ export const spreadsheetsText = defineText({
     review: 'Review',
     tabs: { problems: 'Problems', changes: 'Changes', columns: 'Columns' },
     leftOut: (headings: string) => `These columns are left out: ${headings}.`,
+    replacesStock:
+      "The file's stock replaces today's, even if you have sold or bought since it was made. To change only other data, leave those columns out.",
     seeColumns: 'See columns',
     ignore: 'Leave out',
     columnLabel: (letter: string, heading: string) => `Column ${letter}${heading && `: ${heading}`}`,

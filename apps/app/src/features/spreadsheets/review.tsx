@@ -1,4 +1,4 @@
-import type { ImportKind } from '@pos/core';
+import { type ImportKind, type ImportReport, isStockField } from '@pos/core';
 import { useState } from 'react';
 import { useText } from '@/i18n';
 import { spreadsheetsText } from '@/i18n/spreadsheets';
@@ -9,6 +9,14 @@ import type { Importing } from './use-import';
 
 const TABS = ['problems', 'changes', 'columns'] as const;
 type Tab = (typeof TABS)[number];
+
+/** An old export sent back for its prices would also undo every sale since. The report lists only the first updates. */
+function replacesStock({ changes, updated, columns }: ImportReport): boolean {
+  const listed = changes.filter(({ action }) => action === 'update');
+  const fields: { field: string | null }[] =
+    listed.length < updated ? columns : listed.flatMap((change) => change.fields);
+  return fields.some(({ field }) => field === 'stock' || isStockField(field ?? ''));
+}
 
 /** What the file would do, and everything that the person can settle about it. */
 export function Review({ kind, importing }: { kind: ImportKind; importing: Importing }) {
@@ -36,6 +44,7 @@ export function Review({ kind, importing }: { kind: ImportKind; importing: Impor
           action={{ label: t.seeColumns, onPress: () => setTab('columns') }}
         />
       )}
+      {replacesStock(report) && <Notice tone="warning" message={t.replacesStock} />}
       <Tabs
         label={t.review}
         options={tabs.map((value) => ({ value, label: t.tabs[value] }))}
