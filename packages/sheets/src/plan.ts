@@ -6,10 +6,11 @@ import {
   type ImportReport,
   isStockField,
 } from '@pos/core';
+import { textOf } from './files/sheet';
 import type { Format, SheetRecord, Values } from './formats/format';
 import { customerFormat, supplierFormat } from './formats/parties';
 import { productFormat, type Shop } from './formats/products';
-import { findLayout } from './layout';
+import { findLayout, type Layout } from './layout';
 import { matchRows } from './matching';
 import { toReport } from './report';
 import { type ReadRow, readRows } from './rows';
@@ -42,6 +43,18 @@ function isSame(field: ImportField, value: Values[ImportField], old: SheetRecord
   return value === (old[field] ?? (isStockField(field) ? '0' : field === 'openingBalance' ? '0.00' : null));
 }
 
+const saysOpeningBalance = ({ row, fields }: Layout): boolean =>
+  /inicial|opening/i.test(textOf(row.cells[fields.indexOf('openingBalance')]));
+
+/** Once a party has traded here, a plain "Saldo" may be today's: as an opening balance it would count that trade twice. */
+function questionBalance(row: ReadRow, old: SheetRecord): void {
+  const { openingBalance: given, ...rest } = row.values;
+  const opening = old.openingBalance ?? '0.00';
+  if (!given || given === opening || old.balance === opening) return;
+  if (given === old.balance) row.values = rest;
+  else row.faults.push({ field: 'openingBalance', code: 'balance_ambiguous' });
+}
+
 function outcomeOf(row: ReadRow, old: SheetRecord | undefined, format: Format): Outcome {
   if (row.faults.length > 0) return { row, old, values: {} };
   const { id: _, ...given } = row.values;
@@ -59,6 +72,7 @@ export async function planImport(request: ImportRequest): Promise<{ report: Impo
   const layout = await findLayout(bytes, format, options);
   const rows = readRows(layout, format, options);
   const matches = matchRows(rows, records, format);
+  if (!saysOpeningBalance(layout)) for (const [row, old] of matches) questionBalance(row, old);
   const outcomes = rows.map((row) => outcomeOf(row, matches.get(row), format));
   const changing = outcomes.filter(({ values }) => Object.keys(values).length > 0);
   return {

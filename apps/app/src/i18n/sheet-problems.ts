@@ -24,6 +24,8 @@ export const sheetProblemText = defineText<
     warehouse_unknown: 'No hay un almacén con ese nombre. Créelo primero, o corrija el nombre.',
     stock_not_tracked: 'Es un servicio o no lleva inventario. Deje la existencia vacía.',
     tax_id_ambiguous: 'Puede ser un RNC, o una cédula que perdió sus ceros. Escríbalo con guiones.',
+    balance_ambiguous:
+      'Ya tiene facturas o pagos aquí, y se contarían dos veces. No importe esta columna, o titúlela «Saldo inicial» si lo es.',
     repeated: 'Está repetido en el archivo. Deje una sola fila.',
     code_taken: 'Ese código ya es de otro registro. Corríjalo.',
     name_ambiguous: 'Hay varios con ese nombre. Agregue su código, RNC o cédula.',
@@ -50,6 +52,8 @@ export const sheetProblemText = defineText<
     warehouse_unknown: 'No warehouse has that name. Create it first, or correct the name.',
     stock_not_tracked: 'It is a service, or its stock is not kept. Leave the stock empty.',
     tax_id_ambiguous: 'It could be an RNC, or a cédula that lost its zeros. Type it with its dashes.',
+    balance_ambiguous:
+      'It already has invoices or payments here, which would count twice. Leave this column out, or head it "Opening balance" if that is what it is.',
     repeated: 'It is in the file twice. Keep one row.',
     code_taken: 'That code belongs to another record. Correct it.',
     name_ambiguous: 'Several have that name. Add the code, RNC or cédula.',

@@ -62,6 +62,7 @@ export const sheetProblemMessages = {
   warehouse_unknown: 'is not a warehouse of this business',
   stock_not_tracked: 'is stock of a service, or of a product whose stock is not kept',
   tax_id_ambiguous: 'could be an RNC, or a cédula that lost its zeros; write it with its dashes',
+  balance_ambiguous: 'could include what was traded since the opening balance; to replace that, head it Saldo inicial',
   repeated: 'is also in another row',
   code_taken: 'belongs to another record than the rest of the row',
   name_ambiguous: 'is the name of several records; add a code to tell which',

@@ -4,8 +4,8 @@ import type { CellReader, Value } from '../cells/reading';
 /** Values in the API's canonical form, so that equal values are equal strings. */
 export type Values = Partial<Record<ImportField, Value | null>>;
 
-/** A product or a party, as a row can describe it. */
-export type SheetRecord = Values & { id: string; name: string };
+/** A product or a party, as a row can describe it. A party also has its current balance. */
+export type SheetRecord = Values & { id: string; name: string; balance?: string };
 
 export interface FieldFormat {
   field: ImportField;

@@ -81,7 +81,14 @@ test('an opening balance is set, not added, and what was sold since stays owed',
   const { id } = await find('001-9999999-6');
   const onCredit = { customerId: id, payments: [{ method: 'credit', amount: '1062.00' }] };
   await shop.admin.call(commands.issueInvoice, freeTextSale(onCredit));
-  await shop.admin.call(queries.importCustomers, { file: Buffer.from('Cédula,Saldo\n199999996,1000') });
+  // Taken for the opening balance, a current one would count the invoice twice.
+  const receivables = await shop.admin.call(queries.exportBalances, { partyKind: 'customer' });
+  expect(await shop.admin.call(queries.importCustomers, { file: receivables })).toMatchObject({ updated: 0 });
+  const unclear = await shop.admin.refusal(queries.importCustomers, {
+    file: Buffer.from('Cédula,Saldo\n199999996,1000'),
+  });
+  expect(unclear.report.problems).toMatchObject([{ row: 2, column: 'B', code: 'balance_ambiguous' }]);
+  await shop.admin.call(queries.importCustomers, { file: Buffer.from('Cédula,Saldo inicial\n199999996,1000') });
   expect(await find('Peña')).toMatchObject({ id, balance: '2062.00', creditLimit: '20000.00', phone: '829-555-0123' });
   expect(await find('Altagracia')).toMatchObject({ balance: '-300.50' });
 });
