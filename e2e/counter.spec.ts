@@ -1,24 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { queries } from '@pos/core';
+import { crashWhileCharging } from './testing/crash';
 import { button, dialog, expect, field, main, PIN, row, test } from './testing/fixtures';
 import { tillOf } from './testing/till';
 
 const documentsOf = async (shop) => (await shop.admin.call(queries.listDocuments)).items;
-const PUSH = '**/sync/commands';
-
-/** Leaves the page while the server decides. With the clock stopped, the three seconds of waiting never end. */
-async function crashWhileCharging(page, till) {
-  await till.add('Cemento');
-  await till.charge();
-  await expect(button(page, 'Confirmar')).toBeVisible();
-  await page.route(PUSH, () => {});
-  await page.clock.pauseAt(Date.now() + 60_000);
-  await Promise.all([page.waitForRequest(PUSH), page.keyboard.press('Enter')]);
-  await page.goto('about:blank');
-  await page.unroute(PUSH);
-  await page.clock.resume();
-  await page.clock.fastForward(10_000);
-}
 
 test('an interrupted sale holds the cart and the closing; put off while offline, it outlasts the shift @phone', async ({
   page,

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { commands, queries } from '@pos/core';
+import { crashWhileCharging } from './testing/crash';
 import { button, dialog, expect, field, main, PIN, test } from './testing/fixtures';
 import { tillOf } from './testing/till';
 
 const documentsOf = async (shop) => (await shop.admin.call(queries.listDocuments)).items;
-const PUSH = '**/sync/commands';
 
 test('check 9: a sale in airplane mode is queued, and is accepted after reconnecting', async ({
   page,
@@ -171,17 +171,7 @@ test('a sale cut short while the server decides is shown on restart, and recorde
   await shop.openShift();
   await page.clock.install();
   await signIn(shop.cashier, '/till');
-  await till.add('Cemento');
-  await till.charge();
-  await expect(button(page, 'Confirmar')).toBeVisible();
-  await page.route(PUSH, () => {});
-  // With the clock stopped, the three seconds of waiting never end before the reload.
-  await page.clock.pauseAt(Date.now() + 60_000);
-  await Promise.all([page.waitForRequest(PUSH), page.keyboard.press('Enter')]);
-  await page.goto('about:blank');
-  await page.unroute(PUSH);
-  await page.clock.resume();
-  await page.clock.fastForward(10_000);
+  await crashWhileCharging(page, till);
   await page.goto('/till');
   await expect(page.getByText('Se interrumpió una venta de RD$531.00')).toBeVisible();
   await shot('interrupted');

@@ -11,6 +11,7 @@ import {
 import { sql } from 'kysely';
 import type { z } from 'zod';
 import type { Tx } from '../../db/database';
+import type { SqlFault } from '../../db/engine';
 import { refuseViolations } from '../../db/statements';
 import type { Row } from '../../db/tables';
 import { demand } from '../../requests/actor';
@@ -20,6 +21,8 @@ import { selectParties, toCustomer } from './records';
 type Contact = Pick<Customer, 'name' | 'taxId' | 'phone' | 'email'>;
 type Author = Pick<CommandContext, 'actor' | 'at'>;
 type Confirmation = Pick<Row<'parties'>, 'tax_id_confirmed_by' | 'tax_id_confirmation'>;
+
+const DENIED = '42501';
 
 export const refuseSameTaxId = refuseViolations({ parties_tax_id: fieldRefusal('taxId', 'duplicate') });
 
@@ -81,7 +84,8 @@ export async function saveParty(
     )
     .returning('id')
     .executeTakeFirst()
-    .catch(refuseSameTaxId);
+    // The id is that of a party which this person may not see.
+    .catch((error: SqlFault) => (error.code === DENIED ? undefined : refuseSameTaxId(error)));
   if (!saved) throw new Refused({ code: 'id_reused' });
   await replaceAgreedPrices(tx, input.id, input.agreedPrices);
   return toCustomer(found(await selectParties(tx, kind).where('id', '=', input.id).executeTakeFirst()));

@@ -87,7 +87,7 @@ test("an order delivered in parts is billed once, at the quote's price, and its 
   expect(made.items.map(({ id }) => id)).toEqual([invoice.id, second.id, first.id]);
 });
 
-test("two people delivering one order at once cannot exceed it, though neither sees the other's note", async () => {
+test('two people delivering one order at once cannot exceed it', async () => {
   const shop = await hardwareShop();
   const order = await shop.save('order', '10');
   const delivery = async () => ({ type: 'delivery', ...(await shop.next('delivery', [order], '6')) });
@@ -231,4 +231,15 @@ test("the list filters by type, status and customer, and a seller neither sees n
   expect(await shop.seller.refusal(commands.deleteDocument, at(others))).toMatchObject({ code: 'not_found' });
   const overwrite = shop.input('order', '1', { id: others.id });
   expect(await shop.seller.refusal(commands.saveDocument, overwrite)).toMatchObject({ code: 'id_reused' });
+});
+
+test("a seller bills what an administrator delivered of the seller's order, from a draft made before it was edited", async () => {
+  const shop = await hardwareShop();
+  const { id } = await shop.save('order', '10');
+  const delivery = { type: 'delivery', ...(await shop.next('delivery', [{ id }])) };
+  await shop.admin.call(commands.saveDocument, { ...delivery, draft: true });
+  await shop.save('order', '12', { id, revision: 1 });
+  await shop.admin.call(commands.saveDocument, { ...delivery, revision: 1 });
+  expect(await shop.bill([{ id }], '6372')).toMatchObject({ lines: [{ qty: '10' }, { qty: '2' }] });
+  expect(await shop.stock()).toBe('88');
 });

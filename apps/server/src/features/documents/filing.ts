@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { type Document, publicPathOf, Refused } from '@pos/core';
+import { type Document, publicPathOf, Refused, type StoredLine } from '@pos/core';
 import { type RawBuilder, sql } from 'kysely';
 import type { Tx } from '../../db/database';
 import { nextNumber } from '../../db/series';
@@ -28,7 +28,7 @@ export async function documentToChange(
 }
 
 /** What an edit leaves as it was. */
-export type Heritage = Pick<Document, 'number' | 'revision' | 'sellerName'> & Omit<Filing, 'warehouseId'>;
+export type Heritage = Pick<Document, 'number' | 'revision' | 'sellerName' | 'lines'> & Omit<Filing, 'warehouseId'>;
 
 export async function removeDocument(tx: Tx, document: Document): Promise<Heritage> {
   await carryLines(tx, document, -1);
@@ -37,7 +37,35 @@ export async function removeDocument(tx: Tx, document: Document): Promise<Herita
     .where('id', '=', document.id)
     .returning(['seller_id as sellerId', 'public_token as publicToken'])
     .executeTakeFirstOrThrow();
-  return { ...kept, number: document.number, revision: document.revision, sellerName: document.sellerName };
+  return {
+    ...kept,
+    number: document.number,
+    revision: document.revision,
+    sellerName: document.sellerName,
+    lines: document.lines,
+  };
+}
+
+/** A job stays its seller's whoever takes the next step, or the seller could not finish it. */
+async function sellerOf(
+  made: Document,
+  { tx, actor }: CommandContext,
+): Promise<Pick<Heritage, 'sellerId' | 'sellerName'>> {
+  const source = made.sources.find(({ type }) => type !== 'invoice');
+  if (!source) return { sellerId: actor.userId, sellerName: made.sellerName };
+  return tx
+    .selectFrom('documents')
+    .select(['seller_id as sellerId', 'seller_name as sellerName'])
+    .where('id', '=', source.id)
+    .executeTakeFirstOrThrow();
+}
+
+/** A line that outlives an edit keeps its id, which drafts may already name as their source. */
+function keepingIds(lines: StoredLine[], earlier: readonly StoredLine[]): StoredLine[] {
+  const keyOf = (line: StoredLine): string => line.productId ?? line.description;
+  const unused = new Map<string, string[]>();
+  for (const line of earlier) unused.set(keyOf(line), [...(unused.get(keyOf(line)) ?? []), line.id]);
+  return lines.map((line) => ({ ...line, id: unused.get(keyOf(line))?.shift() ?? line.id }));
 }
 
 /** Gives a document its number and its link, and stores it, with any further writes. */
@@ -48,8 +76,10 @@ export async function fileDocument(
     replaces,
     writes = [],
   }: { warehouseId: string; replaces?: Heritage | undefined; writes?: RawBuilder<unknown>[] },
-  { tx, actor }: CommandContext,
+  context: CommandContext,
 ): Promise<Document> {
+  const { tx, actor } = context;
+  const { sellerId, sellerName } = replaces ?? (await sellerOf(made, context));
   // A program's ids may follow a pattern, so its links get tokens of their own.
   const publicToken = replaces?.publicToken ?? (isEnrolled(actor) ? made.id : randomUUID());
   const document = {
@@ -57,10 +87,10 @@ export async function fileDocument(
     warehouseId,
     number: made.status === 'draft' ? null : (replaces?.number ?? (await nextNumber(tx, made.type))),
     revision: (replaces?.revision ?? 0) + 1,
-    sellerName: replaces?.sellerName ?? made.sellerName,
+    sellerName,
+    lines: replaces ? keepingIds(made.lines, replaces.lines) : made.lines,
     publicPath: publicPathOf(actor.businessId, publicToken),
   };
-  const sellerId = replaces?.sellerId ?? actor.userId;
   await together(...insertDocument(document, { warehouseId, sellerId, publicToken }), ...writes).execute(tx);
   await carryLines(tx, document, 1);
   return document;
