@@ -23,10 +23,10 @@ export type Cart = Pick<
 >;
 
 interface ResolvedLine extends LineTerms, Pick<DocumentLine, 'productId' | 'description' | 'kind' | 'unit'> {
-  /** The product's or the agreed price; for free text, the line's own. */
+  /** The product's or the agreed price; for free text, its source's or its own. */
   listPrice: Cents;
-  /** The discount that its source line already had, which no cap judges again. */
-  granted: Cents;
+  /** What its source line asks for this quantity, which no cap judges again. Null without a source. */
+  granted: Cents | null;
 }
 
 /** Fills a line in from its product, and objects to what its author may not change. */
@@ -52,11 +52,11 @@ function resolveLine(
     const missing = (['tax', 'unitPrice'] as const).find((name) => given[name] === undefined);
     if (missing) throw new Refused(fieldRefusal(`lines.${index}.${missing}`, 'required'));
   }
-  const listPrice = source
-    ? priceOnReceipt({ ...source, price: source.unitPrice }, undefined, ecfType, { pricesIncludeTax })
-    : product && priceOnReceipt(product, context.customer, ecfType, context.business);
+  const sourcePrice =
+    source && priceOnReceipt({ ...source, price: source.unitPrice }, undefined, ecfType, { pricesIncludeTax });
+  const listPrice = product ? priceOnReceipt(product, context.customer, ecfType, context.business) : sourcePrice;
   const description = (composes ? given.description : undefined) ?? product?.name;
-  const unitPrice = given.unitPrice ?? listPrice;
+  const unitPrice = given.unitPrice ?? sourcePrice ?? listPrice;
   const tax = FIXED_TAXES[ecfType] ?? given.tax ?? source?.tax ?? product?.tax;
   if (tax === '0' && ecfType !== 'E46') throw new Refused(fieldRefusal(`lines.${index}.tax`, 'exports_only'));
   if (!description || !unitPrice || !tax) throw new Refused({ code: 'unknown_product', line: index });
@@ -78,7 +78,11 @@ function resolveLine(
     kind: product?.kind ?? given.kind ?? 'goods',
     unit: product?.unit ?? given.unit ?? 'unit',
     listPrice: composes && listPrice ? toCents(listPrice) : terms.unitPrice,
-    granted: source ? multiplyDivide(toCents(source.discount), terms.qty, toHundredths(source.qty)) : 0,
+    granted:
+      source && sourcePrice
+        ? lineGross({ qty: terms.qty, unitPrice: toCents(sourcePrice) }) -
+          multiplyDivide(toCents(source.discount), terms.qty, toHundredths(source.qty))
+        : null,
   };
 }
 
@@ -94,8 +98,12 @@ function capObjections(lines: ResolvedLine[], { business, role, approvedDiscount
   const cap = role === 'cashier' ? business.cashierDiscountCap : role === 'seller' ? business.sellerDiscountCap : null;
   if (cap === null) return [];
   const atList = (line: ResolvedLine): ResolvedLine => ({ ...line, unitPrice: line.listPrice });
-  const reduction = (line: ResolvedLine): Cents =>
-    Math.max(0, lineGross(atList(line)) - lineGross(line) + line.discount - line.granted);
+  function reduction(line: ResolvedLine): Cents {
+    const value = lineGross(line) - line.discount;
+    // A part's share of a discount may take the odd cent. Any more is judged whole, or each step would add a cap.
+    if (line.granted !== null && value >= line.granted - 1) return 0;
+    return Math.max(0, lineGross(atList(line)) - value);
+  }
   const isOver = lines.some(
     (line) => reduction(line) > discountAllowance(atList(line), toHundredths(cap), isSoldByMeasure(line.unit)),
   );

@@ -87,7 +87,7 @@ test("an order delivered in parts is billed once, at the quote's price, and its 
   expect(made.items.map(({ id }) => id)).toEqual([invoice.id, second.id, first.id]);
 });
 
-test("two people delivering one order at once cannot exceed it, though neither sees the other's note", async () => {
+test('two people delivering one order at once cannot exceed it', async () => {
   const shop = await hardwareShop();
   const order = await shop.save('order', '10');
   const delivery = async () => ({ type: 'delivery', ...(await shop.next('delivery', [order], '6')) });
@@ -206,6 +206,18 @@ test("a seller's cap spares the discount that a quote already gave, but no more"
   expect((await shop.seller.call(commands.saveDocument, order)).subtotal).toBe('600.00');
 });
 
+test("a seller's cap holds across steps: each cannot take its own five per cent", async () => {
+  const shop = await hardwareShop({ sellerDiscountCap: '5' });
+  const lines = [{ productId: shop.product.id, qty: '2', discount: '30' }];
+  const quote = await shop.seller.call(commands.saveDocument, shop.input('quote', '2', { lines }));
+  const order = { type: 'order', ...(await shop.next('order', [quote])) };
+  const changed = (terms) => ({ ...order, lines: [{ ...order.lines[0], ...terms }] });
+  for (const terms of [{ discount: '60' }, { unitPrice: '435' }]) {
+    expect((await shop.seller.refusal(commands.saveDocument, changed(terms))).code).toBe('discount_over_cap');
+  }
+  expect((await shop.seller.call(commands.saveDocument, changed({ discount: '45' }))).subtotal).toBe('855.00');
+});
+
 test("the list filters by type, status and customer, and a seller neither sees nor changes another's", async () => {
   const shop = await hardwareShop();
   const quote = await shop.save('quote', '1', { customerId: null });
@@ -219,4 +231,15 @@ test("the list filters by type, status and customer, and a seller neither sees n
   expect(await shop.seller.refusal(commands.deleteDocument, at(others))).toMatchObject({ code: 'not_found' });
   const overwrite = shop.input('order', '1', { id: others.id });
   expect(await shop.seller.refusal(commands.saveDocument, overwrite)).toMatchObject({ code: 'id_reused' });
+});
+
+test("a seller bills what an administrator delivered of the seller's order, from a draft made before it was edited", async () => {
+  const shop = await hardwareShop();
+  const { id } = await shop.save('order', '10');
+  const delivery = { type: 'delivery', ...(await shop.next('delivery', [{ id }])) };
+  await shop.admin.call(commands.saveDocument, { ...delivery, draft: true });
+  await shop.save('order', '12', { id, revision: 1 });
+  await shop.admin.call(commands.saveDocument, { ...delivery, revision: 1 });
+  expect(await shop.bill([{ id }], '6372')).toMatchObject({ lines: [{ qty: '10' }, { qty: '2' }] });
+  expect(await shop.stock()).toBe('88');
 });
