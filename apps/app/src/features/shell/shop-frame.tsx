@@ -9,10 +9,13 @@ import { LockContext, LockScreen, useLockState } from './lock';
 import { usePlaces } from './places';
 
 const STATUS = { badge: <ConnectionBadge />, strip: <ConnectionStrip /> };
+/** Screens that have no place of their own in the rail. */
+const SECTION_OF: Partial<Record<string, string>> = { inbox: 'purchases', returns: 'documents', review: 'settings' };
 
 function Rail() {
   const t = useText(shellText);
-  const section = usePathname().split('/')[1];
+  const [, first = ''] = usePathname().split('/');
+  const section = SECTION_OF[first] ?? first;
   const item = (name: string, label: string, icon: IconName): RailItem => ({
     label,
     icon,
