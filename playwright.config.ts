@@ -1,6 +1,9 @@
 import { defineConfig } from '@playwright/test';
 import { findProgram } from './testing/prerequisites';
 
+/** Acceptance checks and the demo run at both widths. The rest run at a phone's, unless tagged or asked for. */
+const ON_A_COMPUTER = process.env.EVERY_WIDTH ? /./ : /@computer|checks? \d|demo/;
+
 export default defineConfig({
   testDir: 'e2e',
   // Generous, because they only bound a failure: a passing test never waits for them.
@@ -19,8 +22,7 @@ export default defineConfig({
     launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? findProgram('chromium') },
   },
   projects: [
-    // A test runs at both widths, unless its title ends in the tag of one.
     { name: 'phone', grepInvert: /@computer/, use: { viewport: { width: 390, height: 844 }, hasTouch: true } },
-    { name: 'computer', grepInvert: /@phone/, use: { viewport: { width: 1440, height: 900 } } },
+    { name: 'computer', grep: ON_A_COMPUTER, grepInvert: /@phone/, use: { viewport: { width: 1440, height: 900 } } },
   ],
 });
