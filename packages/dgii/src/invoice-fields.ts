@@ -9,6 +9,7 @@ import {
   fromCents,
   type InvoiceBody,
   type ItemKind,
+  isLateCreditNote,
   LEGAL_TIP_PERCENT,
   lineValue,
   MODIFICATIONS,
@@ -112,10 +113,11 @@ function itemFields(line: DocumentLine, index: number, { pricesIncludeTax, tip }
   };
 }
 
-function referenceFields({ reference, modifies }: EcfBody): Fields {
+function referenceFields(body: EcfBody): Fields {
+  const { reference, modifies } = body;
   if (!reference) return {};
   return {
-    IndicadorNotaCredito: modifies?.late ? '1' : '0',
+    IndicadorNotaCredito: (modifies?.late ?? isLateCreditNote(reference.issuedOn, fiscalDayOf(body))) ? '1' : '0',
     NCFModificado: reference.ncf,
     FechaNCFModificado: fiscalDate(reference.issuedOn),
     CodigoModificacion: MODIFICATIONS[reference.kind].code,

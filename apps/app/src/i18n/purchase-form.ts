@@ -47,6 +47,7 @@ export const purchaseFormText = defineText({
       `El ITBIS escrito se aleja del que dan los artículos (${amount}). Compárelo con el comprobante.`,
     more: 'Descuentos y otros impuestos',
     moreByAmount: 'Propina y otros impuestos',
+    moreOfItbis: 'ITBIS que no se adelanta',
     extrasHelp: {
       excise: 'Telefonía, seguros, bebidas',
       otherTaxes: 'Como la CDT de la telefonía',
@@ -125,6 +126,7 @@ export const purchaseFormText = defineText({
       `The ITBIS entered is far from what the items give (${amount}). Compare it with the receipt.`,
     more: 'Discounts and other taxes',
     moreByAmount: 'Tip and other taxes',
+    moreOfItbis: 'ITBIS that is not claimed',
     extrasHelp: {
       excise: 'Telephone, insurance, drinks',
       otherTaxes: 'Such as the telecom levy (CDT)',

@@ -16,7 +16,6 @@ import {
   listApprovers,
   listDocuments,
   proposeDocument,
-  reissueDocument,
   saveDocument,
   upgradeInvoice,
   voidDocument,
@@ -27,7 +26,7 @@ import { issuingHandlers } from './issuing';
 import { emailDocument, listEmails } from './mail';
 import { paymentsHandlers } from './payments';
 import { listProducts, saveCategory, saveProduct } from './products';
-import { purchasesHandlers } from './purchases';
+import { purchasesHandlers, reissueWithPurchase } from './purchases';
 import { receivingHandlers } from './receiving';
 import { getSalesReport } from './reports';
 import { listReviewFlags, resolveFlag } from './review';
@@ -66,7 +65,7 @@ export const handlers: Handlers = {
     voidDocument,
     issueCreditNote,
     issueDebitNote,
-    reissueDocument,
+    reissueDocument: reissueWithPurchase,
     upgradeInvoice,
     recordShiftEvent,
     checkPin,

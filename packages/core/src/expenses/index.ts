@@ -1,1 +1,4 @@
+export * from './documents';
+export * from './lines';
 export * from './refusals';
+export * from './schemas';

@@ -3,6 +3,7 @@ import { issuer } from '../api/business';
 import * as field from '../api/fields';
 import { ENTRY_KINDS, PARTY_KINDS } from '../ledger';
 import { AGES } from './ageing';
+import { ISR_TYPES } from './withholding';
 
 /** An account lists this many open documents, the oldest, and one payment may name as many. */
 export const MAX_OPEN_ITEMS = 500;
@@ -38,6 +39,10 @@ export type AccountEntry = z.output<typeof entry>;
 const openItem = entry.extend({
   /** Null where there is no document, or the person may not read it. */
   taxes: z.record(z.enum(['net', 'itbis', 'itbisWithheld', 'isrWithheld']), z.string()).nullable(),
+  /** What the e-CF that the business issued for it says is withheld, less what payments have withheld. */
+  toWithhold: z
+    .object({ itbisWithheld: z.string(), isrWithheld: z.string(), isrType: z.enum(ISR_TYPES).nullable() })
+    .optional(),
 });
 export type OpenItem = z.output<typeof openItem>;
 

@@ -16,13 +16,26 @@ export const moneyOnly = (entryId: string, cents: Cents): Allocation => ({
   isrType: null,
 });
 
+type Owed = Pick<OpenItem, 'id' | 'open' | 'toWithhold'>;
+
+/** What money can meet of a charge: all that is open, less what has to be withheld. */
+export const moneyOwed = ({ open, toWithhold }: Owed): Cents =>
+  toCents(open) - (toWithhold ? withheldOf(toWithhold) : 0);
+
+/** A credit withholds nothing, so it leaves that part of a charge open for a payment. */
+export const asMetByCredit = (charges: readonly OpenItem[]): OpenItem[] =>
+  charges.flatMap((charge) =>
+    moneyOwed(charge) > 0 ? [{ ...charge, open: fromCents(moneyOwed(charge)), toWithhold: undefined }] : [],
+  );
+
 /** Fills each charge in turn until the money runs out. */
-export function oldestFirst(charges: readonly Pick<AccountEntry, 'id' | 'open'>[], cents: Cents): Allocation[] {
+export function oldestFirst(charges: readonly Owed[], cents: Cents): Allocation[] {
   let left = cents;
-  return charges.flatMap(({ id, open }) => {
-    const part = Math.min(left, toCents(open));
+  return charges.flatMap((charge) => {
+    if (left <= 0) return [];
+    const part = Math.min(left, moneyOwed(charge));
     left -= part;
-    return part > 0 ? [moneyOnly(id, part)] : [];
+    return part > 0 || charge.toWithhold ? [{ ...moneyOnly(charge.id, part), ...charge.toWithhold }] : [];
   });
 }
 
@@ -40,8 +53,11 @@ export type AllocationProblem = [field: keyof Allocation, code: FieldErrorCode];
 export function allocationProblem(part: Allocation, charge: OpenItem, terms: Terms): AllocationProblem | null {
   const [itbis, isr] = [toCents(part.itbisWithheld), toCents(part.isrWithheld)];
   const settled = toCents(part.amount) + itbis + isr;
-  const { taxes } = charge;
+  const { taxes, toWithhold } = charge;
   if (settled === 0) return ['amount', 'not_positive'];
+  for (const name of ['itbisWithheld', 'isrWithheld'] as const) {
+    if (toWithhold && toCents(part[name]) !== toCents(toWithhold[name])) return [name, 'withholding_as_issued'];
+  }
   if (taxes && itbis + toCents(taxes.itbisWithheld) > toCents(taxes.itbis)) return ['itbisWithheld', 'over_itbis'];
   if (taxes && isr + toCents(taxes.isrWithheld) > toCents(taxes.net)) return ['isrWithheld', 'over_net'];
   if (settled > toCents(charge.open)) return ['amount', 'over_open'];

@@ -23,7 +23,7 @@ export const purchasesCommands = {
     method: 'PUT',
     path: 'purchases/:id',
     permission: 'purchases.write',
-    summary: 'Record a purchase, an expense or a debit note, on credit or paid at once',
+    summary: 'Record a purchase, an expense or a debit note, on credit or paid at once, and issue its E41, E43 or E47',
     input: purchaseInput,
     output: purchase,
     createsOnce: true,

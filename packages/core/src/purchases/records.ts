@@ -2,6 +2,7 @@ import { z } from 'zod';
 import * as field from '../api/fields';
 import type { Day } from '../calendar';
 import { ITEM_KINDS } from '../ecf';
+import { expenseEcf } from '../expenses/schemas';
 import { toCents } from '../money';
 import { ISR_TYPES } from '../payments/withholding';
 import { COUNTED_METHODS } from '../shifts';
@@ -83,6 +84,8 @@ export type PurchaseAction = (typeof PURCHASE_ACTIONS)[number];
 export const purchase = withLines.extend({
   warehouseId: z.string().nullable(),
   costsIncludeTax: z.boolean(),
+  /** The e-CF that was issued for it here. */
+  ecf: expenseEcf.nullable(),
   /** The credit and debit notes that modify it, but for void ones. */
   notes: z.array(withLines),
   /** The payment made with it, unless that was reversed. */

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { FieldErrorCode } from '../api/field-errors';
 import * as field from '../api/fields';
 import { ITEM_KINDS } from '../ecf';
+import { expenseEcfInput } from '../expenses/schemas';
 import { ISR_TYPES } from '../payments/withholding';
 import { COUNTED_METHODS } from '../shifts';
 import { SHOP_TAXES } from '../totals';
@@ -63,7 +64,7 @@ function refineAmounts({ lines, goods, services }: Amounts, context: z.Refinemen
   if (lines.length === 0 && goods === null && services === null) fail(context, 'goods', 'purchase_amount_missing');
 }
 
-/** It pays all that is open, on the purchase's date. What is withheld comes off the money. */
+/** It pays all that is open, on the purchase's date. What is withheld, by default what `ecf` says, comes off the money. */
 const purchasePaymentInput = z.strictObject({
   method: z.enum(COUNTED_METHODS),
   reference: field.optional(field.text(40)),
@@ -76,9 +77,12 @@ export type PurchasePaymentInput = z.output<typeof purchasePaymentInput>;
 
 const purchaseContent = z.strictObject({
   ...shared,
-  supplierId: field.id,
-  /** Null, for an expense with no fiscal receipt, has to be said. */
+  /** Only an E43 that is issued here may have none. */
+  supplierId: field.optional(field.id),
+  /** Null, for an expense with no fiscal receipt or with `ecf`, has to be said. */
   ncf: ncfField('invoice', 'debit_note').nullable(),
+  /** Issues its e-CF, whose number becomes its NCF. A correction gives that NCF instead. */
+  ecf: expenseEcfInput.nullable().default(null),
   /** On a debit note: the recorded invoice that it changes. */
   modifiedNcf: field.optional(ncfField('invoice')),
   expenseCode: z.enum(EXPENSE_CODES),
@@ -104,11 +108,14 @@ function refinePurchase(value: PurchaseInput, context: z.RefinementCtx): void {
   for (const name of ['goods', 'services'] as const) {
     if (value.lines.length > 0 && value[name] !== null) fail(context, name, 'purchase_amount_with_lines');
   }
+  if (!value.supplierId && value.ecf?.type !== 'E43') fail(context, 'supplierId', 'required');
+  if (value.ecf && (value.ncf !== null || 'revision' in value)) fail(context, 'ecf', 'not_on_this_ncf');
+  if (value.ecf && value.lines.length > 0 && value.tax !== null) fail(context, 'tax', 'purchase_amount_with_lines');
   const isDebitNote = ncfTypeOf(value.ncf) === 'debitNote';
   if (isDebitNote !== (value.modifiedNcf !== null)) {
     fail(context, 'modifiedNcf', isDebitNote ? 'required' : 'not_on_this_ncf');
   }
-  const type = governingNcfType(value.ncf, value.modifiedNcf);
+  const type = governingNcfType(value.ecf?.type ?? value.ncf, value.modifiedNcf);
   // Left out by accident, it would silently lose the credit.
   if (type && NCF_RULES[type].itbis === 'credit' && value.lines.length === 0 && value.tax === null) {
     fail(context, 'tax', 'required');

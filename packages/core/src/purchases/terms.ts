@@ -34,11 +34,14 @@ export function purchaseLineTermsOf(
 
 type PricedFields = BilledPart | 'ncf' | 'modifiedNcf' | 'costsIncludeTax' | 'taxToCost' | 'taxProrated';
 
-export function purchaseTermsOf(input: Pick<PurchaseInput, PricedFields>, lines: PurchaseLineTerms[]): PurchaseTerms {
+export function purchaseTermsOf(
+  input: Pick<PurchaseInput, PricedFields> & Partial<Pick<PurchaseInput, 'ecf'>>,
+  lines: PurchaseLineTerms[],
+): PurchaseTerms {
   return {
     ...mapParts(input, read),
     tax: readIfGiven(input.tax),
-    type: governingNcfType(input.ncf, input.modifiedNcf) ?? 'taxCredit',
+    type: governingNcfType(input.ecf?.type ?? input.ncf, input.modifiedNcf) ?? 'taxCredit',
     lines,
     costsIncludeTax: input.costsIncludeTax,
     taxToCost: read(input.taxToCost),

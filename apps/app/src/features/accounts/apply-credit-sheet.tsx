@@ -1,4 +1,13 @@
-import { type Allocation, commands, dayOf, formatMoney, type PartyAccount, planPayment, toCents } from '@pos/core';
+import {
+  type Allocation,
+  asMetByCredit,
+  commands,
+  dayOf,
+  formatMoney,
+  type PartyAccount,
+  planPayment,
+  toCents,
+} from '@pos/core';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCall, useSaveNotice, useTask } from '@/data';
@@ -16,7 +25,8 @@ export function ApplyCreditSheet({ account, onClose }: { account: PartyAccount; 
   const t = useText(accountsText);
   const payments = useText(paymentsText);
   const [call, task] = [useCall(), useTask()];
-  const { party, ageing, charges } = account;
+  const { party, ageing } = account;
+  const charges = asMetByCredit(account.charges);
   const [id] = useState(newId);
   const [parts, setParts] = useState<Allocation[] | null>(null);
   const allocations = parts?.map(readable);

@@ -4,6 +4,7 @@ import {
   field,
   fromCents,
   moneyOnly,
+  moneyOwed,
   normalizeTypedNumber,
   type OpenItem,
   sumOf,
@@ -25,8 +26,8 @@ export const readable = (part: Allocation): Allocation => ({ ...part, amount: fr
 
 /** A newly ticked document takes what is left of the money, or all that it has open if none is. */
 export function partFor(charge: OpenItem, moneyLeft: Cents): Allocation {
-  const open = toCents(charge.open);
-  return moneyOnly(charge.id, moneyLeft > 0 ? Math.min(moneyLeft, open) : open);
+  const owed = moneyOwed(charge);
+  return { ...moneyOnly(charge.id, moneyLeft > 0 ? Math.min(moneyLeft, owed) : owed), ...charge.toWithhold };
 }
 
 /** A part that paid the document off still does; any other shrinks only as far as it must. */

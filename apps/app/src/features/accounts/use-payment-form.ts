@@ -49,7 +49,7 @@ export function usePaymentForm(account: PartyAccount, atTill: boolean, entryId: 
   const first = charges.find((charge) => charge.id === entryId);
   const defaultValues: Values = {
     ...(atTill ? methodDefaults('cash', ownShiftId) : methodDefaults('transfer')),
-    amount: first?.open ?? '',
+    amount: first ? partFor(first, 0).amount : '',
     mode: first ? 'chosen' : 'oldest',
     parts: first ? [partFor(first, 0)] : [],
   };

@@ -1,2 +1,3 @@
 export { DocumentListScreen } from './document-list-screen';
+export { FiscalChip } from './fiscal-status';
 export { ReceiptScreen } from './receipt-screen';

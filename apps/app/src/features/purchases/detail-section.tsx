@@ -36,7 +36,7 @@ export function DetailSection({ values, priced, supplier }: DetailSectionProps) 
           <LinesError count={values.lines.length} />
           {hasLines && (
             <FormRow>
-              {isTaxed && <TaxField figures={figures} ofLines={ofLines} />}
+              {isTaxed && !values.ecf.type && <TaxField figures={figures} ofLines={ofLines} />}
               {isTaxed && (
                 <SwitchField
                   control={control}
@@ -54,7 +54,7 @@ export function DetailSection({ values, priced, supplier }: DetailSectionProps) 
         </>
       ) : (
         <FormRow>
-          {(['goods', 'services'] as const).map((name) => (
+          {(values.ecf.type === 'E47' ? (['services'] as const) : (['goods', 'services'] as const)).map((name) => (
             <TextField
               key={name}
               control={control}
@@ -69,7 +69,7 @@ export function DetailSection({ values, priced, supplier }: DetailSectionProps) 
       )}
       {showsMore ? (
         <Row wrap gap="lg" style={styles.extras}>
-          {extrasOf(type).map((name) => (
+          {extrasOf(values).map((name) => (
             <View key={name} style={styles.extra}>
               <TextField
                 control={control}
@@ -82,12 +82,12 @@ export function DetailSection({ values, priced, supplier }: DetailSectionProps) 
           ))}
         </Row>
       ) : (
-        (isByLines ? hasLines : extrasOf(type).length > 0) && (
+        (isByLines ? hasLines : extrasOf(values).length > 0) && (
           <Row>
             <Button
               variant="text"
               icon="chevron-down"
-              label={isByLines ? t.more : t.moreByAmount}
+              label={isByLines ? t.more : values.ecf.type ? t.moreOfItbis : t.moreByAmount}
               onPress={() => setShowsMore(true)}
             />
           </Row>

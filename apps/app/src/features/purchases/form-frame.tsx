@@ -22,12 +22,14 @@ interface FormFrameProps<Values extends FieldValues> {
   /** Says that someone else has changed the record. */
   conflict?: ReactNode;
   width?: 'form' | 'page';
+  /** In place of "Save". */
+  action?: string | undefined;
   children: ReactNode;
 }
 
 /** These forms are long, so their foot says that something above is wrong, and keeps the total in view. */
 export function FormFrame<Values extends FieldValues>(props: FormFrameProps<Values>) {
-  const { title, subtitle, api, total, conflict, width, children } = props;
+  const { title, subtitle, api, total, conflict, width, action, children } = props;
   const [t, common, terms] = [useText(purchaseFormText), useText(commonText), useText(termsText)];
   const [isWide, isOnline] = [useIsWide(), useIsOnline()];
   const hasErrors = Object.keys(api.form.formState.errors).length > 0;
@@ -39,7 +41,7 @@ export function FormFrame<Values extends FieldValues>(props: FormFrameProps<Valu
       subtitle={subtitle}
       back="/purchases"
       width={width}
-      primaryAction={{ label: common.save, loading: api.saving, disabled: !isOnline, onPress: api.submit }}
+      primaryAction={{ label: action ?? common.save, loading: api.saving, disabled: !isOnline, onPress: api.submit }}
       footer={
         <>
           {notice}

@@ -18,7 +18,11 @@ export function NewNoteScreen() {
   return (
     <WithPurchase id={id}>
       {(purchase) =>
-        purchase.kind === 'credit_note' ? <Redirect href={`/purchases/${id}`} /> : <NoteForm purchase={purchase} />
+        purchase.kind === 'credit_note' || purchase.ecf ? (
+          <Redirect href={`/purchases/${id}`} />
+        ) : (
+          <NoteForm purchase={purchase} />
+        )
       }
     </WithPurchase>
   );

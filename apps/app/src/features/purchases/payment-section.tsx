@@ -18,7 +18,7 @@ import { termsText, useText } from '@/i18n';
 import { paymentsText } from '@/i18n/payments';
 import { purchaseFormText } from '@/i18n/purchase-form';
 import { DateField, Notice, Section, SegmentedField, SummaryRow, SwitchInput, TextField } from '@/ui';
-import { asksTerms, type PurchaseValues, redoesPayment, typeOf } from './purchase-values';
+import { asksTerms, type PurchaseValues, redoesPayment, typeOf, withheldByValues } from './purchase-values';
 import { Withholding, withheldIn } from './withholding';
 
 interface PaymentSectionProps {
@@ -43,7 +43,8 @@ export function PaymentSection({ values, figures, supplier, old }: PaymentSectio
   const redoes = redoesPayment(values, old);
   const chosen = asksTerms(values, old) ? values.terms : null;
   const open = Math.max(0, figures.total - metOtherwise(values, old));
-  const money = open - withheldOf(withheldIn(values));
+  const stated = withheldByValues(values, figures);
+  const money = open - (values.ecf.type ? stated.itbis + stated.isr : withheldOf(withheldIn(values)));
   const isCash = chosen === 'paid' && payment.method === 'cash';
   const limit = supplier?.creditLimit;
   const isOverLimit = !old && limit && toCents(supplier.balance) + figures.total > toCents(limit);
@@ -92,7 +93,7 @@ export function PaymentSection({ values, figures, supplier, old }: PaymentSectio
           {!isCash && payment.method !== '' && (
             <TextField control={control} name="payment.reference" label={payments.reference} maxLength={40} />
           )}
-          <Withholding values={values} figures={figures} open={open} supplier={supplier} />
+          {!values.ecf.type && <Withholding values={values} figures={figures} open={open} supplier={supplier} />}
           <SummaryRow emphasis="strong" label={t.toPay} value={formatMoney(money)} />
         </>
       )}

@@ -1,15 +1,26 @@
 import { commands, type Purchase, purchaseInput, queries } from '@pos/core';
 import { type ReactNode, useState } from 'react';
-import { useApiForm, useCall, useQuery } from '@/data';
+import { useApiForm, useBusiness, useCall, useQuery } from '@/data';
 import { useMainWarehouseId } from '@/features/pickers';
 import { useText } from '@/i18n';
+import { expensesText } from '@/i18n/expenses';
 import { purchaseFormText } from '@/i18n/purchase-form';
 import { newId } from '@/platform/ids';
 import { FormRow, useLeaveGuard } from '@/ui';
 import { DetailSection } from './detail-section';
+import { IsrSection, WithheldRows } from './ecf-fields';
 import { FormFrame, showSaved } from './form-frame';
+import { UnstatedFields } from './issued-sections';
 import { PaymentSection } from './payment-section';
-import { type Mode, newValues, priceValues, redoesPayment, toPurchaseInput, valuesOf } from './purchase-values';
+import {
+  type Mode,
+  newValues,
+  priceValues,
+  redoesPayment,
+  toPurchaseInput,
+  valuesOf,
+  withheldByValues,
+} from './purchase-values';
 import { ReceiptSection } from './receipt-section';
 import { Totals } from './totals';
 
@@ -23,7 +34,8 @@ interface PurchaseFormProps {
 }
 
 export function PurchaseForm({ mode = 'lines', supplierId = '', old, conflict }: PurchaseFormProps) {
-  const t = useText(purchaseFormText);
+  const [t, expenses] = [useText(purchaseFormText), useText(expensesText)];
+  const { authorizedAt } = useBusiness();
   const [call, warehouseId] = [useCall(), useMainWarehouseId()];
   const [id] = useState(() => old?.id ?? newId());
   const [defaultValues] = useState(() => (old ? valuesOf(old, warehouseId) : newValues(mode, supplierId, warehouseId)));
@@ -44,12 +56,23 @@ export function PurchaseForm({ mode = 'lines', supplierId = '', old, conflict }:
   const priced = priceValues(values);
   const supplier = useQuery(queries.getSupplier, values.supplierId ? { id: values.supplierId } : null).data;
   const title = old ? t.correcting(old.label) : mode === 'lines' ? t.newPurchase : t.newExpense;
+  const frame = { title, api, conflict, total: priced.figures.total };
+  if (old?.ecf) {
+    return (
+      <FormFrame {...frame} width="form">
+        <UnstatedFields purchase={old} />
+      </FormFrame>
+    );
+  }
   return (
-    <FormFrame title={title} api={api} total={priced.figures.total} conflict={conflict}>
-      <ReceiptSection values={values} supplier={supplier} />
+    <FormFrame {...frame} action={values.ecf.type ? expenses.issue(values.ecf.type) : undefined}>
+      <ReceiptSection values={values} supplier={supplier} mayIssue={!old && authorizedAt !== null} />
       <DetailSection values={values} priced={priced} supplier={supplier} />
+      <IsrSection values={values} figures={priced.figures} />
       <FormRow>
-        <Totals figures={priced.figures} />
+        <Totals figures={priced.figures}>
+          <WithheldRows {...withheldByValues(values, priced.figures)} total={frame.total} />
+        </Totals>
         <PaymentSection values={values} figures={priced.figures} supplier={supplier} old={old} />
       </FormRow>
     </FormFrame>

@@ -6,6 +6,8 @@ import { SettlementsSection } from '@/features/accounts';
 import { useText } from '@/i18n';
 import { purchasesText } from '@/i18n/purchases';
 import { Button, Column, Notice, Row, Screen, SummaryRow } from '@/ui';
+import { WithheldRows } from './ecf-fields';
+import { IssuedEcf } from './issued-sections';
 import { Facts, History, Lines, Notes } from './purchase-sections';
 import { Totals } from './totals';
 import { useIsPageWide } from './use-is-page-wide';
@@ -17,7 +19,7 @@ function Detail({ purchase }: { purchase: Purchase }) {
   const t = useText(purchasesText);
   const isPageWide = useIsPageWide();
   const [isVoiding, setIsVoiding] = useState(false);
-  const { id, supplier, balance, voided } = purchase;
+  const { id, supplier, balance, voided, ecf } = purchase;
   const isNote = purchase.kind === 'credit_note';
   const isOpen = toCents(balance) > 0;
   const go = (path: string) => (): void => router.push(`/purchases/${id}/${path}`);
@@ -25,13 +27,20 @@ function Detail({ purchase }: { purchase: Purchase }) {
 
   const totals = (
     <Totals figures={mapFigures(purchase, toCents)}>
+      {ecf && (
+        <WithheldRows
+          itbis={toCents(ecf.itbisWithheld)}
+          isr={toCents(ecf.isrWithheld)}
+          total={toCents(purchase.total)}
+        />
+      )}
       {isOpen && <SummaryRow emphasis="strong" label={isNote ? t.unspent : t.balance} value={formatMoney(balance)} />}
     </Totals>
   );
   const actions = !voided && (
     <Row wrap>
       <Button variant="secondary" icon="pencil-outline" label={t.correct} onPress={go('edit')} style={styles.action} />
-      {!isNote && (
+      {!isNote && !ecf && (
         <Button variant="secondary" icon="undo-variant" label={t.addNote} onPress={go('note')} style={styles.action} />
       )}
       <Button variant="text" icon="cancel" label={t.void} onPress={() => setIsVoiding(true)} style={styles.action} />
@@ -54,6 +63,7 @@ function Detail({ purchase }: { purchase: Purchase }) {
       {isPageWide ? (
         <Row gap="lg" style={styles.columns}>
           <Column style={styles.main}>
+            <IssuedEcf purchase={purchase} />
             {facts}
             {lines}
             {related}
@@ -66,6 +76,7 @@ function Detail({ purchase }: { purchase: Purchase }) {
         </Row>
       ) : (
         <>
+          <IssuedEcf purchase={purchase} />
           {totals}
           {facts}
           {lines}

@@ -3,6 +3,8 @@ import {
   type commands,
   dayOf,
   type ExpenseCode,
+  type ExpenseEcfInput,
+  type ExpenseEcfType,
   GOODS_FOR_RESALE,
   governingNcfType,
   type InputOf,
@@ -20,6 +22,7 @@ import {
   purchaseTermsOf,
   type ShopTax,
   toCents,
+  withheldByEcf,
 } from '@pos/core';
 
 export type Mode = 'lines' | 'amount';
@@ -45,6 +48,8 @@ export interface PurchaseValues extends Record<Extra | 'goods' | 'services' | 't
   noNcf: boolean;
   ncf: string;
   modifiedNcf: string;
+  /** The e-CF to issue with it, if it has a type. */
+  ecf: { type: ExpenseEcfType | ''; isrPercent: string; isrType: IsrType | null; foreignId: string };
   day: string;
   expenseCode: ExpenseCode | '';
   description: string;
@@ -72,24 +77,39 @@ export const blankIfZero = (amount = '0'): string => (toCents(amount) === 0 ? ''
 export const typedAmount = (typed: string, applies = true): string | null =>
   (applies && normalizeTypedNumber(typed)) || null;
 
-export const typeOf = ({ noNcf, ncf, modifiedNcf }: PurchaseValues): NcfType =>
-  governingNcfType(noNcf ? null : ncf, modifiedNcf) ?? 'taxCredit';
+export const typeOf = ({ ecf, noNcf, ncf, modifiedNcf }: PurchaseValues): NcfType =>
+  governingNcfType(ecf.type || (noNcf ? null : ncf), modifiedNcf) ?? 'taxCredit';
 
-export const isDebitNote = ({ noNcf, ncf }: PurchaseValues): boolean => !noNcf && ncfTypeOf(ncf) === 'debitNote';
+export const isDebitNote = ({ ecf, noNcf, ncf }: PurchaseValues): boolean =>
+  !ecf.type && !noNcf && ncfTypeOf(ncf) === 'debitNote';
 
 /** The further amounts that this type of receipt can carry. */
-export function extrasOf(type: NcfType): readonly Extra[] {
-  if (type === 'abroad') return [];
+export function extrasOf(values: PurchaseValues): readonly Extra[] {
+  const type = typeOf(values);
+  if (values.ecf.type === 'E41') return ['taxToCost', 'taxProrated'];
+  if (type === 'abroad' || values.ecf.type) return [];
   return NCF_RULES[type].itbis === 'credit' ? EXTRAS : ['excise', 'otherTaxes', 'tip'];
+}
+
+function ecfOf({ ecf: { type, isrPercent, isrType, foreignId } }: PurchaseValues): ExpenseEcfInput | null {
+  if (!type) return null;
+  return { type, isrPercent: typedAmount(isrPercent), isrType, foreignId: type === 'E47' ? foreignId : null };
+}
+
+/** What the e-CF that is about to be issued will say is withheld. */
+export function withheldByValues(values: PurchaseValues, figures: PurchaseFigures): Record<'itbis' | 'isr', number> {
+  const ecf = ecfOf(values);
+  return ecf ? withheldByEcf(ecf, figures) : { itbis: 0, isr: 0 };
 }
 
 /** What is hidden is left out, so that nothing counts, or is refused, out of sight. */
 function billedOf(values: PurchaseValues) {
   const type = typeOf(values);
-  const isByLines = values.mode === 'lines';
-  const extra = (name: Extra): string | null => typedAmount(values[name], extrasOf(type).includes(name));
+  const [isByLines, issued] = [values.mode === 'lines', values.ecf.type];
+  const extra = (name: Extra): string | null => typedAmount(values[name], extrasOf(values).includes(name));
   return {
-    ncf: values.noNcf ? null : values.ncf,
+    ncf: values.noNcf || issued ? null : values.ncf,
+    ecf: ecfOf(values),
     modifiedNcf: isDebitNote(values) ? values.modifiedNcf : null,
     lines: (isByLines ? values.lines : []).map((line) => ({
       id: line.lineId,
@@ -102,9 +122,9 @@ function billedOf(values: PurchaseValues) {
       tax: line.tax,
     })),
     costsIncludeTax: isByLines && values.costsIncludeTax,
-    goods: typedAmount(values.goods, !isByLines),
+    goods: typedAmount(values.goods, !isByLines && issued !== 'E47'),
     services: typedAmount(values.services, !isByLines),
-    tax: typedAmount(values.tax, NCF_RULES[type].itbis !== 'none'),
+    tax: typedAmount(values.tax, NCF_RULES[type].itbis !== 'none' && !(issued && isByLines)),
     excise: extra('excise'),
     otherTaxes: extra('otherTaxes'),
     tip: extra('tip'),
@@ -141,7 +161,7 @@ export function toPurchaseInput(
   const terms = asksTerms(values, old) ? values.terms : null;
   const isCash = payment.method === 'cash';
   const paid = {
-    ...payment,
+    ...(!values.ecf.type && payment),
     method: payment.method as CountedMethod,
     reference: isCash ? null : payment.reference,
     shiftId: isCash ? payment.shiftId : null,
@@ -150,7 +170,7 @@ export function toPurchaseInput(
     ...billedOf(values),
     id,
     supplierId,
-    day,
+    day: values.ecf.type ? dayOf(Date.now()) : day,
     description,
     warehouseId,
     expenseCode: values.expenseCode as ExpenseCode,
@@ -176,6 +196,7 @@ export const newValues = (mode: Mode, supplierId: string, warehouseId: string): 
   noNcf: false,
   ncf: '',
   modifiedNcf: '',
+  ecf: { type: '', isrPercent: '', isrType: null, foreignId: '' },
   day: dayOf(Date.now()),
   expenseCode: mode === 'lines' ? GOODS_FOR_RESALE : '',
   description: '',
@@ -221,7 +242,7 @@ export function valuesOf(old: Purchase, mainWarehouseId: string): PurchaseValues
       isrType: payment?.isrType ?? null,
     },
   };
-  for (const name of extrasOf(typeOf(values))) values[name] = blankIfZero(old[name]);
+  for (const name of extrasOf(values)) values[name] = blankIfZero(old[name]);
   // Left blank where it is the lines' own, so that it follows them.
   const followsLines = isByLines && priceValues(values).figures.tax === toCents(old.tax);
   return { ...values, tax: followsLines ? '' : old.tax };

@@ -1,13 +1,14 @@
-import { commands, type Purchase, purchaseVoidInput, toCents } from '@pos/core';
+import { commands, isVoidedByDgii, type Purchase, purchaseVoidInput, toCents } from '@pos/core';
 import { useState } from 'react';
 import { useApiForm, useCall, useSaveNotice } from '@/data';
 import { DrawerSelect } from '@/features/pickers';
 import { useText } from '@/i18n';
+import { expensesText } from '@/i18n/expenses';
 import { purchasesText } from '@/i18n/purchases';
 import { FormSheet, SwitchField, Text, TextField } from '@/ui';
 
 export function VoidSheet({ purchase, onClose }: { purchase: Purchase; onClose(): void }) {
-  const t = useText(purchasesText);
+  const [t, expenses] = [useText(purchasesText), useText(expensesText)];
   const call = useCall();
   const { id, payment } = purchase;
   // What the person saw when they chose to void it, not what has arrived since.
@@ -34,6 +35,7 @@ export function VoidSheet({ purchase, onClose }: { purchase: Purchase; onClose()
       primaryAction={{ label: t.void, icon: 'cancel', loading: saving, onPress: submit }}
     >
       <Text>{t.voidHelp}</Text>
+      {purchase.ecf && !isVoidedByDgii(purchase.ecf.document) && <Text>{expenses.voidHelp(purchase.label)}</Text>}
       {isPaidFromAccount && <Text>{t.paidStaysAsCredit}</Text>}
       <TextField control={control} name="reason" label={t.voidReason} maxLength={200} />
       {payment && (

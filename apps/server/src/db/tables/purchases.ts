@@ -1,4 +1,4 @@
-import type { CostedLine, Day, ExpenseCode, PurchaseAction, PurchaseKind } from '@pos/core';
+import type { CostedLine, Day, ExpenseCode, IsrType, PurchaseAction, PurchaseKind } from '@pos/core';
 import type { ColumnType, Generated } from 'kysely';
 import type { Entity, JsonArray, Owned, Versioned } from './columns';
 
@@ -30,6 +30,11 @@ export interface PurchasesTables {
     tip_cents: number;
     total_cents: number;
     payment_id: string | null;
+    document_id: string | null;
+    annulment_id: string | null;
+    itbis_withheld_cents: number;
+    isr_withheld_cents: number;
+    isr_type: IsrType | null;
     voided: boolean;
     revision: number;
     search_key: string;

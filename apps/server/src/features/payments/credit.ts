@@ -1,4 +1,5 @@
 import {
+  asMetByCredit,
   type Cents,
   type Day,
   dayOf,
@@ -50,7 +51,8 @@ async function spend(
 export const applyCredit: CommandHandler<'applyCredit'> = {
   async handle(input, { tx, at }) {
     const party = await partyOf(tx, input.partyId);
-    const { charges, credits } = await openItemsOf(tx, party);
+    const { charges: open, credits } = await openItemsOf(tx, party);
+    const charges = asMetByCredit(open);
     const allocations =
       input.allocations?.map(({ entryId, amount }) => moneyOnly(entryId, toCents(amount))) ??
       oldestFirst(charges, totalOf(credits));

@@ -28,7 +28,9 @@ export function toParty({ id, kind, name, tax_id, phone, email }: Row<'parties'>
 export const findParty = (tx: Tx, id: string): Promise<Row<'parties'> | undefined> =>
   tx.selectFrom('parties').selectAll().where('id', '=', id).executeTakeFirst();
 
-type OpenRow = EntryRow & { net: number | null; itbis: number; itbis_withheld: number; isr_withheld: number };
+type OpenRow = EntryRow &
+  Record<'itbis' | 'itbis_withheld' | 'isr_withheld' | 'itbis_stated' | 'isr_stated', number> &
+  Pick<Row<'purchases'>, 'document_id' | 'isr_type'> & { net: number | null };
 
 const toOpenItem = (row: OpenRow): OpenItem => ({
   ...toEntry(row),
@@ -41,19 +43,27 @@ const toOpenItem = (row: OpenRow): OpenItem => ({
           itbisWithheld: fromCents(row.itbis_withheld),
           isrWithheld: fromCents(row.isr_withheld),
         },
+  ...(row.document_id && {
+    toWithhold: {
+      itbisWithheld: fromCents(row.itbis_stated - row.itbis_withheld),
+      isrWithheld: fromCents(row.isr_stated - row.isr_withheld),
+      isrType: row.isr_type,
+    },
+  }),
 });
 
 /** A party's unpaid charges and unspent credits, oldest first. An opening balance is older than its day says. */
 export async function openItemsOf(tx: Tx, party: Row<'parties'>): Promise<Record<'charges' | 'credits', OpenItem[]>> {
   const { rows } = await sql<OpenRow>`
     select ${ENTRY_COLUMNS}, coalesce(d.subtotal_cents, b.goods_cents + b.services_cents) as net,
-      coalesce(d.tax_cents, b.tax_cents) as itbis, withheld.*
+      coalesce(d.tax_cents, b.tax_cents) as itbis, withheld.*,
+      b.document_id, b.itbis_withheld_cents as itbis_stated, b.isr_withheld_cents as isr_stated, b.isr_type
     from account_entries e
     left join documents d on d.business_id = e.business_id and d.id = e.id
     left join purchases b on b.business_id = e.business_id and b.id = e.id
     cross join lateral (
-      select coalesce(sum(itbis_withheld_cents), 0)::bigint as itbis_withheld,
-        coalesce(sum(isr_withheld_cents), 0)::bigint as isr_withheld
+      select coalesce(sum(part.itbis_withheld_cents), 0)::bigint as itbis_withheld,
+        coalesce(sum(part.isr_withheld_cents), 0)::bigint as isr_withheld
       from party_payment_parts part
       where part.business_id = e.business_id and entry_id = e.id and not exists (
         select from party_payments r where r.business_id = e.business_id and reverses_id = part.payment_id)

@@ -56,14 +56,19 @@ export async function payAtOnce(
   payment: PurchasePaymentInput,
 ): Promise<string | null> {
   const open = await openAmountOf(context.tx, purchase.id);
-  const [itbisWithheld, isrWithheld] = [payment.itbisWithheld ?? '0', payment.isrWithheld ?? '0'];
+  const earlier = purchase.document_id ? await paymentsOf(context.tx, purchase.id) : [];
+  const stated = (column: 'itbis_withheld_cents' | 'isr_withheld_cents'): string =>
+    fromCents(purchase[column] - sumOf(earlier, (paid) => paid[column]));
+  const itbisWithheld = payment.itbisWithheld ?? stated('itbis_withheld_cents');
+  const isrWithheld = payment.isrWithheld ?? stated('isr_withheld_cents');
   const money = open - toCents(itbisWithheld) - toCents(isrWithheld);
   if (money < 0) {
     const field = toCents(isrWithheld) > 0 ? 'payment.isrWithheld' : 'payment.itbisWithheld';
     throw new Refused(fieldRefusal(field, 'withheld_over_total'));
   }
   if (open === 0) return null;
-  const { method, reference, shiftId, isrType } = payment;
+  const { method, reference, shiftId } = payment;
+  const isrType = payment.isrType ?? purchase.isr_type;
   const amount = fromCents(money);
   const { id } = await recordPayment(context, {
     id: randomUUID(),

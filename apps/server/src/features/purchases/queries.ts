@@ -15,6 +15,7 @@ import type { Tx } from '../../db/database';
 import { matchesSearch, PAGE_FETCH, readCursor, toPage } from '../../db/paging';
 import type { Row, Tables } from '../../db/tables';
 import { found, type QueryHandler } from '../../requests/handlers';
+import { ecfOf } from './issuing';
 import { ownPaymentOf } from './paying';
 import { figuresOf, labelOf } from './rows';
 
@@ -67,6 +68,7 @@ export async function loadPurchase(tx: Tx, id: string): Promise<Purchase> {
     ...withLines(row),
     warehouseId: row.warehouse_id,
     costsIncludeTax: row.costs_include_tax,
+    ecf: await ecfOf(tx, row),
     notes: (await notes.execute()).map(withLines),
     payment: await ownPaymentOf(tx, row),
     history: (await revisions.execute()).map(({ author_name, made_at, total_cents, ...revision }) => ({

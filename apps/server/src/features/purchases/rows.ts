@@ -5,7 +5,7 @@ import type { Row } from '../../db/tables';
 /** A purchase, an expense or a supplier's note, as it is stored. */
 export type Stored = Omit<Row<'purchases'>, 'business_id' | 'version'>;
 
-type FigureColumns = Pick<Stored, Extract<keyof Stored, `${string}_cents`>>;
+type FigureColumns = Pick<Stored, Exclude<Extract<keyof Stored, `${string}_cents`>, `${string}_withheld_cents`>>;
 
 export const figuresOf = (row: FigureColumns): PurchaseFigures => ({
   goods: row.goods_cents,

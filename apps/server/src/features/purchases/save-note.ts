@@ -7,6 +7,7 @@ import {
   supplierNoteTermsOf,
 } from '@pos/core';
 import type { CommandContext, CommandHandler } from '../../requests/handlers';
+import { issuedRefusal } from './issued';
 import { loadPurchase } from './queries';
 import { figureColumns, findStored, isCreditNote, notesOf, type Stored, toCosted } from './rows';
 import { warehouseFor } from './stock';
@@ -18,6 +19,7 @@ async function save(input: SupplierNoteInput, old: Stored | undefined, context: 
   const purchase = await findStored(tx, input.purchaseId);
   if (!purchase || isCreditNote(purchase)) throw new Refused(fieldRefusal('purchaseId', 'not_found'));
   if (purchase.voided) throw new Refused({ code: 'purchase_voided' });
+  if (purchase.document_id) throw issuedRefusal(purchase);
 
   const others = (await notesOf(tx, purchase.id)).filter((note) => isCreditNote(note) && note.id !== input.id);
   const { figures, lines, errors } = priceSupplierNote(

@@ -24,6 +24,8 @@ import type { Tx } from '../../db/database';
 import type { CommandContext, CommandHandler } from '../../requests/handlers';
 import { findSupplierRow } from '../suppliers';
 import { spendOwnCredits } from './balance';
+import { asIssued, issuedRefusal, refuseOwnNumber } from './issued';
+import { annulEcf, minorSupplier, withIssuedEcf } from './issuing';
 import { ownPaymentOf, payAtOnce, refuseAgainstPayments, undoOwnPayment } from './paying';
 import { loadPurchase } from './queries';
 import { figureColumns, figuresOf, isCreditNote, labelOf, notesOf, type Stored, toCosted } from './rows';
@@ -50,12 +52,13 @@ async function modifiedIdOf(tx: Tx, { id, supplierId, modifiedNcf, day }: Purcha
   if (!modifiedNcf) return null;
   const invoice = await tx
     .selectFrom('purchases')
-    .select(['id', 'day'])
+    .select(['id', 'day', 'ncf', 'number', 'document_id'])
     .where('supplier_id', '=', supplierId)
     .where('ncf', '=', modifiedNcf)
     .where(sql<boolean>`not voided and id <> ${id}`)
     .executeTakeFirst();
   if (!invoice) throw new Refused(fieldRefusal('modifiedNcf', 'ncf_not_recorded'));
+  if (invoice.document_id) throw issuedRefusal(invoice);
   if (day < invoice.day) throw new Refused(fieldRefusal('day', 'before_its_purchase'));
   return invoice.id;
 }
@@ -63,10 +66,13 @@ async function modifiedIdOf(tx: Tx, { id, supplierId, modifiedNcf, day }: Purcha
 async function contentOf(input: PurchaseInput, old: Stored | undefined, context: CommandContext): Promise<Content> {
   const { tx } = context;
   refuseFutureDay(input.day, context);
-  const supplier = await findSupplierRow(tx, input.supplierId);
+  const supplier = await (input.supplierId ? findSupplierRow(tx, input.supplierId) : minorSupplier(context));
   if (!supplier) throw new Refused(fieldRefusal('supplierId', 'not_found'));
   const terms = purchaseTermsOf(input, await linesOf(tx, input, old));
-  const problem = supplierProblem(terms.type, supplier.tax_id);
+  const problem = old?.document_id ? null : supplierProblem(terms.type, supplier.tax_id);
+  if (input.ncf && input.ncf !== old?.ncf && NCF_RULES[terms.type].selfIssued && !input.modifiedNcf) {
+    await refuseOwnNumber(tx, input.ncf);
+  }
   const { figures, lines, errors } = pricePurchase(terms);
   refuseFields(problem ? [{ field: 'supplierId', code: problem }, ...errors] : errors);
   const isPaid = input.payment !== null || (old !== undefined && (await ownPaymentOf(tx, old)) !== null);
@@ -88,6 +94,11 @@ async function contentOf(input: PurchaseInput, old: Stored | undefined, context:
     lines,
     costs_include_tax: input.costsIncludeTax,
     ...figureColumns(figures),
+    document_id: null,
+    annulment_id: null,
+    itbis_withheld_cents: 0,
+    isr_withheld_cents: 0,
+    isr_type: null,
     voided: false,
   };
 }
@@ -113,7 +124,10 @@ async function carryNotes(tx: Tx, old: Stored, next: Stored): Promise<void> {
 
 async function save(input: PurchaseInput, old: Stored | undefined, context: CommandContext): Promise<Purchase> {
   const { tx } = context;
-  const next = await nextState(tx, old, await contentOf(input, old, context));
+  let content = await contentOf(input, old, context);
+  if (old?.document_id) content = asIssued(old, content, input.dueOn);
+  else if (input.ecf) content = await withIssuedEcf(content, input.ecf, context);
+  const next = await nextState(tx, old, content);
   if (old) {
     await carryNotes(tx, old, next);
     await refuseAgainstPayments(tx, old, next);
@@ -121,8 +135,8 @@ async function save(input: PurchaseInput, old: Stored | undefined, context: Comm
   await store(context, old, next);
   const paymentId = input.payment && (await payAtOnce(context, next, input.payment));
   if (paymentId) await tx.updateTable('purchases').set({ payment_id: paymentId }).where('id', '=', next.id).execute();
-  // After the payment, which was made before any note could lower it.
-  if (old) await spendOwnCredits(tx, next, dayOf(context.at));
+  // After the payment, which was made before any note could lower it. An issued e-CF's amounts have not changed.
+  if (old && !old.document_id) await spendOwnCredits(tx, next, dayOf(context.at));
   return loadPurchase(tx, next.id);
 }
 
@@ -147,7 +161,7 @@ export const voidPurchase: CommandHandler<'voidPurchase'> = {
     const old = await unchangedSince(tx, input);
     if ((await notesOf(tx, old.id)).length > 0) throw new Refused({ code: 'purchase_has_notes' });
     if (undoPayment) await undoOwnPayment(context, old, { ...undoPayment, reason });
-    const next = await nextState(tx, old, { ...old, voided: true });
+    const next = await nextState(tx, old, { ...old, voided: true, annulment_id: await annulEcf(old, reason, context) });
     await refuseAgainstPayments(tx, old, next);
     await store(context, old, next, reason);
     return loadPurchase(tx, old.id);

@@ -1,0 +1,61 @@
+import { defineText } from './text';
+
+export const expensesText = defineText({
+  es: {
+    receiptType: 'Tipo de comprobante',
+    received: 'Ya tengo el comprobante',
+    receivedHelp: 'Se escribe su NCF, si lo tiene.',
+    types: { E41: 'Emitir E41 · Compras', E43: 'Emitir E43 · Gastos menores', E47: 'Emitir E47 · Pago al exterior' },
+    typeHelp: {
+      E41: 'A una persona con cédula que no está registrada en la DGII.',
+      E43: 'Parqueos, pasajes y gastos así. No lleva suplidor ni ITBIS.',
+      E47: 'Servicios de una persona o empresa de otro país.',
+    },
+    foreignId: 'Identificación extranjera',
+    foreignIdHelp: 'Su número fiscal o de pasaporte.',
+    issue: (type: string) => `Emitir ${type}`,
+    withholdings: 'Retenciones',
+    withholdingsHelp: 'Van en el e-CF y se descuentan al pagar, hoy o después.',
+    service: 'Tipo de servicio',
+    isrPercent: 'ISR a retener (%)',
+    isrPercentHelp: 'Sobre los servicios; 0 si no aplica.',
+    isrAbroadHelp: (percent: number) => `La tasa general es ${percent} %. Confirme con su contador si aplica otra.`,
+    supplierGets: 'Recibe el suplidor',
+    ecf: 'e-CF emitido',
+    annulment: 'Nota de crédito que lo anula',
+    openHelp: 'Ver, imprimir o compartir',
+    rejected: 'La DGII rechazó este e-CF. Ábralo para ver el motivo y emitirlo de nuevo, o anule la compra.',
+    locked: (encf: string) =>
+      `El suplidor, la fecha y los montos van en el e-CF ${encf} y no cambian. Si están mal, anule la compra y regístrela de nuevo.`,
+    voidHelp: (encf: string) => `Se emitirá una nota de crédito (E34) que anula ${encf} ante la DGII.`,
+  },
+  en: {
+    receiptType: 'Type of receipt',
+    received: 'I already have the receipt',
+    receivedHelp: 'Enter its NCF, if it has one.',
+    types: { E41: 'Issue E41 · Purchases', E43: 'Issue E43 · Minor expenses', E47: 'Issue E47 · Payment abroad' },
+    typeHelp: {
+      E41: 'From a person with a cédula who is not registered with DGII.',
+      E43: 'Parking, fares and the like. It has no supplier and no ITBIS.',
+      E47: 'Services from a person or company in another country.',
+    },
+    foreignId: 'Foreign id',
+    foreignIdHelp: 'Their tax or passport number.',
+    issue: (type: string) => `Issue ${type}`,
+    withholdings: 'Withholdings',
+    withholdingsHelp: 'The e-CF states them, and they come off the payment, today or later.',
+    service: 'Type of service',
+    isrPercent: 'ISR to withhold (%)',
+    isrPercentHelp: 'On the services; 0 if none applies.',
+    isrAbroadHelp: (percent: number) =>
+      `The general rate is ${percent} %. Ask your accountant whether another applies.`,
+    supplierGets: 'The supplier gets',
+    ecf: 'Issued e-CF',
+    annulment: 'Credit note that annuls it',
+    openHelp: 'View, print or share',
+    rejected: 'DGII rejected this e-CF. Open it to see why and issue it again, or void the purchase.',
+    locked: (encf: string) =>
+      `The supplier, date and amounts are in e-CF ${encf} and cannot change. If they are wrong, void the purchase and record it again.`,
+    voidHelp: (encf: string) => `A credit note (E34) will be issued to annul ${encf} with DGII.`,
+  },
+});
