@@ -1,3 +1,4 @@
+export { senderOf } from './addresses';
 export type { DgiiAnswer } from './answer';
 export { type ApprovalAnswer, sendApproval } from './approvals';
 export { DgiiClient } from './client';
@@ -5,6 +6,11 @@ export { findListing, type Listing } from './directory';
 export { DgiiFailure } from './failure';
 export { securityCodeHeld } from './number-holder';
 export { type OpenedCertificate, openP12 } from './p12';
+export { PeerFailure, Peers } from './peers';
+export { failureOf, isSuccess } from './reply';
 export type { DgiiIssuer } from './sessions';
+export type { Signed, XmlTree } from './signature-check';
+export { allAt, readSignedXml, textAt } from './signed-xml';
 export { createSigner } from './signer';
+export { checkReceived } from './validity';
 export { sendVoiding, type VoidingAnswer } from './voiding';
