@@ -52,7 +52,7 @@ test('an E41, an E43 and an E47 are issued from the purchase form and accepted',
   await button(page, 'Pagar').click();
   await expect(main(page)).toContainText('RD$3,300.00');
   await shot('E41-payment');
-  await button(page, /^Registrar pago/).click();
+  await button(page, 'Confirmar pago').click();
   await expect(page).toHaveURL(/accounts\/payments/);
   await expect(main(page)).toContainText('RD$8,500.00');
 

@@ -129,6 +129,8 @@ function referenceFields(body: EcfBody): Fields {
     FechaNCFModificado: fiscalDate(reference.issuedOn),
     CodigoModificacion: MODIFICATIONS[reference.kind].code,
     RazonModificacion: reference.reason,
+    // An E43 names nobody, so neither does the note that annuls it.
+    ...(reference.ncf?.startsWith('E43') && { RazonSocialComprador: null }),
   };
 }
 

@@ -1,7 +1,7 @@
 import { type DocumentSummary, isVoidedByDgii, type Purchase, toCents } from '@pos/core';
 import { router } from 'expo-router';
 import { useFormContext } from 'react-hook-form';
-import { FiscalChip } from '@/features/documents';
+import { FiscalChip } from '@/features/fiscal';
 import { useText } from '@/i18n';
 import { expensesText } from '@/i18n/expenses';
 import { purchaseFormText } from '@/i18n/purchase-form';

@@ -1,9 +1,20 @@
 import { randomUUID } from 'node:crypto';
-import { addDays, commands, dayOf, ECF_TYPES, fromCents, queries, sequenceExpires, sumOf, toCents } from '@pos/core';
+import {
+  addDays,
+  commands,
+  dayOf,
+  ECF_TYPES,
+  expectedInShift,
+  fromCents,
+  queries,
+  sequenceExpires,
+  sumOf,
+  toCents,
+} from '@pos/core';
 import fc from 'fast-check';
 import { afterAll, afterEach, expect, test } from 'vitest';
 import { textsOf, validate } from '../../../../../packages/dgii/src/testing/xml';
-import { dgiiReferenceDir } from '../../../../../testing/prerequisites';
+import { lacks } from '../../../../../testing/prerequisites';
 import { createTestShop, startTestServer } from '../../testing';
 import { buyerOf } from '../../testing/purchases';
 
@@ -11,6 +22,7 @@ const server = await startTestServer({ manualOutbox: true });
 afterAll(() => server.close());
 afterEach(() => server.simulator.setFaults({}));
 const DAY_MS = 86_400_000;
+const hasSchemas = !lacks('dgii-reference');
 const CEDULA = '00199999996';
 const today = () => dayOf(server.now());
 
@@ -56,7 +68,7 @@ async function issuingShop(types: readonly string[] = ECF_TYPES) {
     async accepted({ id, ecfType }) {
       await deliver();
       const xml = String(await accountant.call(queries.getDocumentXml, { id }));
-      if (dgiiReferenceDir) validate(xml, `ecf-${ecfType.slice(1)}`);
+      if (hasSchemas) validate(xml, `ecf-${ecfType.slice(1)}`);
       const { fiscalStatus, fiscalMessages } = await accountant.call(queries.getDocument, { id });
       expect([fiscalStatus, fiscalMessages]).toEqual(['accepted', []]);
       return (name) => textsOf(xml, name);
@@ -94,7 +106,7 @@ test('an E41 withholds all its ITBIS, and ISR on services; stock, cost and cash 
     '0.00',
   ]);
   const drawer = await shop.admin.call(queries.getShift, { id: shift.id });
-  expect(toCents(shift.expected.cash) - toCents(drawer.expected.cash)).toBe(38_500);
+  expect(expectedInShift(shift).cash - expectedInShift(drawer).cash).toBe(38_500);
   const { totals } = await shop.admin.call(queries.getSalesReport, { from: today(), to: today() });
   expect(totals).toMatchObject({ count: 0, total: '0.00' });
 });
