@@ -190,3 +190,20 @@ test.each([
     );
   },
 );
+
+test("a quote at shelf prices is carried on to an E44 without its ITBIS, which no seller's cap counts as a discount", async () => {
+  const shop = await fiscalShop({ pricesIncludeTax: true, sellerDiscountCap: '0' }, { price: '531' });
+  const [given] = shop.sale('0').lines;
+  const quote = await shop.seller.call(commands.saveDocument, { id: randomUUID(), type: 'quote', lines: [given] });
+  const lines = [{ ...given, source: { documentId: quote.id, lineId: quote.lines[0].id } }];
+  const invoice = await shop.sell(shop.sale('900', { ecfType: 'E44', buyer: BUYER, lines }));
+  expect(invoice.lines).toMatchObject([{ unitPrice: '450.00', tax: 'exempt' }]);
+});
+
+test("an import keeps a customer's usual type and foreign id", async () => {
+  const shop = await createTestShop(server);
+  const kept = { taxId: BUYER.taxId, ecfType: 'E44', foreignId: 'PA-1234' };
+  await shop.addCustomer(kept);
+  await shop.admin.call(queries.importCustomers, { file: Buffer.from(`RNC,Nombre\n${BUYER.taxId},Otro nombre`) });
+  expect((await shop.everything()).customers).toMatchObject([{ ...kept, name: 'Otro nombre' }]);
+});
