@@ -8,6 +8,7 @@ import { purchaseFormText } from '@/i18n/purchase-form';
 import { purchasesText } from '@/i18n/purchases';
 import { FormRow, ListRow, Notice, Section, TextField } from '@/ui';
 import { WarehouseField } from './amount-fields';
+import { WithheldRows } from './ecf-fields';
 import type { PurchaseValues } from './purchase-values';
 import { ExpenseCodeField } from './receipt-section';
 
@@ -32,6 +33,17 @@ export function IssuedEcf({ purchase: { ecf, voided } }: { purchase: Purchase })
         {ecf.annulment && rowOf(ecf.annulment, t.annulment)}
       </Section>
     </>
+  );
+}
+
+export function IssuedWithholdings({ purchase: { ecf, total } }: { purchase: Purchase }) {
+  const t = useText(expensesText);
+  const [itbis, isr] = [toCents(ecf?.itbisWithheld ?? '0'), toCents(ecf?.isrWithheld ?? '0')];
+  if (itbis + isr === 0) return null;
+  return (
+    <Section title={t.withholdings} gap="sm">
+      <WithheldRows itbis={itbis} isr={isr} total={toCents(total)} />
+    </Section>
   );
 }
 

@@ -6,8 +6,7 @@ import { SettlementsSection } from '@/features/accounts';
 import { useText } from '@/i18n';
 import { purchasesText } from '@/i18n/purchases';
 import { Button, Column, Notice, Row, Screen, SummaryRow } from '@/ui';
-import { WithheldRows } from './ecf-fields';
-import { IssuedEcf } from './issued-sections';
+import { IssuedEcf, IssuedWithholdings } from './issued-sections';
 import { Facts, History, Lines, Notes } from './purchase-sections';
 import { Totals } from './totals';
 import { useIsPageWide } from './use-is-page-wide';
@@ -27,13 +26,6 @@ function Detail({ purchase }: { purchase: Purchase }) {
 
   const totals = (
     <Totals figures={mapFigures(purchase, toCents)}>
-      {ecf && (
-        <WithheldRows
-          itbis={toCents(ecf.itbisWithheld)}
-          isr={toCents(ecf.isrWithheld)}
-          total={toCents(purchase.total)}
-        />
-      )}
       {isOpen && <SummaryRow emphasis="strong" label={isNote ? t.unspent : t.balance} value={formatMoney(balance)} />}
     </Totals>
   );
@@ -70,6 +62,7 @@ function Detail({ purchase }: { purchase: Purchase }) {
           </Column>
           <Column style={styles.aside}>
             {totals}
+            <IssuedWithholdings purchase={purchase} />
             {actions}
             <History purchase={purchase} />
           </Column>
@@ -78,6 +71,7 @@ function Detail({ purchase }: { purchase: Purchase }) {
         <>
           <IssuedEcf purchase={purchase} />
           {totals}
+          <IssuedWithholdings purchase={purchase} />
           {facts}
           {lines}
           {actions}

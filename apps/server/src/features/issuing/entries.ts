@@ -8,6 +8,7 @@ import { type CommandHandler, found, type QueryContext, type QueryHandler } from
 import { loadBusiness } from '../business';
 import { toSummary } from '../documents';
 import { loadSequences, PRODUCTION, rangeHolding, toSequence } from '../fiscal';
+import { IS_DROPPED } from '../purchases';
 
 const WAITING: (Standing | null)[] = ['undelivered', 'queued', 'sent'];
 
@@ -48,6 +49,7 @@ export const listFiscalEntries: QueryHandler<'listFiscalEntries'> = async ({ sta
     // Written out, so that a prepared statement can use the partial index.
     query = query.where('fiscal_status', '=', sql.lit(isUndelivered ? 'rejected' : standing));
     query = query.where('undelivered', '=', sql.lit(isUndelivered));
+    if (standing === 'rejected') query = query.where(sql<boolean>`not ${IS_DROPPED}`);
   }
   const oldestFirst = WAITING.includes(standing);
   if (after) query = query.where('position', oldestFirst ? '>' : '<', readCursor(after, z.int()));

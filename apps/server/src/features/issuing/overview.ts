@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { QueryHandler } from '../../requests/handlers';
 import { loadBusiness } from '../business';
 import { PRODUCTION } from '../fiscal';
+import { IS_DROPPED } from '../purchases';
 
 /** A reissued e-CF is younger than its sale, so the oldest is sought among this many of the oldest sales. */
 const OLDEST_CANDIDATES = 50;
@@ -13,6 +14,7 @@ export const getFiscalOverview: QueryHandler<'getFiscalOverview'> = async (_inpu
     with unsettled as materialized (
       select id, issued_at, paper_ncf, case when undelivered then 'undelivered' else fiscal_status end as standing
       from documents where environment = ${PRODUCTION} and fiscal_status in ('queued', 'sent', 'rejected')
+        and not ${IS_DROPPED}
     )
     select (
       select json_object_agg(standing, count) from (

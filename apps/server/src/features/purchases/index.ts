@@ -3,6 +3,7 @@ import { getPurchase, listPurchases } from './queries';
 import { correctSupplierNote, recordSupplierNote } from './save-note';
 import { correctPurchase, recordPurchase, voidPurchase } from './save-purchase';
 
+export { IS_DROPPED } from './dropped';
 export { reissueWithPurchase } from './issued';
 
 export const purchasesHandlers = {

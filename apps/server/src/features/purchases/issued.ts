@@ -2,9 +2,9 @@ import { isDeepStrictEqual } from 'node:util';
 import { type Document, fieldRefusal, Refused } from '@pos/core';
 import { sql } from 'kysely';
 import type { Tx } from '../../db/database';
-import { type CommandHandler, found } from '../../requests/handlers';
+import { type CommandHandler, found, type RequestContext } from '../../requests/handlers';
 import { reissueDocument } from '../documents';
-import { PRODUCTION } from '../fiscal';
+import { confirmRejection, PRODUCTION } from '../fiscal';
 import { refuseTakenNumber } from './issuing';
 import { figuresOf, findStored, labelOf, type Stored } from './rows';
 import { type Content, nextState, store } from './store';
@@ -37,6 +37,18 @@ export async function refuseOwnNumber(tx: Tx, ncf: string): Promise<void> {
   if (rows.length > 0) throw new Refused(fieldRefusal('ncf', 'ncf_of_own_range'));
 }
 
+/** A rejected e-CF is dropped with no note, so DGII is first asked about one that it may hold after all. */
+export async function confirmOwnRejection({ id }: { id: string }, context: RequestContext): Promise<undefined> {
+  const { rows } = await context.services.db.transaction((tx) =>
+    sql<{ id: string; encf: string }>`
+      select document_id as id, ncf as encf from purchases
+      where business_id = ${context.actor.businessId} and id = ${id} and document_id is not null and not voided`.execute(
+      tx,
+    ),
+  );
+  return rows[0] && confirmRejection(rows[0], context);
+}
+
 function refuseBuyer({ ecfType, buyer }: Document): void {
   if (ecfType === 'E41' && buyer?.taxId?.length !== 11) {
     throw new Refused(fieldRefusal('buyer.taxId', 'supplier_needs_cedula'));
@@ -47,6 +59,7 @@ function refuseBuyer({ ecfType, buyer }: Document): void {
 
 /** Reissues any document. A purchase takes the number and the supplier's name and id that its e-CF now has. */
 export const reissueWithPurchase: CommandHandler<'reissueDocument'> = {
+  ...reissueDocument,
   async handle(input, context) {
     const { tx } = context;
     const document = await reissueDocument.handle(input, context, undefined);

@@ -250,6 +250,7 @@ test("only the 606's own fields are corrected, and voiding issues the E34 that a
   const { ecf } = await shop.void(purchase, { undoPayment: {}, reason: 'r'.repeat(200) });
   const texts = await shop.accepted(ecf.annulment);
   expect(['eNCF', 'NCFModificado', 'CodigoModificacion'].flatMap(texts)).toEqual(['E340000000001', issued.ncf, '1']);
+  expect((await accountant.call(queries.getDocumentPdf, { id: ecf.annulment.id })).length).toBeGreaterThan(1000);
   expect(await shop.owed(shop.person)).toBe('0.00');
   const { totals } = await shop.admin.call(queries.getSalesReport, { from: today(), to: today() });
   expect(totals.total).toBe('0.00');
@@ -298,6 +299,31 @@ test('a rejected one is reissued with its purchase following, or voided with no 
   expect((await accountant.call(queries.listPurchases, { search: 'E410000000002' })).items).toHaveLength(1);
   expect([await shop.stockOf(product), await shop.costOf(product)]).toEqual(['20', '200.00']);
 
+  const rejected = async () => [
+    (await accountant.call(queries.getFiscalOverview)).counts.rejected,
+    (await accountant.call(queries.listFiscalEntries, { standing: 'rejected' })).items.length,
+  ];
+  expect(await rejected()).toEqual([1, 1]);
   expect((await shop.void(dropped)).ecf.annulment).toBeNull();
+  expect(await rejected()).toEqual([0, 0]);
   expect((await accountant.refusal(commands.reissueDocument, named(dropped))).code).toBe('purchase_voided');
+});
+
+test('one rejected as "already used" is neither dropped nor reissued while DGII holds it', async () => {
+  const shop = await issuingShop();
+  const purchase = await shop.buy(shop.minor());
+  const { id, encf } = purchase.ecf.document;
+  await shop.deliver();
+  const messages = JSON.stringify([{ code: '1209', text: 'Este número de secuencia ya ha sido utilizado.' }]);
+  for (const [command, input] of [
+    [commands.voidPurchase, shop.voiding(purchase)],
+    [commands.reissueDocument, { id, encf }],
+  ]) {
+    await server.sql(
+      `with stamp as (select set_config('app.version', '0', true))
+       update documents set fiscal_status = 'rejected', fiscal_messages = $2 from stamp where id = $1`,
+      [id, messages],
+    );
+    expect((await shop.accountant.refusal(command, input)).code).toBe('valid_after_all');
+  }
 });

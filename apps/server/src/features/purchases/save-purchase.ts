@@ -24,7 +24,7 @@ import type { Tx } from '../../db/database';
 import type { CommandContext, CommandHandler } from '../../requests/handlers';
 import { findSupplierRow } from '../suppliers';
 import { spendOwnCredits } from './balance';
-import { asIssued, issuedRefusal, refuseOwnNumber } from './issued';
+import { asIssued, confirmOwnRejection, issuedRefusal, refuseOwnNumber } from './issued';
 import { annulEcf, minorSupplier, withIssuedEcf } from './issuing';
 import { ownPaymentOf, payAtOnce, refuseAgainstPayments, undoOwnPayment } from './paying';
 import { loadPurchase } from './queries';
@@ -155,6 +155,7 @@ export const correctPurchase: CommandHandler<'correctPurchase'> = {
 };
 
 export const voidPurchase: CommandHandler<'voidPurchase'> = {
+  prepare: confirmOwnRejection,
   async handle(input, context) {
     const { tx } = context;
     const { reason, undoPayment } = input;
