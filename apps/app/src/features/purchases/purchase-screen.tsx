@@ -6,6 +6,7 @@ import { SettlementsSection } from '@/features/accounts';
 import { useText } from '@/i18n';
 import { purchasesText } from '@/i18n/purchases';
 import { Button, Column, Notice, Row, Screen, SummaryRow } from '@/ui';
+import { IssuedEcf, IssuedWithholdings } from './issued-sections';
 import { Facts, History, Lines, Notes } from './purchase-sections';
 import { Totals } from './totals';
 import { useIsPageWide } from './use-is-page-wide';
@@ -17,7 +18,7 @@ function Detail({ purchase }: { purchase: Purchase }) {
   const t = useText(purchasesText);
   const isPageWide = useIsPageWide();
   const [isVoiding, setIsVoiding] = useState(false);
-  const { id, supplier, balance, voided } = purchase;
+  const { id, supplier, balance, voided, ecf } = purchase;
   const isNote = purchase.kind === 'credit_note';
   const isOpen = toCents(balance) > 0;
   const go = (path: string) => (): void => router.push(`/purchases/${id}/${path}`);
@@ -31,7 +32,7 @@ function Detail({ purchase }: { purchase: Purchase }) {
   const actions = !voided && (
     <Row wrap>
       <Button variant="secondary" icon="pencil-outline" label={t.correct} onPress={go('edit')} style={styles.action} />
-      {!isNote && (
+      {!isNote && !ecf && (
         <Button variant="secondary" icon="undo-variant" label={t.addNote} onPress={go('note')} style={styles.action} />
       )}
       <Button variant="text" icon="cancel" label={t.void} onPress={() => setIsVoiding(true)} style={styles.action} />
@@ -54,19 +55,23 @@ function Detail({ purchase }: { purchase: Purchase }) {
       {isPageWide ? (
         <Row gap="lg" style={styles.columns}>
           <Column style={styles.main}>
+            <IssuedEcf purchase={purchase} />
             {facts}
             {lines}
             {related}
           </Column>
           <Column style={styles.aside}>
             {totals}
+            <IssuedWithholdings purchase={purchase} />
             {actions}
             <History purchase={purchase} />
           </Column>
         </Row>
       ) : (
         <>
+          <IssuedEcf purchase={purchase} />
           {totals}
+          <IssuedWithholdings purchase={purchase} />
           {facts}
           {lines}
           {actions}

@@ -1,4 +1,5 @@
 import {
+  asMetByCredit,
   type Cents,
   dayOf,
   fromCents,
@@ -26,7 +27,8 @@ function demandCredit(credits: readonly OpenItem[], cents: Cents): void {
 export const applyCredit: CommandHandler<'applyCredit'> = {
   async handle(input, { tx, at }) {
     const party = await partyOf(tx, input.partyId);
-    const { charges, credits } = await openItemsOf(tx, party);
+    const { charges: open, credits } = await openItemsOf(tx, party);
+    const charges = asMetByCredit(open);
     const allocations =
       input.allocations?.map(({ entryId, amount }) => moneyOnly(entryId, toCents(amount))) ??
       oldestFirst(charges, totalOf(credits));
