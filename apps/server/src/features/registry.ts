@@ -20,7 +20,6 @@ import {
   upgradeInvoice,
   voidDocument,
 } from './documents';
-import { expensesHandlers } from './expenses';
 import { getCertificate, listSequences, recordAuthorization, saveCertificate, saveSequence } from './fiscal';
 import { issuingHandlers } from './issuing';
 import { emailDocument, listEmails } from './mail';
@@ -42,7 +41,6 @@ export const handlers: Handlers = {
     ...issuingHandlers.commands,
     ...certificationHandlers.commands,
     ...receivingHandlers.commands,
-    ...expensesHandlers.commands,
     ...stockHandlers.commands,
     ...purchasesHandlers.commands,
     ...paymentsHandlers.commands,
@@ -77,7 +75,6 @@ export const handlers: Handlers = {
     ...issuingHandlers.queries,
     ...certificationHandlers.queries,
     ...receivingHandlers.queries,
-    ...expensesHandlers.queries,
     ...stockHandlers.queries,
     ...purchasesHandlers.queries,
     ...paymentsHandlers.queries,

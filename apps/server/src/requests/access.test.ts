@@ -7,7 +7,6 @@ import { lockBusiness } from '../db/business-lock';
 import { postEntries, settle } from '../features/ledger';
 import { createTestShop, freeTextSale, PIN, startTestServer } from '../testing';
 import * as certification from '../testing/access/certification';
-import * as expenses from '../testing/access/expenses';
 import * as issuing from '../testing/access/issuing';
 import * as payments from '../testing/access/payments';
 import * as purchases from '../testing/access/purchases';
@@ -19,7 +18,7 @@ import * as taxpayers from '../testing/access/taxpayers';
 import { enterBusiness } from './actor';
 
 // The rules here are written out by hand, apart from the permission table, so that a change to either shows.
-const AREAS = [stock, purchases, payments, spreadsheets, taxpayers, issuing, certification, receiving, expenses];
+const AREAS = [stock, purchases, payments, spreadsheets, taxpayers, issuing, certification, receiving];
 const ofAreas = (part) => Object.assign({}, ...AREAS.map((area) => area[part]));
 
 const OPEN_ROUTES = [

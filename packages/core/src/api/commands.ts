@@ -1,5 +1,4 @@
 import { certificationCommands } from '../certification/endpoints';
-import { expensesCommands } from '../expenses/endpoints';
 import { issuingCommands } from '../issuing/endpoints';
 import { paymentsCommands } from '../payments/endpoints';
 import { purchasesCommands } from '../purchases/endpoints';
@@ -28,7 +27,6 @@ export const commands = {
   ...issuingCommands,
   ...certificationCommands,
   ...receivingCommands,
-  ...expensesCommands,
   ...stockCommands,
   ...purchasesCommands,
   ...paymentsCommands,

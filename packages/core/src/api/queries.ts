@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { certificationQueries } from '../certification/endpoints';
-import { expensesQueries } from '../expenses/endpoints';
 import { issuingQueries } from '../issuing/endpoints';
 import { paymentsQueries } from '../payments/endpoints';
 import { purchasesQueries } from '../purchases/endpoints';
@@ -28,7 +27,6 @@ export const queries = {
   ...issuingQueries,
   ...certificationQueries,
   ...receivingQueries,
-  ...expensesQueries,
   ...stockQueries,
   ...purchasesQueries,
   ...paymentsQueries,

@@ -21,7 +21,6 @@ import type { ColumnType, Generated, Selectable } from 'kysely';
 import type { CertificationTables } from './certification';
 import type { Entity, JsonArray, Owned, Versioned } from './columns';
 import type { DocumentsTables } from './documents';
-import type { ExpensesTables } from './expenses';
 import type { IssuingTables } from './issuing';
 import type { LedgerTables } from './ledger';
 import type { PaymentsTables } from './payments';
@@ -38,7 +37,6 @@ export interface Tables
   extends IssuingTables,
     CertificationTables,
     ReceivingTables,
-    ExpensesTables,
     DocumentsTables,
     LedgerTables,
     StockTables,

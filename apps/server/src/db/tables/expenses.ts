@@ -1,1 +1,0 @@
-export type ExpensesTables = Record<never, never>;
