@@ -1,8 +1,11 @@
 import { type FieldError, fieldErrorMessages } from './api/field-errors';
+import { type BackupsRefusals, backupsRefusals } from './backups/refusals';
 import type { Day } from './calendar';
 import { type CertificationRefusals, certificationRefusals } from './certification/refusals';
 import type { EcfType } from './ecf';
 import { type ExpensesRefusals, expensesRefusals } from './expenses/refusals';
+import { type FilingsRefusals, filingsRefusals } from './filings/refusals';
+import { type InsightsRefusals, insightsRefusals } from './insights/refusals';
 import { type IssuingRefusals, issuingRefusals } from './issuing/refusals';
 import { type PaymentsRefusals, paymentsRefusals } from './payments/refusals';
 import type { Permission } from './permissions';
@@ -12,12 +15,17 @@ import type { Descriptions, NoFacts } from './refusal-types';
 import { type SpreadsheetsRefusals, spreadsheetsRefusals } from './spreadsheets/refusals';
 import { type StockRefusals, stockRefusals } from './stock/refusals';
 import { type TaxpayersRefusals, taxpayersRefusals } from './taxpayers/refusals';
+import { type TeamRefusals, teamRefusals } from './team/refusals';
 
 /** Every reason for which the server says no, with the facts that explain it. Amounts are decimal strings. */
 export interface RefusalFacts
   extends IssuingRefusals,
     CertificationRefusals,
     ReceivingRefusals,
+    FilingsRefusals,
+    InsightsRefusals,
+    TeamRefusals,
+    BackupsRefusals,
     ExpensesRefusals,
     StockRefusals,
     PurchasesRefusals,
@@ -97,6 +105,10 @@ const DESCRIPTIONS: Descriptions<RefusalFacts> = {
   ...issuingRefusals,
   ...certificationRefusals,
   ...receivingRefusals,
+  ...filingsRefusals,
+  ...insightsRefusals,
+  ...teamRefusals,
+  ...backupsRefusals,
   ...expensesRefusals,
   ...stockRefusals,
   ...purchasesRefusals,

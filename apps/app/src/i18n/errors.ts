@@ -1,8 +1,11 @@
 import { formatDateTime, formatDay, formatMoney as money, type Refusal, type RefusalFacts, Refused } from '@pos/core';
 import { StoreFailed, Unreachable } from '@pos/sync';
 import { fieldErrorText } from './field-errors';
+import { backupsRefusalText } from './refusals/backups';
 import { certificationRefusalText } from './refusals/certification';
 import { expensesRefusalText } from './refusals/expenses';
+import { filingsRefusalText } from './refusals/filings';
+import { insightsRefusalText } from './refusals/insights';
 import { issuingRefusalText } from './refusals/issuing';
 import { paymentsRefusalText } from './refusals/payments';
 import { purchasesRefusalText } from './refusals/purchases';
@@ -10,6 +13,7 @@ import { receivingRefusalText } from './refusals/receiving';
 import { spreadsheetsRefusalText } from './refusals/spreadsheets';
 import { stockRefusalText } from './refusals/stock';
 import { taxpayersRefusalText } from './refusals/taxpayers';
+import { teamRefusalText } from './refusals/team';
 import type { RefusalWording } from './refusals/wording';
 import { type Catalogue, textOf } from './text';
 
@@ -40,6 +44,10 @@ const wording: Catalogue<Wording> = {
     ...issuingRefusalText.es,
     ...certificationRefusalText.es,
     ...receivingRefusalText.es,
+    ...filingsRefusalText.es,
+    ...insightsRefusalText.es,
+    ...teamRefusalText.es,
+    ...backupsRefusalText.es,
     ...expensesRefusalText.es,
     ...stockRefusalText.es,
     ...purchasesRefusalText.es,
@@ -127,6 +135,10 @@ const wording: Catalogue<Wording> = {
     ...issuingRefusalText.en,
     ...certificationRefusalText.en,
     ...receivingRefusalText.en,
+    ...filingsRefusalText.en,
+    ...insightsRefusalText.en,
+    ...teamRefusalText.en,
+    ...backupsRefusalText.en,
     ...expensesRefusalText.en,
     ...stockRefusalText.en,
     ...purchasesRefusalText.en,

@@ -1,7 +1,10 @@
 import type { FieldErrorCode } from '@pos/core';
 import { currentLanguage, type Language } from './language';
+import { backupsFieldText } from './refusals/backups';
 import { certificationFieldText } from './refusals/certification';
 import { expensesFieldText } from './refusals/expenses';
+import { filingsFieldText } from './refusals/filings';
+import { insightsFieldText } from './refusals/insights';
 import { issuingFieldText } from './refusals/issuing';
 import { paymentsFieldText } from './refusals/payments';
 import { purchasesFieldText } from './refusals/purchases';
@@ -9,6 +12,7 @@ import { receivingFieldText } from './refusals/receiving';
 import { spreadsheetsFieldText } from './refusals/spreadsheets';
 import { stockFieldText } from './refusals/stock';
 import { taxpayersFieldText } from './refusals/taxpayers';
+import { teamFieldText } from './refusals/team';
 import { defineText } from './text';
 
 const fieldErrors = defineText<Record<FieldErrorCode, string>>({
@@ -16,6 +20,10 @@ const fieldErrors = defineText<Record<FieldErrorCode, string>>({
     ...issuingFieldText.es,
     ...certificationFieldText.es,
     ...receivingFieldText.es,
+    ...filingsFieldText.es,
+    ...insightsFieldText.es,
+    ...teamFieldText.es,
+    ...backupsFieldText.es,
     ...expensesFieldText.es,
     ...stockFieldText.es,
     ...purchasesFieldText.es,
@@ -70,6 +78,10 @@ const fieldErrors = defineText<Record<FieldErrorCode, string>>({
     ...issuingFieldText.en,
     ...certificationFieldText.en,
     ...receivingFieldText.en,
+    ...filingsFieldText.en,
+    ...insightsFieldText.en,
+    ...teamFieldText.en,
+    ...backupsFieldText.en,
     ...expensesFieldText.en,
     ...stockFieldText.en,
     ...purchasesFieldText.en,

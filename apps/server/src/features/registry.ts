@@ -1,5 +1,6 @@
 import type { Handlers } from '../requests/handlers';
 import { checkPin, setPin } from './accounts';
+import { backupsHandlers } from './backups';
 import { getBusiness, saveBusiness } from './business';
 import { certificationHandlers } from './certification';
 import { addCustomer, listCustomers, saveCustomer } from './customers';
@@ -20,7 +21,9 @@ import {
   upgradeInvoice,
   voidDocument,
 } from './documents';
+import { filingsHandlers } from './filings';
 import { getCertificate, listSequences, recordAuthorization, saveCertificate, saveSequence } from './fiscal';
+import { insightsHandlers } from './insights';
 import { issuingHandlers } from './issuing';
 import { emailDocument, listEmails } from './mail';
 import { paymentsHandlers } from './payments';
@@ -34,6 +37,7 @@ import { spreadsheetsHandlers } from './spreadsheets';
 import { stockHandlers } from './stock';
 import { pull } from './sync';
 import { taxpayersHandlers } from './taxpayers';
+import { teamHandlers } from './team';
 
 /** The handler of each command and query that `core` declares. A missing one is a type error. */
 export const handlers: Handlers = {
@@ -41,6 +45,10 @@ export const handlers: Handlers = {
     ...issuingHandlers.commands,
     ...certificationHandlers.commands,
     ...receivingHandlers.commands,
+    ...filingsHandlers.commands,
+    ...insightsHandlers.commands,
+    ...teamHandlers.commands,
+    ...backupsHandlers.commands,
     ...stockHandlers.commands,
     ...purchasesHandlers.commands,
     ...paymentsHandlers.commands,
@@ -75,6 +83,10 @@ export const handlers: Handlers = {
     ...issuingHandlers.queries,
     ...certificationHandlers.queries,
     ...receivingHandlers.queries,
+    ...filingsHandlers.queries,
+    ...insightsHandlers.queries,
+    ...teamHandlers.queries,
+    ...backupsHandlers.queries,
     ...stockHandlers.queries,
     ...purchasesHandlers.queries,
     ...paymentsHandlers.queries,

@@ -6,7 +6,10 @@ import { afterAll, describe, expect, test } from 'vitest';
 import { lockBusiness } from '../db/business-lock';
 import { postEntries, settle } from '../features/ledger';
 import { createTestShop, freeTextSale, PIN, startTestServer } from '../testing';
+import * as backups from '../testing/access/backups';
 import * as certification from '../testing/access/certification';
+import * as filings from '../testing/access/filings';
+import * as insights from '../testing/access/insights';
 import * as issuing from '../testing/access/issuing';
 import * as payments from '../testing/access/payments';
 import * as purchases from '../testing/access/purchases';
@@ -15,10 +18,24 @@ import { ADMIN, ALL, NOBODY, OFFICE, SELLING, TILL } from '../testing/access/rol
 import * as spreadsheets from '../testing/access/spreadsheets';
 import * as stock from '../testing/access/stock';
 import * as taxpayers from '../testing/access/taxpayers';
+import * as team from '../testing/access/team';
 import { enterBusiness } from './actor';
 
 // The rules here are written out by hand, apart from the permission table, so that a change to either shows.
-const AREAS = [stock, purchases, payments, spreadsheets, taxpayers, issuing, certification, receiving];
+const AREAS = [
+  stock,
+  purchases,
+  payments,
+  spreadsheets,
+  taxpayers,
+  issuing,
+  certification,
+  receiving,
+  filings,
+  insights,
+  team,
+  backups,
+];
 const ofAreas = (part) => Object.assign({}, ...AREAS.map((area) => area[part]));
 
 const OPEN_ROUTES = [

@@ -1,4 +1,7 @@
+import { backupsCommands } from '../backups/endpoints';
 import { certificationCommands } from '../certification/endpoints';
+import { filingsCommands } from '../filings/endpoints';
+import { insightsCommands } from '../insights/endpoints';
 import { issuingCommands } from '../issuing/endpoints';
 import { paymentsCommands } from '../payments/endpoints';
 import { purchasesCommands } from '../purchases/endpoints';
@@ -6,6 +9,7 @@ import { receivingCommands } from '../receiving/endpoints';
 import { spreadsheetsCommands } from '../spreadsheets/endpoints';
 import { stockCommands } from '../stock/endpoints';
 import { taxpayersCommands } from '../taxpayers/endpoints';
+import { teamCommands } from '../team/endpoints';
 import { pinInput } from './accounts';
 import { business, businessInput } from './business';
 import { composedInput, revisionInput } from './composing';
@@ -27,6 +31,10 @@ export const commands = {
   ...issuingCommands,
   ...certificationCommands,
   ...receivingCommands,
+  ...filingsCommands,
+  ...insightsCommands,
+  ...teamCommands,
+  ...backupsCommands,
   ...stockCommands,
   ...purchasesCommands,
   ...paymentsCommands,

@@ -1,6 +1,9 @@
 import { z } from 'zod';
+import { backupsFieldErrors } from '../backups/refusals';
 import { certificationFieldErrors } from '../certification/refusals';
 import { expensesFieldErrors } from '../expenses/refusals';
+import { filingsFieldErrors } from '../filings/refusals';
+import { insightsFieldErrors } from '../insights/refusals';
 import { issuingFieldErrors } from '../issuing/refusals';
 import { paymentsFieldErrors } from '../payments/refusals';
 import { purchasesFieldErrors } from '../purchases/refusals';
@@ -8,12 +11,17 @@ import { receivingFieldErrors } from '../receiving/refusals';
 import { spreadsheetsFieldErrors } from '../spreadsheets/refusals';
 import { stockFieldErrors } from '../stock/refusals';
 import { taxpayersFieldErrors } from '../taxpayers/refusals';
+import { teamFieldErrors } from '../team/refusals';
 
 /** What can be wrong with one field. Schemas use the code as their message, and the app words it. */
 export const fieldErrorMessages = {
   ...issuingFieldErrors,
   ...certificationFieldErrors,
   ...receivingFieldErrors,
+  ...filingsFieldErrors,
+  ...insightsFieldErrors,
+  ...teamFieldErrors,
+  ...backupsFieldErrors,
   ...expensesFieldErrors,
   ...stockFieldErrors,
   ...purchasesFieldErrors,

@@ -1,5 +1,8 @@
 import { z } from 'zod';
+import { backupsQueries } from '../backups/endpoints';
 import { certificationQueries } from '../certification/endpoints';
+import { filingsQueries } from '../filings/endpoints';
+import { insightsQueries } from '../insights/endpoints';
 import { issuingQueries } from '../issuing/endpoints';
 import { paymentsQueries } from '../payments/endpoints';
 import { purchasesQueries } from '../purchases/endpoints';
@@ -7,6 +10,7 @@ import { receivingQueries } from '../receiving/endpoints';
 import { spreadsheetsQueries } from '../spreadsheets/endpoints';
 import { stockQueries } from '../stock/endpoints';
 import { taxpayersQueries } from '../taxpayers/endpoints';
+import { teamQueries } from '../team/endpoints';
 import { business, PAPERS } from './business';
 import { documentListInput, proposal, proposalInput } from './composing';
 import { invoiceLookupInput } from './credit-notes';
@@ -27,6 +31,10 @@ export const queries = {
   ...issuingQueries,
   ...certificationQueries,
   ...receivingQueries,
+  ...filingsQueries,
+  ...insightsQueries,
+  ...teamQueries,
+  ...backupsQueries,
   ...stockQueries,
   ...purchasesQueries,
   ...paymentsQueries,

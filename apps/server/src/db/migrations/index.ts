@@ -15,6 +15,10 @@ import { issuing } from './014-issuing';
 import { certification } from './015-certification';
 import { receiving } from './016-receiving';
 import { expenses } from './017-expenses';
+import { filings } from './018-filings';
+import { insights } from './019-insights';
+import { team } from './020-team';
+import { backups } from './021-backups';
 
 /** In order. A released migration is never edited, and its SQL must suit PostgreSQL 15. */
 export const MIGRATIONS: Record<string, string> = {
@@ -35,4 +39,8 @@ export const MIGRATIONS: Record<string, string> = {
   '015-certification': certification,
   '016-receiving': receiving,
   '017-expenses': expenses,
+  '018-filings': filings,
+  '019-insights': insights,
+  '020-team': team,
+  '021-backups': backups,
 };

@@ -18,9 +18,12 @@ import type {
   TaxIdConfirmation,
 } from '@pos/core';
 import type { ColumnType, Generated, Selectable } from 'kysely';
+import type { BackupsTables } from './backups';
 import type { CertificationTables } from './certification';
 import type { Entity, JsonArray, Owned, Versioned } from './columns';
 import type { DocumentsTables } from './documents';
+import type { FilingsTables } from './filings';
+import type { InsightsTables } from './insights';
 import type { IssuingTables } from './issuing';
 import type { LedgerTables } from './ledger';
 import type { PaymentsTables } from './payments';
@@ -29,6 +32,7 @@ import type { ReceivingTables } from './receiving';
 import type { SpreadsheetsTables } from './spreadsheets';
 import type { StockTables } from './stock';
 import type { TaxpayersTables } from './taxpayers';
+import type { TeamTables } from './team';
 
 export type InstallationKind = 'live' | 'simulated' | 'demo';
 export type DeviceKind = 'browser' | 'phone' | 'program';
@@ -37,6 +41,10 @@ export interface Tables
   extends IssuingTables,
     CertificationTables,
     ReceivingTables,
+    FilingsTables,
+    InsightsTables,
+    TeamTables,
+    BackupsTables,
     DocumentsTables,
     LedgerTables,
     StockTables,

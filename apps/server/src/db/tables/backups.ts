@@ -1,0 +1,1 @@
+export type BackupsTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type FilingsTables = Record<never, never>;

@@ -1,0 +1,5 @@
+export const routes = {};
+
+export const tables = {};
+
+export async function fill(_shop, _made) {}
