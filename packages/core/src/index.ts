@@ -49,6 +49,7 @@ export * from './sale';
 export * from './sale-context';
 export { type Cart, stockShortages } from './sale-lines';
 export * from './shifts';
+export * from './signing';
 export * from './spreadsheets';
 export * from './stock';
 export * from './tax-id';

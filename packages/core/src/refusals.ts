@@ -12,6 +12,7 @@ import type { Permission } from './permissions';
 import { type PurchasesRefusals, purchasesRefusals } from './purchases/refusals';
 import { type ReceivingRefusals, receivingRefusals } from './receiving/refusals';
 import type { Descriptions, NoFacts } from './refusal-types';
+import { type SigningRefusals, signingRefusals } from './signing/refusals';
 import { type SpreadsheetsRefusals, spreadsheetsRefusals } from './spreadsheets/refusals';
 import { type StockRefusals, stockRefusals } from './stock/refusals';
 import { type TaxpayersRefusals, taxpayersRefusals } from './taxpayers/refusals';
@@ -25,6 +26,7 @@ export interface RefusalFacts
     FilingsRefusals,
     InsightsRefusals,
     TeamRefusals,
+    SigningRefusals,
     BackupsRefusals,
     ExpensesRefusals,
     StockRefusals,
@@ -108,6 +110,7 @@ const DESCRIPTIONS: Descriptions<RefusalFacts> = {
   ...filingsRefusals,
   ...insightsRefusals,
   ...teamRefusals,
+  ...signingRefusals,
   ...backupsRefusals,
   ...expensesRefusals,
   ...stockRefusals,

@@ -5,4 +5,4 @@ export { qrUrl, qrUrlOfFields } from './qr';
 export { type ApprovalFields, signAcknowledgement, signApproval } from './replies';
 export { type SignedInvoice, signInvoice, signSummary } from './sign-invoice';
 export { signVoiding } from './sign-voiding';
-export { type Signer, signCanonicalXml } from './signature';
+export { readSignature, type Signer, signCanonicalXml } from './signature';

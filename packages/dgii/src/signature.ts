@@ -42,6 +42,14 @@ export async function signatureOf(canonical: string, signer: Signer): Promise<Si
   return { xml: `<Signature xmlns="${XMLDSIG}">${content}</Signature>`, value };
 }
 
+/** The two values, in Base64, of a signature that `signatureOf` wrote. */
+export function readSignature(xml: string): { value: string; certificate: string } | undefined {
+  const [value, certificate] = ['SignatureValue', 'X509Certificate'].map(
+    (name) => new RegExp(`<${name}>([A-Za-z0-9+/=]+)</${name}>`).exec(xml)?.[1],
+  );
+  return value && certificate ? { value, certificate } : undefined;
+}
+
 /** The finished document, with the signature as its root's last child. */
 export function envelop(root: string, signature: Signature): string {
   const end = root.lastIndexOf('</');

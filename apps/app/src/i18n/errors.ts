@@ -10,6 +10,7 @@ import { issuingRefusalText } from './refusals/issuing';
 import { paymentsRefusalText } from './refusals/payments';
 import { purchasesRefusalText } from './refusals/purchases';
 import { receivingRefusalText } from './refusals/receiving';
+import { signingRefusalText } from './refusals/signing';
 import { spreadsheetsRefusalText } from './refusals/spreadsheets';
 import { stockRefusalText } from './refusals/stock';
 import { taxpayersRefusalText } from './refusals/taxpayers';
@@ -47,6 +48,7 @@ const wording: Catalogue<Wording> = {
     ...filingsRefusalText.es,
     ...insightsRefusalText.es,
     ...teamRefusalText.es,
+    ...signingRefusalText.es,
     ...backupsRefusalText.es,
     ...expensesRefusalText.es,
     ...stockRefusalText.es,
@@ -138,6 +140,7 @@ const wording: Catalogue<Wording> = {
     ...filingsRefusalText.en,
     ...insightsRefusalText.en,
     ...teamRefusalText.en,
+    ...signingRefusalText.en,
     ...backupsRefusalText.en,
     ...expensesRefusalText.en,
     ...stockRefusalText.en,

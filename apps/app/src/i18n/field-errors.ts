@@ -9,6 +9,7 @@ import { issuingFieldText } from './refusals/issuing';
 import { paymentsFieldText } from './refusals/payments';
 import { purchasesFieldText } from './refusals/purchases';
 import { receivingFieldText } from './refusals/receiving';
+import { signingFieldText } from './refusals/signing';
 import { spreadsheetsFieldText } from './refusals/spreadsheets';
 import { stockFieldText } from './refusals/stock';
 import { taxpayersFieldText } from './refusals/taxpayers';
@@ -23,6 +24,7 @@ const fieldErrors = defineText<Record<FieldErrorCode, string>>({
     ...filingsFieldText.es,
     ...insightsFieldText.es,
     ...teamFieldText.es,
+    ...signingFieldText.es,
     ...backupsFieldText.es,
     ...expensesFieldText.es,
     ...stockFieldText.es,
@@ -81,6 +83,7 @@ const fieldErrors = defineText<Record<FieldErrorCode, string>>({
     ...filingsFieldText.en,
     ...insightsFieldText.en,
     ...teamFieldText.en,
+    ...signingFieldText.en,
     ...backupsFieldText.en,
     ...expensesFieldText.en,
     ...stockFieldText.en,

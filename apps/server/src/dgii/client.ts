@@ -1,3 +1,4 @@
+import type { DgiiEnvironment } from '@pos/core';
 import { type DgiiHosts, serviceUrl } from '@pos/dgii';
 import { type DgiiAnswer, readReception, readTrackIds, readValidity, readVerdict } from './answer';
 import { failureOf } from './reply';
@@ -42,6 +43,16 @@ export class DgiiClient {
   /** Proves that DGII takes this certificate now, so it never answers from the cache. */
   async signIn(issuer: DgiiIssuer): Promise<void> {
     await this.sessions.renew(issuer);
+  }
+
+  /** For a key that is elsewhere: this seed, once signed there, goes to `trySeed`. */
+  getSeed(environment: DgiiEnvironment): Promise<string> {
+    return this.sessions.seed(environment);
+  }
+
+  /** Proves that DGII takes the certificate that signed the seed. The token is not kept. */
+  async trySeed(environment: DgiiEnvironment, signedSeed: string): Promise<void> {
+    await this.sessions.redeem(environment, signedSeed);
   }
 
   async sendEcf(issuer: DgiiIssuer, document: SignedDocument): Promise<DgiiAnswer> {

@@ -1,6 +1,6 @@
 import { createPrivateKey, pbkdf2Sync, X509Certificate } from 'node:crypto';
 import { cleanText, type FieldErrorCode } from '@pos/core';
-import forge from 'node-forge';
+import { type Pbkdf2, readP12 } from '@pos/dgii/p12';
 
 export interface OpenedCertificate {
   privateKeyPem: string;
@@ -14,32 +14,7 @@ export interface OpenedCertificate {
   expiresAt: Date;
 }
 
-const nativePbkdf2 = (
-  password: string,
-  salt: string,
-  rounds: number,
-  size: number,
-  md: { algorithm: string },
-): string => pbkdf2Sync(password, Buffer.from(salt, 'binary'), rounds, size, md.algorithm).toString('binary');
-
-/** forge refuses a file that asks for over a million rounds, before running any of them. */
-function readBags(file: Uint8Array, password: string): forge.pkcs12.Bag[] {
-  // forge's own PBKDF2 is slow, and takes the password as Latin-1 where files use UTF-8, so "ñ" opens no AES file.
-  const { pbkdf2 } = forge.pkcs5;
-  Object.assign(forge.pkcs5, { pbkdf2: nativePbkdf2 });
-  try {
-    const p12 = forge.pkcs12.pkcs12FromAsn1(forge.asn1.fromDer(Buffer.from(file).toString('binary')), password);
-    return p12.safeContents.flatMap((contents) => contents.safeBags);
-  } finally {
-    Object.assign(forge.pkcs5, { pbkdf2 });
-  }
-}
-
-function certificateOf(bag: forge.pkcs12.Bag): X509Certificate {
-  // forge leaves undecoded a certificate whose algorithms it does not know.
-  const asn1 = bag.cert ? forge.pki.certificateToAsn1(bag.cert) : bag.asn1;
-  return new X509Certificate(Buffer.from(forge.asn1.toDer(asn1).getBytes(), 'binary'));
-}
+const nativePbkdf2: Pbkdf2 = (password, salt, rounds, size, hash) => pbkdf2Sync(password, salt, rounds, size, hash);
 
 /** The first of these attributes that a distinguished name has. */
 function attributeOf(name: object, ...attributes: string[]): string | null {
@@ -48,7 +23,7 @@ function attributeOf(name: object, ...attributes: string[]): string | null {
   return value ? cleanText(value) : null;
 }
 
-function describeCertificate(certificate: X509Certificate): Omit<OpenedCertificate, 'privateKeyPem'> {
+export function describeCertificate(certificate: X509Certificate): Omit<OpenedCertificate, 'privateKeyPem'> {
   // Read through Node, since forge garbles accents.
   const { subject, issuer } = certificate.toLegacyObject();
   return {
@@ -61,22 +36,16 @@ function describeCertificate(certificate: X509Certificate): Omit<OpenedCertifica
   };
 }
 
-/** Finds the RSA key in a .p12 file and the certificate that belongs to it. The caller judges the dates. */
+/** The caller judges the dates. */
 export function openP12(file: Uint8Array, password: string): OpenedCertificate | { problem: FieldErrorCode } {
+  const read = readP12(file, password, nativePbkdf2);
+  if ('problem' in read) return read;
   try {
-    const bags = readBags(file, password);
-    const certificates = bags.filter((bag) => bag.type === forge.pki.oids.certBag).map(certificateOf);
-    for (const { key } of bags) {
-      if (!key) continue;
-      const privateKeyPem = forge.pki.privateKeyToPem(key);
-      const privateKey = createPrivateKey(privateKeyPem);
-      const match = certificates.find((certificate) => certificate.checkPrivateKey(privateKey));
-      if (match) return { privateKeyPem, ...describeCertificate(match) };
-    }
-    return { problem: 'certificate_no_key' };
-  } catch (error) {
-    // forge tells its errors apart only by their text.
-    const wrongPassword = /(invalid|wrong) password|failed to decrypt/i.test(String(error));
-    return { problem: wrongPassword ? 'certificate_password' : 'certificate_unreadable' };
+    const key = createPrivateKey({ key: Buffer.from(read.privateKey), format: 'der', type: 'pkcs8' });
+    const certificate = new X509Certificate(Buffer.from(read.certificate, 'base64'));
+    if (!certificate.checkPrivateKey(key)) return { problem: 'certificate_no_key' };
+    return { privateKeyPem: String(key.export({ type: 'pkcs1', format: 'pem' })), ...describeCertificate(certificate) };
+  } catch {
+    return { problem: 'certificate_unreadable' };
   }
 }

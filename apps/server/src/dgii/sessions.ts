@@ -58,13 +58,24 @@ export class Sessions {
   }
 
   private async signIn({ environment, signer }: DgiiIssuer): Promise<Session> {
-    const url = serviceUrl(this.host, environment, 'autenticacion/api/autenticacion');
-    const seedReply = await this.transport.send({ url: `${url}/semilla`, accept: '*/*' });
-    const seed = readSeed(seedReply.text);
-    if (!seed) throw failureOf(seedReply);
+    return this.redeem(environment, await signCanonicalXml(await this.seed(environment), signer));
+  }
 
-    const file = { name: 'semilla.xml', xml: await signCanonicalXml(seed, signer) };
-    const reply = await this.transport.send({ url: `${url}/validarsemilla`, file });
+  private urlOf(environment: DgiiEnvironment, step: string): string {
+    return serviceUrl(this.host, environment, `autenticacion/api/autenticacion/${step}`);
+  }
+
+  /** In canonical form. */
+  async seed(environment: DgiiEnvironment): Promise<string> {
+    const reply = await this.transport.send({ url: this.urlOf(environment, 'semilla'), accept: '*/*' });
+    const seed = readSeed(reply.text);
+    if (!seed) throw failureOf(reply);
+    return seed;
+  }
+
+  async redeem(environment: DgiiEnvironment, signedSeed: string): Promise<Session> {
+    const file = { name: 'semilla.xml', xml: signedSeed };
+    const reply = await this.transport.send({ url: this.urlOf(environment, 'validarsemilla'), file });
     const data = dataOf(reply);
     const token = textOf(data, 'token');
     if (!token || /[^!-~]/.test(token)) {

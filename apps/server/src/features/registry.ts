@@ -33,6 +33,7 @@ import { receivingHandlers } from './receiving';
 import { getSalesReport } from './reports';
 import { listReviewFlags, resolveFlag } from './review';
 import { closeShift, getShift, listDrawers, listShiftEvents, listShifts, openShift, recordShiftEvent } from './shifts';
+import { signingHandlers } from './signing';
 import { spreadsheetsHandlers } from './spreadsheets';
 import { stockHandlers } from './stock';
 import { pull } from './sync';
@@ -48,6 +49,7 @@ export const handlers: Handlers = {
     ...filingsHandlers.commands,
     ...insightsHandlers.commands,
     ...teamHandlers.commands,
+    ...signingHandlers.commands,
     ...backupsHandlers.commands,
     ...stockHandlers.commands,
     ...purchasesHandlers.commands,
@@ -86,6 +88,7 @@ export const handlers: Handlers = {
     ...filingsHandlers.queries,
     ...insightsHandlers.queries,
     ...teamHandlers.queries,
+    ...signingHandlers.queries,
     ...backupsHandlers.queries,
     ...stockHandlers.queries,
     ...purchasesHandlers.queries,

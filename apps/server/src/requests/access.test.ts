@@ -15,6 +15,7 @@ import * as payments from '../testing/access/payments';
 import * as purchases from '../testing/access/purchases';
 import * as receiving from '../testing/access/receiving';
 import { ADMIN, ALL, NOBODY, OFFICE, SELLING, TILL } from '../testing/access/roles';
+import * as signing from '../testing/access/signing';
 import * as spreadsheets from '../testing/access/spreadsheets';
 import * as stock from '../testing/access/stock';
 import * as taxpayers from '../testing/access/taxpayers';
@@ -34,6 +35,7 @@ const AREAS = [
   filings,
   insights,
   team,
+  signing,
   backups,
 ];
 const ofAreas = (part) => Object.assign({}, ...AREAS.map((area) => area[part]));

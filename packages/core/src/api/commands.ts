@@ -6,6 +6,7 @@ import { issuingCommands } from '../issuing/endpoints';
 import { paymentsCommands } from '../payments/endpoints';
 import { purchasesCommands } from '../purchases/endpoints';
 import { receivingCommands } from '../receiving/endpoints';
+import { signingCommands } from '../signing/endpoints';
 import { spreadsheetsCommands } from '../spreadsheets/endpoints';
 import { stockCommands } from '../stock/endpoints';
 import { taxpayersCommands } from '../taxpayers/endpoints';
@@ -34,6 +35,7 @@ export const commands = {
   ...filingsCommands,
   ...insightsCommands,
   ...teamCommands,
+  ...signingCommands,
   ...backupsCommands,
   ...stockCommands,
   ...purchasesCommands,

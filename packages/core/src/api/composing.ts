@@ -8,7 +8,7 @@ export const MAX_SOURCES = 100;
 
 /** A quote, order or delivery note, or a draft. `dueOn` is how long a quote holds, or when an order is due. */
 export const composedInput = invoiceInput
-  .omit({ shiftId: true, roundChange: true, paper: true, payments: true })
+  .omit({ shiftId: true, roundChange: true, paper: true, signed: true, payments: true })
   .extend({ type: z.enum(COMPOSED_TYPES), draft: z.boolean().default(false) })
   // An invoice is confirmed through `issueInvoice`, with its payments.
   .refine(({ type, draft }) => draft || type !== 'invoice', { path: ['draft'], error: 'required' });

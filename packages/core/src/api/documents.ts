@@ -1,12 +1,14 @@
 import { z } from 'zod';
 import { DOCUMENT_STATUSES, DOCUMENT_TYPES } from '../document-types';
 import { ECF_TYPES, FISCAL_STATUSES, ITEM_KINDS, MAX_ECF_LINES, SALE_ECF_TYPES, UNIT_KEYS } from '../ecf';
+import { lease } from '../signing/blocks';
 import { PAYMENT_METHODS } from '../tenders';
 import { TAXES } from '../totals';
-import { issuer } from './business';
+import { businessInput, issuer } from './business';
 import * as field from './fields';
 
 const MAX_PAYMENTS = 20;
+const MAX_SIGNED_XML_LENGTH = 1_500_000;
 
 const lineLink = z.strictObject({ documentId: field.id, lineId: field.id });
 export type LineLink = z.output<typeof lineLink>;
@@ -40,6 +42,20 @@ export const buyerInput = z
     name: field.text(150),
   })
   .refine(({ taxId, foreignId }) => !(taxId && foreignId), { path: ['foreignId'], error: 'one_id_only' });
+
+const { rnc, legalName, tradeName, address, phone } = businessInput.shape;
+
+/** An e-CF that a signing register made for its own sale, with what it says beyond the sale. */
+const signedEcf = z.strictObject({
+  blockId: field.id,
+  lease,
+  encf: z.string().regex(/^E3[12]\d{10}$/),
+  sequenceExpiresOn: field.day.nullable(),
+  signedAt: field.instant,
+  issuer: z.strictObject({ rnc, legalName, tradeName, address, phone }),
+  xml: z.string().max(MAX_SIGNED_XML_LENGTH),
+});
+export type DeviceEcf = z.output<typeof signedEcf>;
 
 export const invoiceInput = z.strictObject({
   id: field.id,
@@ -75,6 +91,8 @@ export const invoiceInput = z.strictObject({
       issuedOn: field.day,
     })
     .optional(),
+  /** Only in a signing register's push. */
+  signed: signedEcf.optional(),
   lines: z.array(lineInput).min(1).max(MAX_ECF_LINES),
   /** Each amount is what was handed over, so cash may exceed the total. */
   payments: z

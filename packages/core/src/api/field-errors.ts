@@ -8,6 +8,7 @@ import { issuingFieldErrors } from '../issuing/refusals';
 import { paymentsFieldErrors } from '../payments/refusals';
 import { purchasesFieldErrors } from '../purchases/refusals';
 import { receivingFieldErrors } from '../receiving/refusals';
+import { signingFieldErrors } from '../signing/refusals';
 import { spreadsheetsFieldErrors } from '../spreadsheets/refusals';
 import { stockFieldErrors } from '../stock/refusals';
 import { taxpayersFieldErrors } from '../taxpayers/refusals';
@@ -21,6 +22,7 @@ export const fieldErrorMessages = {
   ...filingsFieldErrors,
   ...insightsFieldErrors,
   ...teamFieldErrors,
+  ...signingFieldErrors,
   ...backupsFieldErrors,
   ...expensesFieldErrors,
   ...stockFieldErrors,

@@ -7,6 +7,7 @@ import { issuingQueries } from '../issuing/endpoints';
 import { paymentsQueries } from '../payments/endpoints';
 import { purchasesQueries } from '../purchases/endpoints';
 import { receivingQueries } from '../receiving/endpoints';
+import { signingQueries } from '../signing/endpoints';
 import { spreadsheetsQueries } from '../spreadsheets/endpoints';
 import { stockQueries } from '../stock/endpoints';
 import { taxpayersQueries } from '../taxpayers/endpoints';
@@ -34,6 +35,7 @@ export const queries = {
   ...filingsQueries,
   ...insightsQueries,
   ...teamQueries,
+  ...signingQueries,
   ...backupsQueries,
   ...stockQueries,
   ...purchasesQueries,

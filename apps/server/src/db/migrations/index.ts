@@ -19,6 +19,7 @@ import { filings } from './018-filings';
 import { insights } from './019-insights';
 import { team } from './020-team';
 import { backups } from './021-backups';
+import { signing } from './022-signing';
 
 /** In order. A released migration is never edited, and its SQL must suit PostgreSQL 15. */
 export const MIGRATIONS: Record<string, string> = {
@@ -43,4 +44,5 @@ export const MIGRATIONS: Record<string, string> = {
   '019-insights': insights,
   '020-team': team,
   '021-backups': backups,
+  '022-signing': signing,
 };

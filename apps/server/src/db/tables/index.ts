@@ -29,6 +29,7 @@ import type { LedgerTables } from './ledger';
 import type { PaymentsTables } from './payments';
 import type { PurchasesTables } from './purchases';
 import type { ReceivingTables } from './receiving';
+import type { SigningTables } from './signing';
 import type { SpreadsheetsTables } from './spreadsheets';
 import type { StockTables } from './stock';
 import type { TaxpayersTables } from './taxpayers';
@@ -44,6 +45,7 @@ export interface Tables
     FilingsTables,
     InsightsTables,
     TeamTables,
+    SigningTables,
     BackupsTables,
     DocumentsTables,
     LedgerTables,

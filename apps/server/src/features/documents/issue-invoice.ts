@@ -1,11 +1,21 @@
 import { randomUUID } from 'node:crypto';
-import { assessSale, can, type Document, type InvoiceInput, type Refusal, unnumberedDocument } from '@pos/core';
+import {
+  assessSale,
+  can,
+  type Document,
+  fieldRefusal,
+  type InvoiceInput,
+  type Refusal,
+  Refused,
+  unnumberedDocument,
+} from '@pos/core';
 import type { RawBuilder } from 'kysely';
 import type { Row } from '../../db/tables';
 import { demand } from '../../requests/actor';
 import type { CommandContext, CommandHandler } from '../../requests/handlers';
 import { loadBusiness, mainWarehouseId, toBusiness } from '../business';
 import { enqueue, numberAndSign } from '../fiscal';
+import { asSignedOnDevice, keepDeviceEcf, noteSlip } from '../number-blocks';
 import { addToShift, findSellingShift, type SellingShift } from '../shifts';
 import { moveStock } from '../stock';
 import { chargeAccount } from './account-entry';
@@ -39,12 +49,17 @@ export const concernsBuyer = (objection: Refusal): boolean =>
 /** Numbers and signs the sale if it is fiscal. One completed offline that cannot be numbered waits, queued. */
 async function fiscalize(
   document: Document,
+  { signed: onDevice }: InvoiceInput,
   objections: Refusal[],
   business: Row<'businesses'>,
-  { tx, services, object }: CommandContext,
+  context: CommandContext,
 ): Promise<{ document: Document; writes: RawBuilder<unknown>[] }> {
-  if (document.fiscalStatus === 'not_fiscal' || objections.some(concernsBuyer)) return { document, writes: [] };
-  const signed = await numberAndSign(tx, services, business, document);
+  const { tx, services, object } = context;
+  if (document.fiscalStatus === 'not_fiscal') return { document, writes: [] };
+  if (context.offline && !onDevice) await noteSlip(context);
+  const kept = onDevice && (await keepDeviceEcf(document, onDevice, business, context));
+  if (!kept && objections.some(concernsBuyer)) return { document, writes: [] };
+  const signed = kept ?? (await numberAndSign(tx, services, business, document));
   if ('blocked' in signed) {
     object(signed.blocked);
     return { document, writes: [enqueue('number', document.id, services.now())] };
@@ -57,6 +72,7 @@ export const issueInvoice: CommandHandler<'issueInvoice'> = {
   async handle(given, request) {
     const { tx, actor, services } = request;
     if (given.warehouseId || given.revision || given.paper) demand(actor, 'invoices.compose');
+    if (given.signed && (!request.offline || given.paper)) throw new Refused(fieldRefusal('signed', 'invalid'));
     const business = await loadBusiness(tx, actor.businessId);
     const [input, context] = onPaperDay(given, business, request);
     const { at } = context;
@@ -66,15 +82,15 @@ export const issueInvoice: CommandHandler<'issueInvoice'> = {
       ? await chosenWarehouse(tx, input.warehouseId)
       : (shift?.warehouse_id ?? (await mainWarehouseId(tx)));
     const setting = await loadSaleSetting({ ...input, type: 'invoice' }, { business, warehouseId }, context);
-    const sale = assessSale({ ...input, shiftId: shift?.id ?? null }, setting);
+    // A signed due date is judged as of the signature.
+    const issuedAt = input.signed ? new Date(input.signed.signedAt) : at;
+    const sale = assessSale({ ...input, shiftId: shift?.id ?? null }, { ...setting, issuedAt });
     for (const objection of sale.objections) context.object(objection);
 
-    const made = replacingPaper(
-      unnumberedDocument(sale.body, toBusiness(business, services), randomUUID),
-      input,
-      request.at,
-    );
-    const { document: signed, writes } = await fiscalize(made, sale.objections, business, context);
+    const body = { ...sale.body, issuedAt: at.toISOString() };
+    const unnumbered = unnumberedDocument(body, toBusiness(business, services), randomUUID);
+    const made = asSignedOnDevice(replacingPaper(unnumbered, input, request.at), input);
+    const { document: signed, writes } = await fiscalize(made, input, sale.objections, business, context);
     const document = await fileDocument(
       withSources(signed, input, setting),
       { warehouseId, replaces, writes },

@@ -93,6 +93,12 @@ export const getCertificate: QueryHandler<'getCertificate'> = async (_input, { t
   return { certificate: row ? toCertificate(row) : null };
 };
 
+export function refuseFailedSignIn(error: unknown): never {
+  if (!(error instanceof DgiiFailure)) throw error;
+  const code = error.kind === 'sign_in_refused' ? 'dgii_sign_in_refused' : 'dgii_unreachable';
+  throw new Refused({ code, reason: error.message });
+}
+
 export const recordAuthorization: CommandHandler<'recordAuthorization', void> = {
   async prepare(_input, { services, actor }) {
     const issuer = await services.db.transaction(async (tx) => {
@@ -101,11 +107,7 @@ export const recordAuthorization: CommandHandler<'recordAuthorization', void> = 
       if (block) throw new Refused(block);
       return issuerOf(tx, services, business, PRODUCTION);
     });
-    await services.dgii.signIn(issuer).catch((error: unknown) => {
-      if (!(error instanceof DgiiFailure)) throw error;
-      const code = error.kind === 'sign_in_refused' ? 'dgii_sign_in_refused' : 'dgii_unreachable';
-      throw new Refused({ code, reason: error.message });
-    });
+    await services.dgii.signIn(issuer).catch(refuseFailedSignIn);
   },
   async handle(_input, { tx, actor, services, at }) {
     await tx.updateTable('businesses').set({ authorized_at: at }).where('authorized_at', 'is', null).execute();

@@ -4,9 +4,10 @@ export {
   issuerOf,
   PRODUCTION,
   recordAuthorization,
+  refuseFailedSignIn,
   saveCertificate,
 } from './certificates';
 export type { SigningTerms } from './numbering';
-export { enqueue, numberAndSign, rangeHolding, type SignedEcf } from './numbering';
+export { enqueue, insertEcf, numberAndSign, rangeHolding, type SignedEcf } from './numbering';
 export { confirmRejection } from './second-look';
 export { listSequences, loadSequences, saveSequence, toSequence } from './sequences';

@@ -3,12 +3,13 @@ import {
   dayOf,
   type EcfBody,
   formatEncf,
+  type Issuer,
   pickSequence,
   type Refusal,
   type Sequence,
   sequenceExpires,
 } from '@pos/core';
-import { signInvoice } from '@pos/dgii';
+import { type Numbering, type SignedInvoice, signInvoice } from '@pos/dgii';
 import { type RawBuilder, sql } from 'kysely';
 import type { Tx } from '../../db/database';
 import type { Row } from '../../db/tables';
@@ -71,13 +72,20 @@ export async function numberAndSign(
                     where business_id = ${business.id} and id = ${range.id}`;
   const writes = [
     ...(earlier ? [] : [spend]),
-    sql`insert into ecfs (environment, encf, document_id, xml, security_code, signed_at, sequence_expires_on, issuer)
-        values (${PRODUCTION}, ${numbering.encf}, ${body.id}, ${xml}, ${securityCode}, ${signedAt},
-                ${numbering.sequenceExpiresOn}, ${hasNewIssuer ? body.issuer : null})`,
+    insertEcf(body.id, { ...numbering, xml, securityCode }, hasNewIssuer ? body.issuer : null),
     enqueue(followsId ? 'follow' : 'deliver', body.id, signedAt, followsId),
   ];
   return { ...numbering, securityCode, writes };
 }
+
+export const insertEcf = (
+  documentId: string,
+  ecf: Numbering & SignedInvoice,
+  issuer: Issuer | null,
+): RawBuilder<unknown> =>
+  sql`insert into ecfs (environment, encf, document_id, xml, security_code, signed_at, sequence_expires_on, issuer)
+      values (${PRODUCTION}, ${ecf.encf}, ${documentId}, ${ecf.xml}, ${ecf.securityCode}, ${ecf.signedAt},
+              ${ecf.sequenceExpiresOn}, ${issuer})`;
 
 export const enqueue = (
   task: Row<'outbox'>['task'],

@@ -67,8 +67,12 @@ export const saveSequence: CommandHandler<'saveSequence'> = {
           .insertInto('sequences')
           .values({ id: input.id, environment: PRODUCTION, ...values })
           .returningAll();
-    const voided = fieldRefusal(current && next === current.next_number ? 'end' : 'next', 'number_voided');
-    return toSequence(await save.executeTakeFirstOrThrow().catch(refuseViolations({ sequences_voided: voided })));
+    const moved = current && next === current.next_number ? 'end' : 'next';
+    const taken = refuseViolations({
+      sequences_voided: fieldRefusal(moved, 'number_voided'),
+      sequences_leased: fieldRefusal(moved, 'number_leased'),
+    });
+    return toSequence(await save.executeTakeFirstOrThrow().catch(taken));
   },
 };
 

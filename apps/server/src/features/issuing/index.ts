@@ -3,6 +3,8 @@ import { getEarlierXml, getFiscalRecord, listFiscalEntries, resendDocument } fro
 import { getFiscalOverview } from './overview';
 import { getVoidingXml, listFreedNumbers, listVoidings, repeatVoiding, voidNumbers } from './voidings';
 
+export { fileVoiding } from './voidings';
+
 export const issuingHandlers = {
   commands: { resendDocument, voidNumbers, repeatVoiding },
   queries: {

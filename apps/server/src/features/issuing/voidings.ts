@@ -46,7 +46,7 @@ async function freedNumbers(tx: Tx, limit: number | null): Promise<NumberSpan[]>
   return rows;
 }
 
-async function fileVoiding(
+export async function fileVoiding(
   id: string,
   spans: NumberSpan[],
   repeatsId: string | null,

@@ -1,0 +1,3 @@
+export { type Block, endRegisters, isOpen, openBlocksOf, type Register, setAsideBlocks } from './blocks';
+export { asSignedOnDevice, keepDeviceEcf, noteSlip } from './device-ecf';
+export { findLeased, sealLease } from './leases';

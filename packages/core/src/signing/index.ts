@@ -1,0 +1,3 @@
+export * from './blocks';
+export * from './refusals';
+export * from './registers';
