@@ -49,6 +49,9 @@ const GRANTS = {
   'documents.browse': ['seller', 'accountant'],
   'documents.readAll': ['accountant'],
   'reports.read': ['accountant'],
+  /** Close a month, and enter what its returns need: voided paper numbers, the card acquirer's withholding. */
+  'filings.write': ['accountant'],
+  'months.reopen': [],
   /** Work through flagged and parked commands, and send other people's queues. */
   'sales.review': [],
 } as const satisfies Record<string, readonly Role[]>;

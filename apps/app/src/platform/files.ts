@@ -30,3 +30,6 @@ export async function pickFile(): Promise<PickedFile | null> {
   copy.delete();
   return { name: asset.name, bytes };
 }
+
+/** For a file that is to be kept or uploaded somewhere, which on a phone also goes through the share sheet. */
+export const saveFile = shareFile;

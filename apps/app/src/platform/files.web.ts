@@ -23,6 +23,12 @@ export async function shareFile({ name, mimeType, bytes }: SharedFile): Promise<
   }
 }
 
+/** Some computers have a share sheet too, but it cannot put a file in a folder. */
+export async function saveFile(file: SharedFile): Promise<void> {
+  if (matchMedia('(pointer: coarse)').matches) return shareFile(file);
+  download(new File([new Uint8Array(file.bytes)], file.name, { type: file.mimeType }));
+}
+
 /** Resolves to null when the user picks nothing. */
 export async function pickFile(): Promise<PickedFile | null> {
   const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;

@@ -33,7 +33,7 @@ export interface CommandHandler<Name extends CommandName, Prepared = undefined> 
   /** Slow work and network calls: after the permission check, before the transaction. */
   prepare?(
     input: ParsedInputOf<(typeof commands)[Name]>,
-    context: RequestContext & { offline: boolean },
+    context: RequestContext & { offline: boolean; slice: Slice },
   ): Promise<Prepared>;
   handle(
     input: ParsedInputOf<(typeof commands)[Name]>,

@@ -15,6 +15,7 @@ import { type Caller, enterBusiness } from './actor';
 import { type CommandHandler, parseInput } from './handlers';
 import { clampedTime, clockObjections, flagForReview, isEnrolled } from './offline';
 import { contentHash, findReceipt, type Outcome, saveReceipt } from './receipts';
+import { slicesFor } from './run-query';
 
 export interface CommandRequest<Name extends CommandName> {
   name: Name;
@@ -58,7 +59,8 @@ export async function runCommand<Name extends CommandName>(
       return { ...admitted, first: admitted.id ? await findReceipt(tx, admitted.id, admitted.hash) : undefined };
     });
     if (first) return first;
-    prepared = await handler.prepare(input, { services, actor, offline });
+    const slice = slicesFor(services, caller, command.permission);
+    prepared = await handler.prepare(input, { services, actor, offline, slice });
   }
 
   async function write(tx: Tx): Promise<Outcome> {

@@ -15,7 +15,7 @@ export interface Endpoint {
   /** The input's `file` is the body, of at most this many bytes, and the rest travels as the query string. */
   maxFileBytes?: number;
   /** A media type stands for a file. */
-  output: z.ZodType | 'application/pdf' | 'application/xml' | 'application/zip' | typeof XLSX;
+  output: z.ZodType | 'application/pdf' | 'application/xml' | 'application/zip' | 'text/plain' | typeof XLSX;
 }
 
 /** Its path is under /api/. */
