@@ -5,7 +5,6 @@ import { type CertificationRefusals, certificationRefusals } from './certificati
 import type { EcfType } from './ecf';
 import { type ExpensesRefusals, expensesRefusals } from './expenses/refusals';
 import { type FilingsRefusals, filingsRefusals } from './filings/refusals';
-import { type InsightsRefusals, insightsRefusals } from './insights/refusals';
 import { type IssuingRefusals, issuingRefusals } from './issuing/refusals';
 import { type PaymentsRefusals, paymentsRefusals } from './payments/refusals';
 import type { Permission } from './permissions';
@@ -23,7 +22,6 @@ export interface RefusalFacts
     CertificationRefusals,
     ReceivingRefusals,
     FilingsRefusals,
-    InsightsRefusals,
     TeamRefusals,
     BackupsRefusals,
     ExpensesRefusals,
@@ -106,7 +104,6 @@ const DESCRIPTIONS: Descriptions<RefusalFacts> = {
   ...certificationRefusals,
   ...receivingRefusals,
   ...filingsRefusals,
-  ...insightsRefusals,
   ...teamRefusals,
   ...backupsRefusals,
   ...expensesRefusals,

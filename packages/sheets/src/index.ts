@@ -6,6 +6,7 @@ export type { Shop } from './formats/products';
 export * from './lists/accounts';
 export * from './lists/importable';
 export { inLanguage, type Language, type ListFormat, toTableColumns, toTableRow } from './lists/list-format';
+export * from './lists/reports';
 export * from './lists/stock';
 export * from './lists/trade';
 export { type Change, type ImportRequest, planImport } from './plan';

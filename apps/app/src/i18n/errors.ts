@@ -5,7 +5,6 @@ import { backupsRefusalText } from './refusals/backups';
 import { certificationRefusalText } from './refusals/certification';
 import { expensesRefusalText } from './refusals/expenses';
 import { filingsRefusalText } from './refusals/filings';
-import { insightsRefusalText } from './refusals/insights';
 import { issuingRefusalText } from './refusals/issuing';
 import { paymentsRefusalText } from './refusals/payments';
 import { purchasesRefusalText } from './refusals/purchases';
@@ -45,7 +44,6 @@ const wording: Catalogue<Wording> = {
     ...certificationRefusalText.es,
     ...receivingRefusalText.es,
     ...filingsRefusalText.es,
-    ...insightsRefusalText.es,
     ...teamRefusalText.es,
     ...backupsRefusalText.es,
     ...expensesRefusalText.es,
@@ -136,7 +134,6 @@ const wording: Catalogue<Wording> = {
     ...certificationRefusalText.en,
     ...receivingRefusalText.en,
     ...filingsRefusalText.en,
-    ...insightsRefusalText.en,
     ...teamRefusalText.en,
     ...backupsRefusalText.en,
     ...expensesRefusalText.en,

@@ -4,7 +4,6 @@ import { backupsFieldText } from './refusals/backups';
 import { certificationFieldText } from './refusals/certification';
 import { expensesFieldText } from './refusals/expenses';
 import { filingsFieldText } from './refusals/filings';
-import { insightsFieldText } from './refusals/insights';
 import { issuingFieldText } from './refusals/issuing';
 import { paymentsFieldText } from './refusals/payments';
 import { purchasesFieldText } from './refusals/purchases';
@@ -21,7 +20,6 @@ const fieldErrors = defineText<Record<FieldErrorCode, string>>({
     ...certificationFieldText.es,
     ...receivingFieldText.es,
     ...filingsFieldText.es,
-    ...insightsFieldText.es,
     ...teamFieldText.es,
     ...backupsFieldText.es,
     ...expensesFieldText.es,
@@ -79,7 +77,6 @@ const fieldErrors = defineText<Record<FieldErrorCode, string>>({
     ...certificationFieldText.en,
     ...receivingFieldText.en,
     ...filingsFieldText.en,
-    ...insightsFieldText.en,
     ...teamFieldText.en,
     ...backupsFieldText.en,
     ...expensesFieldText.en,

@@ -23,14 +23,13 @@ import {
 } from './documents';
 import { filingsHandlers } from './filings';
 import { getCertificate, listSequences, recordAuthorization, saveCertificate, saveSequence } from './fiscal';
-import { insightsHandlers } from './insights';
 import { issuingHandlers } from './issuing';
 import { emailDocument, listEmails } from './mail';
 import { paymentsHandlers } from './payments';
 import { listProducts, saveCategory, saveProduct } from './products';
 import { purchasesHandlers, reissueWithPurchase } from './purchases';
 import { receivingHandlers } from './receiving';
-import { getSalesReport } from './reports';
+import { reportQueries } from './reports';
 import { listReviewFlags, resolveFlag } from './review';
 import { closeShift, getShift, listDrawers, listShiftEvents, listShifts, openShift, recordShiftEvent } from './shifts';
 import { spreadsheetsHandlers } from './spreadsheets';
@@ -46,7 +45,6 @@ export const handlers: Handlers = {
     ...certificationHandlers.commands,
     ...receivingHandlers.commands,
     ...filingsHandlers.commands,
-    ...insightsHandlers.commands,
     ...teamHandlers.commands,
     ...backupsHandlers.commands,
     ...stockHandlers.commands,
@@ -84,7 +82,7 @@ export const handlers: Handlers = {
     ...certificationHandlers.queries,
     ...receivingHandlers.queries,
     ...filingsHandlers.queries,
-    ...insightsHandlers.queries,
+    ...reportQueries,
     ...teamHandlers.queries,
     ...backupsHandlers.queries,
     ...stockHandlers.queries,
@@ -104,7 +102,6 @@ export const handlers: Handlers = {
     getDocument,
     getDocumentXml,
     getDocumentPdf,
-    getSalesReport,
     pull,
     listShifts,
     listDrawers,

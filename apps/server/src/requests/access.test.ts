@@ -9,11 +9,11 @@ import { createTestShop, freeTextSale, PIN, startTestServer } from '../testing';
 import * as backups from '../testing/access/backups';
 import * as certification from '../testing/access/certification';
 import * as filings from '../testing/access/filings';
-import * as insights from '../testing/access/insights';
 import * as issuing from '../testing/access/issuing';
 import * as payments from '../testing/access/payments';
 import * as purchases from '../testing/access/purchases';
 import * as receiving from '../testing/access/receiving';
+import * as reports from '../testing/access/reports';
 import { ADMIN, ALL, NOBODY, OFFICE, SELLING, TILL } from '../testing/access/roles';
 import * as spreadsheets from '../testing/access/spreadsheets';
 import * as stock from '../testing/access/stock';
@@ -32,7 +32,7 @@ const AREAS = [
   certification,
   receiving,
   filings,
-  insights,
+  reports,
   team,
   backups,
 ];
@@ -94,7 +94,6 @@ const BUSINESS_ROUTES = {
   'GET documents/:id/pdf': ALL,
   'GET documents/:id/emails': ALL,
   'PUT emails/:id': ALL,
-  'GET reports/sales': OFFICE,
   'GET sync/changes': ALL,
   'POST sync/commands': ALL,
   'GET drawers': ALL,

@@ -1,7 +1,6 @@
 import { backupsCommands } from '../backups/endpoints';
 import { certificationCommands } from '../certification/endpoints';
 import { filingsCommands } from '../filings/endpoints';
-import { insightsCommands } from '../insights/endpoints';
 import { issuingCommands } from '../issuing/endpoints';
 import { paymentsCommands } from '../payments/endpoints';
 import { purchasesCommands } from '../purchases/endpoints';
@@ -32,7 +31,6 @@ export const commands = {
   ...certificationCommands,
   ...receivingCommands,
   ...filingsCommands,
-  ...insightsCommands,
   ...teamCommands,
   ...backupsCommands,
   ...stockCommands,

@@ -3,7 +3,6 @@ import { backupsFieldErrors } from '../backups/refusals';
 import { certificationFieldErrors } from '../certification/refusals';
 import { expensesFieldErrors } from '../expenses/refusals';
 import { filingsFieldErrors } from '../filings/refusals';
-import { insightsFieldErrors } from '../insights/refusals';
 import { issuingFieldErrors } from '../issuing/refusals';
 import { paymentsFieldErrors } from '../payments/refusals';
 import { purchasesFieldErrors } from '../purchases/refusals';
@@ -19,7 +18,6 @@ export const fieldErrorMessages = {
   ...certificationFieldErrors,
   ...receivingFieldErrors,
   ...filingsFieldErrors,
-  ...insightsFieldErrors,
   ...teamFieldErrors,
   ...backupsFieldErrors,
   ...expensesFieldErrors,

@@ -2,11 +2,11 @@ import { z } from 'zod';
 import { backupsQueries } from '../backups/endpoints';
 import { certificationQueries } from '../certification/endpoints';
 import { filingsQueries } from '../filings/endpoints';
-import { insightsQueries } from '../insights/endpoints';
 import { issuingQueries } from '../issuing/endpoints';
 import { paymentsQueries } from '../payments/endpoints';
 import { purchasesQueries } from '../purchases/endpoints';
 import { receivingQueries } from '../receiving/endpoints';
+import { reportsQueries } from '../reports/endpoints';
 import { spreadsheetsQueries } from '../spreadsheets/endpoints';
 import { stockQueries } from '../stock/endpoints';
 import { taxpayersQueries } from '../taxpayers/endpoints';
@@ -22,9 +22,8 @@ import * as field from './fields';
 import { byId, nothing, search } from './fields';
 import { certificate, sequence } from './fiscal';
 import { product } from './products';
-import { periodInput, salesReport } from './reports';
 import { reviewFlag, reviewListInput } from './review';
-import { drawer, shift, shiftEvent } from './shifts';
+import { drawer, shift, shiftEvent, shiftListInput } from './shifts';
 import { pullInput, pullOutput } from './sync';
 
 export const queries = {
@@ -32,7 +31,7 @@ export const queries = {
   ...certificationQueries,
   ...receivingQueries,
   ...filingsQueries,
-  ...insightsQueries,
+  ...reportsQueries,
   ...teamQueries,
   ...backupsQueries,
   ...stockQueries,
@@ -136,14 +135,6 @@ export const queries = {
     input: byId.extend({ paper: z.enum(PAPERS).default('letter') }),
     output: 'application/pdf',
   },
-  getSalesReport: {
-    method: 'GET',
-    path: 'reports/sales',
-    permission: 'reports.read',
-    summary: 'Sales by day',
-    input: periodInput,
-    output: salesReport,
-  },
   pull: {
     method: 'GET',
     path: 'sync/changes',
@@ -157,7 +148,7 @@ export const queries = {
     path: 'shifts',
     permission: 'shifts.readAll',
     summary: "Everyone's shifts, newest first",
-    input: z.strictObject({ after: field.pageInput.after, status: shift.shape.status.optional() }),
+    input: shiftListInput,
     output: field.page(shift),
   },
   listDrawers: {

@@ -6,8 +6,8 @@ import { invoiceInput } from './documents';
 import { fieldErrorsOf } from './field-errors';
 import * as field from './fields';
 import { sequenceInput } from './fiscal';
+import { periodInput } from './period';
 import { productInput } from './products';
-import { periodInput } from './reports';
 import { openShiftInput } from './shifts';
 
 const id = '7B0C6F4E-3A52-4C1D-9E8F-2D6A5B4C3E10';

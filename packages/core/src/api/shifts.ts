@@ -96,3 +96,11 @@ export type Shift = z.output<typeof shift>;
 /** An open shift, as someone who puts cash into it sees it. */
 export const drawer = shift.pick({ id: true, registerId: true, cashierId: true, cashierName: true });
 export type Drawer = z.output<typeof drawer>;
+
+/** `from` and `to` are days on which shifts were opened. */
+export const shiftListInput = z.strictObject({
+  after: field.pageInput.after,
+  status: shift.shape.status.optional(),
+  from: field.day.optional(),
+  to: field.day.optional(),
+});

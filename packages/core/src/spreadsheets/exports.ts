@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { documentListInput } from '../api/composing';
 import { XLSX } from '../api/endpoint';
 import * as field from '../api/fields';
-import { shift } from '../api/shifts';
+import { shiftListInput } from '../api/shifts';
 import { paymentsQueries } from '../payments/endpoints';
 import type { Permission } from '../permissions';
 import { purchaseListInput } from '../purchases/records';
@@ -38,7 +38,5 @@ export const exportQueries = {
   exportStock: exportLike('stock', stockQueries.listStock),
   exportStockMoves: exportLike('stock-moves/:id', stockQueries.listStockMoves),
   exportStockEntries: exportLike('stock-entries', stockQueries.listStockEntries),
-  exportShifts: exportOf('shifts', 'shifts.readAll', z.object({ status: shift.shape.status.optional() })),
-  exportSales: exportOf('sales', 'reports.read', z.object({ from: field.day, to: field.day })),
+  exportShifts: exportOf('shifts', 'shifts.readAll', shiftListInput),
 };
-export type ExportName = keyof typeof exportQueries;

@@ -1,4 +1,3 @@
-export type { ExportName } from './exports';
 export * from './import-report';
 export * from './imports';
 export * from './refusals';

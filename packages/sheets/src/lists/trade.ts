@@ -10,7 +10,6 @@ import {
   type PurchaseStatus,
   type PurchaseSummary,
   purchaseStatus,
-  type SalesReport,
   type Shift,
 } from '@pos/core';
 import { type ListColumn, type ListFormat, negatedIf, type Words } from './list-format';
@@ -125,17 +124,5 @@ export const shiftList: ListFormat<Shift> = {
     [['Efectivo contado', 'Cash counted'], 'money', ({ counted }) => counted?.cash],
     [['Diferencia', 'Difference'], 'money', ({ difference }) => difference],
     [word.NOTE, 'text', ({ note }) => note],
-  ],
-};
-
-export const salesList: ListFormat<SalesReport['days'][number]> = {
-  name: ['Ventas', 'Sales'],
-  columns: [
-    [word.DAY, 'day', ({ day }) => day],
-    [['Ventas', 'Sales'], 'quantity', ({ count }) => String(count)],
-    [['Subtotal', 'Subtotal'], 'money', ({ subtotal }) => subtotal],
-    [word.ITBIS, 'money', ({ taxTotal }) => taxTotal],
-    [word.TIP, 'money', ({ tip }) => tip],
-    [word.TOTAL, 'money', ({ total }) => total],
   ],
 };

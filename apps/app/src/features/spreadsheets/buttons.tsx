@@ -1,4 +1,4 @@
-import { dayOf, type ExportName, foldText, type ImportKind, type InputOf, type queries, XLSX } from '@pos/core';
+import { dayOf, foldText, type ImportKind, type InputOf, type QueryName, type queries, XLSX } from '@pos/core';
 import { router } from 'expo-router';
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +9,7 @@ import { shareFile } from '@/platform/files';
 import { type Action, Button, IconButton, type IconName, ListRow, Row, Sheet, toast, useIsWide } from '@/ui';
 import { LISTS, useLongCall } from './calls';
 
-type ExportEndpoint = (typeof queries)[ExportName];
+type ExportEndpoint = Extract<(typeof queries)[QueryName], { method: 'GET'; output: typeof XLSX }>;
 
 interface ExportProps<E extends ExportEndpoint> {
   endpoint: E;

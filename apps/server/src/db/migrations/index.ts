@@ -16,7 +16,7 @@ import { certification } from './015-certification';
 import { receiving } from './016-receiving';
 import { expenses } from './017-expenses';
 import { filings } from './018-filings';
-import { insights } from './019-insights';
+import { reports } from './019-reports';
 import { team } from './020-team';
 import { backups } from './021-backups';
 
@@ -40,7 +40,7 @@ export const MIGRATIONS: Record<string, string> = {
   '016-receiving': receiving,
   '017-expenses': expenses,
   '018-filings': filings,
-  '019-insights': insights,
+  '019-reports': reports,
   '020-team': team,
   '021-backups': backups,
 };

@@ -23,7 +23,6 @@ import type { CertificationTables } from './certification';
 import type { Entity, JsonArray, Owned, Versioned } from './columns';
 import type { DocumentsTables } from './documents';
 import type { FilingsTables } from './filings';
-import type { InsightsTables } from './insights';
 import type { IssuingTables } from './issuing';
 import type { LedgerTables } from './ledger';
 import type { PaymentsTables } from './payments';
@@ -42,7 +41,6 @@ export interface Tables
     CertificationTables,
     ReceivingTables,
     FilingsTables,
-    InsightsTables,
     TeamTables,
     BackupsTables,
     DocumentsTables,

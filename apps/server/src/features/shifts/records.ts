@@ -1,4 +1,14 @@
-import { addSaleToShift, can, field, fromCents, type InvoiceBody, reconcileShift, type Shift } from '@pos/core';
+import {
+  addDays,
+  addSaleToShift,
+  can,
+  field,
+  fromCents,
+  type InvoiceBody,
+  reconcileShift,
+  type Shift,
+  startOfDay,
+} from '@pos/core';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Tx } from '../../db/database';
@@ -48,9 +58,11 @@ export const getShift: QueryHandler<'getShift'> = async ({ id }, { tx, actor }) 
   return toShift(found(visible ? row : undefined));
 };
 
-export const listShifts: QueryHandler<'listShifts'> = async ({ status, after }, { tx }) => {
+export const listShifts: QueryHandler<'listShifts'> = async ({ status, from, to, after }, { tx }) => {
   let query = tx.selectFrom('shifts').selectAll();
   if (status) query = query.where('closed_at', status === 'open' ? 'is' : 'is not', null);
+  if (from) query = query.where('opened_at', '>=', startOfDay(from));
+  if (to) query = query.where('opened_at', '<', startOfDay(addDays(to, 1)));
   if (after) {
     const [openedAt, id] = readCursor(after, z.tuple([field.instant, field.id]));
     query = query.where(sql<boolean>`(opened_at, id) < (${openedAt}, ${id})`);

@@ -2,6 +2,7 @@ import { exportParties, exportProducts } from './export-list';
 import { listExports } from './list-exports';
 import { getImportProgress, importHandler } from './run-import';
 
+export { exportList } from './export-list';
 export { runJob } from './run-job';
 
 export const spreadsheetsHandlers = {

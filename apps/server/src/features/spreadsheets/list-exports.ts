@@ -1,4 +1,4 @@
-import { dayOf, type OutputOf, type ParsedInputOf, type QueryName, queries } from '@pos/core';
+import { dayOf, type OutputOf, type ParsedInputOf, type QueryName, type queries } from '@pos/core';
 import {
   accountMoveList,
   balanceList,
@@ -7,17 +7,15 @@ import {
   paymentList,
   purchaseList,
   type Shop,
-  salesList,
   shiftList,
   stockEntryList,
   stockList,
   stockMoveList,
 } from '@pos/sheets';
-import { parseInput, type QueryContext, type QueryHandler, type Slice } from '../../requests/handlers';
+import type { QueryContext, QueryHandler, Slice } from '../../requests/handlers';
 import { listDocuments } from '../documents';
 import { paymentsHandlers } from '../payments';
 import { purchasesHandlers } from '../purchases';
-import { getSalesReport } from '../reports';
 import { listShifts } from '../shifts';
 import { stockHandlers } from '../stock';
 import { type ExportHandler, exportList } from './export-list';
@@ -66,14 +64,6 @@ function exportOf<Name extends QueryName>(
 const everyWarehouse = ({ tx }: QueryContext): Promise<Shop['warehouses']> =>
   tx.selectFrom('warehouses').select(['id', 'name']).execute();
 
-const exportSales: ExportHandler<{ from: string; to: string }> = async ({ language, ...period }, context) => {
-  const input = parseInput(queries.getSalesReport, period);
-  return async (slice) => {
-    const { days } = (await ask(getSalesReport, input, context, slice)) as Answer<'getSalesReport'>;
-    return exportList(salesList, [days], language, context.services.now());
-  };
-};
-
 const { listBalances, listAccountMoves, listPayments } = paymentsHandlers.queries;
 const { listStock, listStockMoves, listStockEntries } = stockHandlers.queries;
 
@@ -91,5 +81,4 @@ export const listExports = {
   exportStockMoves: exportOf(listStockMoves, async (_, context) => stockMoveList(await everyWarehouse(context))),
   exportStockEntries: exportOf(listStockEntries, async (_, context) => stockEntryList(await everyWarehouse(context))),
   exportShifts: exportOf(listShifts, () => shiftList),
-  exportSales,
 };

@@ -20,7 +20,6 @@ export const routes = {
   'GET exports/stock-moves/:id': BROWSERS,
   'GET exports/stock-entries': BROWSERS,
   'GET exports/shifts': OFFICE,
-  'GET exports/sales': OFFICE,
 };
 
 export const tables = { imports: [ADMIN, ADMIN, ADMIN] };

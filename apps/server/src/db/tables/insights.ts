@@ -1,1 +1,0 @@
-export type InsightsTables = Record<never, never>;

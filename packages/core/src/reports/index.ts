@@ -1,0 +1,3 @@
+export * from './comparison';
+export * from './sales';
+export * from './stock-value';
