@@ -1,3 +1,4 @@
+export { chooseServer, useServerUrl } from './choose-server';
 export { type ApiForm, completed, fieldError, type Task, useApiForm, useTask } from './forms';
 export { backOffice, guarded, NotFound, Pending, useSaveNotice } from './guards';
 export { useLogo } from './logo';
@@ -5,6 +6,7 @@ export { deviceStore, openShopOnDevice } from './open-shop';
 export { checkPinOffline, knowsPin, rememberPin } from './pins';
 export { useCall, usePagedQuery, useQuery } from './queries';
 export { useSearch } from './search';
+export { type AddressProblem, readServerAddress } from './server-address';
 export { api, chooseBusiness, leaveBusiness, refreshSession, setUp, signIn, signOut, useSessionStore } from './session';
 export {
   useBusiness,

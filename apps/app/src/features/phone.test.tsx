@@ -63,6 +63,7 @@ test('a phone signs in to its server, is denied the camera, sells offline with t
   renderRouter('./app');
 
   await type('Dirección del servidor', 'Tienda.example.com/');
+  await press('Conectar');
   await type('Correo', 'ana@shop.test');
   await type('Contraseña', 'a-long-password');
   await press('Entrar');

@@ -10,6 +10,8 @@ export const scannerText = defineText({
     browserSettings: 'Toque el icono a la izquierda de la dirección, permita la cámara y vuelva a tocar Escanear.',
     needsHttps: 'El navegador solo presta la cámara a páginas con HTTPS. Escriba el código abajo.',
     failed: 'No se pudo encender la cámara. Escriba el código abajo.',
+    qrDeniedHelp: 'Dele permiso, o cierre y escriba la dirección.',
+    qrFailed: 'No se pudo encender la cámara. Cierre y escriba la dirección.',
     code: 'Código',
   },
   en: {
@@ -21,6 +23,8 @@ export const scannerText = defineText({
     browserSettings: 'Tap the icon left of the address, allow the camera, and tap Scan again.',
     needsHttps: 'Browsers lend the camera only to pages with HTTPS. Type the code below.',
     failed: 'The camera could not be started. Type the code below.',
+    qrDeniedHelp: 'Allow it, or close this and type the address.',
+    qrFailed: 'The camera could not be started. Close this and type the address.',
     code: 'Code',
   },
 });

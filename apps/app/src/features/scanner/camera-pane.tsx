@@ -8,13 +8,21 @@ import { LoadingState, Notice, sizes, Text } from '@/ui';
 
 /** The camera reports a code again and again while it is in view; it counts anew only after being out of it this long. */
 const OUT_OF_VIEW_MS = 2000;
-const SETTINGS: ComponentProps<typeof CameraView>['barcodeScannerSettings'] = {
-  barcodeTypes: ['ean13', 'ean8', 'upc_a', 'upc_e', 'code128', 'code39'],
+const SETTINGS: Record<'products' | 'qr', ComponentProps<typeof CameraView>['barcodeScannerSettings']> = {
+  products: { barcodeTypes: ['ean13', 'ean8', 'upc_a', 'upc_e', 'code128', 'code39'] },
+  qr: { barcodeTypes: ['qr'] },
 };
 
 type State = 'asking' | 'ready' | 'denied' | 'failed';
 
-export function CameraPane({ onCode }: { onCode: (code: string) => void }) {
+interface CameraPaneProps {
+  reads?: keyof typeof SETTINGS;
+  /** What to point the camera at. */
+  aim?: string;
+  onCode(code: string): void;
+}
+
+export function CameraPane({ reads = 'products', aim, onCode }: CameraPaneProps) {
   const t = useText(scannerText);
   const [state, setState] = useState<State>('asking');
   const [explainsSettings, setExplainsSettings] = useState(false);
@@ -40,7 +48,7 @@ export function CameraPane({ onCode }: { onCode: (code: string) => void }) {
 
   if (CAMERA_NEEDS_HTTPS) return <Notice tone="warning" message={t.needsHttps} />;
   if (state === 'asking') return <LoadingState />;
-  if (state === 'failed') return <Notice tone="warning" message={t.failed} />;
+  if (state === 'failed') return <Notice tone="warning" message={reads === 'qr' ? t.qrFailed : t.failed} />;
   if (state === 'denied') {
     const openSettings = async (): Promise<void> => setExplainsSettings(!(await openCameraSettings()));
     return (
@@ -49,7 +57,7 @@ export function CameraPane({ onCode }: { onCode: (code: string) => void }) {
           tone="warning"
           icon="camera-off-outline"
           title={t.denied}
-          message={t.deniedHelp}
+          message={reads === 'qr' ? t.qrDeniedHelp : t.deniedHelp}
           action={{ label: t.settings, onPress: openSettings }}
         />
         {explainsSettings && <Notice tone="info" message={t.browserSettings} />}
@@ -61,13 +69,13 @@ export function CameraPane({ onCode }: { onCode: (code: string) => void }) {
       <View style={styles.frame}>
         <CameraView
           style={StyleSheet.absoluteFill}
-          barcodeScannerSettings={SETTINGS}
+          barcodeScannerSettings={SETTINGS[reads]}
           onBarcodeScanned={onScanned}
           onMountError={() => setState('failed')}
         />
       </View>
       <Text variant="secondary" align="center">
-        {t.aim}
+        {aim ?? t.aim}
       </Text>
     </>
   );

@@ -1,1 +1,2 @@
+export { QrScannerSheet } from './qr-scanner-sheet';
 export { ScannerSheet } from './scanner-sheet';

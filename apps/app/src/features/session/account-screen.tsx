@@ -6,6 +6,7 @@ import { shellText } from '@/i18n/shell';
 import { shiftsText } from '@/i18n/shifts';
 import { ListRow, Screen, Section, SegmentedInput, Text } from '@/ui';
 import { PinSheet } from '../shifts';
+import { ServerRow } from './server-row';
 import { SignOutButton } from './sign-out-button';
 
 export function AccountScreen() {
@@ -36,6 +37,7 @@ export function AccountScreen() {
       <Section>
         <SegmentedInput label={t.language} options={languages} value={useLanguage()} onChange={setLanguage} />
       </Section>
+      <ServerRow />
       <SignOutButton unsentCount={useShopState(({ status }) => status.unsentCount)} />
       <Text variant="secondary">{t.notGovernment}</Text>
     </Screen>

@@ -3,23 +3,13 @@ import { Unreachable } from '@pos/sync';
 import { Redirect } from 'expo-router';
 import { useState } from 'react';
 import useSWR from 'swr';
-import { z } from 'zod';
 import { api, signIn, useApiForm, useSessionStore } from '@/data';
 import { termsText, useText } from '@/i18n';
 import { sessionText } from '@/i18n/session';
 import { connection } from '@/platform/connection';
 import { Button, Notice, TextField } from '@/ui';
 import { Entrance } from './entrance';
-
-const schema = signInInput.extend({ server: z.string().regex(/^https?:\/\/[^\s/]+$/) });
-
-/** A bare host name means HTTPS. */
-const toOrigin = (typed: string): string =>
-  typed
-    .trim()
-    .toLowerCase()
-    .replace(/^(?!https?:\/\/)(?=.)/, 'https://')
-    .replace(/\/+$/, '');
+import { ServerRow } from './server-row';
 
 export function SignInScreen() {
   const t = useText(sessionText);
@@ -28,11 +18,10 @@ export function SignInScreen() {
   const [isSlow, setIsSlow] = useState(false);
   const { data: setUp } = useSWR(connection.serverUrl() || null, () => api.call(accountEndpoints.getSetUp, {}));
   const { control, submit, saving, error } = useApiForm({
-    schema,
-    defaultValues: { server: connection.serverUrl(), email: '', password: '' },
-    toInput: (values) => ({ ...values, server: toOrigin(values.server) }),
-    async submit({ server, ...input }) {
-      connection.setServerUrl?.(server);
+    schema: signInInput,
+    defaultValues: { email: '', password: '' },
+    toInput: (values) => values,
+    async submit(input) {
       await signIn(input).catch((failure: unknown) => {
         if (!(failure instanceof Unreachable && failure.reason === 'timeout')) throw failure;
         setIsSlow(true);
@@ -45,14 +34,12 @@ export function SignInScreen() {
   return (
     <Entrance title={t.signIn}>
       {setUp?.pending && <Notice tone="info" message={t.setUpPending} />}
-      {connection.setServerUrl && (
-        <TextField control={control} name="server" kind="code" inputMode="url" label={t.server} helper={t.serverHelp} />
-      )}
       <TextField control={control} name="email" kind="email" label={terms.email} onSubmitEditing={submit} />
       <TextField control={control} name="password" kind="password" label={terms.password} onSubmitEditing={submit} />
       {isSlow && <Notice tone="info" message={t.slow} />}
       {error && <Notice tone="error" message={error} />}
       <Button size="large" label={t.enter} loading={saving} onPress={submit} />
+      <ServerRow />
     </Entrance>
   );
 }
