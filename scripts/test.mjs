@@ -26,6 +26,7 @@ const CHECKS = {
     tool('vitest/vitest.mjs', ['run', '--reporter=dot', ...projects.map((name) => `--project=${name}`)]);
   },
   phones: () => tool('jest/bin/jest.js', [], { cwd: app }),
+  prebuild: () => runNode('scripts/prebuild.mjs', []),
   bundles() {
     // Hermes's compiler is not built for Arm Linux.
     const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
