@@ -1,5 +1,6 @@
 import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
+import { Server as TlsServer } from 'node:tls';
 import { DGII_HOSTS, type DgiiHosts } from '@pos/dgii';
 import { openChangeFeed } from './db/change-feed';
 import { scheduleMaintenance } from './db/maintenance';
@@ -10,7 +11,7 @@ import { createOutbox, type Outbox } from './features/delivery';
 import { prepareDemo } from './features/demo';
 import { folderMailer, smtpMailer, startPostman } from './features/mail';
 import { type Courier, createCourier } from './features/receiving';
-import { createApp } from './http/app';
+import { type AppOptions, createApp, type TlsIdentity } from './http/app';
 import { closerOf } from './http/closing';
 import type { Services } from './services';
 import { checkKey, claimKind, loadInstallation } from './store/installation';
@@ -20,12 +21,10 @@ import { openStore, type StoreOptions } from './store/store';
 /** There is no default, so that nothing reaches DGII by omission. */
 export type DgiiTarget = 'dgii' | { simulator: DgiiHosts; demo?: boolean };
 
-export interface ServerOptions extends StoreOptions {
+export interface ServerOptions extends StoreOptions, AppOptions {
   host: string;
   port: number;
   target: DgiiTarget;
-  /** The exported web app. */
-  webRoot?: string | undefined;
   publicUrl?: string | undefined;
   /** Without it, messages are saved in the data folder's `outbox`. */
   smtp?: { url: string; from: string } | undefined;
@@ -43,13 +42,15 @@ export interface RunningServer {
   outbox: Outbox;
   courier: Courier;
   routes: string[];
+  /** Presents this certificate to new connections. */
+  renewTls(identity: TlsIdentity): void;
   close(): Promise<void>;
 }
 
-function urlOf({ address, port }: AddressInfo): string {
+function urlOf({ address, port }: AddressInfo, isSecure: boolean): string {
   const host =
     address === '0.0.0.0' || address === '::' ? 'localhost' : address.includes(':') ? `[${address}]` : address;
-  return `http://${host}:${port}`;
+  return `${isSecure ? 'https' : 'http'}://${host}:${port}`;
 }
 
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
@@ -92,7 +93,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     if (store.embedded) closers.push(scheduleMaintenance(db, (error) => logError(error, 'database maintenance')));
 
     const feed = await openChangeFeed(db.engine);
-    const { app, routes } = await createApp(services, feed, options.webRoot);
+    const { app, routes } = await createApp(services, feed, options);
     closers.push(closerOf(app));
     await app.listen({ host: options.host, port: options.port }).catch((error: NodeJS.ErrnoException) => {
       throw new OperatorError(
@@ -105,11 +106,14 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     closers.push(startPostman(services, mailer, feed));
     closers.push(await startTestRunner(services, feed, { soleProcess: store.embedded }));
 
-    const url = urlOf(app.server.address() as AddressInfo);
+    const url = urlOf(app.server.address() as AddressInfo, options.tls !== undefined);
     const setUpUrl = (await db.transaction(isSetUpPending))
       ? `${options.publicUrl ?? url}/setup?token=${setUpToken(services)}`
       : null;
-    return { url, setUpUrl, services, outbox, courier, routes, close };
+    const renewTls = (identity: TlsIdentity): void => {
+      if (app.server instanceof TlsServer) app.server.setSecureContext(identity);
+    };
+    return { url, setUpUrl, renewTls, services, outbox, courier, routes, close };
   } catch (error) {
     await close();
     throw error;

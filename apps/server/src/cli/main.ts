@@ -2,16 +2,18 @@
 import { ROLES } from '@pos/core';
 import { startSimulator } from '@pos/dgii-simulator';
 import { Command, InvalidArgumentError, Option } from 'commander';
+import { version } from '../../../../package.json';
 import type { Tx } from '../db/database';
 import { acceptNewKey } from '../store/installation';
 import { OperatorError } from '../store/operator-error';
 import type { SecretKey } from '../store/secret-key';
 import { openStore } from '../store/store';
 import { addAccount, addBusiness, resetPassword } from './accounts';
+import { LOG_LEVELS, logError } from './log';
 import { loadRegistryFile } from './registry';
 import { SANDBOX_BUYER, trySandbox } from './sandbox';
 import { serve } from './serve';
-import { DEFAULT_DATA_DIR, logError, storeOptions } from './settings';
+import { DEFAULT_DATA_DIR, storeOptions } from './settings';
 
 const ENVIRONMENT_HELP = `
 Environment:
@@ -39,6 +41,8 @@ function onStore<Flags>(work: (tx: Tx, flags: Flags, key: SecretKey) => Promise<
 
 const program = new Command('invoicing-point-sale')
   .description('Point of sale with electronic invoicing (e-CF) for Dominican shops')
+  .version(version)
+  .showHelpAfterError('Add --help to see what is accepted.')
   .addHelpText('after', ENVIRONMENT_HELP);
 
 const command = (name: string, description: string): Command =>
@@ -51,6 +55,14 @@ command('serve', 'serve the API and the web app')
   .option('--demo', 'open a ready shop against a simulated DGII, in a data folder of its own')
   .option('--port <number>', 'the port; 0 picks a free one', parsePort, 3000)
   .option('--host <address>', 'the address to listen on; 0.0.0.0 opens it to the network', '127.0.0.1')
+  .option('--tls-cert <file>', 'serve HTTPS with this PEM certificate and its chain; SIGHUP reads it again')
+  .option('--tls-key <file>', "the certificate's private key")
+  .addOption(
+    new Option('--log-level <level>', 'info logs errors and refusals; debug, every request')
+      .choices(LOG_LEVELS)
+      .default('info'),
+  )
+  .addHelpText('after', ENVIRONMENT_HELP)
   .action(serve);
 
 command('add-account', 'give a person a role in a business, making their account if it is new')
@@ -104,8 +116,12 @@ program
   .option('--all', 'send 25 documents of all ten types')
   .action(trySandbox);
 
-await program.parseAsync().catch((error: unknown) => {
+function fail(error: unknown, during: string): never {
   if (error instanceof OperatorError) console.error(error.message);
-  else logError(error, 'starting');
+  else logError(error, during);
   process.exit(1);
-});
+}
+
+// Node's own report would print every field of the error, which can hold a password.
+process.on('uncaughtException', (error) => fail(error, 'running'));
+await program.parseAsync().catch((error: unknown) => fail(error, 'starting'));

@@ -1,13 +1,12 @@
-import { resolve } from 'node:path';
 import { dayOf } from '@pos/core';
 import { RegistryFileError } from '@pos/sheets';
 import type { Tx } from '../db/database';
 import { loadRegistry } from '../features/taxpayers';
 import { OperatorError } from '../store/operator-error';
+import { operatorPath } from './settings';
 
 export async function loadRegistryFile(tx: Tx, flags: { file: string; acceptSmaller?: boolean }): Promise<string> {
-  // npm runs scripts in the project's folder, and says here where the operator stood.
-  const path = resolve(process.env.INIT_CWD ?? '', flags.file);
+  const path = operatorPath(flags.file);
   let tenths = 0;
   function onProgress(share: number): void {
     if (Math.floor(share * 10) === tenths) return;

@@ -7,11 +7,18 @@ import type { StoreOptions } from '../store/store';
 
 export const DEFAULT_DATA_DIR = join(homedir(), '.invoicing-point-sale');
 
+/** npm runs scripts in the project's folder, and says in INIT_CWD where the operator stood. */
+export const operatorPath = (path: string): string => resolve(process.env.INIT_CWD ?? '', path);
+
 /** The demo has a folder of its own, so that it never meets a shop's data. */
 export function storeOptions({ data, demo }: { data?: string; demo?: boolean }): StoreOptions {
+  const databaseUrl = process.env.DATABASE_URL || undefined;
+  if (databaseUrl && !/^postgres(ql)?:\/\//.test(databaseUrl)) {
+    throw new OperatorError('DATABASE_URL must look like postgres://user:password@host/database');
+  }
   return {
-    dataDir: resolve(data ?? (demo ? `${DEFAULT_DATA_DIR}-demo` : DEFAULT_DATA_DIR)),
-    databaseUrl: process.env.DATABASE_URL || undefined,
+    dataDir: operatorPath(data ?? (demo ? `${DEFAULT_DATA_DIR}-demo` : DEFAULT_DATA_DIR)),
+    databaseUrl,
     secretKey: process.env.POS_SECRET_KEY || undefined,
   };
 }
@@ -25,10 +32,4 @@ export function deliveryOptions(): Pick<ServerOptions, 'publicUrl' | 'smtp'> {
   if (url && !field.email.safeParse(from).success)
     throw new OperatorError('With POS_SMTP_URL, set POS_MAIL_FROM to an e-mail address.');
   return { publicUrl: publicUrl?.replace(/\/$/, '') || undefined, smtp: url ? { url, from } : undefined };
-}
-
-/** Only the message and the stack: a driver's error also carries the values of the query. */
-export function logError(error: unknown, during: string): void {
-  const text = error instanceof Error ? `${error.message}\n${error.stack?.split('\n').slice(1).join('\n')}` : error;
-  console.error(`${new Date().toISOString()} Error in ${during}: ${text}`);
 }

@@ -1,34 +1,37 @@
 import cookie from '@fastify/cookie';
-import helmet from '@fastify/helmet';
 import staticFiles from '@fastify/static';
 import websocket from '@fastify/websocket';
 import { MAX_BODY_BYTES } from '@pos/core';
 import fastify, { type FastifyError, type FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
+import type { Logger } from 'pino';
 import type { ChangeFeed } from '../db/change-feed';
 import type { Services } from '../services';
 import { addAccountRoutes } from './account-routes';
 import { addBusinessRoutes } from './business-routes';
 import { createCredentials } from './credentials';
+import { addSecurityHeaders, markAsData } from './headers';
 import { describeApi } from './openapi';
 import { refusalOf, sendProblem } from './problems';
 import { addPublicRoutes } from './public-routes';
 import { addReceiverRoutes, foldReceiverUrl } from './receiver-routes';
+import { addRequestLog } from './request-log';
 
 const REQUEST_TIMEOUT_MS = 120_000;
 
-const CONTENT_SECURITY = {
-  defaultSrc: ["'self'"],
-  // The barcode decoder is WebAssembly.
-  scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
-  // react-native-web writes its style sheet from script.
-  styleSrc: ["'self'", "'unsafe-inline'"],
-  imgSrc: ["'self'", 'data:', 'blob:'],
-  objectSrc: ["'none'"],
-  baseUri: ["'none'"],
-  formAction: ["'self'"],
-  frameAncestors: ["'none'"],
-};
+export interface TlsIdentity {
+  cert: Buffer;
+  key: Buffer;
+}
+
+export interface AppOptions {
+  /** The exported web app. */
+  webRoot?: string | undefined;
+  /** Without it, the server speaks plain HTTP. */
+  tls?: TlsIdentity | undefined;
+  /** Without it, requests are not logged. */
+  log?: Logger | undefined;
+}
 
 /** Files with a hash in their name never change; the rest must be checked each time. */
 const cacheRule = (path: string): string =>
@@ -38,9 +41,10 @@ const cacheRule = (path: string): string =>
 export async function createApp(
   services: Services,
   feed: ChangeFeed,
-  webRoot: string | undefined,
+  { webRoot, tls, log }: AppOptions,
 ): Promise<{ app: FastifyInstance; routes: string[] }> {
   const app = fastify({
+    ...(tls && { https: tls }),
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     rewriteUrl: ({ url = '/' }) => foldReceiverUrl(url),
@@ -49,11 +53,8 @@ export async function createApp(
   });
   app.removeContentTypeParser('text/plain');
   await app.register(cookie);
-  // HSTS is left to whatever terminates TLS: a shop's own network is often plain HTTP.
-  await app.register(helmet, {
-    hsts: false,
-    contentSecurityPolicy: { useDefaults: false, directives: CONTENT_SECURITY },
-  });
+  await addSecurityHeaders(app, services.publicUrl);
+  if (log) addRequestLog(app, log);
   await app.register(websocket, { options: { maxPayload: 1024 } });
   if (webRoot) {
     await app.register(staticFiles, {
@@ -75,7 +76,7 @@ export async function createApp(
   const routes: string[] = [];
   await app.register(async (api) => {
     api.addHook('onRoute', ({ method, url }) => void (method !== 'HEAD' && routes.push(`${method} ${url}`)));
-    api.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));
+    api.addHook('onRequest', async (_request, reply) => markAsData(reply));
     api.get('/healthz', async () => {
       await services.db.transaction((tx) => sql`select`.execute(tx));
       return { status: 'ok' };

@@ -48,7 +48,7 @@ export async function createCredentials(secret: SecretKey): Promise<Credentials>
         .sign(key);
       if (device?.kind !== 'browser') return { token };
       // The page's own scheme, since behind a proxy this server sees only plain HTTP.
-      const secure = reply.request.headers.origin?.startsWith('https:') ?? false;
+      const secure = (reply.request.headers.origin ?? reply.request.protocol).startsWith('https');
       reply.setCookie(COOKIE, token, { ...COOKIE_SCOPE, secure, maxAge: COOKIE_LIFE_S });
       return { token: null };
     },

@@ -1,3 +1,4 @@
+import { spawnSync } from 'node:child_process';
 import fs from 'node:fs';
 import { createServer } from 'node:net';
 import { join } from 'node:path';
@@ -26,12 +27,31 @@ function lockByName(dir: string): Promise<Unlock> {
 }
 
 /**
+ * A name reaches no further than its container, but flock(2) does. Node cannot call it, so the `flock` program locks
+ * a descriptor that this process keeps open. Where that program is missing, the name is the only lock.
+ */
+async function lockAcrossContainers(dir: string): Promise<Unlock> {
+  const releaseName = await lockByName(dir);
+  const fd = fs.openSync(dir, 'r');
+  let held = true;
+  const unlock = (): void => {
+    if (held) fs.closeSync(fd);
+    held = false;
+    releaseName();
+  };
+  if (spawnSync('flock', ['-n', '3'], { stdio: ['ignore', 'ignore', 'ignore', fd] }).status !== 1) return unlock;
+  unlock();
+  throw Object.assign(new Error('The folder is locked'), { code: 'EAGAIN' });
+}
+
+/**
  * Two processes on one embedded database would issue the same numbers. These locks are the kernel's, so a crash or
  * a power cut leaves nothing stale behind.
  */
 export async function lockFolder(dir: string): Promise<Unlock> {
   try {
-    return process.platform === 'darwin' ? lockByFile(dir) : await lockByName(dir);
+    if (process.platform === 'darwin') return lockByFile(dir);
+    return await (process.platform === 'linux' ? lockAcrossContainers(dir) : lockByName(dir));
   } catch (error) {
     const { code } = error as NodeJS.ErrnoException;
     if (code !== 'EADDRINUSE' && code !== 'EAGAIN') throw error;

@@ -8,6 +8,17 @@ const KEY_BYTES = 32;
 const NONCE_BYTES = 12;
 const TAG_BYTES = 16;
 
+/** Of two processes that start together, the first one's key stays: a link, unlike a rename, replaces nothing. */
+function publish(draft: string, path: string): void {
+  try {
+    fs.linkSync(draft, path);
+  } catch {
+    // Some file systems have no links.
+    if (!fs.existsSync(path)) fs.renameSync(draft, path);
+  }
+  fs.rmSync(draft, { force: true });
+}
+
 /** The installation's one secret, kept outside the database. Each use gets its own key from it. */
 export class SecretKey {
   readonly #master: Buffer;
@@ -24,7 +35,7 @@ export class SecretKey {
       const draft = `${path}.${randomUUID()}`;
       fs.writeFileSync(draft, `${randomBytes(KEY_BYTES).toString('hex')}\n`, { mode: 0o600 });
       syncPath(draft);
-      fs.renameSync(draft, path);
+      publish(draft, path);
       syncPath(dir);
     }
     return new SecretKey(fs.readFileSync(path, 'utf8').trim());

@@ -10,18 +10,21 @@ export function runProgram(args, env = {}, main = MAIN) {
     env: { PATH: process.env.PATH, ...env },
   });
   let output = '';
+  let url: string | undefined;
   const ended = once(child, 'close').then(([code]) => ({ code, output }));
   const listening = new Promise((resolve) => {
     for (const stream of [child.stdout, child.stderr]) {
       stream.on('data', (chunk) => {
         output += chunk;
-        const url = /Listening on (\S+)\n/.exec(output)?.[1];
+        url ??= /Listening on (\S+)\n/.exec(output)?.[1];
         if (url) resolve({ url, output });
       });
     }
   });
   return {
     ended,
+    pid: child.pid,
+    output: () => output,
     /** Resolves with the address once `serve` listens; rejects if the process ends first. */
     started: () => Promise.race([listening, ended.then(() => Promise.reject(new Error(output)))]),
     stop(signal = 'SIGTERM') {

@@ -56,7 +56,7 @@ export function startPostman(services: Services, mailer: Mailer, feed: ChangeFee
     round = round.then(deliverDue).catch((error: unknown) => services.logError(error, 'the queue of e-mails'));
   };
   const sweeper = setInterval(wake, SWEEP_MS);
-  feed.on('mail', wake);
+  feed.on('mail', wake).on('gap', wake);
   wake();
   return () => {
     stopped = true;
