@@ -5,7 +5,6 @@ import { backupsRefusalText } from './refusals/backups';
 import { certificationRefusalText } from './refusals/certification';
 import { expensesRefusalText } from './refusals/expenses';
 import { filingsRefusalText } from './refusals/filings';
-import { insightsRefusalText } from './refusals/insights';
 import { issuingRefusalText } from './refusals/issuing';
 import { paymentsRefusalText } from './refusals/payments';
 import { purchasesRefusalText } from './refusals/purchases';
@@ -46,7 +45,6 @@ const wording: Catalogue<Wording> = {
     ...certificationRefusalText.es,
     ...receivingRefusalText.es,
     ...filingsRefusalText.es,
-    ...insightsRefusalText.es,
     ...teamRefusalText.es,
     ...signingRefusalText.es,
     ...backupsRefusalText.es,
@@ -138,7 +136,6 @@ const wording: Catalogue<Wording> = {
     ...certificationRefusalText.en,
     ...receivingRefusalText.en,
     ...filingsRefusalText.en,
-    ...insightsRefusalText.en,
     ...teamRefusalText.en,
     ...signingRefusalText.en,
     ...backupsRefusalText.en,

@@ -23,14 +23,13 @@ import {
 } from './documents';
 import { filingsHandlers } from './filings';
 import { getCertificate, listSequences, recordAuthorization, saveCertificate, saveSequence } from './fiscal';
-import { insightsHandlers } from './insights';
 import { issuingHandlers } from './issuing';
 import { emailDocument, listEmails } from './mail';
 import { paymentsHandlers } from './payments';
 import { listProducts, saveCategory, saveProduct } from './products';
 import { purchasesHandlers, reissueWithPurchase } from './purchases';
 import { receivingHandlers } from './receiving';
-import { getSalesReport } from './reports';
+import { reportQueries } from './reports';
 import { listReviewFlags, resolveFlag } from './review';
 import { closeShift, getShift, listDrawers, listShiftEvents, listShifts, openShift, recordShiftEvent } from './shifts';
 import { signingHandlers } from './signing';
@@ -47,7 +46,6 @@ export const handlers: Handlers = {
     ...certificationHandlers.commands,
     ...receivingHandlers.commands,
     ...filingsHandlers.commands,
-    ...insightsHandlers.commands,
     ...teamHandlers.commands,
     ...signingHandlers.commands,
     ...backupsHandlers.commands,
@@ -86,7 +84,7 @@ export const handlers: Handlers = {
     ...certificationHandlers.queries,
     ...receivingHandlers.queries,
     ...filingsHandlers.queries,
-    ...insightsHandlers.queries,
+    ...reportQueries,
     ...teamHandlers.queries,
     ...signingHandlers.queries,
     ...backupsHandlers.queries,
@@ -107,7 +105,6 @@ export const handlers: Handlers = {
     getDocument,
     getDocumentXml,
     getDocumentPdf,
-    getSalesReport,
     pull,
     listShifts,
     listDrawers,
