@@ -1,6 +1,7 @@
 import type { FieldErrorCode } from '@pos/core';
 import { base64 } from '@scure/base';
 import forge from 'node-forge';
+import { toBinary, toBytes } from './binary';
 
 const { asn1, pki, util } = forge;
 
@@ -14,8 +15,6 @@ export interface KeyAndCertificate {
   certificate: string;
 }
 
-const toBytes = (binary: string): Uint8Array => util.binary.raw.decode(binary);
-const toBinary = (bytes: Uint8Array): string => Array.from(bytes, (byte) => String.fromCharCode(byte)).join('');
 
 /** forge refuses a file that asks for over a million rounds, before running any of them. */
 function readBags(file: Uint8Array, password: string, derive: Pbkdf2): forge.pkcs12.Bag[] {

@@ -25,6 +25,8 @@ export interface Draft {
   at: Date;
   /** A check that only the server's absence calls for. Throws `Refused`. */
   checkOffline?: () => Promise<void>;
+  /** On a signing register: completes and stores the command here, or leaves it to the server. */
+  sign?: (entry: Entry) => Promise<Entry | undefined>;
 }
 
 /** The customer may have paid for an undecided sale, so no other content takes its place. */
@@ -75,6 +77,8 @@ export class Counter {
       state: 'deciding',
       effect: draft.effect,
     };
+    const signed = await draft.sign?.(entry);
+    if (signed) return this.sendSigned(signed);
     const withdraw: Revise = (now) => (now && isUndecided(now) && !isOtherSale(now, entry) ? undefined : now);
     try {
       const decided = link.status.online ? await this.askServer(entry, draft) : undefined;
@@ -85,6 +89,23 @@ export class Counter {
       throw error;
     }
     return this.record({ ...entry, state: 'unsent', completedOfflineAt: draft.at.toISOString() });
+  }
+
+  /** It is a fact already. The wait only spares its receipt the contingency legend. */
+  private async sendSigned(entry: Entry): Promise<Entry> {
+    const { link, replica } = this.channel;
+    const send = async (): Promise<Entry> => {
+      await replica.refresh();
+      if (link.status.online) await sendQueue(this.channel);
+      return (await replica.find(entry.id)) ?? entry;
+    };
+    const sent = await within(
+      this.clock,
+      DECISION_MS,
+      send().catch(() => entry),
+    );
+    if (!sent) link.report({ online: false });
+    return sent ?? entry;
   }
 
   /** Undefined if the server gave no verdict in time. A later one is ignored: the push is repeated, marked. */

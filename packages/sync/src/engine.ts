@@ -11,6 +11,7 @@ import { Link } from './link';
 import { type Clock, type OpenSocket, type Store, StoreFailed, type TabNotifier } from './ports';
 import { Replica } from './replica';
 import { backoffMs, type RoundResult, Scheduler } from './scheduler';
+import { type SigningOptions, SigningRegister } from './signing/register';
 import { type ShopSnapshot, snapshotBuilder } from './snapshot';
 
 /** A socket can die without closing, so an idle device still pulls this often. */
@@ -18,7 +19,7 @@ const HEARTBEAT_MS = 30_000;
 
 const contact = z.object({ lastContactAt: z.number().nullable(), clockOffsetMs: z.number() });
 
-export interface EngineOptions {
+export interface EngineOptions extends SigningOptions {
   businessId: string;
   user: { id: string };
   api: Api;
@@ -38,6 +39,7 @@ export class Engine {
   readonly replica: Replica;
   readonly counter: Counter;
   readonly scheduler: Scheduler;
+  readonly signing: SigningRegister;
   readonly listeners = new Set<() => void>();
   snapshot: ShopSnapshot;
   private readonly keys: Keys;
@@ -62,6 +64,13 @@ export class Engine {
     this.scheduler = new Scheduler(clock, () => this.round());
     this.counter = new Counter(this, clock, () => this.scheduler.request());
     this.catchUp = new CatchUp(this, this.counter, clock);
+    this.signing = new SigningRegister({
+      ...{ ...options, owner, store: this.store, link: this.link, replica: this.replica },
+      onChange: (origin) => {
+        for (const listener of [...this.listeners]) listener();
+        if (origin === 'here') tabs?.notify();
+      },
+    });
     this.snapshot = this.buildSnapshot(this.replica, this.link.status);
   }
 
@@ -72,7 +81,10 @@ export class Engine {
     this.link.report(parseJson(contact, (await this.store.read([keys.contact])).get(keys.contact)) ?? {});
     await replica.refresh();
     await this.catchUp.markAbandoned().catch((error) => this.absorb(error));
-    this.leaveTabs = tabs?.subscribe(() => replica.refresh().catch((error) => this.absorb(error)));
+    await this.signing.file.read();
+    this.leaveTabs = tabs?.subscribe(() =>
+      Promise.all([replica.refresh(), this.signing.file.read()]).catch((error) => this.absorb(error)),
+    );
     const onVersion = (version: number): void => {
       if (version !== replica.cache.head?.version || !this.link.status.online) scheduler.request();
     };
@@ -96,6 +108,7 @@ export class Engine {
       caughtUp = (await this.catchUp.run()) || (await this.catchUp.run());
       await this.tidy();
       this.feed?.open();
+      await this.signing.renew();
     } catch (error) {
       this.absorb(error);
     }

@@ -8,8 +8,8 @@ const KEPT_DAYS = 30;
 /** Enough for a busy shift, without reading a month of sales. */
 const RECENT_COMMANDS = 500;
 
-/** What a sale gives only once: its unmarked receipt, and the opening of the cash drawer. */
-const CLAIMS = ['original', 'drawer'] as const;
+/** What a sale gives only once: its unmarked receipt, the opening of the cash drawer, and its numbering to the server. */
+const CLAIMS = ['original', 'drawer', 'server'] as const;
 export type Claim = (typeof CLAIMS)[number];
 export const claimKey = (keys: Keys, id: string, claim: Claim): string => `${keys.claims}${id}/${claim}`;
 

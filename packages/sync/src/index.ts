@@ -16,5 +16,8 @@ export {
 } from './ports';
 export { findByBarcode, findByCode, type SearchOptions, searchCustomers, searchProducts } from './search';
 export { type Outcome, openShop, type SaleInput, type Shop, type ShopOptions } from './shop';
+export type { Enrolment, Signing, SigningStatus } from './signing/register';
+export type { SigningObstacle } from './signing/sign-sale';
+export type { KeyVault, SigningKey } from './signing/vault';
 export type { InterruptedSale, ShopSnapshot, ShopStatus, TroubledCommand } from './snapshot';
 export type { Table } from './table';

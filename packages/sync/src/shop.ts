@@ -35,14 +35,13 @@ import { keysOf } from './keys';
 import { systemClock } from './ports';
 import { Replica } from './replica';
 import { type Channel, sendQueue } from './send';
+import type { Signing } from './signing/register';
 import type { InterruptedSale, ShopSnapshot } from './snapshot';
 
 export interface ShopOptions
   extends Omit<EngineOptions, 'clock' | 'random'>,
     Partial<Pick<EngineOptions, 'clock' | 'random'>> {
   user: { id: string; name: string };
-  /** Makes a UUID. */
-  newId: () => string;
   /** Judges the PIN when a shift has to open without the server. Without it, such a shift opens unchecked. */
   checkPinOffline?: (pin: string | undefined) => Promise<Refusal | null>;
 }
@@ -95,6 +94,7 @@ export interface Shop {
   discardInterrupted(id: string, authorId?: string): Promise<'discarded' | 'landed'>;
   /** Takes a parked or conflicting command off `troubled`. It stays in the device's history. */
   dismissTroubled(id: string): Promise<void>;
+  signing: Signing;
   /** Sends the queue and pulls. Never rejects: false means that it did not get through, and the status says why. */
   pull(): Promise<boolean>;
   /** The time by the server's clock, as far as the device knows it. */
@@ -131,7 +131,7 @@ const documentOf = (entry: Entry): Document | undefined => landedDocument(entry)
 export async function openShop(options: ShopOptions): Promise<Shop> {
   const { businessId, store, user, newId, checkPinOffline, clock = systemClock, random = Math.random } = options;
   const engine = new Engine({ ...options, clock, random });
-  const { counter, link, replica, scheduler } = engine;
+  const { counter, link, replica, scheduler, signing } = engine;
   const keys = keysOf({ businessId, userId: user.id });
   const now = (): Date => new Date(link.serverNow());
   const approvals = new Map<string, Cents>();
@@ -155,7 +155,11 @@ export async function openShop(options: ShopOptions): Promise<Shop> {
     sell: (given) =>
       outcomeOf(async () => {
         const input = parseInput(commands.issueInvoice, given);
-        const entry = await counter.submit(input.id, 'issueInvoice', () => draftSale(scene(), input, newId));
+        const draft = (): Draft => ({
+          ...draftSale({ ...scene(), at: signing.now() }, input, newId),
+          sign: (sale) => signing.sign(sale),
+        });
+        const entry = await counter.submit(input.id, 'issueInvoice', draft);
         return [entry, { document: present(documentOf(entry)) }];
       }),
     openShift: (given) =>
@@ -236,6 +240,7 @@ export async function openShop(options: ShopOptions): Promise<Shop> {
     },
     discardInterrupted: async (id, authorId) => discardInterrupted(await channelOf(authorId), id),
     dismissTroubled: (id) => replica.dismiss(id, link.serverNow()),
+    signing,
     pull: () => scheduler.request(),
     now,
     stop: () => engine.stop(),

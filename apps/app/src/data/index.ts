@@ -19,4 +19,4 @@ export {
   type Workplace,
   WorkplaceContext,
 } from './shop';
-export { lockKey, ownerKey, readStored, tryToStore } from './stored';
+export { isLocked, lockKey, ownerKey, readStored, tryToStore } from './stored';

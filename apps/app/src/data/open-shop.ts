@@ -2,10 +2,11 @@ import type { Session } from '@pos/core';
 import { type OpenSocket, openShop, type Shop, type Store } from '@pos/sync';
 import { connection } from '@/platform/connection';
 import { newId } from '@/platform/ids';
+import { keyVault } from '@/platform/key-vault';
 import { openStore } from '@/platform/storage';
 import { checkPinOffline } from './pins';
 import { api } from './session';
-import { ownerKey } from './stored';
+import { isLocked, ownerKey } from './stored';
 
 let store: Promise<Store> | undefined;
 
@@ -30,6 +31,8 @@ export async function openShopOnDevice(businessId: string, user: Pick<Session['u
     store: await deviceStore(),
     tabs: connection.tabs,
     checkPinOffline: (pin) => checkPinOffline(ownerKey(businessId, user.id), pin),
+    vault: keyVault,
+    isLocked: () => isLocked(ownerKey(businessId, user.id)),
     onError: console.error,
   });
 }

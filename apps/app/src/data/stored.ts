@@ -1,4 +1,5 @@
-import type { z } from 'zod';
+import { z } from 'zod';
+import { preferences } from '@/platform/preferences';
 import type { Preferences } from '@/platform/types';
 
 /** Undefined for anything missing, damaged or of another shape. */
@@ -24,3 +25,5 @@ export function tryToStore(place: Preferences, key: string, value: unknown): boo
 export const ownerKey = (businessId: string, userId: string): string => `${businessId}/${userId}`;
 
 export const lockKey = (owner: string): string => `locked/${owner}`;
+
+export const isLocked = (owner: string): boolean => readStored(preferences, lockKey(owner), z.boolean()) ?? false;

@@ -20,7 +20,7 @@ export const signingCommands = {
     permission: 'invoices.issue',
     summary: 'Lease the calling signing register a block of numbers from the end of a range',
     input: leaseInput,
-    output: z.object({ history: z.string(), block: numberBlock }),
+    output: numberBlock,
     createsOnce: true,
   },
   reportBlocks: {

@@ -2,11 +2,10 @@ import { commands, Refused } from '@pos/core';
 import { Unreachable } from '@pos/sync';
 import { createContext, useContext, useEffect, useState } from 'react';
 import { Modal } from 'react-native';
-import { z } from 'zod';
 import {
   checkPinOffline,
   lockKey,
-  readStored,
+  isLocked as readLock,
   rememberPin,
   tryToStore,
   useApiForm,
@@ -28,13 +27,12 @@ export const LockContext = createContext<() => void>(() => {});
 /** Hides the whole app until its person types their PIN. */
 export const useLockTill = (): (() => void) => useContext(LockContext);
 
-const readLock = (key: string): boolean => readStored(preferences, key, z.boolean()) ?? false;
-
 /** The lock outlives a reload or a restart, and holds in every tab. */
 export function useLockState(): [isLocked: boolean, setLocked: (isLocked: boolean) => void] {
-  const key = lockKey(useOwnerKey());
-  const [isLocked, setIsLocked] = useState(() => readLock(key));
-  useEffect(() => onChangeInOtherTab(key, () => setIsLocked(readLock(key))), [key]);
+  const owner = useOwnerKey();
+  const key = lockKey(owner);
+  const [isLocked, setIsLocked] = useState(() => readLock(owner));
+  useEffect(() => onChangeInOtherTab(key, () => setIsLocked(readLock(owner))), [key, owner]);
   const setLocked = (next: boolean): void => {
     tryToStore(preferences, key, next);
     setIsLocked(next);

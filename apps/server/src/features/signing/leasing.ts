@@ -13,7 +13,7 @@ export const getLeaseTerms: QueryHandler<'getLeaseTerms'> = ({ id }, context) =>
 /** From the end of the range, so that the range's next number stays as it is. */
 export const leaseBlock: CommandHandler<'leaseBlock'> = {
   async handle({ id, signingRegisterId, ecfType, held }, context) {
-    const { tx, services, at } = context;
+    const { tx, at } = context;
     const register = await activeOwnRegister(signingRegisterId, context);
     const ranges = await rangesToLease(context);
     const range = ranges.find((candidate) => candidate.ecfType === ecfType);
@@ -43,7 +43,7 @@ export const leaseBlock: CommandHandler<'leaseBlock'> = {
       })
       .returningAll()
       .executeTakeFirstOrThrow();
-    return { history: services.historyId, block: toNumberBlock(register, block, context) };
+    return toNumberBlock(register, block, context);
   },
 };
 
