@@ -15,7 +15,6 @@ export interface KeyAndCertificate {
   certificate: string;
 }
 
-
 /** forge refuses a file that asks for over a million rounds, before running any of them. */
 function readBags(file: Uint8Array, password: string, derive: Pbkdf2): forge.pkcs12.Bag[] {
   // forge's own takes the password as Latin-1 where files use UTF-8, so "ñ" would open no AES file.

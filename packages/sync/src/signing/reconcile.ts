@@ -17,7 +17,12 @@ export const ended = (record: SigningRecord, state: SigningRecord['state'], now:
  * The record in the light of the server's terms. `earlier` was read before they were asked for and `record` after they
  * came, so whatever they know beyond `record` was done by another copy of it: the one that it was restored from.
  */
-export function reconcile(record: SigningRecord, earlier: SigningRecord, terms: LeaseTerms, now: number): SigningRecord {
+export function reconcile(
+  record: SigningRecord,
+  earlier: SigningRecord,
+  terms: LeaseTerms,
+  now: number,
+): SigningRecord {
   const isIn = (blocks: readonly { id: string }[], { id }: { id: string }): boolean =>
     blocks.some((other) => other.id === id);
   const isKept = (block: HeldBlock): boolean =>
