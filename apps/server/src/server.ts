@@ -71,12 +71,15 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     });
     const dgiiHosts = target === 'dgii' ? DGII_HOSTS : target.simulator;
     const dgii = new DgiiClient(dgiiHosts, { now });
+    const { smtp, dataDir } = options;
+    const mailer = smtp && kind !== 'demo' ? smtpMailer(smtp.url, smtp.from) : folderMailer(join(dataDir, 'outbox'));
     const services: Services = {
       db,
       key,
       now,
       dgii,
       dgiiHosts,
+      mailer,
       simulated: kind !== 'live',
       publicUrl: options.publicUrl ?? null,
       historyId: installation.history_id,
@@ -101,8 +104,6 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
       );
     });
     if (!options.manualOutbox) for (const sender of [outbox, courier]) sender.start(feed);
-    const { smtp, dataDir } = options;
-    const mailer = smtp && kind !== 'demo' ? smtpMailer(smtp.url, smtp.from) : folderMailer(join(dataDir, 'outbox'));
     closers.push(startPostman(services, mailer, feed));
     closers.push(await startTestRunner(services, feed, { soleProcess: store.embedded }));
 

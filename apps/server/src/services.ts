@@ -1,6 +1,7 @@
 import type { DgiiHosts } from '@pos/dgii';
 import type { Database } from './db/database';
 import type { DgiiClient } from './dgii';
+import type { Mailer } from './features/mail';
 import type { SecretKey } from './store/secret-key';
 
 /** What handlers are given, so that tests and the demo can supply their own clock and DGII. */
@@ -10,6 +11,7 @@ export interface Services {
   now(): Date;
   dgii: DgiiClient;
   dgiiHosts: DgiiHosts;
+  mailer: Mailer;
   /** The hosts are the simulator's. */
   simulated: boolean;
   /** The origin at which customers reach the server, if the operator has said. */

@@ -7,6 +7,9 @@ const GRANTS = {
   member: ['seller', 'cashier', 'accountant'],
   'business.manage': [],
   'fiscal.manage': [],
+  /** Invite people, set their roles, reset their PINs, deactivate them and revoke their devices. */
+  'team.manage': [],
+  'audit.read': [],
   /** Run one's own shifts. */
   'till.use': ['cashier'],
   'shifts.closeAny': [],

@@ -21,6 +21,7 @@ Environment:
   POS_SECRET_KEY          64 hexadecimal digits to use in place of secret.key in the data folder
   POS_DGII_SIMULATOR_URL  a simulator to use in place of DGII
   POS_PUBLIC_URL          the origin at which customers reach this server, for receipts' links
+  POS_TRUSTED_PROXIES     proxies whose X-Forwarded-For is believed, like "loopback" or "10.0.0.0/8" (default: none)
   POS_SMTP_URL            a mail server, like smtps://user:password@host; otherwise mail is saved in the data folder
   POS_MAIL_FROM           the sender's address
 

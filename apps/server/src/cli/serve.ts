@@ -5,7 +5,7 @@ import { simulatorHosts, startSimulator } from '@pos/dgii-simulator';
 import { DEMO_PASSWORD, DEMO_PIN } from '../features/demo';
 import { type DgiiTarget, type RunningServer, startServer } from '../server';
 import { type LOG_LEVELS, log, logError } from './log';
-import { deliveryOptions, storeOptions } from './settings';
+import { deliveryOptions, storeOptions, trustedProxies } from './settings';
 import { readTlsIdentity, type TlsFlags } from './tls';
 
 export interface ServeOptions extends TlsFlags {
@@ -67,6 +67,7 @@ export async function serve(options: ServeOptions): Promise<void> {
   const server = await startServer({
     ...store,
     ...deliveryOptions(),
+    trustedProxies: trustedProxies(),
     host: options.host,
     port: options.port,
     target,

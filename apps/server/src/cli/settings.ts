@@ -1,6 +1,8 @@
+import { isIP } from 'node:net';
 import { homedir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { field } from '@pos/core';
+import ipaddr from 'ipaddr.js';
 import type { ServerOptions } from '../server';
 import { OperatorError } from '../store/operator-error';
 import type { StoreOptions } from '../store/store';
@@ -21,6 +23,21 @@ export function storeOptions({ data, demo }: { data?: string; demo?: boolean }):
     databaseUrl,
     secretKey: process.env.POS_SECRET_KEY || undefined,
   };
+}
+
+const NAMED_NETWORKS = ['loopback', 'linklocal', 'uniquelocal'];
+
+/** Believing everyone would let any caller choose the address that the rate limits count. */
+export function trustedProxies(): string | undefined {
+  const text = process.env.POS_TRUSTED_PROXIES?.trim();
+  const isNetwork = (entry: string): boolean =>
+    NAMED_NETWORKS.includes(entry) ||
+    isIP(entry) !== 0 ||
+    (isIP(entry.split('/')[0] ?? '') !== 0 && ipaddr.isValidCIDR(entry) && ipaddr.parseCIDR(entry)[1] > 0);
+  if (!text || text.split(',').every((entry) => isNetwork(entry.trim()))) return text || undefined;
+  throw new OperatorError(
+    'POS_TRUSTED_PROXIES must list the addresses or networks of your proxies, like "loopback" or "10.0.0.5, 172.18.0.0/16".',
+  );
 }
 
 export function deliveryOptions(): Pick<ServerOptions, 'publicUrl' | 'smtp'> {

@@ -23,11 +23,3 @@ export function peerUrl(reach: Reach, base: string, path: string): URL | null {
   url.pathname = url.pathname.replace(/\/fe\/\w+\/api\/\w+\/?$|\/$/i, '') + path;
   return url;
 }
-
-/** Who a request counts against. A proxy on the shop's own network names the sender last; an IPv6 site has a /64. */
-export function senderOf(address: string, forwardedFor: string | undefined): string {
-  const named = mayConnect('internet', address) ? address : (forwardedFor?.split(',').at(-1)?.trim() ?? address);
-  if (!ipaddr.isValid(named)) return address;
-  const parsed = ipaddr.process(named);
-  return parsed.toByteArray().slice(0, 8).join('.');
-}

@@ -1,4 +1,3 @@
-export { senderOf } from './addresses';
 export type { DgiiAnswer } from './answer';
 export { type ApprovalAnswer, sendApproval } from './approvals';
 export { DgiiClient } from './client';

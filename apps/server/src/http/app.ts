@@ -14,6 +14,7 @@ import { addSecurityHeaders, markAsData } from './headers';
 import { describeApi } from './openapi';
 import { refusalOf, sendProblem } from './problems';
 import { addPublicRoutes } from './public-routes';
+import { addRateLimits } from './rate-limits';
 import { addReceiverRoutes, foldReceiverUrl } from './receiver-routes';
 import { addRequestLog } from './request-log';
 
@@ -29,6 +30,8 @@ export interface AppOptions {
   webRoot?: string | undefined;
   /** Without it, the server speaks plain HTTP. */
   tls?: TlsIdentity | undefined;
+  /** Addresses and networks, separated by commas, whose X-Forwarded-For is believed. By default, nobody's. */
+  trustedProxies?: string | undefined;
   /** Without it, requests are not logged. */
   log?: Logger | undefined;
 }
@@ -41,11 +44,12 @@ const cacheRule = (path: string): string =>
 export async function createApp(
   services: Services,
   feed: ChangeFeed,
-  { webRoot, tls, log }: AppOptions,
+  { webRoot, tls, log, trustedProxies }: AppOptions,
 ): Promise<{ app: FastifyInstance; routes: string[] }> {
   const app = fastify({
     ...(tls && { https: tls }),
     bodyLimit: MAX_BODY_BYTES,
+    trustProxy: trustedProxies ?? false,
     requestTimeout: REQUEST_TIMEOUT_MS,
     rewriteUrl: ({ url = '/' }) => foldReceiverUrl(url),
     frameworkErrors: (error, _request, reply) =>
@@ -84,6 +88,7 @@ export async function createApp(
     let description: object | undefined;
     api.get('/api/openapi.json', async () => (description ??= describeApi()));
     const credentials = await createCredentials(services.key);
+    await addRateLimits(api, services);
     addPublicRoutes(api, services);
     await api.register((scope) => addReceiverRoutes(scope, services));
     addAccountRoutes(api, services, credentials);

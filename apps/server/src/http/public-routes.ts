@@ -5,6 +5,7 @@ import type { FastifyInstance } from 'fastify';
 import { findPublicDocument, MISSING_RECEIPT_PAGE, receiptPage } from '../features/documents';
 import { recordBounce } from '../features/mail';
 import type { Services } from '../services';
+import { limited } from './rate-limits';
 
 interface ByLink {
   Params: { businessId: string; token: string };
@@ -13,12 +14,13 @@ interface ByLink {
 /** For customers and mail servers, which have no account: what they send is itself their credential. */
 export function addPublicRoutes(app: FastifyInstance, services: Services): void {
   const receiptRoute = publicPathOf(':businessId', ':token');
-  app.get<ByLink>(receiptRoute, async ({ params }, reply) => {
+  const onRequest = limited(app, 'receipts');
+  app.get<ByLink>(receiptRoute, { onRequest }, async ({ params }, reply) => {
     const shared = await findPublicDocument(services, params.businessId, params.token);
     reply.type('text/html; charset=utf-8').status(shared ? 200 : 404);
     return shared ? receiptPage(shared) : MISSING_RECEIPT_PAGE;
   });
-  app.get<ByLink>(`${receiptRoute}/pdf`, async ({ params }, reply) => {
+  app.get<ByLink>(`${receiptRoute}/pdf`, { onRequest }, async ({ params }, reply) => {
     const shared = await findPublicDocument(services, params.businessId, params.token);
     if (!shared) throw new Refused({ code: 'not_found' });
     const { document, logo } = shared;
@@ -27,6 +29,7 @@ export function addPublicRoutes(app: FastifyInstance, services: Services): void 
   });
 
   void app.register(async (mail) => {
+    mail.addHook('onRequest', limited(mail, 'bounces'));
     mail.removeAllContentTypeParsers();
     mail.addContentTypeParser(
       'message/rfc822',

@@ -1,8 +1,6 @@
 import multipart from '@fastify/multipart';
-import rateLimit from '@fastify/rate-limit';
 import { MAX_ECF_BYTES, RECEIVER_ROOT, Refused, receptionUrls } from '@pos/core';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import { senderOf } from '../dgii';
 import {
   findReceiver,
   grantToken,
@@ -14,9 +12,9 @@ import {
   type Upload,
 } from '../features/receiving';
 import type { Services } from '../services';
+import { limited, senderOf } from './rate-limits';
 import { createTurns } from './turns';
 
-export const REQUESTS_A_MINUTE = 120;
 const FILES_WAITING = 10;
 const FORM_OVERHEAD_BYTES = 4096;
 const XML = 'application/xml; charset=utf-8';
@@ -30,8 +28,6 @@ export function foldReceiverUrl(url: string): string {
   const folded = url.toLowerCase();
   return folded.startsWith(RECEIVER_ROOT) ? folded.replace(/\/+/g, '/').replace(/\/$/, '') : url;
 }
-
-const senderKey = ({ ip, headers }: FastifyRequest): string => senderOf(ip, headers['x-forwarded-for']?.toString());
 
 async function uploadOf(request: FastifyRequest): Promise<Upload> {
   try {
@@ -50,12 +46,7 @@ export async function addReceiverRoutes(app: FastifyInstance, services: Services
   const routes = receptionUrls('', ':businessId', ':environment');
   app.removeAllContentTypeParsers();
   await app.register(multipart, { limits: { fileSize: MAX_ECF_BYTES, fieldSize: MAX_ECF_BYTES, parts: 2 } });
-  await app.register(rateLimit, {
-    max: REQUESTS_A_MINUTE,
-    timeWindow: 60_000,
-    keyGenerator: senderKey,
-    errorResponseBuilder: () => new Refused({ code: 'receiver_busy' }),
-  });
+  app.addHook('onRequest', limited(app, 'reception', { code: 'receiver_busy' }));
   app.addHook('preParsing', async ({ headers }) => {
     if (Number(headers['content-length']) > MAX_ECF_BYTES + FORM_OVERHEAD_BYTES)
       throw new Refused({ code: 'too_large' });
@@ -77,7 +68,7 @@ export async function addReceiverRoutes(app: FastifyInstance, services: Services
     work: (services: Services, receiver: Receiver, upload: Upload) => Promise<Result>,
   ): Promise<Result> {
     const upload = await uploadOf(request);
-    return inTurn(senderKey(request), () => work(services, receiver, upload));
+    return inTurn(senderOf(request), () => work(services, receiver, upload));
   }
 
   app.post<AtReceiver>(routes.reception, async (request, reply) => {

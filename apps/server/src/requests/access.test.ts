@@ -45,10 +45,19 @@ const OPEN_ROUTES = [
   'POST /api/setup',
   'POST /api/setup/taxpayer-lookup',
   'POST /api/auth/password',
+  'POST /api/auth/code',
+  'POST /api/auth/code/verify',
 ];
 /** Their own tests check that the link, or the message's signed id, is needed. */
 const CAPABILITY_ROUTES = ['GET /r/:businessId/:token', 'GET /r/:businessId/:token/pdf', 'POST /mail/bounces'];
-const SESSION_ROUTES = ['GET /api/session', 'DELETE /api/session'];
+const SESSION_ROUTES = [
+  'GET /api/session',
+  'DELETE /api/session',
+  'PUT /api/account/password',
+  'POST /api/account/invitation-answers',
+  'GET /api/account/devices',
+  'POST /api/account/device-sign-outs',
+];
 /** Its refusal is a close code, which the sync tests check. */
 const SOCKET_ROUTE = 'GET /api/businesses/:businessId/sync/socket';
 

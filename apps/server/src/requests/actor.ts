@@ -41,6 +41,8 @@ async function assume(tx: Tx, { sessionId, businessId, authorId }: Caller, now: 
   const { rows } = await sql<Entry>`
     select u.id as user_id, u.name, m.role, s.device_id, d.kind, d.enrolled_at,
       set_config('app.user', u.id::text, true) as set_user,
+      set_config('app.name', u.name, true) as set_name,
+      set_config('app.now', ${now.toISOString()}, true) as set_now,
       set_config('app.business', coalesce(m.business_id::text, ''), true) as set_business,
       set_config('app.permissions', coalesce(${PERMISSIONS_BY_ROLE}::json ->> m.role, ''), true) is null as set_grants,
       set_config('role', 'pos_request', true) as set_role
@@ -48,7 +50,8 @@ async function assume(tx: Tx, { sessionId, businessId, authorId }: Caller, now: 
     join users u on u.id = ${authorId ?? sql`s.user_id`}
     join devices d on d.user_id = u.id and d.id = s.device_id
     left join memberships m
-      on m.business_id = ${businessId} and m.user_id = u.id ${authorId ? sql`` : sql`and m.status = 'active'`}
+      on m.business_id = ${businessId} and m.user_id = u.id and m.business_id <> all(s.barred_from)
+        and m.status ${authorId ? sql`<> 'invited'` : sql`= 'active'`}
     where s.id = ${sessionId} and s.expires_at > ${now}`.execute(tx);
   const [entry] = rows;
   if (authorId && (!entry?.role || entry.kind === 'program')) throw new Refused({ code: 'author_not_on_device' });
@@ -70,4 +73,15 @@ export async function enterBusiness(tx: Tx, caller: Caller, permission: Permissi
   const actor = await assume(tx, caller, now);
   demand(actor, permission);
   return actor;
+}
+
+/**
+ * Accounts span businesses, so requests cannot touch their tables. This runs part of a request as the tables' owner,
+ * whom nothing confines to one business: `work` must name it in every statement.
+ */
+export async function asOwner<Result>(tx: Tx, work: () => Promise<Result>): Promise<Result> {
+  await sql`set local role none`.execute(tx);
+  const result = await work();
+  await sql`set local role pos_request`.execute(tx);
+  return result;
 }

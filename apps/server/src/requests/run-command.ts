@@ -63,7 +63,7 @@ export async function runCommand<Name extends CommandName>(
 
   async function write(tx: Tx): Promise<Outcome> {
     const { actor, input, content, id, hash, offline } = await admit(tx);
-    const version = await lockBusiness(tx, actor.businessId);
+    const version = await lockBusiness(tx, actor.businessId, name);
     const first = id ? await findReceipt(tx, id, hash) : undefined;
     if (first) return first;
 

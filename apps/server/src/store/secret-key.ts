@@ -41,7 +41,9 @@ export class SecretKey {
     return new SecretKey(fs.readFileSync(path, 'utf8').trim());
   }
 
-  derive(purpose: 'fingerprint' | 'sessions' | 'set-up' | 'certificates' | 'mail' | 'reception'): Buffer<ArrayBuffer> {
+  derive(
+    purpose: 'fingerprint' | 'sessions' | 'set-up' | 'certificates' | 'mail' | 'reception' | 'codes',
+  ): Buffer<ArrayBuffer> {
     return Buffer.from(hkdfSync('sha256', this.#master, '', purpose, KEY_BYTES));
   }
 

@@ -1,9 +1,20 @@
 import { z } from 'zod';
 import { taxpayerLookup, taxpayerLookupInput } from '../taxpayers/registry';
-import { session, setUpInput, signedIn, signInInput } from './accounts';
+import {
+  codeRequestInput,
+  codeSent,
+  codeSignInInput,
+  invitationAnswerInput,
+  passwordChangeInput,
+  session,
+  setUpInput,
+  signedIn,
+  signedInDevices,
+  signInInput,
+} from './accounts';
 import type { AccountEndpoint } from './endpoint';
 
-import { nothing } from './fields';
+import { byId, nothing } from './fields';
 
 export const accountEndpoints = {
   getSetUp: {
@@ -38,6 +49,22 @@ export const accountEndpoints = {
     input: signInInput,
     output: signedIn,
   },
+  sendCode: {
+    method: 'POST',
+    path: 'auth/code',
+    access: 'public',
+    summary: 'E-mail a one-time code, which works only on the device that asks for it',
+    input: codeRequestInput,
+    output: codeSent,
+  },
+  signInWithCode: {
+    method: 'POST',
+    path: 'auth/code/verify',
+    access: 'public',
+    summary: "Sign in with a one-time code; an invitation's code also accepts the invitation",
+    input: codeSignInInput,
+    output: signedIn,
+  },
   getSession: {
     method: 'GET',
     path: 'session',
@@ -52,6 +79,38 @@ export const accountEndpoints = {
     access: 'signedIn',
     summary: 'End this session',
     input: nothing,
+    output: nothing,
+  },
+  changePassword: {
+    method: 'PUT',
+    path: 'account/password',
+    access: 'signedIn',
+    summary: "Replace one's password, and end every other session",
+    input: passwordChangeInput,
+    output: nothing,
+  },
+  answerInvitation: {
+    method: 'POST',
+    path: 'account/invitation-answers',
+    access: 'signedIn',
+    summary: "Accept or decline a business's invitation",
+    input: invitationAnswerInput,
+    output: nothing,
+  },
+  listOwnDevices: {
+    method: 'GET',
+    path: 'account/devices',
+    access: 'signedIn',
+    summary: 'The devices on which one is signed in',
+    input: nothing,
+    output: signedInDevices,
+  },
+  signOutDevice: {
+    method: 'POST',
+    path: 'account/device-sign-outs',
+    access: 'signedIn',
+    summary: "End one's sessions on a device",
+    input: byId,
     output: nothing,
   },
 } as const satisfies Record<string, AccountEndpoint>;

@@ -9,6 +9,44 @@ export type Device = z.output<typeof device>;
 
 export const signInInput = z.strictObject({ email: field.email, password: field.password, device: device.optional() });
 
+/** A code's digits, the misses that spend it, and how long it lasts. */
+export const CODE_RULES = { digits: 8, tries: 5, signInMinutes: 10, invitationHours: 24 } as const;
+
+/** It is written in two groups, and is often pasted with its space. */
+const code = z
+  .string()
+  .max(40)
+  .overwrite((typed) => typed.replace(/[\s-]/g, ''))
+  .regex(new RegExp(`^\\d{${CODE_RULES.digits}}$`), 'code_format');
+
+export const codeRequestInput = signInInput.omit({ password: true });
+
+/** `saved`: the server has no mail server, so its operator gives the code. */
+export const codeSent = z.object({ delivery: z.enum(['sent', 'saved']) });
+
+/** With `newPassword` it also sets or resets the password, which ends every other session. */
+export const codeSignInInput = codeRequestInput.extend({ code, newPassword: field.optional(field.newPassword) });
+
+export const passwordChangeInput = z.strictObject({ password: field.password, newPassword: field.newPassword });
+
+export const invitationAnswerInput = z.strictObject({ businessId: field.id, accept: z.boolean() });
+
+export const signedInDevice = z.object({
+  id: z.string(),
+  name: z.string(),
+  kind: z.enum(['browser', 'phone', 'program']),
+  userId: z.string(),
+  userName: z.string(),
+  signedInAt: z.string(),
+  lastSeenAt: z.string(),
+  /** The one that is asking. */
+  current: z.boolean(),
+});
+export type SignedInDevice = z.output<typeof signedInDevice>;
+
+export const MAX_DEVICES_LISTED = 1000;
+export const signedInDevices = z.object({ items: z.array(signedInDevice) });
+
 export const accountInput = z.strictObject({ name: field.text(80), email: field.email, password: field.newPassword });
 
 export const setUpInput = accountInput.extend({
@@ -20,9 +58,14 @@ export const setUpInput = accountInput.extend({
 /** A browser gets null: its token is in an HttpOnly cookie. */
 export const signedIn = z.object({ token: z.string().nullable() });
 
+const workplace = z.object({ id: z.string(), name: z.string(), role: z.enum(ROLES) });
+
+/** The defaults are for a session that an older app remembered. */
 export const session = z.object({
-  user: z.object({ id: z.string(), name: z.string(), email: z.string() }),
-  businesses: z.array(z.object({ id: z.string(), name: z.string(), role: z.enum(ROLES), hasPin: z.boolean() })),
+  user: z.object({ id: z.string(), name: z.string(), email: z.string(), hasPassword: z.boolean().default(true) }),
+  businesses: z.array(workplace.extend({ hasPin: z.boolean() })),
+  /** Businesses that are waiting for the person's answer. */
+  invitations: z.array(workplace).default([]),
 });
 export type Session = z.output<typeof session>;
 

@@ -1,1 +1,3 @@
+export * from './audit';
+export * from './members';
 export * from './refusals';

@@ -56,9 +56,16 @@ export interface Tables
     key_fingerprint: string;
     demo_ready: Generated<boolean>;
   };
-  users: { id: string; email: string; name: string; password_hash: string; created_at: Date };
+  users: { id: string; email: string; name: string; password_hash: string | null; created_at: Date };
   devices: { user_id: string; id: string; name: string; kind: DeviceKind; enrolled_at: Date };
-  sessions: { id: string; user_id: string; device_id: string; created_at: Date; expires_at: Date };
+  sessions: {
+    id: string;
+    user_id: string;
+    device_id: string;
+    created_at: Date;
+    expires_at: Date;
+    barred_from: Generated<string[]>;
+  };
   failed_attempts: { key: string; misses: number; forgotten_at: Date };
   businesses: {
     id: string;
@@ -97,6 +104,7 @@ export interface Tables
     role: Role;
     status: 'invited' | 'active' | 'disabled';
     pin_hash: string | null;
+    invited_name: string | null;
   };
   device_syncs: Owned & { user_id: Generated<string>; device_id: string; synced_at: Date };
   command_receipts: Entity & {

@@ -1,5 +1,7 @@
 import { hash, verify } from '@node-rs/argon2';
 import { sql } from 'kysely';
+import type { Tx } from '../../db/database';
+import type { Priority } from '../../db/engine';
 import type { Services } from '../../services';
 
 /** Argon2id, for passwords and PINs alike. */
@@ -10,47 +12,70 @@ export interface AttemptLimit {
   key: string;
   tries: number;
   minutes: number;
+  /** The minutes run from the last allowed try, and not from the first. */
+  sliding?: boolean;
+}
+
+export interface Count {
+  uses: number;
+  until: Date;
+  minutesLeft: number;
+}
+
+/** In the database, so that neither parallel requests nor a second server process get extra tries. */
+export function countUse(services: Services, limit: AttemptLimit, priority?: Priority): Promise<Count> {
+  const now = services.now();
+  const forgottenAt = new Date(now.getTime() + limit.minutes * 60_000);
+  const isOver = sql`failed_attempts.forgotten_at <= ${now}`;
+  const restarts = limit.sliding ? sql`${isOver} or failed_attempts.misses < ${limit.tries}` : isOver;
+  return services.db.transaction(async (tx) => {
+    // A stranger's request must not cost a shop's sales a wait for the disk.
+    await sql`set local synchronous_commit = off`.execute(tx);
+    const { misses, forgotten_at } = await tx
+      .insertInto('failed_attempts')
+      .values({ key: limit.key, misses: 1, forgotten_at: forgottenAt })
+      .onConflict((conflict) =>
+        conflict.column('key').doUpdateSet({
+          misses: sql`case when ${isOver} then 1 else failed_attempts.misses + 1 end`,
+          forgotten_at: sql`case when ${restarts} then excluded.forgotten_at else failed_attempts.forgotten_at end`,
+        }),
+      )
+      .returning(['misses', 'forgotten_at'])
+      .executeTakeFirstOrThrow();
+    if (misses === 1) {
+      await sql`delete from failed_attempts where key in (
+        select key from failed_attempts where forgotten_at <= ${now} limit 100 for update skip locked)`.execute(tx);
+    }
+    const minutesLeft = Math.ceil((forgotten_at.getTime() - now.getTime()) / 60_000);
+    return { uses: misses, until: forgotten_at, minutesLeft };
+  }, priority);
+}
+
+/** Gives back one try. */
+export async function refundUse(tx: Tx, key: string): Promise<void> {
+  await sql`update failed_attempts set misses = misses - 1 where key = ${key} and misses > 0`.execute(tx);
+}
+
+export async function forgetAttempts(tx: Tx, key: string): Promise<void> {
+  await tx.deleteFrom('failed_attempts').where('key', '=', key).execute();
 }
 
 export type Attempt =
   { outcome: 'right' } | { outcome: 'wrong'; triesLeft: number } | { outcome: 'locked'; minutes: number };
 
-/**
- * Checks a secret against its hash; with no hash it is a miss. A try is counted before it is checked, in the
- * database, so that neither parallel requests nor a second server process get extra ones.
- */
+/** Checks a secret against its hash; with no hash it is a miss. A try is counted before it is checked. */
 export async function attempt(
   services: Services,
   limit: AttemptLimit,
   secret: string,
-  secretHash: string | undefined,
+  secretHash: string | null | undefined,
 ): Promise<Attempt> {
-  const now = services.now();
-  const forgottenAt = new Date(now.getTime() + limit.minutes * 60_000);
-  const { misses, forgotten_at } = await services.db.transaction(async (tx) => {
-    await tx.deleteFrom('failed_attempts').where('forgotten_at', '<=', now).execute();
-    return tx
-      .insertInto('failed_attempts')
-      .values({ key: limit.key, misses: 1, forgotten_at: forgottenAt })
-      .onConflict((conflict) =>
-        conflict.column('key').doUpdateSet({
-          misses: sql`failed_attempts.misses + 1`,
-          forgotten_at: sql`case when failed_attempts.misses < ${limit.tries}
-                            then excluded.forgotten_at else failed_attempts.forgotten_at end`,
-        }),
-      )
-      .returning(['misses', 'forgotten_at'])
-      .executeTakeFirstOrThrow();
-  });
-  if (misses <= limit.tries && secretHash && (await verify(secretHash, secret.normalize('NFC')))) {
-    await forgetAttempts(services, limit.key);
+  const { uses, minutesLeft } = await countUse(services, { ...limit, sliding: true });
+  if (uses <= limit.tries && secretHash && (await verify(secretHash, secret.normalize('NFC')))) {
+    await services.db.transaction((tx) => forgetAttempts(tx, limit.key));
     return { outcome: 'right' };
   }
-  return misses < limit.tries
-    ? { outcome: 'wrong', triesLeft: limit.tries - misses }
-    : { outcome: 'locked', minutes: Math.ceil((forgotten_at.getTime() - now.getTime()) / 60_000) };
-}
-
-export async function forgetAttempts(services: Services, key: string): Promise<void> {
-  await services.db.transaction((tx) => tx.deleteFrom('failed_attempts').where('key', '=', key).execute());
+  return uses < limit.tries
+    ? { outcome: 'wrong', triesLeft: limit.tries - uses }
+    : { outcome: 'locked', minutes: minutesLeft };
 }

@@ -1,6 +1,27 @@
-export { hashSecret } from './attempts';
-export { checkPin, setPin, verifyPin } from './pins';
-export { describeSession, endSession, type NewSession, startSession } from './sessions';
+export { countUse, hashSecret } from './attempts';
+export { codeMailPrefix, mailNextInvitation, spaced } from './code-mail';
+export { digitsOf, issueSignInCode, queueInvitationCode } from './codes';
+export {
+  alterMember,
+  answerInvitation,
+  type Change,
+  findMember,
+  grantRole,
+  loadMembers,
+  recordTeamEvent,
+  removeInvitation,
+} from './memberships';
+export { checkPin, forgetPin, setPin, verifyPin } from './pins';
+export {
+  describeSession,
+  endSession,
+  endSessions,
+  type LiveSession,
+  loadSession,
+  type NewSession,
+  signedInDevices,
+  startSession,
+} from './sessions';
 export { findSetUpTaxpayer, isSetUpPending, setUp, setUpToken } from './set-up';
-export { signIn } from './sign-in';
-export { createUser, findUser, grantRole, replacePassword } from './users';
+export { changePassword, sendCode, signIn, signInWithCode } from './sign-in';
+export { createUser, dropUnusedUser, ensureUser, findUser, replacePassword } from './users';

@@ -1,9 +1,14 @@
 import { fieldRefusal, PIN_LIMIT, Refused } from '@pos/core';
+import type { Tx } from '../../db/database';
 import type { Actor } from '../../requests/actor';
 import type { CommandHandler, RequestContext } from '../../requests/handlers';
 import { type AttemptLimit, attempt, forgetAttempts, hashSecret } from './attempts';
 
-const limitOf = (secret: 'pin' | 'password', actor: Actor, ownerId = actor.userId): AttemptLimit => ({
+const limitOf = (
+  secret: 'pin' | 'password',
+  actor: Pick<Actor, 'businessId' | 'userId'>,
+  ownerId = actor.userId,
+): AttemptLimit => ({
   key: `${secret} ${actor.businessId} ${actor.userId} ${ownerId}`,
   ...PIN_LIMIT,
 });
@@ -11,7 +16,7 @@ const limitOf = (secret: 'pin' | 'password', actor: Actor, ownerId = actor.userI
 function secretsOf(
   { services, actor }: RequestContext,
   userId = actor.userId,
-): Promise<{ pin_hash: string | null; password_hash: string }> {
+): Promise<{ pin_hash: string | null; password_hash: string | null }> {
   return services.db.transaction((tx) =>
     tx
       .selectFrom('memberships')
@@ -49,7 +54,7 @@ export const setPin: CommandHandler<'setPin', string> = {
       const { outcome } = await attempt(services, limitOf('password', actor), password, password_hash);
       if (outcome === 'locked') throw new Refused({ code: 'rate_limited' });
       if (outcome === 'wrong') throw new Refused(fieldRefusal('password', 'wrong_password'));
-      await forgetAttempts(services, limitOf('pin', actor).key);
+      await services.db.transaction((tx) => forgetAttempts(tx, limitOf('pin', actor).key));
     }
     return hashSecret(pin);
   },
@@ -58,6 +63,17 @@ export const setPin: CommandHandler<'setPin', string> = {
     return {};
   },
 };
+
+/** The person chooses the next one, with no lock left from the last. */
+export async function forgetPin(tx: Tx, businessId: string, userId: string): Promise<void> {
+  await tx
+    .updateTable('memberships')
+    .set({ pin_hash: null })
+    .where('business_id', '=', businessId)
+    .where('user_id', '=', userId)
+    .execute();
+  await forgetAttempts(tx, limitOf('pin', { businessId, userId }).key);
+}
 
 export const checkPin: CommandHandler<'checkPin', void> = {
   prepare: ({ pin }, context) => verifyPin(context, pin),

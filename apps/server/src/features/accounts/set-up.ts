@@ -7,8 +7,9 @@ import type { Services } from '../../services';
 import { createBusiness } from '../business';
 import { lookUpTaxpayer } from '../taxpayers';
 import { hashSecret } from './attempts';
+import { grantRole } from './memberships';
 import { type NewSession, startSession } from './sessions';
-import { createUser, grantRole } from './users';
+import { createUser } from './users';
 
 /** The same in every process of an installation, and good only while it has no account. */
 export function setUpToken({ key, historyId }: Services): string {
@@ -41,7 +42,8 @@ export async function setUp(services: Services, input: z.output<typeof setUpInpu
     await sql`select from installation for update`.execute(tx);
     if (!(await isSetUpPending(tx))) throw new Refused({ code: 'setup_link_invalid' });
     const userId = await createUser(tx, { name: input.name, email: input.email, passwordHash }, now);
-    await grantRole(tx, await createBusiness(tx, input.business, now, input.name), userId, 'admin');
+    const businessId = await createBusiness(tx, input.business, now, input.name);
+    await grantRole(tx, businessId, userId, 'admin', { by: { userId, name: input.name }, at: now });
     return startSession(tx, userId, input.device, now);
   });
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import type { Role } from '@pos/core';
-import { lockBusiness } from '../../db/business-lock';
 import type { Tx } from '../../db/database';
+import type { Row } from '../../db/tables';
+import { endSessions } from './sessions';
 
 export async function createUser(
   tx: Tx,
@@ -13,22 +13,41 @@ export async function createUser(
   return id;
 }
 
-export function findUser(tx: Tx, email: string): Promise<{ id: string; password_hash: string } | undefined> {
-  return tx.selectFrom('users').select(['id', 'password_hash']).where('email', '=', email).executeTakeFirst();
+export function findUser(tx: Tx, email: string): Promise<Row<'users'> | undefined> {
+  return tx.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
 }
 
-/** Adds the person to the business, or changes their role in it. */
-export async function grantRole(tx: Tx, businessId: string, userId: string, role: Role): Promise<void> {
-  await lockBusiness(tx, businessId);
+/** The account with this address, made without a password if there is none. Two businesses may ask at once. */
+export async function ensureUser(tx: Tx, { name, email }: { name: string; email: string }, now: Date): Promise<string> {
+  const { id } = await tx
+    .insertInto('users')
+    .values({ id: randomUUID(), name, email, created_at: now })
+    .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return id;
+}
+
+/** Removes an account that was only ever invited, once no business is waiting for it. */
+export async function dropUnusedUser(tx: Tx, userId: string): Promise<void> {
+  await tx.selectFrom('users').select('id').where('id', '=', userId).forUpdate().execute();
   await tx
-    .insertInto('memberships')
-    .values({ user_id: userId, role, status: 'active' })
-    .onConflict((conflict) => conflict.columns(['business_id', 'user_id']).doUpdateSet({ role, status: 'active' }))
+    .deleteFrom('users')
+    .where('id', '=', userId)
+    .where('password_hash', 'is', null)
+    .where('id', 'not in', tx.selectFrom('memberships').select('user_id').where('user_id', '=', userId))
+    .where('id', 'not in', tx.selectFrom('devices').select('user_id').where('user_id', '=', userId))
     .execute();
 }
 
-/** Signs the person out everywhere. */
-export async function replacePassword(tx: Tx, userId: string, passwordHash: string): Promise<void> {
+/** Signs the person out everywhere, but for `keptSessionId`, and spends the sign-in codes that are still open. */
+export async function replacePassword(
+  tx: Tx,
+  userId: string,
+  passwordHash: string,
+  keptSessionId?: string,
+): Promise<void> {
   await tx.updateTable('users').set({ password_hash: passwordHash }).where('id', '=', userId).execute();
-  await tx.deleteFrom('sessions').where('user_id', '=', userId).execute();
+  await tx.deleteFrom('sign_in_codes').where('user_id', '=', userId).where('invited_to', 'is', null).execute();
+  await endSessions(tx, userId, { except: keptSessionId });
 }

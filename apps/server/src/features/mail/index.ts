@@ -1,4 +1,4 @@
 export { recordBounce } from './bounces';
 export { emailDocument, emailEnclosure, listAccountEmails, listEmails } from './emails';
-export { folderMailer, type Mailer, smtpMailer } from './mailer';
+export { folderMailer, type Mailer, type Message, smtpMailer } from './mailer';
 export { startPostman } from './postman';

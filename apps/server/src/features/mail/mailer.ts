@@ -8,7 +8,7 @@ export interface Message {
   to: string;
   subject: string;
   text: string;
-  attachment: { filename: string; content: Buffer };
+  attachment?: { filename: string; content: Buffer };
 }
 
 export interface Mailer {
@@ -21,7 +21,7 @@ const TIMEOUT_MS = 30_000;
 const toMail = ({ senderName, attachment, ...message }: Message, address: string) => ({
   ...message,
   from: { name: senderName, address },
-  attachments: [attachment],
+  attachments: attachment ? [attachment] : [],
 });
 
 /** Writes each message to the folder as an .eml file, which any mail program opens. */

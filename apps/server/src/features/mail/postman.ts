@@ -3,6 +3,7 @@ import type { ChangeFeed } from '../../db/change-feed';
 import type { Tx } from '../../db/database';
 import type { Row } from '../../db/tables';
 import type { Services } from '../../services';
+import { mailNextInvitation } from '../accounts';
 import { recordStatus } from './emails';
 import type { Mailer } from './mailer';
 import { composeMessage } from './messages';
@@ -46,6 +47,7 @@ export function startPostman(services: Services, mailer: Mailer, feed: ChangeFee
 
   async function deliverDue(): Promise<void> {
     while (!stopped) {
+      if (await mailNextInvitation(services)) continue;
       const email = await db.transaction((tx) => claimNext(tx, services.now()), 'background');
       if (email === undefined) return;
       if (email) await deliver(email);

@@ -9,7 +9,7 @@ import { afterAll, afterEach, describe, expect, test } from 'vitest';
 import { textsOf, validate } from '../../../../../packages/dgii/src/testing/xml';
 import { dgiiReferenceDir, lacks } from '../../../../../testing/prerequisites';
 import { sendApproval } from '../../dgii';
-import { REQUESTS_A_MINUTE } from '../../http/receiver-routes';
+import { REQUESTS_A_MINUTE } from '../../http/rate-limits';
 import { createTestShop, freeTextSale, startTestServer } from '../../testing';
 import { listInDirectory, postXml, signAgain, startPeer, stranger } from '../../testing/receiving';
 import { MAX_UNCONFIRMED } from './arrivals';
@@ -19,6 +19,7 @@ const { simulator } = selling;
 const buying = await startTestServer({
   manualOutbox: true,
   clock: selling.now,
+  trustedProxies: 'loopback',
   target: { simulator: simulator.hosts },
 });
 afterAll(async () => {

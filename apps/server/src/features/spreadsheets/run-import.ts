@@ -57,7 +57,7 @@ async function savePages(run: Run, pages: string[], total: number): Promise<void
     const changes = JSON.parse(page) as Change[];
     if (ANALYZE_AT_PAGES.includes(index) && changes.some(({ id }) => id === null)) await refreshStatistics(run);
     await slice(async (tx) => {
-      await lockBusiness(tx, actor.businessId);
+      await lockBusiness(tx, actor.businessId, 'import');
       if (!(await advance(tx, run, { done: done + changes.length, total }))) throw interrupted();
       if (kind === 'products') await saveProducts(tx, changes, services.now());
       else await saveParties(tx, PARTY_OF[kind], changes, actor, services.now());
