@@ -6,6 +6,7 @@ import {
   fieldErrorMessages,
   fieldErrorsOf,
   normalizeTaxId,
+  Refused,
   type Role,
 } from '@pos/core';
 import type { z } from 'zod';
@@ -24,7 +25,7 @@ function parseFlags<Schema extends z.ZodType>(schema: Schema, flags: object): z.
   throw new OperatorError(errors.join('\n'));
 }
 
-async function userIdOf(tx: Tx, email: string): Promise<string> {
+export async function userIdOf(tx: Tx, email: string): Promise<string> {
   const user = await findUser(tx, field.email.safeParse(email).data ?? '');
   if (!user) throw new OperatorError(`There is no account for ${email}.`);
   return user.id;
@@ -48,7 +49,9 @@ export async function addAccount(
   const { email } = parseFlags(accountInput.pick({ email: true }), { email: flags.email });
   const existing = await findUser(tx, email);
   if (existing) {
-    await grantRole(tx, businessId, existing.id, flags.role);
+    await grantRole(tx, businessId, existing.id, flags.role).catch((error: unknown) => {
+      throw error instanceof Refused ? new OperatorError(`${error.message}.`) : error;
+    });
     return `${email} now has the role ${flags.role}, and keeps the same password.`;
   }
   const { name, password } = parseFlags(accountInput, { name: flags.name, email, password: newPassword() });

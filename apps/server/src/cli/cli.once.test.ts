@@ -1,7 +1,7 @@
 import { accountEndpoints } from '@pos/core';
 import { startSimulator } from '@pos/dgii-simulator';
 import { expect, onTestFinished, test } from 'vitest';
-import { createClient, createTestStore, PASSWORD, runProgram } from '../testing';
+import { codeIn, createClient, createTestStore, PASSWORD, runProgram } from '../testing';
 
 test('an operator sets up, is stopped from starting a second server on the folder, and adds people after a crash', async () => {
   const store = await createTestStore('embedded');
@@ -34,6 +34,10 @@ test('an operator sets up, is stopped from starting a second server on the folde
     code: 1,
     output: expect.stringContaining(`${store.options.dataDir} is in use by another server`),
   });
+  const owner = { email: 'duena@sol.test' };
+  const printedCode = async () => codeIn((await run('sign-in-code', '--email', owner.email).ended).output);
+  await createClient(url).call(accountEndpoints.sendCode, owner);
+  await createClient(url).call(accountEndpoints.signInWithCode, { ...owner, code: await printedCode() });
   await first.stop('SIGKILL');
 
   const cashier = ['--email', 'caja@sol.test', '--role', 'cashier'];
@@ -54,12 +58,15 @@ test('an operator sets up, is stopped from starting a second server on the folde
     (await run('reset-password', '--email', 'duena@sol.test').ended).output,
   )[1];
 
+  const code = await printedCode();
+
   const second = run('serve', '--port', '0');
   const restarted = await second.started();
   expect(restarted.output).not.toContain('one-time link');
   const signIn = (email, secret) =>
     createClient(restarted.url).call(accountEndpoints.signIn, { email, password: secret });
   await signIn('duena@sol.test', newPassword);
+  await createClient(restarted.url).call(accountEndpoints.signInWithCode, { ...owner, code });
   await expect(signIn('duena@sol.test', PASSWORD)).rejects.toThrow('wrong_password');
   const session = await createClient(restarted.url, (await signIn('caja@sol.test', password)).token).call(
     accountEndpoints.getSession,

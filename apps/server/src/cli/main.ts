@@ -9,6 +9,7 @@ import { OperatorError } from '../store/operator-error';
 import type { SecretKey } from '../store/secret-key';
 import { openStore } from '../store/store';
 import { addAccount, addBusiness, resetPassword } from './accounts';
+import { giveCode } from './codes';
 import { LOG_LEVELS, logError } from './log';
 import { loadRegistryFile } from './registry';
 import { SANDBOX_BUYER, trySandbox } from './sandbox';
@@ -83,6 +84,10 @@ command('add-business', 'add a business to an existing account')
 command('reset-password', 'give an account a new password')
   .requiredOption('--email <address>')
   .action(onStore(resetPassword));
+
+command('sign-in-code', "print a person's one-time code, when there is no mail server; the server may be running")
+  .requiredOption('--email <address>')
+  .action(giveCode);
 
 command('load-registry', "replace the copy of DGII's public registry, which fills in names from an RNC or cédula")
   .requiredOption('--file <path>', 'DGII_RNC.zip or RNC_CONTRIBUYENTES.zip as downloaded, or the file inside')

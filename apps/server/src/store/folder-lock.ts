@@ -6,6 +6,8 @@ import { OperatorError } from './operator-error';
 
 type Unlock = () => void;
 
+export class FolderInUse extends OperatorError {}
+
 /** macOS's O_EXLOCK, which Node passes through but does not name. */
 const EXCLUSIVE_LOCK = 0x20;
 
@@ -55,7 +57,7 @@ export async function lockFolder(dir: string): Promise<Unlock> {
   } catch (error) {
     const { code } = error as NodeJS.ErrnoException;
     if (code !== 'EADDRINUSE' && code !== 'EAGAIN') throw error;
-    throw new OperatorError(
+    throw new FolderInUse(
       `The data folder ${dir} is in use by another server. Stop that one and try again, or choose another folder with --data.`,
     );
   }

@@ -54,11 +54,14 @@ describe('signing in', () => {
     });
   });
 
-  test('stops guesses for a minute, even right ones', async () => {
+  test("stops guesses for a minute, whatever address they claim, but not the owner's own device", async () => {
     const { admin, seller } = await createTestShop(server);
-    await Promise.all(
-      Array.from({ length: 20 }, () => stranger.refusal(signIn, { email: admin.email, password: 'no' })),
-    );
+    const deviceId = randomUUID();
+    await admin.onPhone(deviceId);
+    const guess = (_, index) =>
+      stranger.refusal(signIn, { email: admin.email, password: 'no' }, { 'x-forwarded-for': `203.0.113.${index}` });
+    await Promise.all(Array.from({ length: 20 }, guess));
+    await admin.onPhone(deviceId);
     expect(await stranger.refusal(signIn, { email: admin.email, password: PASSWORD })).toMatchObject({
       code: 'rate_limited',
     });

@@ -1,6 +1,9 @@
 import { hash } from 'node:crypto';
+import { readdir, readFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { CODE_RULES, type Role } from '@pos/core';
 import { sql } from 'kysely';
+import PostalMime from 'postal-mime';
 import { lockBusiness } from '../../db/business-lock';
 import type { Tx } from '../../db/database';
 import type { Services } from '../../services';
@@ -14,13 +17,31 @@ const ROLE_NAMES: Record<Role, string> = {
   admin: 'administrador',
   seller: 'vendedor',
   cashier: 'cajero',
-  accountant: 'contable',
+  accountant: 'contador',
 };
 
 export const spaced = (digits: string): string => digits.replace(/(\d{4})(?=\d)/g, '$1 ');
 
 /** How the ids of an address's messages with a code begin, and so the names of their saved files. */
-export const codeMailPrefix = (email: string): string => `code.${hash('sha256', email).slice(0, 16)}.`;
+const codeMailPrefix = (email: string): string => `code.${hash('sha256', email).slice(0, 16)}.`;
+
+/** The newest message with a code that a server with no mail server has saved for the address. */
+export async function lastSavedCodeMail(
+  outbox: string,
+  email: string,
+): Promise<{ savedAt: Date; text: string } | undefined> {
+  const prefix = codeMailPrefix(email);
+  const names = await readdir(outbox).catch((error: NodeJS.ErrnoException) =>
+    error.code === 'ENOENT' ? [] : Promise.reject(error),
+  );
+  const name = names
+    .filter((each) => each.startsWith(prefix))
+    .sort()
+    .at(-1);
+  if (!name) return undefined;
+  const { text = '' } = await PostalMime.parse(await readFile(join(outbox, name)));
+  return { savedAt: new Date(Number.parseInt(name.slice(prefix.length), 10)), text: text.trim() };
+}
 
 async function send(
   services: Services,

@@ -1,5 +1,5 @@
 export { countUse, hashSecret } from './attempts';
-export { codeMailPrefix, mailNextInvitation, spaced } from './code-mail';
+export { lastSavedCodeMail, mailNextInvitation, spaced } from './code-mail';
 export { digitsOf, issueSignInCode, queueInvitationCode } from './codes';
 export {
   alterMember,
