@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { hashSync } from '@node-rs/argon2';
 import { accountEndpoints, businessInput, commands, queries, ROLES } from '@pos/core';
 import { createTestCertificate } from '@pos/dgii-simulator';
-import { createUser, grantRole, hashSecret } from '../features/accounts';
+import { createUser, grantRole } from '../features/accounts';
 import { createBusiness } from '../features/business';
 import { createClient } from './client';
 
@@ -10,7 +11,9 @@ export const PIN = '2468';
 export const CERTIFICATE_PASSWORD = 'contraseña';
 const NAMES = { admin: 'Administración', seller: 'Ventas', cashier: 'Caja uno', accountant: 'Contabilidad' };
 
-let passwordHash: Promise<string>;
+/** A hash names its own cost, so with the lowest one the thousands of sign-ins in the tests are quick. */
+const passwordHash = hashSync(PASSWORD, { memoryCost: 8, timeCost: 1 });
+
 let certificate: Uint8Array;
 let shopsMade = 0;
 
@@ -33,7 +36,6 @@ function newRnc() {
 
 /** An empty business with one person in each role: `shop.admin.call(commands.saveProduct, …)`. */
 export async function createTestShop(server, profile = {}) {
-  passwordHash ??= hashSecret(PASSWORD);
   const input = businessInput.parse({
     rnc: newRnc(),
     legalName: 'Ferretería Prueba SRL',
@@ -54,7 +56,7 @@ export async function createTestShop(server, profile = {}) {
 
   async function addMember(role, name = NAMES[role]) {
     const email = `${role}-${randomUUID().slice(0, 8)}@shop.test`;
-    const user = { name, email, passwordHash: await passwordHash };
+    const user = { name, email, passwordHash };
     const userId = await transaction((tx) => createUser(tx, user, server.now()));
     await transaction((tx) => grantRole(tx, id, userId, role));
     /** The same person on an installed app, which may complete commands offline. */

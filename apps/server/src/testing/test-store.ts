@@ -1,19 +1,27 @@
-import { randomBytes } from 'node:crypto';
-import { cpSync, existsSync, mkdirSync, mkdtempSync, renameSync, rmSync } from 'node:fs';
+import { createHash, randomBytes } from 'node:crypto';
+import { cpSync, existsSync, mkdirSync, mkdtempSync, readFileSync, renameSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
 import { openEmbeddedEngine } from '../db/embedded-engine';
+import { migrate } from '../db/migrate';
+import { MIGRATIONS } from '../db/migrations';
 
-const CACHE = join(import.meta.dirname, '../../../../node_modules/.cache');
+const MODULES = join(import.meta.dirname, '../../../../node_modules');
+const CACHE = join(MODULES, '.cache');
 
-/** Making an embedded database takes seconds, so tests copy an empty one. */
+/** While this is held, V8 gives every embedded database in the process the same machine code, and compiles it once. */
+export const compiledPglite = WebAssembly.compile(readFileSync(join(MODULES, '@electric-sql/pglite/dist/pglite.wasm')));
+
+/** Making and migrating an embedded database takes seconds, so tests copy an empty one. */
 async function emptyDatabase() {
-  const template = join(CACHE, 'empty-database');
+  const version = createHash('sha256').update(JSON.stringify(MIGRATIONS)).digest('hex').slice(0, 16);
+  const template = join(CACHE, `empty-database-${version}`);
   if (existsSync(template)) return template;
   mkdirSync(CACHE, { recursive: true });
   const draft = mkdtempSync(`${template}-`);
-  await (await openEmbeddedEngine(join(draft, 'database'))).close();
+  const engine = await openEmbeddedEngine(join(draft, 'database'));
+  await migrate(engine).finally(() => engine.close());
   try {
     renameSync(join(draft, 'database'), template);
   } catch (error) {
