@@ -21,7 +21,8 @@ export const exchangesText = defineText({
     checked: 'Respondida',
     unlisted: 'No figura en el directorio de receptores de la DGII.',
     givePrint: 'Entréguele la factura impresa o en PDF.',
-    unsafe: 'Su dirección en el directorio de la DGII no es pública o no usa HTTPS.',
+    unsafe:
+      'Su dirección en el directorio de la DGII no es pública, no usa HTTPS o pidió una firma que no le corresponde.',
     faults: {
       specification: 'Dice que no cumple el formato.',
       signature: 'Dice que la firma no es válida.',
@@ -56,7 +57,8 @@ export const exchangesText = defineText({
     checked: 'Answered',
     unlisted: "It is not in DGII's directory of receivers.",
     givePrint: 'Hand over the invoice in print or as a PDF.',
-    unsafe: "Its address in DGII's directory is not public, or is not HTTPS.",
+    unsafe:
+      "Its address in DGII's directory is not public, is not HTTPS, or asked for a signature that is not its due.",
     faults: {
       specification: 'It says that the format is wrong.',
       signature: 'It says that the signature is not valid.',

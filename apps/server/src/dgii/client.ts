@@ -44,6 +44,11 @@ export class DgiiClient {
     await this.sessions.renew(issuer);
   }
 
+  /** Whether whoever holds this signed seed could sign in to DGII as the issuer. */
+  takesSeed({ environment }: DgiiIssuer, signedSeed: string): Promise<boolean> {
+    return this.sessions.takesSeed(environment, signedSeed);
+  }
+
   async sendEcf(issuer: DgiiIssuer, document: SignedDocument): Promise<DgiiAnswer> {
     const path = 'recepcion/api/facturaselectronicas';
     return readReception(await this.call(issuer, { host: 'ecf', path, file: fileOf(issuer, document) }));

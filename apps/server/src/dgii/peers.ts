@@ -65,11 +65,13 @@ export class Peers {
     setMaxListeners(0, this.closing.signal);
   }
 
-  async signIn(base: string, signer: Signer): Promise<string> {
+  /** A seed does not say whose it is, so a peer could pass on one of DGII's to be signed: `opensDgii` is asked first. */
+  async signIn(base: string, signer: Signer, opensDgii: (signedSeed: string) => Promise<boolean>): Promise<string> {
     const seedReply = await this.send(base, RECEIVER_PATHS.seed);
     const seed = readSeed(seedReply.text);
     if (!seed) throw new PeerFailure('unreachable', failureOf(seedReply).message);
     const file = { name: 'semilla.xml', xml: await signCanonicalXml(seed, signer) };
+    if (await opensDgii(file.xml)) throw new PeerFailure('unsafe', `${base} asked for a seed of DGII's to be signed`);
     const reply = await this.send(base, RECEIVER_PATHS.token, { file });
     const token = textOf(dataOf(reply), 'token');
     if (!token || /[^!-~]/.test(token)) throw new PeerFailure('unreachable', failureOf(reply).message);

@@ -2,11 +2,12 @@ import type { DgiiEnvironment } from '@pos/core';
 import { type Signer, serviceUrl, signCanonicalXml } from '@pos/dgii';
 import { readSeed } from './foreign-xml';
 import { dataOf, failureOf, textOf } from './reply';
-import type { Transport } from './transport';
+import type { Reply, Transport } from './transport';
 
 /** A token is renewed this long before it expires. */
 const RENEWAL_MARGIN_MS = 60_000;
 const REFUSALS = [400, 401, 403];
+const PATH = 'autenticacion/api/autenticacion';
 
 export interface DgiiIssuer {
   /** Tells one business's tokens from another's. */
@@ -57,14 +58,26 @@ export class Sessions {
     return signIn;
   }
 
+  /** Whether DGII gives a token for this signed seed. With no clear answer it throws. */
+  async takesSeed(environment: DgiiEnvironment, xml: string): Promise<boolean> {
+    const reply = await this.redeem(environment, xml);
+    if (textOf(dataOf(reply), 'token')) return true;
+    if (REFUSALS.includes(reply.status)) return false;
+    throw failureOf(reply);
+  }
+
+  private redeem(environment: DgiiEnvironment, xml: string): Promise<Reply> {
+    const url = serviceUrl(this.host, environment, `${PATH}/validarsemilla`);
+    return this.transport.send({ url, file: { name: 'semilla.xml', xml } });
+  }
+
   private async signIn({ environment, signer }: DgiiIssuer): Promise<Session> {
-    const url = serviceUrl(this.host, environment, 'autenticacion/api/autenticacion');
-    const seedReply = await this.transport.send({ url: `${url}/semilla`, accept: '*/*' });
+    const url = serviceUrl(this.host, environment, `${PATH}/semilla`);
+    const seedReply = await this.transport.send({ url, accept: '*/*' });
     const seed = readSeed(seedReply.text);
     if (!seed) throw failureOf(seedReply);
 
-    const file = { name: 'semilla.xml', xml: await signCanonicalXml(seed, signer) };
-    const reply = await this.transport.send({ url: `${url}/validarsemilla`, file });
+    const reply = await this.redeem(environment, await signCanonicalXml(seed, signer));
     const data = dataOf(reply);
     const token = textOf(data, 'token');
     if (!token || /[^!-~]/.test(token)) {

@@ -6,7 +6,8 @@ export const EXCHANGE_KINDS = ['to_buyer', 'check', 'approval_to_dgii', 'approva
 export type ExchangeKind = (typeof EXCHANGE_KINDS)[number];
 
 /**
- * `unlisted`: the other party is not in DGII's directory. `unsafe`: its address there is not public HTTPS.
+ * `unlisted`: the other party is not in DGII's directory. `unsafe`: its address there is not public HTTPS,
+ * or passed on a seed of DGII's.
  * `failed`: the tries ran out.
  */
 export const EXCHANGE_STATUSES = ['queued', 'done', 'refused', 'unlisted', 'unsafe', 'failed'] as const;

@@ -21,6 +21,7 @@ export const INBOX_OBSTACLES = [
   'not_a_purchase',
   'original_missing',
   'replaces_recorded',
+  'replaced',
 ] as const;
 export type InboxObstacle = (typeof INBOX_OBSTACLES)[number];
 

@@ -23,6 +23,7 @@ const OBSTACLES: Record<InboxObstacle, string> = {
   not_a_purchase: 'An e-CF of this type, or with no amount, is not recorded as a purchase',
   original_missing: 'Record the invoice that this note changes first',
   replaces_recorded: 'The receipt that it replaces is recorded. Correct that purchase, or void it first',
+  replaced: 'The supplier gave an E31 in its place. Record that one',
 };
 
 export const receivingRefusals: Descriptions<ReceivingRefusals> = {

@@ -56,7 +56,8 @@ async function post({ services, peers, self, row }: Errand, service: 'reception'
   const listing = await findListing(services.dgii, self, row.party_tax_id);
   const base = listing?.[service];
   if (!base) return null;
-  const token = listing.authentication ? await peers.signIn(listing.authentication, self.signer) : undefined;
+  const opensDgii = (seed: string): Promise<boolean> => services.dgii.takesSeed(self, seed);
+  const token = listing.authentication && (await peers.signIn(listing.authentication, self.signer, opensDgii));
   const file = { name: `${self.rnc}${row.encf}.xml`, xml };
   return peers.send(base, RECEIVER_PATHS[service], { file, ...(token && { token }) });
 }

@@ -22,6 +22,10 @@ const purchaseNumbered = (ncf: RawBuilder<unknown>) => sql<string | null>`(
   where p.business_id = inbox.business_id and p.supplier_tax_id = inbox.issuer_tax_id and p.ncf = ${ncf} and not p.voided
   limit 1)`;
 const PURCHASE = sql<string | null>`case when standing = 'valid' then ${purchaseNumbered(sql`inbox.encf`)} end`;
+/** An E32 stays valid with DGII once an E31 is given for it, so both may arrive for one purchase. */
+const IS_REPLACED = sql<boolean>`inbox.encf like 'E32%' and exists (select from inbox later
+  where later.issuer_tax_id = inbox.issuer_tax_id and later.encf like 'E31%' and later.standing = 'valid'
+    and later.decision is distinct from 'refused' and later.content -> 'reference' ->> 'ncf' = inbox.encf)`;
 const TRAY = sql<InboxTray>`case
   when filed or ${PURCHASE} is not null then 'done'
   when standing in ('pending', 'valid') then 'waiting' else 'unconfirmed' end`;
@@ -51,9 +55,12 @@ function toSummary({ id, standing, decision, tray, content, ...row }: Listed): I
   };
 }
 
-function obstacleOf({ content, standing, decision }: Listed, hasOriginal: boolean): InboxObstacle | null {
+function obstacleOf(row: Listed & { original_id: string | null; is_replaced: boolean }): InboxObstacle | null {
+  const { content, standing, decision } = row;
+  const hasOriginal = row.original_id !== null;
   if (standing !== 'valid') return 'unconfirmed';
   if (decision === 'refused') return 'refused';
+  if (row.is_replaced) return 'replaced';
   const type = ncfTypeOf(content.encf);
   if (!type || NCF_RULES[type].selfIssued || toCents(content.total) === 0) return 'not_a_purchase';
   if (NCF_RULES[type].role === 'invoice') return hasOriginal ? 'replaces_recorded' : null;
@@ -68,6 +75,7 @@ export async function loadItem(tx: Tx, id: string): Promise<InboxItem> {
         'security_code',
         'signer_name',
         'refusal_reason',
+        IS_REPLACED.as('is_replaced'),
         purchaseNumbered(sql`inbox.content -> 'reference' ->> 'ncf'`).as('original_id'),
         sql<string | null>`(select id from parties where kind = 'supplier' and tax_id = issuer_tax_id)`.as(
           'supplier_id',
@@ -88,7 +96,7 @@ export async function loadItem(tx: Tx, id: string): Promise<InboxItem> {
     hasRival: row.has_rival,
     supplierId: row.supplier_id,
     originalId: row.original_id,
-    obstacle: obstacleOf(row, row.original_id !== null),
+    obstacle: obstacleOf(row),
     proposal: await propose(tx, row.content, row.supplier_id),
     exchanges: exchanges.map(toExchange),
   };

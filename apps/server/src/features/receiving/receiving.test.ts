@@ -3,9 +3,18 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { commands, dayOf, ECF_TYPES, MAX_ECF_BYTES, queries, receptionUrls, sequenceExpires } from '@pos/core';
-import { signCanonicalXml } from '@pos/dgii';
-import { afterAll, afterEach, describe, expect, test } from 'vitest';
+import {
+  commands,
+  dayOf,
+  ECF_TYPES,
+  MAX_ECF_BYTES,
+  queries,
+  RECEIVER_PATHS,
+  receptionUrls,
+  sequenceExpires,
+} from '@pos/core';
+import { serviceUrl, signCanonicalXml } from '@pos/dgii';
+import { afterAll, afterEach, describe, expect, onTestFinished, test } from 'vitest';
 import { textsOf, validate } from '../../../../../packages/dgii/src/testing/xml';
 import { dgiiReferenceDir, lacks } from '../../../../../testing/prerequisites';
 import { sendApproval } from '../../dgii';
@@ -205,6 +214,22 @@ describe('two businesses on two servers', () => {
     expect(await refusal(commands.recordReceived, { id: unwanted.id })).toMatchObject({ obstacle: 'refused' });
   });
 
+  test('an E32 and the E31 given for it make one purchase, whichever is recorded first', async () => {
+    const { seller, buyer, call, refusal, sell, arrived, record } = await trade();
+    const upgrade = async ({ id, encf }) => {
+      const named = { taxId: buyer.profile.rnc, name: 'Cliente' };
+      return arrived(await seller.admin.call(commands.upgradeInvoice, { id, encf, buyer: named }));
+    };
+    const [first, second] = [await sell({ ecfType: 'E32' }), await sell({ ecfType: 'E32' })];
+    const [waiting, recorded] = [await arrived(first), await arrived(second)];
+    const { supplier } = await record(recorded);
+    await record(await upgrade(first));
+    expect(await refusal(commands.recordReceived, { id: waiting.id })).toMatchObject({ obstacle: 'replaced' });
+    const { id } = await upgrade(second);
+    expect(await refusal(commands.recordReceived, { id })).toMatchObject({ obstacle: 'replaces_recorded' });
+    expect((await call(queries.getSupplier, { id: supplier.id })).balance).toBe('2124.00');
+  });
+
   test('an answer outlives outages of DGII and of the issuer, and a restart', async () => {
     const { call, sell, arrived, exchangeOf } = await trade();
     const invoice = await sell();
@@ -262,6 +287,24 @@ describe('delivery', () => {
     expect(deliveries.map(({ delivery }) => delivery?.status)).toEqual([undefined, 'unlisted', undefined, 'done']);
     expect((await seller.admin.call(queries.getDocument, { id: paper.id })).fiscalStatus).toBe('accepted');
     expect((await inbox()).map(({ encf }) => encf)).toEqual([repeated.encf]);
+  });
+
+  test("a buyer that passes on a seed of DGII's is not handed it signed, even while DGII cannot be asked", async () => {
+    const { buyer, sell, exchangeOf } = await trade();
+    const seedUrl = serviceUrl(simulator.hosts.ecf, 'ecf', 'autenticacion/api/autenticacion/semilla');
+    const peer = await startPeer(async (_request, response) => response.end(await (await fetch(seedUrl)).text()));
+    onTestFinished(peer.close);
+    listInDirectory(simulator, buying, buyer, { urlOpcional: peer.url });
+    const invoice = await sell();
+    await toDgii();
+    simulator.setFaults({ down: '503', services: ['token'] });
+    await selling.running.courier.flush();
+    expect((await exchangeOf(invoice)).delivery.status).toBe('queued');
+    simulator.setFaults({});
+    selling.advance(10_000);
+    await settle();
+    expect((await exchangeOf(invoice)).delivery.status).toBe('unsafe');
+    expect(peer.asked).toEqual([RECEIVER_PATHS.seed, RECEIVER_PATHS.seed]);
   });
 
   test('an ACECF must be signed, and repeat the buyer and total of the e-CF', async () => {
