@@ -32,6 +32,13 @@ test('the demo is an authorized shop with months of accepted trade, made once, a
       "select fiscal_status, count(distinct day) > 60 as months from documents where type in ('invoice', 'credit_note') group by 1",
     );
   await expect.poll(history, { timeout: 60_000 }).toEqual([{ fiscal_status: 'accepted', months: true }]);
+  const { call } = people.accountant;
+  const standings = async (tray) => (await call(queries.listInbox, { tray })).items.map(({ standing }) => standing);
+  await expect.poll(() => standings('waiting'), { timeout: 60_000 }).toEqual(['valid', 'valid']);
+  expect(await standings('unconfirmed')).toEqual(['not_found']);
+  for (const { id } of (await call(queries.listInbox, {})).items) {
+    expect(await call(commands.recordReceived, { id })).toMatchObject({ tray: 'done', decision: 'approved' });
+  }
   expect(await people.admin.call(commands.issueInvoice, freeTextSale())).toMatchObject({
     encf: expect.stringMatching(/^E32/),
   });
