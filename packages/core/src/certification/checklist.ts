@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import manifest from '../../package.json' with { type: 'json' };
 import { testSet } from './test-sets';
 
 /** What DGII's portal asks for, in its order. The authorisation follows them. */
@@ -15,7 +16,7 @@ export const CERTIFICATION_STEPS = [
 export type CertificationStep = (typeof CERTIFICATION_STEPS)[number];
 
 /** As the application to DGII names this program. */
-export const DECLARED_SOFTWARE = { name: 'Mostrador', version: '1.0' };
+export const DECLARED_SOFTWARE = { name: 'Mostrador', version: manifest.version };
 
 export const certification = z.object({
   /** Only the portal knows that a step is over, so a person says so. */
