@@ -37,14 +37,14 @@ export const PAYMENT_NAMES: Record<PaymentMethod, string> = {
 };
 
 /** What the business keeps back from its supplier, for DGII, and what is left to pay. */
-function withholdingsOf({ lines, total }: Document): Entry[] {
+function withholdingsOf({ lines, total, reference }: Document): Entry[] {
   const sum = (tax: 'itbis' | 'isr'): Cents => sumOf(lines, ({ withheld }) => toCents(withheld?.[tax] ?? '0'));
   const [itbis, isr] = [sum('itbis'), sum('isr')];
   if (itbis + isr === 0) return [];
   return present({
     'ITBIS retenido': itbis > 0 ? figure(itbis) : null,
     'ISR retenido': isr > 0 ? figure(isr) : null,
-    'Neto a pagar': formatMoney(toCents(total) - itbis - isr),
+    [reference ? 'Neto anulado' : 'Neto a pagar']: formatMoney(toCents(total) - itbis - isr),
   });
 }
 

@@ -21,6 +21,7 @@ const CASES = [
     ['incluyen ITBIS', 'Exento'],
   ],
   ['E47', ['Suplidor', 'ISR retenido 2,700.00', 'Neto a pagar RD$7,300.00'], ['ITBIS retenido']],
+  ['annulment', ['Anula el NCF modificado', 'Neto anulado RD$9,000.00'], ['Neto a pagar']],
   [
     'upgraded',
     ['Fecha de emisión: 03-02-2027', 'Fecha de la venta: 31-01-2027', 'Referencia Factura Consumo Electrónica'],

@@ -39,6 +39,11 @@ export const ECFS = {
     buyer: { taxId: null, foreignId: 'US-99-1234567', name: 'Northern Software LLC' },
     lines: service('Licencia anual', 'exempt', '0.00', '2700.00'),
   }),
+  annulment: ofType('E34', {
+    type: 'expense',
+    reference: { kind: 'annuls', ncf: 'E410000000001', issuedOn: '2027-01-20', reason: 'Repetida' },
+    lines: service('Reparación del techo', '18', '1800.00', '1000.00'),
+  }),
   upgraded: replacing('consumer', 'E320000000007'),
   paper: replacing('paper', 'B0100000007'),
 };

@@ -12,7 +12,7 @@ export function ReissueSheet({ record, onClose }: { record: FiscalRecord; onClos
   const { id, type, buyer, otherType, keepsNumber } = record;
   const encf = record.encf ?? '';
   const isNote = type === 'credit_note' || type === 'debit_note';
-  const hasBuyer = type === 'invoice' || (type === 'expense' && buyer !== null);
+  const hasBuyer = type === 'invoice' || (type === 'expense' && buyer !== null && record.ecfType !== 'E34');
   const takesForeignId = buyer?.foreignId !== undefined || record.ecfType === 'E44' || record.ecfType === 'E46';
   const { form, control, submit, saving, error } = useApiForm({
     schema: reissueInput,

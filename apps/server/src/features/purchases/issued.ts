@@ -63,7 +63,9 @@ export const reissueWithPurchase: CommandHandler<'reissueDocument'> = {
   async handle(input, context) {
     const { tx } = context;
     const document = await reissueDocument.handle(input, context, undefined);
-    if (document.type !== 'expense' || document.reference) return document;
+    if (document.type !== 'expense') return document;
+    // An annulment names whom the e-CF that it annuls named.
+    if (document.reference && input.buyer !== undefined) throw new Refused(fieldRefusal('buyer', 'not_on_this_ncf'));
     const row = await tx.selectFrom('purchases').select('id').where('document_id', '=', document.id).executeTakeFirst();
     if (!row) return document;
     const old = found(await findStored(tx, row.id));

@@ -309,6 +309,19 @@ test('a rejected one is reissued with its purchase following, or voided with no 
   expect((await accountant.refusal(commands.reissueDocument, named(dropped))).code).toBe('purchase_voided');
 });
 
+test('a rejected annulment is reissued to the supplier of the e-CF that it annuls', async () => {
+  const shop = await issuingShop();
+  const purchase = await shop.buy(shop.fees());
+  await shop.deliver();
+  const { id, encf } = (await shop.void(purchase)).ecf.annulment;
+  server.simulator.setFaults({ reject: true, times: 1 });
+  await shop.deliver();
+  const other = { id, encf, buyer: { taxId: '40299999991', name: 'Otra persona' } };
+  expect(codes(await shop.accountant.refusal(commands.reissueDocument, other))).toEqual(['buyer not_on_this_ncf']);
+  const texts = await shop.accepted(await shop.accountant.call(commands.reissueDocument, { id, encf }));
+  expect(['RNCComprador', 'NCFModificado'].flatMap(texts)).toEqual([CEDULA, purchase.ncf]);
+});
+
 test('one rejected as "already used" is neither dropped nor reissued while DGII holds it', async () => {
   const shop = await issuingShop();
   const purchase = await shop.buy(shop.minor());
