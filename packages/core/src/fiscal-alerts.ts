@@ -20,6 +20,8 @@ export type FiscalAlert =
   | { code: 'sequence_low'; ecfType: EcfType; left: number }
   | { code: 'sequence_expiring'; ecfType: EcfType; expiresOn: Day };
 
+export const isExpiringSoon = (expiresOn: Day, today: Day): boolean => daysBetween(today, expiresOn) <= WARNING_DAYS;
+
 export const isVoidedWhole = ({ start, end }: Sequence): boolean => end < start;
 
 /** The range that gives the next number of a type: the lowest usable one. Otherwise, why there is none. */
@@ -46,7 +48,7 @@ function sequenceAlerts(sequences: readonly Sequence[], ecfType: EcfType, today:
   }
   const expiries = usable.map((range) => range.expiresOn ?? '9999-12-31').sort();
   const expiresOn = expiries.at(-1) ?? today;
-  return daysBetween(today, expiresOn) <= WARNING_DAYS ? [{ code: 'sequence_expiring', ecfType, expiresOn }] : [];
+  return isExpiringSoon(expiresOn, today) ? [{ code: 'sequence_expiring', ecfType, expiresOn }] : [];
 }
 
 /** What stops a business from issuing e-CF, or soon will. */
@@ -63,7 +65,7 @@ export function fiscalAlerts(
   const alerts = ECF_TYPES.filter((type) => inUse.has(type)).flatMap((type) => sequenceAlerts(sequences, type, today));
   const expiresOn = dayOf(business.certificateExpiresAt);
   if (new Date(business.certificateExpiresAt) <= now) return [{ code: 'certificate_expired', expiresOn }, ...alerts];
-  return daysBetween(today, expiresOn) <= WARNING_DAYS
+  return isExpiringSoon(expiresOn, today)
     ? [{ code: 'certificate_expiring', expiresOn }, ...alerts]
     : alerts;
 }

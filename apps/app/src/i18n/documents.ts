@@ -27,6 +27,7 @@ export const documentsText = defineText({
     about: {
       not_fiscal: 'La venta se hizo sin la facturación electrónica activa, así que no tiene e-NCF.',
       onDevice: 'La venta está guardada en este equipo y se enviará sola al volver la conexión.',
+      signedHere: 'Firmado en esta caja: el comprobante es válido y puede entregarlo.',
       slip: 'Entregue el recibo provisional: el e-CF aparecerá en su enlace.',
       slipWithoutLink: 'Entregue el recibo provisional: podrá dar el e-CF al volver la conexión.',
       unnumbered: 'La venta está guardada, pero aún no tiene e-NCF. Un administrador debe revisarla.',
@@ -89,6 +90,7 @@ export const documentsText = defineText({
     about: {
       not_fiscal: 'The sale was made without fiscal issuing, so it has no e-NCF.',
       onDevice: 'The sale is saved on this device and will be sent by itself when the connection returns.',
+      signedHere: 'Signed on this register: the receipt is valid and can be handed over.',
       slip: 'Hand over the provisional slip: the e-CF will appear at its link.',
       slipWithoutLink: 'Hand over the provisional slip: you can give the e-CF once the connection returns.',
       unnumbered: 'The sale is saved, but has no e-NCF yet. An administrator must review it.',

@@ -45,14 +45,19 @@ export class DgiiClient {
     await this.sessions.renew(issuer);
   }
 
-  /** For a key that is elsewhere: this seed, once signed there, goes to `trySeed`. */
+  /** Whether whoever holds this signed seed could sign in to DGII as the issuer. */
+  takesSeed({ environment }: DgiiIssuer, signedSeed: string): Promise<boolean> {
+    return this.sessions.takesSeed(environment, signedSeed);
+  }
+
+  /** For a key that is elsewhere: this seed, once signed there, goes to `signInWith`. */
   getSeed(environment: DgiiEnvironment): Promise<string> {
     return this.sessions.seed(environment);
   }
 
   /** Proves that DGII takes the certificate that signed the seed. The token is not kept. */
-  async trySeed(environment: DgiiEnvironment, signedSeed: string): Promise<void> {
-    await this.sessions.redeem(environment, signedSeed);
+  async signInWith(environment: DgiiEnvironment, signedSeed: string): Promise<void> {
+    await this.sessions.signInWith(environment, signedSeed);
   }
 
   async sendEcf(issuer: DgiiIssuer, document: SignedDocument): Promise<DgiiAnswer> {

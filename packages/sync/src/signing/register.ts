@@ -6,10 +6,8 @@ import {
   numbersHeld,
   queries,
   Refused,
-  type Reserve,
   type TillEcfType,
 } from '@pos/core';
-import { signCanonicalXml } from '@pos/dgii';
 import { DECISION_MS } from '../counter';
 import { chargedDocument, type Entry, entry } from '../entry';
 import { parseJson } from '../json';
@@ -17,14 +15,12 @@ import { keysOf, type Owner, QUEUES } from '../keys';
 import type { Link } from '../link';
 import { type Clock, type Store, within } from '../ports';
 import type { Replica } from '../replica';
+import { type Enrolment, enrol } from './enrolment';
 import { ended } from './reconcile';
 import { hasEnded, liveBlocks, RecordFile, reportsOf, type SigningRecord } from './record';
 import { checkBlocks, type Line, renewBlocks } from './renewal';
 import { nextBlock, type SigningObstacle, signSale } from './sign-sale';
 import type { KeyVault, SigningKey } from './vault';
-
-/** These calls wait for DGII. */
-const ENROLMENT_TIMEOUT_MS = 60_000;
 
 export interface SigningOptions {
   /** Makes a UUID. */
@@ -38,15 +34,6 @@ export interface SigningOptions {
 export interface SigningStatus extends Pick<SigningRecord, 'id' | 'registerId' | 'state'> {
   certificate: Certificate;
   numbers: Record<TillEcfType, { left: number; obstacle: SigningObstacle | null }>;
-}
-
-export interface Enrolment {
-  registerId: string;
-  reserve: Reserve;
-  /** PKCS #8. */
-  privateKey: Uint8Array;
-  /** DER, in Base64. */
-  certificate: string;
 }
 
 /** This device as a signing register of the business. */
@@ -134,34 +121,9 @@ export class SigningRegister implements Signing {
     else if (this.key?.id !== record.keyId) await this.openKey(record.keyId);
   }
 
-  async enrol({ registerId, reserve, privateKey, certificate: certificateDer }: Enrolment): Promise<void> {
-    const { link, newId, vault } = this.around;
-    if (!vault) throw new Refused({ code: 'signing_needs_app' });
-    await checkBlocks(this.line);
-    const earlier = this.file.seen;
-    const [id, keyId] = [earlier?.state === 'active' ? earlier.id : newId(), newId()];
-    await vault.keep(keyId, privateKey);
-    try {
-      const signedSeed = await this.signSeed(await vault.open(keyId), certificateDer);
-      const input = { id, registerId, reserve, signedSeed };
-      const { certificate, terms } = await link.call(commands.saveSigningRegister, input, ENROLMENT_TIMEOUT_MS);
-      const own = { registerId, keyId, certificateDer, certificate };
-      await this.file.update((record) => {
-        if (record?.id !== id) {
-          const blocks = record ? ended(record, 'revoked', link.serverNow()).blocks : [];
-          const { history, hosts } = terms;
-          return { history, hosts, format: 1, id, state: 'active', ...own, blocks, asked: [] };
-        }
-        // The new leases name the new certificate.
-        const leaseOf = (blockId: string): string | undefined => terms.blocks.find((b) => b.id === blockId)?.lease;
-        const blocks = record.blocks.map((block) => ({ ...block, lease: leaseOf(block.id) ?? block.lease }));
-        return { ...record, ...own, blocks };
-      });
-    } catch (error) {
-      await vault.forget(keyId);
-      throw error;
-    }
-    if (earlier) await vault.forget(earlier.keyId);
+  async enrol(enrolment: Enrolment): Promise<void> {
+    if (!this.around.vault) throw new Refused({ code: 'signing_needs_app' });
+    await enrol(this.line, this.around.vault, enrolment);
   }
 
   async retire(): Promise<number> {
@@ -184,13 +146,6 @@ export class SigningRegister implements Signing {
       return (queued?.state === 'unsent' && chargedDocument(queued)?.signedAt) || [];
     });
     return times.sort()[0];
-  }
-
-  private async signSeed(key: SigningKey | undefined, certificate: string): Promise<string> {
-    const { seed } = await this.around.link.call(queries.getSigningSeed, {}, ENROLMENT_TIMEOUT_MS);
-    // The key signs only its own sales and this, whatever a server sends.
-    if (!key || !/^<SemillaModel[ >]/.test(seed)) throw new Refused({ code: 'signing_needs_app' });
-    return signCanonicalXml(seed, { ...key, certificate });
   }
 
   /** A vault that fails must not stop a sale, which then goes the way of any other till's. */

@@ -24,6 +24,7 @@ import { DgiiNotices } from '../fiscal';
 import { ReviewNotices } from '../review';
 import { FiscalBanner } from '../settings';
 import { DeviceNotices, type Place, usePlaces } from '../shell';
+import { SigningNotices, SigningSuggestion } from '../signing';
 import { InterruptedSalesOfOthers } from '../till';
 
 function TillTile({ place }: { place: Place }) {
@@ -92,6 +93,7 @@ export function HomeScreen() {
       <FiscalBanner />
       <DgiiNotices />
       <DeviceNotices />
+      <SigningNotices />
       {mayReview && <ReviewNotices />}
       {mayReview && <InterruptedSalesOfOthers />}
       {update && (
@@ -103,6 +105,7 @@ export function HomeScreen() {
         </Section>
       )}
       {till && <TillTile place={till} />}
+      <SigningSuggestion />
       <View style={styles.grid}>
         {places.map((place) => place !== till && <Tile key={place.name} place={place} />)}
       </View>

@@ -1,18 +1,15 @@
-import { certificateInput, commands, dayOf, formatDay, MAX_CERTIFICATE_BYTES, queries } from '@pos/core';
-import { base64 } from '@scure/base';
+import { certificateInput, commands, dayOf, formatDay, queries } from '@pos/core';
 import { useState } from 'react';
-import { useApiForm, useBusiness, useCall, useQuery, useSaveNotice, useTask } from '@/data';
-import { commonText, fieldErrorText, useText } from '@/i18n';
+import { useApiForm, useBusiness, useCall, useQuery, useSaveNotice } from '@/data';
+import { commonText, useText } from '@/i18n';
 import { settingsText } from '@/i18n/settings';
-import { pickFile } from '@/platform/files';
-import { Button, FieldFrame, Section, Sheet, SummaryRow, TextField, toast } from '@/ui';
+import { Button, Section, Sheet, SummaryRow, toast } from '@/ui';
+import { CertificateFields } from './certificate-fields';
 
 function UploadSheet({ title, onClose }: { title: string; onClose(): void }) {
-  const t = useText(settingsText);
   const common = useText(commonText);
-  const [call, picking] = [useCall(), useTask()];
-  const [fileName, setFileName] = useState<string>();
-  const { form, control, submit, saving, error } = useApiForm({
+  const call = useCall();
+  const { form, submit, saving, error } = useApiForm({
     schema: certificateInput,
     defaultValues: { file: '', password: '' },
     toInput: (values) => values,
@@ -22,38 +19,15 @@ function UploadSheet({ title, onClose }: { title: string; onClose(): void }) {
       onClose();
     },
   });
-  async function choose(): Promise<void> {
-    const picked = await pickFile();
-    if (!picked) return;
-    setFileName(picked.name);
-    // One byte too many is enough for the schema to refuse it.
-    form.setValue('file', base64.encode(picked.bytes.subarray(0, MAX_CERTIFICATE_BYTES + 1)), { shouldValidate: true });
-  }
-  const fileError = form.formState.errors.file?.message;
   return (
     <Sheet
       visible
       title={title}
       onClose={onClose}
-      footer={useSaveNotice(error ?? picking.error)}
+      footer={useSaveNotice(error)}
       primaryAction={{ label: common.save, loading: saving, onPress: submit }}
     >
-      <FieldFrame label={t.file} helper={fileName} error={fileError && fieldErrorText(fileError)}>
-        <Button
-          variant="secondary"
-          icon="file-certificate-outline"
-          label={t.chooseFile}
-          onPress={() => picking.run(choose)}
-        />
-      </FieldFrame>
-      <TextField
-        control={control}
-        name="password"
-        kind="password"
-        autoComplete="off"
-        label={t.certificatePassword}
-        onSubmitEditing={submit}
-      />
+      <CertificateFields form={form} onSubmit={submit} />
     </Sheet>
   );
 }

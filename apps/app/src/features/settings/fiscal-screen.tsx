@@ -5,6 +5,7 @@ import { settingsText } from '@/i18n/settings';
 import { Button, confirm, Notice, Screen, Section } from '@/ui';
 import { CertificateSection } from './certificate-section';
 import { RangesSection } from './ranges-section';
+import { SigningRow } from './signing-row';
 
 function AuthorizationSection() {
   const t = useText(settingsText);
@@ -45,6 +46,7 @@ export function FiscalScreen() {
       <CertificateSection />
       <RangesSection />
       <AuthorizationSection />
+      {certStatus === 'authorized' && (<Section padded={false}><SigningRow /></Section>)}
     </Screen>
   );
 }

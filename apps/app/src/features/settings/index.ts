@@ -6,3 +6,4 @@ export { PhoneScreen } from './phone-screen';
 export { PlacesScreen } from './places-screen';
 export { readSequenceNumber } from './ranges-section';
 export { SettingsScreen } from './settings-screen';
+export { CertificateFields } from './certificate-fields';

@@ -21,6 +21,7 @@ import { useWatch } from 'react-hook-form';
 import { useApiForm, useCall, useSaveNotice, useShop, useShopState } from '@/data';
 import { commonText, termsText, useText } from '@/i18n';
 import { settingsText } from '@/i18n/settings';
+import { signingText } from '@/i18n/signing';
 import { newId } from '@/platform/ids';
 import {
   Button,
@@ -43,6 +44,7 @@ export function readSequenceNumber(typed: string, type: EcfType): number {
 
 function RangeSheet({ range, onClose }: { range: Sequence | undefined; onClose(): void }) {
   const t = useText(settingsText);
+  const { leased } = useText(signingText);
   const call = useCall();
   const [id] = useState(() => range?.id ?? newId());
   const [shownNext] = useState(String(range?.next ?? 1));
@@ -80,7 +82,7 @@ function RangeSheet({ range, onClose }: { range: Sequence | undefined; onClose()
       />
       <FormRow>
         <TextField control={control} name="next" kind="code" label={t.next} helper={t.numberHelp} />
-        <TextField control={control} name="end" kind="code" label={t.end} />
+        <TextField control={control} name="end" kind="code" label={t.end} helper={range && leased} />
       </FormRow>
       {expires && <DateField control={control} name="expiresOn" label={t.expires} />}
     </FormSheet>

@@ -8,6 +8,7 @@ import { shellText } from '@/i18n/shell';
 import { warehousesText } from '@/i18n/warehouses';
 import { ListRow, Screen, Section } from '@/ui';
 import { PhoneRow } from './phone-screen';
+import { SigningRow } from './signing-row';
 
 export function SettingsScreen() {
   const t = useText(settingsText);
@@ -29,6 +30,7 @@ export function SettingsScreen() {
           subtitle={t.certStatuses[useBusiness().certStatus]}
           onPress={() => router.push('/settings/fiscal')}
         />
+        <SigningRow />
         <ListRow
           icon="clipboard-check-outline"
           title={certification.title}

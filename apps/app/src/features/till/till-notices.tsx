@@ -5,6 +5,7 @@ import { tillText } from '@/i18n/till';
 import { Notice } from '@/ui';
 import { FiscalBanner } from '../settings';
 import { DeviceNotices } from '../shell';
+import { SigningNotices } from '../signing';
 import { InterruptedSales } from './interrupted-sales';
 
 /** What the cashier must know before the next sale. */
@@ -17,6 +18,7 @@ export function TillNotices() {
     <>
       <FiscalBanner blockingOnly />
       <DeviceNotices />
+      <SigningNotices />
       <InterruptedSales />
       {troubled && (
         <Notice

@@ -80,9 +80,6 @@ create function number_is_taken(number text) returns boolean language sql stable
                where business_id = app_business() and environment = 'ecf' and "ecfType" = left(number, 3)
                  and substr(number, 4)::bigint between "from" and "to");
 
-create function device_name(device uuid) returns text language sql stable security definer set search_path = public
-  return (select name from devices where user_id = app_user() and id = device);
-
 create table provisional_slips (${OWNED} primary key references businesses, last_at timestamptz not null)
   with (fillfactor = 20);
 ${allow('provisional_slips', { select: sells, insert: sells, update: sells })}
