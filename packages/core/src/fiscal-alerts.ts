@@ -65,7 +65,5 @@ export function fiscalAlerts(
   const alerts = ECF_TYPES.filter((type) => inUse.has(type)).flatMap((type) => sequenceAlerts(sequences, type, today));
   const expiresOn = dayOf(business.certificateExpiresAt);
   if (new Date(business.certificateExpiresAt) <= now) return [{ code: 'certificate_expired', expiresOn }, ...alerts];
-  return isExpiringSoon(expiresOn, today)
-    ? [{ code: 'certificate_expiring', expiresOn }, ...alerts]
-    : alerts;
+  return isExpiringSoon(expiresOn, today) ? [{ code: 'certificate_expiring', expiresOn }, ...alerts] : alerts;
 }

@@ -11,11 +11,12 @@ export const signingText = defineText({
     seeHow: 'Ver cómo',
     notNow: 'Ahora no',
     thisDevice: 'Este equipo',
-    steps: [
-      'Consiga un certificado digital a nombre de otra persona, como el encargado. Así, si se pierde el equipo, revoca solo ese y el del negocio sigue sirviendo.',
-      'En la Oficina Virtual de la DGII, delegue en esa persona el rol de Firmante.',
-      'Cargue aquí su archivo .p12. La clave se queda en este equipo: no viaja al servidor.',
-    ],
+    steps: {
+      obtain:
+        'Consiga un certificado digital a nombre de otra persona, como el encargado. Así, si se pierde el equipo, revoca solo ese y el del negocio sigue sirviendo.',
+      delegate: 'En la Oficina Virtual de la DGII, delegue en esa persona el rol de Firmante.',
+      load: 'Cargue aquí su archivo .p12. La clave se queda en este equipo: no viaja al servidor.',
+    },
     enrol: 'Firmar en este equipo',
     change: 'Cambiar certificado o reserva',
     activate: 'Comprobar y activar',
@@ -44,7 +45,13 @@ export const signingText = defineText({
     },
     all: 'Todos los equipos',
     allHelp: 'Si uno se pierde o se daña, ábralo y délo por perdido.',
-    states: { active: 'Firma', awaited: 'Falta conectarlo', retired: 'Retirado', revoked: 'Perdido', copied: 'Copiado' },
+    states: {
+      active: 'Firma',
+      awaited: 'Falta conectarlo',
+      retired: 'Retirado',
+      revoked: 'Perdido',
+      copied: 'Copiado',
+    },
     awaited:
       'El servidor se restauró y este equipo aún no ha dicho qué números tiene. Hasta que se conecte o lo dé por perdido, ninguna caja recibe más.',
     since: 'Firma desde',
@@ -76,11 +83,12 @@ export const signingText = defineText({
     seeHow: 'See how',
     notNow: 'Not now',
     thisDevice: 'This device',
-    steps: [
-      "Get a digital certificate in someone else's name, such as the manager's. If the device is lost you revoke only that one, and the business's goes on working.",
-      "In DGII's Oficina Virtual, delegate the Firmante role to that person.",
-      'Load their .p12 file here. The key stays on this device and never goes to the server.',
-    ],
+    steps: {
+      obtain:
+        "Get a digital certificate in someone else's name, such as the manager's. If the device is lost you revoke only that one, and the business's goes on working.",
+      delegate: "In DGII's Oficina Virtual, delegate the Firmante role to that person.",
+      load: 'Load their .p12 file here. The key stays on this device and never goes to the server.',
+    },
     enrol: 'Sign on this device',
     change: 'Change certificate or reserve',
     activate: 'Check and turn on',

@@ -1,13 +1,4 @@
-import {
-  type Certificate,
-  can,
-  commands,
-  dayOf,
-  numbersHeld,
-  queries,
-  Refused,
-  type TillEcfType,
-} from '@pos/core';
+import { type Certificate, can, commands, dayOf, numbersHeld, queries, Refused, type TillEcfType } from '@pos/core';
 import { DECISION_MS } from '../counter';
 import { chargedDocument, type Entry, entry } from '../entry';
 import { parseJson } from '../json';

@@ -11,7 +11,8 @@ export function FiscalNotice({ document, hasLink }: { document: Document; hasLin
   const reason = useSlipReason(isTillType(document.ecfType) ? [document.ecfType] : []);
   const slip = [reason, hasLink ? about.slip : about.slipWithoutLink].filter(Boolean).join(' ');
   let meaning = about[status];
-  if (status === 'queued' && document.contingency) meaning = document.number === null ? about.signedHere : about.contingency;
+  if (status === 'queued' && document.contingency)
+    meaning = document.number === null ? about.signedHere : about.contingency;
   if (status === 'queued' && !document.encf) meaning = document.number === null ? slip : about.unnumbered;
   const lines = [
     ...(document.number === null ? [about.onDevice] : []),

@@ -46,7 +46,11 @@ export function FiscalScreen() {
       <CertificateSection />
       <RangesSection />
       <AuthorizationSection />
-      {certStatus === 'authorized' && (<Section padded={false}><SigningRow /></Section>)}
+      {certStatus === 'authorized' && (
+        <Section padded={false}>
+          <SigningRow />
+        </Section>
+      )}
     </Screen>
   );
 }

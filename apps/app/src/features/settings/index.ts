@@ -1,9 +1,9 @@
 export { BusinessFields, NEW_BUSINESS } from './business-fields';
 export { BusinessScreen } from './business-screen';
+export { CertificateFields } from './certificate-fields';
 export { FiscalBanner } from './fiscal-banner';
 export { FiscalScreen } from './fiscal-screen';
 export { PhoneScreen } from './phone-screen';
 export { PlacesScreen } from './places-screen';
 export { readSequenceNumber } from './ranges-section';
 export { SettingsScreen } from './settings-screen';
-export { CertificateFields } from './certificate-fields';

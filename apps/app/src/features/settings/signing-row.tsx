@@ -5,5 +5,7 @@ import { ListRow } from '@/ui';
 
 export function SigningRow() {
   const t = useText(signingText);
-  return <ListRow icon="draw-pen" title={t.title} subtitle={t.about} onPress={() => router.push('/settings/signing')} />;
+  return (
+    <ListRow icon="draw-pen" title={t.title} subtitle={t.about} onPress={() => router.push('/settings/signing')} />
+  );
 }

@@ -45,7 +45,9 @@ export function SigningNotices() {
   const [t, status, isOnline] = [useText(signingText), useSigningStatus(), useIsOnline()];
   // Online, the server signs whatever the register cannot, and a shop may issue no E31 at all.
   const reason = useSlipReason(isOnline ? ['E32'] : TILL_ECF_TYPES);
-  const action = useCan('fiscal.manage') ? { label: t.see, onPress: () => router.push('/settings/signing') } : undefined;
+  const action = useCan('fiscal.manage')
+    ? { label: t.see, onPress: () => router.push('/settings/signing') }
+    : undefined;
   if (!status) return null;
   const { left } = status.numbers.E32;
   return (

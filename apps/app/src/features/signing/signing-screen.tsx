@@ -10,7 +10,8 @@ import { ThisDevice } from './this-device';
 
 const TONES = { active: 'success', awaited: 'warning', retired: 'info', revoked: 'error', copied: 'error' } as const;
 
-const stateOf = ({ ending, awaited }: SigningRegister): keyof typeof TONES => ending ?? (awaited ? 'awaited' : 'active');
+const stateOf = ({ ending, awaited }: SigningRegister): keyof typeof TONES =>
+  ending ?? (awaited ? 'awaited' : 'active');
 
 export function SigningScreen() {
   const [t, nameOf, status] = [useText(signingText), useRegisterName(), useSigningStatus()];

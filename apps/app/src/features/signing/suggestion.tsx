@@ -45,7 +45,8 @@ export function SigningSuggestion() {
       {data.items.map((register) => {
         const { id, ending, awaited, certificate } = register;
         const expiresOn = dayOf(certificate.expiresAt);
-        if (awaited) return <Notice key={id} tone="warning" title={nameOf(register)} message={t.awaited} action={action} />;
+        if (awaited)
+          return <Notice key={id} tone="warning" title={nameOf(register)} message={t.awaited} action={action} />;
         if (ending || !isExpiringSoon(expiresOn, dayOf(shop.now()))) return null;
         const message = t.certificateExpiring(nameOf(register), formatDay(expiresOn));
         return <Notice key={id} tone="warning" message={message} action={action} />;

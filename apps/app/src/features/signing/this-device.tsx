@@ -14,7 +14,7 @@ function Steps() {
   return (
     <>
       <Text>{t.pitch}</Text>
-      {t.steps.map((step, index) => (
+      {Object.values(t.steps).map((step, index) => (
         <Row key={step} gap="md" style={styles.step}>
           <Text variant="strong" color="primary">
             {index + 1}
@@ -66,7 +66,11 @@ export function ThisDevice({ registers }: { registers: SigningRegister[] }) {
           />
           <SummaryRow label={t.expires} value={formatDay(dayOf(active.certificate.expiresAt))} />
           {[...TILL_ECF_TYPES].reverse().map((type) => (
-            <SummaryRow key={type} label={t.numbersOf(type)} value={groupThousands(String(active.numbers[type].left))} />
+            <SummaryRow
+              key={type}
+              label={t.numbersOf(type)}
+              value={groupThousands(String(active.numbers[type].left))}
+            />
           ))}
           <Button variant="secondary" icon="pencil-outline" label={t.change} onPress={() => setIsEnrolling(true)} />
           <Button variant="text" icon="cancel" label={t.retire} loading={task.isRunning} onPress={askToRetire} />
