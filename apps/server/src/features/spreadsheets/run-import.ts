@@ -28,11 +28,22 @@ interface Run extends RequestContext {
   slice: Slice;
 }
 
-/** Stops any earlier import of the list at its next slice, so that two at once cannot create a record twice. */
-const takeOver = ({ id, kind, slice, actor }: Run): Promise<void> =>
+/** Differs whenever an import of the list has saved something. */
+async function progressMark(tx: Tx, kind: ImportKind): Promise<string> {
+  const row = await tx.selectFrom('imports').select(['run_id', 'done']).where('kind', '=', kind).executeTakeFirst();
+  return `${row?.run_id} ${row?.done}`;
+}
+
+/**
+ * Stops any earlier import of the list at its next slice, so that two at once cannot create a record twice. Gives the
+ * mark at which it stopped.
+ */
+const takeOver = ({ id, kind, slice, actor }: Run): Promise<string> =>
   slice(async (tx) => {
     await lockBusiness(tx, actor.businessId);
+    const mark = await progressMark(tx, kind);
     await upsertRows(tx, 'imports', 'kind', [{ kind, run_id: id, total: 0, done: 0 }]);
+    return mark;
   });
 
 /** False if another import has taken over. */
@@ -78,14 +89,21 @@ export const importHandler =
   (kind: ImportKind): ImportHandler =>
   async ({ file, ...options }, { tx, actor, services }) => {
     const shop = await readShop(tx);
-    return async (slice) => {
-      const run: Run = { id: randomUUID(), kind, slice, actor, services };
-      if (!options.preview) await takeOver(run);
+    const mark = await progressMark(tx, kind);
+    async function plan(slice: Slice): Promise<{ report: ImportReport; pages: string[] }> {
       const known: string[] = [];
       for await (const page of recordPages(slice, kind)) known.push(JSON.stringify(page));
       const { report, pages } = await runJob('plan', { kind, bytes: file, options, shop, pages: known });
-      if (options.preview) return report;
-      if (report.blocked || (report.skipped > 0 && !options.skip)) throw problemsRefusal(report);
+      const isRefused = report.blocked || (report.skipped > 0 && !options.skip);
+      if (isRefused && !options.preview) throw problemsRefusal(report);
+      return { report, pages };
+    }
+    return async (slice) => {
+      const first = await plan(slice);
+      if (options.preview) return first.report;
+      // Only now, so that a refused file stops nobody's import. One that saved meanwhile has outdated the plan.
+      const run: Run = { id: randomUUID(), kind, slice, actor, services };
+      const { report, pages } = (await takeOver(run)) === mark ? first : await plan(slice);
       await savePages(run, pages, report.created + report.updated);
       return { ...report, saved: true };
     };
