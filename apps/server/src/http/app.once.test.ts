@@ -4,8 +4,9 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { connect } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { commands } from '@pos/core';
+import { commands, push, socketPath } from '@pos/core';
 import { afterAll, expect, test } from 'vitest';
+import { WebSocket } from 'ws';
 import { createTestShop, freeTextSale, startTestServer } from '../testing';
 
 const webRoot = mkdtempSync(join(tmpdir(), 'pos-web-'));
@@ -41,6 +42,47 @@ test('an invoice takes 1,000 lines and no more', async () => {
   expect(await shop.admin.refusal(commands.issueInvoice, of(1001))).toMatchObject({
     errors: [{ field: 'lines', code: 'too_many' }],
   });
+});
+
+test('a list far past any limit is refused unread, and so is a push too deep to keep', async () => {
+  expect(
+    await shop.admin.refusal(commands.issueInvoice, freeTextSale({ lines: Array(900_000).fill(0) })),
+  ).toMatchObject({
+    errors: [{ field: 'lines', code: 'too_many' }],
+  });
+  const input = JSON.parse(`{"lines":${'['.repeat(50)}${']'.repeat(50)}}`);
+  expect(
+    await shop.admin.refusal(push, { commands: [{ id: randomUUID(), name: 'issueInvoice', input }] }),
+  ).toMatchObject({
+    errors: [{ field: 'commands', code: 'invalid' }],
+  });
+});
+
+test('a session has 20 sockets at most, which take no data, and none from a page of another site', async () => {
+  const { token } = shop.seller;
+  const open = (headers = { authorization: `Bearer ${token}` }) =>
+    new WebSocket(server.url + socketPath(shop.id), { headers });
+  const closeCode = async (socket) => (await once(socket, 'close'))[0];
+  expect(await closeCode(open({ cookie: `session=${token}`, origin: 'http://127.0.0.1:1' }))).toBe(4401);
+  const sockets = Array.from({ length: 20 }, () => open());
+  await Promise.all(sockets.map((socket) => once(socket, 'message')));
+  expect(await closeCode(open())).toBe(1013);
+  const codes = sockets.map(closeCode);
+  for (const [index, socket] of sockets.entries()) socket.send(index === 0 ? 'x'.repeat(1025) : 'hola');
+  expect(await Promise.all(codes)).toEqual([1009, ...Array(19).fill(1003)]);
+  const again = open();
+  await once(again, 'message');
+  again.close();
+});
+
+test('only the app may run a script, and only its own', async () => {
+  const policyOf = async (path) => (await fetch(server.url + path)).headers.get('content-security-policy').split(';');
+  expect(await policyOf('/')).toContain("script-src 'self' 'wasm-unsafe-eval'");
+  for (const path of ['/api/session', `/r/${shop.id}/${randomUUID()}`]) {
+    const policy = await policyOf(path);
+    expect(policy).toContain("default-src 'none'");
+    expect(policy.join()).not.toContain('script-src');
+  }
 });
 
 test('any page of the app gets its shell, never cached; an unknown API route or file is a 404', async () => {

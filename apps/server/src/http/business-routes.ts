@@ -24,6 +24,7 @@ import { runCommand } from '../requests/run-command';
 import { runQuery } from '../requests/run-query';
 import type { Services } from '../services';
 import type { Credentials } from './credentials';
+import { checkJsonSize } from './json-limits';
 
 type Run = (caller: Caller, input: object, request: FastifyRequest, reply: FastifyReply) => Promise<unknown>;
 
@@ -32,6 +33,7 @@ function inputOf(request: FastifyRequest): object {
   const { businessId: _, ...params } = request.params as Record<string, string>;
   const rest = (request.method === 'GET' || request.method === 'HEAD' ? request.query : request.body) ?? {};
   if (typeof rest !== 'object' || Array.isArray(rest)) throw new Refused(fieldRefusal('body', 'invalid'));
+  checkJsonSize(rest);
   return { ...rest, ...params };
 }
 
@@ -105,7 +107,8 @@ export function addBusinessRoutes(
       const answer = await runQuery(services, caller, { name, handler: handlers.queries[name], input });
       if (typeof output !== 'string') return answer;
       const file = answer as File;
-      reply.type(output).header('content-disposition', `attachment; filename="${file.name}"`);
+      const plainName = file.name.replace(/[^\w.-]/g, '_');
+      reply.type(output).header('content-disposition', `attachment; filename="${plainName}"`);
       const { content } = file;
       if (typeof content === 'string' || content instanceof Uint8Array) return Buffer.from(content);
       return Readable.from(content, { objectMode: false });

@@ -8,10 +8,14 @@ import type { Services } from '../../services';
 const HEARTBEAT_MS = 25_000;
 /** A burst of writes is told once in this time. */
 const QUIET_MS = 100;
+/** A browser has one for each tab. */
+const MAX_SOCKETS_A_SESSION = 20;
+const CLOSE_CODES = { takesNoData: 1003, failed: 1011, tryLater: 1013 };
 
 /** Tells devices that there is something to pull, and nothing else. Access is checked before each message. */
 export function createSocketHub(services: Services, feed: ChangeFeed): (socket: WebSocket, caller: Caller) => void {
   const pokers = new Map<string, Set<() => void>>();
+  const socketCounts = new Map<string, number>();
   const pokeAll = (group: Set<() => void> | undefined): void => {
     for (const poke of group ?? []) poke();
   };
@@ -25,6 +29,11 @@ export function createSocketHub(services: Services, feed: ChangeFeed): (socket: 
     });
 
   return (socket, caller) => {
+    const { sessionId } = caller;
+    const others = socketCounts.get(sessionId) ?? 0;
+    if (others >= MAX_SOCKETS_A_SESSION) return socket.close(CLOSE_CODES.tryLater);
+    socketCounts.set(sessionId, others + 1);
+    socket.on('message', () => socket.close(CLOSE_CODES.takesNoData));
     let stale = false;
     let telling = false;
     let answered = true;
@@ -41,7 +50,7 @@ export function createSocketHub(services: Services, feed: ChangeFeed): (socket: 
         }
       } catch (error) {
         if (!(error instanceof Refused)) services.logError(error, 'telling a device of changes');
-        socket.close(error instanceof Refused ? SOCKET_ACCESS_ENDED : 1011);
+        socket.close(error instanceof Refused ? SOCKET_ACCESS_ENDED : CLOSE_CODES.failed);
       }
       telling = false;
     }
@@ -59,6 +68,9 @@ export function createSocketHub(services: Services, feed: ChangeFeed): (socket: 
     pokers.set(caller.businessId, group.add(poke));
     socket.once('close', () => {
       clearInterval(heartbeat);
+      const left = (socketCounts.get(sessionId) ?? 1) - 1;
+      if (left > 0) socketCounts.set(sessionId, left);
+      else socketCounts.delete(sessionId);
       group.delete(poke);
       if (group.size === 0) pokers.delete(caller.businessId);
     });
