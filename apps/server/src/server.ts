@@ -31,6 +31,8 @@ export interface ServerOptions extends StoreOptions, AppOptions {
   now?: (() => Date) | undefined;
   /** Leaves sending to calls of `outbox.flush()` and `courier.flush()`. */
   manualOutbox?: boolean | undefined;
+  /** Starts no work of its own, mail included, so that only requests change the data. */
+  idle?: boolean | undefined;
   logError(error: unknown, during: string): void;
 }
 
@@ -103,9 +105,11 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
         `Cannot listen on ${options.host}:${options.port} (${error.code}). Choose another --port or --host.`,
       );
     });
-    if (!options.manualOutbox) for (const sender of [outbox, courier]) sender.start(feed);
-    closers.push(startPostman(services, mailer, feed));
-    closers.push(await startTestRunner(services, feed, { soleProcess: store.embedded }));
+    if (!options.idle) {
+      if (!options.manualOutbox) for (const sender of [outbox, courier]) sender.start(feed);
+      closers.push(startPostman(services, mailer, feed));
+      closers.push(await startTestRunner(services, feed, { soleProcess: store.embedded }));
+    }
 
     const url = urlOf(app.server.address() as AddressInfo, options.tls !== undefined);
     const setUpUrl = (await db.transaction(isSetUpPending))
