@@ -33,6 +33,7 @@ const CHECKS = {
     const args = ['export', '--platform', 'android', '--platform', 'ios', '--output-dir', join(scratch, 'phones')];
     tool('expo/bin/cli', [...args, ...bytecode], { cwd: app, env: EXPO_ENV });
   },
+  package: () => runNode('scripts/check-package.mjs', []),
   browser() {
     runNode('scripts/build.mjs', []);
     if (process.env.CHROMIUM_PATH || !lacks('chromium')) tool('@playwright/test/cli.js', ['test']);
