@@ -16,4 +16,8 @@ const project = (platform) => ({
   ),
 });
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000 };
+module.exports = {
+  projects: [project('ios'), project('android')],
+  globalSetup: '<rootDir>/src/testing/start-server.js',
+  testTimeout: 120_000,
+};

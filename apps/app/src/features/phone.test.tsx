@@ -1,11 +1,13 @@
-// The whole app on a phone's preset, against a stand-in server and an in-memory store.
+// The whole app on a phone's preset, against a stand-in server and an in-memory store. The tests are one
+// phone's day: each starts the app again on what the last one stored.
 import { systemClock } from '@pos/sync';
 import { ANA, aProduct, BUSINESS, FakeServer } from '@pos/sync/testing';
-import { Camera } from 'expo-camera';
+import { Camera, CameraView } from 'expo-camera';
 import { router } from 'expo-router';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { shareAsync } from 'expo-sharing';
-import { Linking } from 'react-native';
+import { AppState, BackHandler, DeviceEventEmitter, Linking, Modal, Platform } from 'react-native';
+import { connection } from '@/platform/connection';
 
 jest.mock('@/platform/storage', () => {
   const store = new (require('@pos/sync/testing').MemoryStore)();
@@ -30,13 +32,40 @@ const PATIENCE = { timeout: 60_000 };
 const server = new FakeServer(systemClock);
 const requests = [];
 let isConnected = true;
+let held = Promise.resolve();
 
-global.WebSocket = class {
-  close() {}
+function holdAnswers() {
+  let release: () => void;
+  held = new Promise((resolve) => {
+    release = resolve;
+  });
+  return release;
+}
+
+const stateListeners = new Set();
+AppState.addEventListener = (_event, listener) => {
+  stateListeners.add(listener);
+  return { remove: () => stateListeners.delete(listener) };
 };
+const becomes = (state) =>
+  act(async () => {
+    for (const listener of stateListeners) listener(state);
+    await jest.advanceTimersByTimeAsync(0);
+  });
+
+/** As Android does it: the topmost dialog gets the key, or else the app. */
+const pressBack = () =>
+  act(async () => {
+    const dialog = screen.UNSAFE_queryAllByType(Modal).at(-1);
+    if (dialog) dialog.props.onRequestClose();
+    else DeviceEventEmitter.emit('hardwareBackPress');
+  });
+
 global.fetch = async (url, { body, headers }) => {
   if (!isConnected) throw new TypeError('Network request failed');
   requests.push({ url, headers });
+  await held;
+  if (url.startsWith('https://router.')) return new Response('<html></html>');
   if (url.endsWith('/api/setup')) return Response.json({ pending: false });
   if (url.endsWith('/api/auth/password')) return Response.json({ token: 'the-token' });
   if (!headers.authorization)
@@ -55,14 +84,25 @@ async function press(name) {
 }
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label, {}, PATIENCE), text);
 const shown = (text) => screen.findAllByText(text, {}, PATIENCE);
+async function scanQr(data) {
+  await press('Escanear el código QR');
+  const { barcodeScannerSettings, onBarcodeScanned } = screen.UNSAFE_getByType(CameraView).props;
+  expect(barcodeScannerSettings.barcodeTypes).toEqual(['qr']);
+  await act(async () => onBarcodeScanned({ data }));
+}
 
-test('a phone signs in to its server, is denied the camera, sells offline with the tip, shares the PDF, and opens every screen', async () => {
+test('a phone scans its server, signs in, is denied the camera, sells offline with the tip, and shares the PDF', async () => {
   server.role = 'admin';
   server.save('business', { ...BUSINESS, pricesIncludeTax: false, legalTip: true });
   server.save('products', PAINT);
   renderRouter('./app');
 
-  await type('Dirección del servidor', 'Tienda.example.com/');
+  Camera.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+  await scanQr('http://tienda.example.com');
+  await shown(/debe empezar con https/);
+  await scanQr('https://tienda.example.com');
+  expect(screen.getByLabelText('Dirección del servidor')).toHaveDisplayValue('https://tienda.example.com');
+  expect(requests.filter(({ url }) => url.includes('tienda'))).toEqual([]);
   await press('Conectar');
   await type('Correo', 'ana@shop.test');
   await type('Contraseña', 'a-long-password');
@@ -107,28 +147,78 @@ test('a phone signs in to its server, is denied the camera, sells offline with t
   await act(() => jest.advanceTimersByTimeAsync(60_000));
   const [sale] = [...server.documents.values()];
   expect([server.documents.size, sale.total]).toEqual([1, '1280.00']);
+});
 
-  for (const [path, title] of [
-    ['/products', 'Productos'],
-    [`/products/${PAINT.id}`, 'Pintura'],
-    ['/products/categories', 'Categorías'],
-    ['/customers', 'Clientes'],
-    ['/customers/new', 'Nuevo cliente'],
-    ['/documents', 'Documentos'],
-    ['/documents/new?type=quote', 'Nueva cotización'],
-    ['/returns', 'Devolución'],
-    ['/shifts', 'Turnos'],
-    ['/fiscal', 'DGII'],
-    [`/shifts/${sale.shiftId}`, 'Cuadre de caja'],
-    [`/shifts/${sale.shiftId}/close`, 'Cerrar turno'],
-    ['/reports', 'Ventas por día'],
-    ['/review', 'Por revisar'],
-    ['/settings', 'Ajustes'],
-    ['/settings/business', 'Negocio y caja'],
-    ['/settings/fiscal', 'Facturación electrónica'],
-    ['/account', 'Cuenta'],
-  ]) {
-    await act(async () => router.replace(path));
-    expect(await screen.findByRole('heading', { name: title }, PATIENCE)).toBeTruthy();
-  }
+test('back from the background, it pulls at once; started again after being killed there, it has its cart', async () => {
+  renderRouter('./app', { initialUrl: '/till' });
+  await press(/Pintura/);
+  server.save('products', { ...PAINT, price: '2000.00' });
+  await becomes('background');
+  expect(screen.queryByText('RD$2,560.00')).toBeNull();
+  await becomes('active');
+  expect(screen.getByText('RD$2,560.00')).toBeTruthy();
+
+  screen.unmount();
+  renderRouter('./app', { initialUrl: '/till' });
+  await shown('RD$2,560.00');
+});
+
+test("the phone's own way back waits for a sale being charged, and leads from its receipt to the till", async () => {
+  renderRouter('./app');
+  await press(/Punto de venta/);
+  await press('Cobrar');
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  const answer = holdAnswers();
+  await press('Confirmar');
+  await pressBack();
+  expect(screen).toHavePathname('/till/pay');
+  if (Platform.OS === 'ios') expect(screen.UNSAFE_getAllByType('RNSScreen').at(-1).props.gestureEnabled).toBe(false);
+  answer();
+  await shown('Venta completada');
+  await pressBack();
+  expect(screen.queryByText('Venta completada') === null).toBe(Platform.OS === 'android');
+});
+
+if (Platform.OS === 'android') {
+  test('the back button closes a sheet, asks about unsaved text, and does not reach behind the lock', async () => {
+    renderRouter('./app');
+    await press(/Punto de venta/);
+    await act(async () => router.push('/customers/new'));
+    await type('Nombre', 'Colmado Ana');
+    await pressBack();
+    await shown('¿Descartar los cambios?');
+    await pressBack();
+    expect(screen.queryByText('¿Descartar los cambios?')).toBeNull();
+    expect(screen.getByLabelText('Nombre')).toHaveDisplayValue('Colmado Ana');
+    await pressBack();
+    await press('Descartar');
+    expect(screen).toHavePathname('/till');
+
+    await press('Opciones de caja');
+    await press('Bloquear caja');
+    const exitApp = jest.spyOn(BackHandler, 'exitApp').mockReturnValue();
+    await pressBack();
+    expect(exitApp).toHaveBeenCalledTimes(1);
+    expect(screen).toHavePathname('/till');
+    await type('PIN', '1234');
+    await press('Desbloquear');
+  });
+}
+
+test("another server's address takes effect only if it answers, and is never shown the first one's token", async () => {
+  renderRouter('./app', { initialUrl: '/account' });
+  await press(/Cambiar de servidor/);
+  await type('Dirección del servidor', 'router.example.com');
+  await press('Conectar');
+  await shown('En esa dirección no hay un servidor de Mostrador.');
+  expect([connection.serverUrl(), connection.token()]).toEqual(['https://tienda.example.com', 'the-token']);
+
+  await type('Dirección del servidor', '192.168.1.20:3000');
+  await shown(/no va cifrada/);
+  await press('Conectar');
+  await shown('Iniciar sesión');
+  await shown('http://192.168.1.20:3000');
+  const elsewhere = requests.filter(({ url }) => !url.startsWith('https://tienda.example.com/'));
+  expect(elsewhere.length).toBeGreaterThan(2);
+  expect(elsewhere.filter(({ headers }) => headers.authorization)).toEqual([]);
 });

@@ -1,11 +1,12 @@
 import Constants from 'expo-constants';
-import { deleteItemAsync, getItem, setItemAsync } from 'expo-secure-store';
+import { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY, deleteItemAsync, getItem, setItemAsync } from 'expo-secure-store';
 import { AppState, Platform } from 'react-native';
 import { preferences } from './preferences';
 import type { Connection } from './types';
 
 const TOKEN_KEY = 'session';
 const SERVER_KEY = 'server';
+const NOT_IN_BACKUPS = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 /** React Native's WebSocket takes headers, which the DOM's types do not know. */
 const SocketWithHeaders = WebSocket as unknown as new (
@@ -26,7 +27,7 @@ export const connection: Connection = {
     return token;
   },
   async setToken(next) {
-    await (next === null ? deleteItemAsync(TOKEN_KEY) : setItemAsync(TOKEN_KEY, next));
+    await (next === null ? deleteItemAsync(TOKEN_KEY) : setItemAsync(TOKEN_KEY, next, NOT_IN_BACKUPS));
     token = next;
   },
   createSocket: (url) =>

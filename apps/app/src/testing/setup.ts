@@ -26,3 +26,8 @@ jest.mock('expo-crypto', () => ({ getRandomValues: (bytes) => require('node:cryp
 jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
 
 jest.mock('expo-image-manipulator', () => ({}));
+
+// No change is announced; the app finds it at its next pull.
+global.WebSocket = class {
+  close() {}
+};

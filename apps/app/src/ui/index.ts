@@ -1,4 +1,5 @@
 export { Divider } from 'react-native-paper';
+export { AboveKeyboard } from './above-keyboard';
 export { AppProviders } from './app-providers';
 export { type Action, Button, IconButton } from './button';
 export { type Option, Segmented, Tabs } from './choices';

@@ -20,6 +20,7 @@ export function LongList<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashLi
     <FlashList
       CellRendererComponent={Cell}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
       // Left on, it would hide a row added at the top.
       maintainVisibleContentPosition={{ disabled: true }}
       {...props}

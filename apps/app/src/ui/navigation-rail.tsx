@@ -8,6 +8,8 @@ import { Text } from './text';
 import { sizes, spacing, useAppTheme } from './theme';
 import { Touchable } from './touchable';
 
+const RAIL_WIDTH = 104;
+
 export interface RailItem {
   label: string;
   icon: IconName;
@@ -50,9 +52,21 @@ export function NavigationRail({ items, footerItems = [], footer }: NavigationRa
     <View
       role="navigation"
       aria-label={t.mainMenu}
-      style={[styles.rail, { backgroundColor: colors.chrome, paddingTop: insets.top, paddingBottom: insets.bottom }]}
+      style={{
+        width: RAIL_WIDTH + insets.left,
+        paddingLeft: insets.left,
+        paddingBottom: insets.bottom,
+        backgroundColor: colors.chrome,
+        // The status bar's icons are coloured for the header, so its colour goes on behind them.
+        borderTopWidth: insets.top,
+        borderTopColor: colors.surface,
+      }}
     >
-      <ScrollView contentContainerStyle={styles.content} showsVerticalScrollIndicator={false}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        showsVerticalScrollIndicator={false}
+      >
         <View style={styles.logo}>
           <Logo />
         </View>
@@ -66,7 +80,6 @@ export function NavigationRail({ items, footerItems = [], footer }: NavigationRa
 }
 
 const styles = StyleSheet.create({
-  rail: { width: 104 },
   content: { flexGrow: 1, padding: spacing.sm },
   logo: { alignItems: 'center', paddingBottom: spacing.sm },
   item: { alignItems: 'center', paddingVertical: spacing.xs, borderRadius: sizes.radius },

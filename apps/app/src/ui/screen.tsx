@@ -1,9 +1,11 @@
 import { type Href, router } from 'expo-router';
 import { createContext, type ReactNode, useContext } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonText, useLanguage, useText } from '@/i18n';
+import { SystemBack } from '@/platform/back';
 import { usePageTitle } from '@/platform/page';
+import { AboveKeyboard } from './above-keyboard';
 import { type Action, Button, IconButton } from './button';
 import { Column, Row } from './layout';
 import { Text } from './text';
@@ -12,7 +14,10 @@ import { sizes, spacing, useAppTheme, useIsWide } from './theme';
 interface ScreenProps {
   title: string;
   subtitle?: string;
-  /** Shows the back arrow. A path is where it leads when the screen was opened by a link. */
+  /**
+   * Shows the back arrow. A path is where it leads when the screen was opened by a link. A function also answers
+   * Android's back button.
+   */
   back?: Href | (() => void);
   actions?: ReactNode;
   /** In the header when wide, pinned at the thumb on a phone. */
@@ -64,7 +69,7 @@ export function Screen({
   const bar = { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors.background }]}>
+    <AboveKeyboard style={[styles.fill, { backgroundColor: colors.background }]}>
       <View style={[styles.fill, { paddingLeft: insets.left, paddingRight: insets.right }]}>
         <View style={[styles.header, bar, { paddingTop: insets.top }]}>
           <Row style={[measure, styles.headerRow, { minHeight: isWide ? 72 : 56, paddingHorizontal: gutter }]}>
@@ -92,6 +97,7 @@ export function Screen({
             {isWide && primaryAction && <Button {...primaryAction} />}
           </Row>
         </View>
+        {typeof back === 'function' && <SystemBack onBack={back} />}
         {strip}
         <View role="main" style={[styles.fill, !hasFooter && { paddingBottom: insets.bottom }]}>
           {toolbar && (
@@ -100,7 +106,11 @@ export function Screen({
             </Column>
           )}
           {scroll ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.grow, body]}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              keyboardDismissMode="interactive"
+              contentContainerStyle={[styles.grow, body]}
+            >
               {children}
             </ScrollView>
           ) : (
@@ -116,7 +126,7 @@ export function Screen({
           </View>
         )}
       </View>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 

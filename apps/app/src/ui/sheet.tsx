@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonText, useText } from '@/i18n';
+import { AboveKeyboard } from './above-keyboard';
 import { type Action, Button, IconButton } from './button';
 import { Column, Row } from './layout';
 import { Text } from './text';
@@ -53,14 +54,21 @@ export function Sheet({
         onStartShouldSetResponder={() => true}
         onResponderRelease={onClose}
       />
-      <KeyboardAvoidingView behavior="padding" style={styles.stage}>
-        <View style={[styles.stage, isWide ? styles.centred : styles.docked, { paddingTop: insets.top + spacing.xl }]}>
+      <AboveKeyboard style={styles.stage}>
+        <View
+          style={[
+            styles.stage,
+            isWide ? [styles.centred, { paddingBottom: insets.bottom + spacing.xl }] : styles.docked,
+            { paddingTop: insets.top + spacing.xl },
+          ]}
+        >
           <View
             style={[
               styles.panel,
               isWide && styles.dialog,
               !scroll && styles.tall,
-              { backgroundColor: colors.surface, paddingBottom: isWide ? 0 : insets.bottom },
+              !isWide && { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
+              { backgroundColor: colors.surface },
             ]}
           >
             <Row style={[styles.head, rule]}>
@@ -70,7 +78,11 @@ export function Sheet({
               <IconButton icon="close" label={t.close} onPress={onClose} />
             </Row>
             {scroll ? (
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={body}>
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                keyboardDismissMode="interactive"
+                contentContainerStyle={body}
+              >
                 {children}
               </ScrollView>
             ) : (
@@ -84,7 +96,7 @@ export function Sheet({
             )}
           </View>
         </View>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </Modal>
   );
 }
@@ -93,7 +105,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   stage: { flex: 1, pointerEvents: 'box-none' },
   docked: { justifyContent: 'flex-end' },
-  centred: { justifyContent: 'center', alignItems: 'center', paddingBottom: spacing.xl },
+  centred: { justifyContent: 'center', alignItems: 'center' },
   panel: {
     flexShrink: 1,
     borderTopLeftRadius: sizes.radius,

@@ -1,10 +1,12 @@
+import { useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLanguage, useText } from '@/i18n';
 import { sessionText } from '@/i18n/session';
 import { usePageTitle } from '@/platform/page';
-import { Column, Logo, Row, sizes, spacing, Text, useAppTheme, useIsWide } from '@/ui';
+import { AboveKeyboard, Column, Logo, Row, sizes, spacing, Text, useAppTheme, useIsWide } from '@/ui';
 
 /** The frame of the screens that come before the shop. */
 export function Entrance({ title, roomy, children }: { title: string; roomy?: boolean; children: ReactNode }) {
@@ -12,14 +14,19 @@ export function Entrance({ title, roomy, children }: { title: string; roomy?: bo
   const { colors } = useAppTheme();
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();
+  const isInFront = useIsFocused();
   usePageTitle(title, useLanguage());
+  // A dark band stays behind the status bar while the form scrolls.
+  const edges = {
+    borderTopWidth: insets.top,
+    borderTopColor: colors.chrome,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
   const brand = (
     <Column
       gap="md"
-      style={[
-        isWide ? styles.side : styles.top,
-        { backgroundColor: colors.chrome, paddingTop: insets.top + spacing.xxl },
-      ]}
+      style={[isWide ? styles.side : styles.top, { backgroundColor: colors.chrome, paddingTop: spacing.xxl }]}
     >
       <Row gap="md">
         <Logo size={isWide ? 56 : 44} />
@@ -33,10 +40,12 @@ export function Entrance({ title, roomy, children }: { title: string; roomy?: bo
     </Column>
   );
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.page, { backgroundColor: colors.background }]}>
+    <AboveKeyboard style={[styles.page, edges, { backgroundColor: colors.background }]}>
+      {isInFront && <StatusBar style="light" />}
       {isWide && brand}
       <ScrollView
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
         contentContainerStyle={[styles.grow, { paddingBottom: insets.bottom }]}
       >
         {!isWide && brand}
@@ -52,7 +61,7 @@ export function Entrance({ title, roomy, children }: { title: string; roomy?: bo
           {t.notGovernment}
         </Text>
       </ScrollView>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 

@@ -18,6 +18,7 @@ import {
 } from '@/data';
 import { termsText, useText } from '@/i18n';
 import { shellText } from '@/i18n/shell';
+import { leaveApp, SystemBack } from '@/platform/back';
 import { connection } from '@/platform/connection';
 import { onChangeInOtherTab, preferences } from '@/platform/preferences';
 import { Button, Notice, Text, TextField } from '@/ui';
@@ -70,6 +71,8 @@ export function LockScreen({ onUnlock }: { onUnlock: () => void }) {
   });
   const screen = (
     <Entrance title={t.locked}>
+      {/* Or the back button would close the hidden screens, one by one. */}
+      <SystemBack onBack={leaveApp} />
       <Text color="onSurfaceVariant">{session.user.name}</Text>
       <TextField
         control={control}

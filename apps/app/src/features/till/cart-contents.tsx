@@ -83,6 +83,7 @@ export function CartContents({ bill, onAction }: { bill: Bill; onAction(action: 
       {isWide ? (
         <ScrollView
           ref={scroller}
+          keyboardShouldPersistTaps="handled"
           style={styles.fill}
           contentContainerStyle={styles.grow}
           onContentSizeChange={followNewLine}

@@ -1,0 +1,121 @@
+// Every route file, drawn on a phone's preset with the answers of a real server. A new route is picked up by itself; one
+// with a [parameter] may need a line in the server's testing/screens-shop.ts.
+import '@testing-library/react-native/dont-cleanup-after-each';
+import { format } from 'node:util';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native/pure';
+import { ExpoRoot, router } from 'expo-router';
+import { store } from 'expo-router/build/global-state/router-store';
+import { getMockContext } from 'expo-router/testing-library';
+import { Dimensions } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+import { chooseServer, NotFound, signIn } from '@/data';
+import { connectToRealServers } from '@/testing/network';
+import { ErrorState } from '@/ui';
+
+jest.mock('@/platform/storage', () => {
+  const memory = new (require('@pos/sync/testing').MemoryStore)();
+  return { openStore: async () => memory };
+});
+
+const shop = JSON.parse(process.env.SCREENS_SHOP);
+const network = connectToRealServers();
+const files = getMockContext('./app');
+const PHONE = { width: 390, height: 844 };
+const TABLET = { width: 1280, height: 800 };
+
+const routes = files
+  .keys()
+  .filter((file) => !file.endsWith('_layout.tsx'))
+  .map((file) => ({
+    route: file.replace(/^\.|\/\(\w+\)|(\/index)?\.tsx$/g, '') || '/',
+    needsSession: file.includes('(shop)') || file === './businesses.tsx',
+  }));
+const routesThat = (needSession) => routes.filter((one) => one.needsSession === needSession).map(({ route }) => route);
+
+/** What must have happened for a route to stay open. */
+const BEFORE = {
+  async '/till/pay'() {
+    await open('/till');
+    await act(async () => fireEvent.press(screen.getByRole('button', { name: new RegExp(shop.product) })));
+  },
+};
+
+function pathOf(route) {
+  if (!route.includes('[')) return route;
+  const [nearest] = Object.keys(shop.parameters)
+    .filter((path) => route.startsWith(`${path}/`))
+    .sort((a, b) => b.length - a.length);
+  if (!nearest) throw new Error(`Give ${route} a value in "parameters", in apps/server/src/testing/screens-shop.ts`);
+  return route.replace(/\[\w+\]/, shop.parameters[nearest]);
+}
+
+const complaints = [];
+const resize = (size) => act(async () => Dimensions.set({ window: { ...size, scale: 2, fontScale: 1 } }));
+const hosts = (fits) => screen.root.findAll((node) => typeof node.type === 'string' && fits(node));
+const wordsOf = (node) => (typeof node === 'string' ? node : node.children.map(wordsOf).join(' '));
+const drawn = (type) => screen.UNSAFE_root.findAllByType(type);
+
+/** Twice in a row, since one answer may lead to another question. */
+async function settled() {
+  let quietTurns = 0;
+  const isQuiet = () => {
+    quietTurns = network.pending === 0 && drawn(ActivityIndicator).length === 0 ? quietTurns + 1 : 0;
+    if (quietTurns < 2) throw new Error('The screen is still loading');
+  };
+  await waitFor(isQuiet, { interval: 10, timeout: 30_000 });
+}
+
+async function open(path) {
+  await act(async () => router.replace(path));
+  await settled();
+}
+
+function expectSound() {
+  expect({
+    complaints: complaints.splice(0),
+    refused: network.refused.splice(0),
+    errors: [...drawn(ErrorState), ...drawn(NotFound), ...hosts(({ props }) => props.role === 'alert')].map(wordsOf),
+    // A browser draws it; a phone throws.
+    textOutsideText: hosts(({ type }) => type === 'View').flatMap(({ children }) =>
+      children.filter((child) => typeof child === 'string'),
+    ),
+  }).toEqual({ complaints: [], refused: [], errors: [], textOutsideText: [] });
+  expect(hosts(({ props }) => props.role === 'heading')).not.toHaveLength(0);
+}
+
+async function expectToOpen(route) {
+  await BEFORE[route]?.();
+  const path = pathOf(route);
+  await open(path);
+  expect(store.getRouteInfo().pathname).toBe(path);
+  expectSound();
+  await resize(TABLET);
+  await settled();
+  expectSound();
+  await resize(PHONE);
+  const tabs = () => hosts(({ props }) => props.role === 'tab');
+  for (let index = 1; index < tabs().length; index++) {
+    await act(async () => fireEvent.press(tabs()[index]));
+    await settled();
+    expectSound();
+  }
+}
+
+beforeAll(async () => {
+  jest.spyOn(console, 'error').mockImplementation((...message) => complaints.push(format(...message)));
+  await resize(PHONE);
+  await chooseServer(shop.url);
+  render(<ExpoRoot context={files} location="/sign-in" />);
+  await settled();
+  network.refused.length = 0;
+});
+afterAll(() => screen.unmount());
+
+describe('signed out', () => {
+  test.each(routesThat(false))('%s', expectToOpen);
+});
+
+describe('as an administrator', () => {
+  beforeAll(() => act(() => signIn({ email: shop.email, password: shop.password })));
+  test.each(routesThat(true))('%s', expectToOpen);
+});
