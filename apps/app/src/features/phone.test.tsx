@@ -164,6 +164,7 @@ test('back from the background, it pulls at once; started again after being kill
 });
 
 test("the phone's own way back waits for a sale being charged, and leads from its receipt to the till", async () => {
+  server.save('business', BUSINESS);
   renderRouter('./app');
   await press(/Punto de venta/);
   await press('Cobrar');
@@ -175,8 +176,8 @@ test("the phone's own way back waits for a sale being charged, and leads from it
   if (Platform.OS === 'ios') expect(screen.UNSAFE_getAllByType('RNSScreen').at(-1).props.gestureEnabled).toBe(false);
   answer();
   await shown('Venta completada');
-  await pressBack();
-  expect(screen.queryByText('Venta completada') === null).toBe(Platform.OS === 'android');
+  await (Platform.OS === 'android' ? pressBack() : press('Nueva venta'));
+  expect(screen).toHavePathname('/till');
 });
 
 if (Platform.OS === 'android') {
@@ -200,8 +201,11 @@ if (Platform.OS === 'android') {
     await pressBack();
     expect(exitApp).toHaveBeenCalledTimes(1);
     expect(screen).toHavePathname('/till');
+    isConnected = false;
     await type('PIN', '1234');
     await press('Desbloquear');
+    await shown('Caja 1');
+    isConnected = true;
   });
 }
 

@@ -34,9 +34,15 @@ const routesThat = (needSession) => routes.filter((one) => one.needsSession === 
 
 /** What must have happened for a route to stay open. */
 const BEFORE = {
+  async '/stock/count/review'() {
+    await open('/stock/count');
+    const search = screen.getByLabelText('Escanee o busque un producto');
+    await act(async () => fireEvent.changeText(search, shop.product.barcode));
+    await act(async () => fireEvent(search, 'submitEditing'));
+  },
   async '/till/pay'() {
     await open('/till');
-    await act(async () => fireEvent.press(screen.getByRole('button', { name: new RegExp(shop.product) })));
+    await act(async () => fireEvent.press(screen.getByRole('button', { name: new RegExp(shop.product.name) })));
   },
 };
 

@@ -21,7 +21,7 @@ for (const business of [shop, wholesaler]) listInDirectory(server.simulator, ser
 
 const save = (command, input) => shop.admin.call(command, { id: randomUUID(), ...input });
 const category = await save(commands.saveCategory, { name: 'Construcción' });
-const product = await shop.addProduct({ stock: 100, cost: '300', categoryId: category.id });
+const product = await shop.addProduct({ stock: 100, cost: '300', barcode: '7460000000017', categoryId: category.id });
 const customer = await shop.addCustomer({ taxId: wholesaler.profile.rnc, creditLimit: '50000' });
 const lines = [{ productId: product.id, qty: '2' }];
 const { total, ...quote } = await save(commands.saveDocument, { type: 'quote', customerId: customer.id, lines });
@@ -65,4 +65,4 @@ const parameters = {
   '/suppliers': buyer.supplier.id,
 };
 
-process.send({ url: server.url, email: shop.admin.email, password: PASSWORD, product: product.name, parameters });
+process.send({ url: server.url, email: shop.admin.email, password: PASSWORD, product, parameters });
