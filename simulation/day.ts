@@ -2,11 +2,13 @@ import { lockBusiness } from '../apps/server/src/db/business-lock';
 import { createTestShop, startTestServer } from '../apps/server/src/testing';
 import { workTheDay } from './cashier';
 import { createDevice, DIED } from './device';
+import { loseTheServer } from './restore';
 import { checkTheBooks, FIRST_RANGE_END, OPENING_STOCK, pesos, SECOND_RANGE_START } from './tally';
 import { createDice, createTimeline } from './world';
 
 const [SECOND, MINUTE, HOUR] = [1000, 60_000, 3_600_000];
 const FIRST_DAY = Date.parse('2027-01-15T14:00:00Z');
+const SEEDS_PER_RESTORE = 3;
 const TAXES = ['18', '18', '16', 'exempt'];
 
 /** Each mishap happens at most a few times a day, at a moment of the seed's choosing. */
@@ -31,7 +33,10 @@ function scheduleMishaps(day, devices) {
     );
     timeline.after(dice.below(90 * SECOND), () => server.simulator.setFaults({}));
   });
-  timeline.after(30 * SECOND + dice.below(2 * MINUTE), () => shop.addRange({ next: SECOND_RANGE_START, end: 1000 }));
+  timeline.after(30 * SECOND + dice.below(2 * MINUTE), () => {
+    day.secondRange = { id: dice.id(), next: SECOND_RANGE_START, end: 1000 };
+    return shop.addRange(day.secondRange);
+  });
   const deliver = () => server.running.outbox.flush().then(() => timeline.after(20 * SECOND, deliver));
   timeline.after(0, deliver);
 }
@@ -59,7 +64,7 @@ export async function openTown(engine) {
   let timeline = createTimeline(FIRST_DAY);
   const server = await startTestServer({ engine, manualOutbox: true, clock: () => new Date(timeline.now()) });
 
-  async function liveDay(seed, { breaksIdempotency = false } = {}) {
+  async function liveDay(seed, { breaksIdempotency = false, restores = seed % SEEDS_PER_RESTORE === 0 } = {}) {
     timeline = createTimeline(timeline.now() + HOUR);
     server.simulator.setFaults({});
     const [dice, counts] = [createDice(seed), {}];
@@ -122,7 +127,8 @@ export async function openTown(engine) {
       for (const device of devices) await device.start().then(() => device.shop.pull());
       day.isStormy = true;
       scheduleMishaps(day, devices);
-      await Promise.all(devices.map((device, index) => workTheDay(day, device, registerIds[index])));
+      const shifts = devices.map((device, index) => workTheDay(day, device, registerIds[index]));
+      await Promise.all([...shifts, restores && loseTheServer(day)]);
       await calmDown(day, devices, () => travelling);
     }
     await timeline.run(openToClose(), 3 * HOUR);

@@ -3,6 +3,9 @@ import { once } from 'node:events';
 import { parseArgs } from 'node:util';
 import { openTown } from './day';
 
+/** A restore carries every earlier seed's business too. */
+const SEEDS_PER_TOWN = 30;
+
 const text = (fallback) => ({ type: 'string', default: fallback });
 const { values } = parseArgs({
   options: { seeds: text('20'), first: text('1'), jobs: text('1'), 'break-idempotency': { type: 'boolean' } },
@@ -32,8 +35,9 @@ if (jobs > 1) {
   const codes = await Promise.all(children.map(async (child) => (await once(child, 'close'))[0]));
   if (codes.some((code) => code !== 0)) process.exitCode = 1;
 } else {
-  const town = await openTown(engine);
+  let town = await openTown(engine);
   for (let seed = first; seed < first + seeds; seed++) {
+    if (seed > first && seed % SEEDS_PER_TOWN === 0) town = await town.close().then(() => openTown(engine));
     try {
       addUp({ 'seeds passed': 1, ...(await town.liveDay(seed, { breaksIdempotency: values['break-idempotency'] })) });
     } catch (error) {

@@ -4,8 +4,12 @@ import { openTown } from './day';
 const town = await openTown(process.env.TEST_ENGINE);
 afterAll(town.close);
 
-test.each([1, 2, 3])('seed %i loses and doubles nothing', async (seed) => {
+test.each([1, 2])('seed %i loses and doubles nothing', async (seed) => {
   expect(await town.liveDay(seed)).toMatchObject({ sales: 24, 'sales completed offline': expect.any(Number) });
+});
+
+test('a day on which the server is restored from a backup loses and doubles nothing', async () => {
+  expect(await town.liveDay(3)).toMatchObject({ sales: 24, restores: 1, 'e-CF replayed': expect.any(Number) });
 });
 
 test('a seed replays the same', async () => {

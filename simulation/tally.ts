@@ -1,6 +1,7 @@
 // Plain integer arithmetic, apart from the product's own, so that the two can disagree.
 import assert from 'node:assert/strict';
 import { queries } from '@pos/core';
+import { checkRestore } from './restore';
 
 export const OPENING_STOCK = 100;
 export const FIRST_RANGE_END = 8;
@@ -55,12 +56,13 @@ async function landedCharges({ shop, server, book, count }) {
   });
 }
 
-async function checkNumbers({ shop, server }) {
+async function checkNumbers(day) {
+  const { shop, server, beforeRestore } = day;
   const rows = await server.sql(
     'select ecf_type, encf, fiscal_status from documents where business_id = $1 order by encf',
     [shop.id],
   );
-  for (const type of ['E31', 'E32']) {
+  for (const type of beforeRestore ? [] : ['E31', 'E32']) {
     const numbers = rows.filter(({ ecf_type }) => ecf_type === type).map(({ encf }) => Number(encf?.slice(3)));
     const expected = numbers.map((_, index) =>
       type === 'E32' && index >= FIRST_RANGE_END ? SECOND_RANGE_START + index - FIRST_RANGE_END : index + 1,
@@ -75,7 +77,7 @@ async function checkNumbers({ shop, server }) {
   const sent = server.simulator.received().filter(({ rnc }) => rnc === shop.profile.rnc);
   assert.deepEqual(
     sent.map(({ encf }) => encf).sort(),
-    rows.map(({ encf }) => encf),
+    [...rows.map(({ encf }) => encf), ...(beforeRestore ? await checkRestore(day, sent) : [])].sort(),
     'DGII did not get each e-CF once',
   );
 }

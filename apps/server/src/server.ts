@@ -1,6 +1,8 @@
 import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { DGII_HOSTS, type DgiiHosts } from '@pos/dgii';
+import { DEFAULT_DAILY_KEPT, startDailyBackups } from './backup/daily';
+import { backupFolder } from './backup/folder';
 import { openChangeFeed } from './db/change-feed';
 import { scheduleMaintenance } from './db/maintenance';
 import { DgiiClient } from './dgii';
@@ -29,6 +31,8 @@ export interface ServerOptions extends StoreOptions {
   publicUrl?: string | undefined;
   /** Without it, messages are saved in the data folder's `outbox`. */
   smtp?: { url: string; from: string } | undefined;
+  /** The embedded database's daily backups. With `kept` 0 it makes none. */
+  backups?: { folder?: string | undefined; kept?: number | undefined } | undefined;
   now?: (() => Date) | undefined;
   /** Leaves sending to calls of `outbox.flush()` and `courier.flush()`. */
   manualOutbox?: boolean | undefined;
@@ -79,6 +83,9 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
       simulated: kind !== 'live',
       publicUrl: options.publicUrl ?? null,
       historyId: installation.history_id,
+      restoreId: installation.restored_at ? installation.history_id : undefined,
+      proofKey: installation.proof_key,
+      dailyBackupsKept: (store.embedded && (options.backups?.kept ?? DEFAULT_DAILY_KEPT)) || null,
       logError,
     };
     const outbox = createOutbox(services, { soleProcess: store.embedded });
@@ -90,6 +97,11 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
       await outbox.flush();
     }
     if (store.embedded) closers.push(scheduleMaintenance(db, (error) => logError(error, 'database maintenance')));
+    if (services.dailyBackupsKept) {
+      const folder = options.backups?.folder ?? backupFolder(options.dataDir);
+      const onError = (error: unknown): void => logError(error, 'the daily backup');
+      closers.push(startDailyBackups(db, { folder, kept: services.dailyBackupsKept, now, onError }).stop);
+    }
 
     const feed = await openChangeFeed(db.engine);
     const { app, routes } = await createApp(services, feed, options.webRoot);

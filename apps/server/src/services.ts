@@ -16,5 +16,11 @@ export interface Services {
   publicUrl: string | null;
   /** Names this store's line of versions. Devices with another one start their cache afresh. */
   historyId: string;
+  /** The history's id, if it began with a restore. Devices then replay what they kept. */
+  restoreId: string | undefined;
+  /** Seals the proofs that devices keep. */
+  proofKey: string;
+  /** Null if the server makes no backups by itself. */
+  dailyBackupsKept: number | null;
   logError(error: unknown, during: string): void;
 }

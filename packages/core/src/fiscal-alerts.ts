@@ -14,7 +14,7 @@ export type SequenceBlock = Blocked<'sequence_missing' | 'sequence_exhausted' | 
 
 export type FiscalAlert =
   | SequenceBlock
-  | Blocked<'certificate_expired'>
+  | Blocked<'certificate_expired' | 'numbering_held'>
   | { code: 'not_enabled' }
   | { code: 'certificate_expiring'; expiresOn: Day }
   | { code: 'sequence_low'; ecfType: EcfType; left: number }
@@ -51,10 +51,11 @@ function sequenceAlerts(sequences: readonly Sequence[], ecfType: EcfType, today:
 
 /** What stops a business from issuing e-CF, or soon will. */
 export function fiscalAlerts(
-  business: Pick<Business, 'certStatus' | 'certificateExpiresAt'>,
+  business: Pick<Business, 'certStatus' | 'certificateExpiresAt' | 'numberingHeld'>,
   sequences: readonly Sequence[],
   now: Date,
 ): FiscalAlert[] {
+  if (business.numberingHeld) return [{ code: 'numbering_held' }];
   if (business.certStatus !== 'authorized' || !business.certificateExpiresAt) return [{ code: 'not_enabled' }];
   const today = dayOf(now);
   // A shop needs no range of a type that it never issues, as when it has voided the whole range.

@@ -38,6 +38,7 @@ export class CatchUp {
     const acknowledged = new Set(replica.queue.filter(({ state }) => state === 'done').map(({ id }) => id));
     const { base, pages, version } = await this.fetchPages();
     if (!(await this.settleDoubts())) return false;
+    await this.channel.replayer.completeProofs(this.clock.now());
 
     const reflects = (entry: Entry): boolean =>
       entry.state === 'done'
@@ -49,27 +50,33 @@ export class CatchUp {
   }
 
   /** A sale is the cashier's to settle. Of any other command the next pull tells whether it landed. */
-  markAbandoned(): Promise<void> {
-    const { replica } = this.channel;
+  async markAbandoned(): Promise<void> {
+    const { replica, replayer } = this.channel;
     const abandon: Revise = (entry) => {
       if (entry?.state !== 'deciding' || this.counter.attempts.has(entry.id)) return entry;
       if (Math.abs(this.clock.now() - entry.savedAt) < ABANDONED_MS) return entry;
       return entry.name === 'issueInvoice' ? { ...entry, state: 'interrupted' } : undefined;
     };
-    return replica.revise(replica.queue.map(({ id }) => [id, abandon]));
+    for (const entry of replica.queue) if (!abandon(entry)) await replayer.keepAbandoned(entry);
+    await replica.revise(replica.queue.map(({ id }) => [id, abandon]));
   }
 
   private async fetchPages(): Promise<{ base: Cache; pages: Pull[]; version: number }> {
-    const { link, replica } = this.channel;
+    const { link, replica, replayer } = this.channel;
     if (this.staged?.base !== replica.cache) this.staged = { base: replica.cache, pages: [] };
     const { base, pages } = this.staged;
-    for (;;) {
+    for (let hasReplayed = false; ; ) {
       const cursor = pages[pages.length - 1] ?? base.head;
       const askedAt = this.clock.now();
       const isEmpty = replica.unreadableCount === 0 && !replica.queue.some(mayHaveLanded);
       const asked = { scope: cursor?.scope, since: cursor?.version, queue: isEmpty ? ('empty' as const) : undefined };
       const page = await link.call(queries.pull, asked, PULL_TIMEOUT_MS);
       this.noteContact(page, askedAt);
+      if (replayer.isBehind(page.restoreId) && !hasReplayed) {
+        await replayer.replay(page.restoreId);
+        hasReplayed = true;
+        continue;
+      }
       pages.push(page);
       if (!page.more) return { base, pages, version: page.version };
     }
@@ -96,7 +103,7 @@ export class CatchUp {
     for (const { id, name, state, result } of replica.queue) {
       if (name !== 'issueInvoice' || result || (state !== 'interrupted' && state !== 'conflict')) continue;
       const landed = await fetchLanded(link, id);
-      if (landed) await replica.revise([[id, (now) => (now?.state === state ? { ...now, result: landed } : now)]]);
+      if (landed) await replica.revise([[id, (now) => (now?.state === state ? { ...now, ...landed } : now)]]);
       else settled.add(id);
     }
     return doubted.every((id) => {

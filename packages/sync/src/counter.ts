@@ -113,8 +113,8 @@ export class Counter {
     if (answer.outcome !== 'refused') return answered(entry, answer);
     const { problem } = answer;
     if (problem.code === 'id_reused' && name === 'issueInvoice') {
-      const result = await fetchLanded(this.channel.link, id).catch(() => undefined);
-      return result ? { ...answered(entry, answer), result } : null;
+      const landed = await fetchLanded(this.channel.link, id).catch(() => undefined);
+      return landed ? { ...answered(entry, answer), ...landed } : null;
     }
     const behindFailure = [...answers.values()].some(({ outcome }) => outcome === 'failed');
     if (behindFailure && OUT_OF_ORDER.includes(problem.code)) return null;

@@ -9,6 +9,7 @@ import { parseJson } from './json';
 import { type Keys, keysOf } from './keys';
 import { Link } from './link';
 import { type Clock, type OpenSocket, type Store, StoreFailed, type TabNotifier } from './ports';
+import { Replayer } from './replay';
 import { Replica } from './replica';
 import { backoffMs, type RoundResult, Scheduler } from './scheduler';
 import { type ShopSnapshot, snapshotBuilder } from './snapshot';
@@ -36,6 +37,7 @@ export interface EngineOptions {
 export class Engine {
   readonly link: Link;
   readonly replica: Replica;
+  readonly replayer: Replayer;
   readonly counter: Counter;
   readonly scheduler: Scheduler;
   readonly listeners = new Set<() => void>();
@@ -59,6 +61,7 @@ export class Engine {
       this.publish();
       if (origin === 'here') tabs?.notify();
     });
+    this.replayer = new Replayer(this.store, this.link, owner, () => this.replica.cache.tables.sequences.values());
     this.scheduler = new Scheduler(clock, () => this.round());
     this.counter = new Counter(this, clock, () => this.scheduler.request());
     this.catchUp = new CatchUp(this, this.counter, clock);
@@ -70,6 +73,7 @@ export class Engine {
     const { keys, replica, scheduler } = this;
     const { businessId, openSocket, tabs, clock, random } = this.options;
     this.link.report(parseJson(contact, (await this.store.read([keys.contact])).get(keys.contact)) ?? {});
+    await this.replayer.load();
     await replica.refresh();
     await this.catchUp.markAbandoned().catch((error) => this.absorb(error));
     this.leaveTabs = tabs?.subscribe(() => replica.refresh().catch((error) => this.absorb(error)));

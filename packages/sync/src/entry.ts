@@ -4,6 +4,7 @@ import {
   type Document,
   document,
   type Problem,
+  proof,
   shift,
   shiftCount,
   shiftEvent,
@@ -55,6 +56,8 @@ export const entry = z.looseObject({
   effect: effect.nullable().catch(null),
   version: z.number().optional(),
   result: z.unknown().optional(),
+  /** What a restored server needs to take it back. */
+  proof: proof.optional(),
   /** Why the server last turned it down. */
   problem: z.custom<Problem>().optional(),
 });

@@ -18,6 +18,7 @@ export const retire = (keys: Keys, retired: Entry, serverNow: number): StoreReco
   [keys.queue + retired.id]: null,
   [keys.history + retired.id]: JSON.stringify(retired),
   [`${keys.expiry}${dayOf(serverNow)}/${retired.id}`]: '',
+  ...(retired.state !== 'parked' && (retired.proof?.awaitsNumber ?? true) && { [keys.unproven + retired.id]: '' }),
 });
 
 export async function findRetired(store: Store, keys: Keys, id: string): Promise<Entry | undefined> {

@@ -31,7 +31,7 @@ export function keepInterrupted(channel: Channel, id: string, now: Date): Promis
 }
 
 export async function discardInterrupted(channel: Channel, id: string): Promise<'discarded' | 'landed'> {
-  const result = await fetchLanded(channel.link, id);
-  await settle(channel, id, (sale) => result && { ...sale, result });
-  return result ? 'landed' : 'discarded';
+  const landed = await fetchLanded(channel.link, id);
+  await settle(channel, id, (sale) => landed && { ...sale, ...landed });
+  return landed ? 'landed' : 'discarded';
 }

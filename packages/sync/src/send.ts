@@ -1,13 +1,15 @@
-import { type CommandEnvelope, type Document, type PushResult, push, queries, Refused } from '@pos/core';
+import { type CommandEnvelope, type InputOf, type PushResult, push, queries, Refused } from '@pos/core';
 import { Unreachable } from './api';
 import { toBatches } from './batches';
 import { type Entry, envelopeOf, sameContent } from './entry';
 import type { Link } from './link';
+import type { Replayer } from './replay';
 import type { Replica, Revise } from './replica';
 
 export interface Channel {
   link: Link;
   replica: Replica;
+  replayer: Replayer;
   /** Whose replica it is, if not the signed-in person's. */
   authorId?: string;
 }
@@ -22,7 +24,7 @@ export async function sendQueue(channel: Channel, live?: CommandEnvelope): Promi
   const answers = new Map<string, PushResult>();
   for (const batch of toBatches(live ? [...unsent, live] : unsent)) {
     const revisions: [string, Revise][] = [];
-    for (const [envelope, answer] of await pushBatch(channel, batch)) {
+    for (const [envelope, answer] of await pushAfterReplay(channel, batch)) {
       answers.set(envelope.id, answer);
       if (envelope === live) continue;
       revisions.push([
@@ -35,9 +37,24 @@ export async function sendQueue(channel: Channel, live?: CommandEnvelope): Promi
   return answers;
 }
 
-async function pushBatch(channel: Channel, commands: CommandEnvelope[]): Promise<[CommandEnvelope, PushResult][]> {
+type Answers = [CommandEnvelope, PushResult][];
+
+/** New commands may name a shift or a customer that a restored server has yet to get back. */
+async function pushAfterReplay({ link, replayer, authorId }: Channel, commands: CommandEnvelope[]): Promise<Answers> {
+  const attempt = (): Promise<Answers> => pushBatch(link, { commands, authorId, restoreId: replayer.restoreId });
   try {
-    const { results } = await channel.link.call(push, { commands, authorId: channel.authorId });
+    return await attempt();
+  } catch (error) {
+    if (!(error instanceof Refused) || error.problem.code !== 'server_restored') throw error;
+    await replayer.replay(error.problem.restoreId);
+    return attempt();
+  }
+}
+
+export async function pushBatch(link: Link, batch: InputOf<typeof push>): Promise<Answers> {
+  const { commands } = batch;
+  try {
+    const { results } = await link.call(push, batch);
     return commands.map((envelope, index) => {
       const result = results[index];
       if (result?.id !== envelope.id) throw new Unreachable('not_the_api');
@@ -51,8 +68,8 @@ async function pushBatch(channel: Channel, commands: CommandEnvelope[]): Promise
     }
     const half = Math.ceil(commands.length / 2);
     return [
-      ...(await pushBatch(channel, commands.slice(0, half))),
-      ...(await pushBatch(channel, commands.slice(half))),
+      ...(await pushBatch(link, { ...batch, commands: commands.slice(0, half) })),
+      ...(await pushBatch(link, { ...batch, commands: commands.slice(half) })),
     ];
   }
 }
@@ -60,11 +77,13 @@ async function pushBatch(channel: Channel, commands: CommandEnvelope[]): Promise
 /** A command after the server's answer. One that failed or was refused stays unsent. */
 export function answered(entry: Entry, answer: PushResult): Entry {
   if ('problem' in answer && answer.problem.code === 'id_reused') {
-    return { ...entry, state: 'conflict', problem: answer.problem };
+    return { ...entry, state: 'conflict', problem: answer.problem, proof: answer.proof };
   }
   switch (answer.outcome) {
-    case 'done':
-      return { ...entry, state: 'done', version: answer.version, result: answer.result, problem: undefined };
+    case 'done': {
+      const { version, result, proof } = answer;
+      return { ...entry, state: 'done', version, result, proof, problem: undefined };
+    }
     case 'parked':
       return { ...entry, state: 'parked', problem: answer.problem };
     case 'refused':
@@ -75,9 +94,11 @@ export function answered(entry: Entry, answer: PushResult): Entry {
 }
 
 /** The sale that the server has under this id, if the person may see one. */
-export async function fetchLanded(link: Link, id: string): Promise<Document | undefined> {
+export async function fetchLanded(link: Link, id: string): Promise<Pick<Entry, 'result' | 'proof'> | undefined> {
   try {
-    return await link.call(queries.getDocument, { id });
+    const result = await link.call(queries.getDocument, { id });
+    const proof = (await link.call(queries.getProofs, { ids: [id] })).proofs[id];
+    return { result, ...(proof && { proof }) };
   } catch (error) {
     if (error instanceof Refused && error.problem.code === 'not_found') return undefined;
     throw error;

@@ -142,7 +142,7 @@ export async function openShop(options: ShopOptions): Promise<Shop> {
     if (!authorId) return engine;
     const theirs = new Replica(store, keysOf({ businessId, userId: authorId }), () => {});
     await theirs.refresh();
-    return { link, replica: theirs, authorId };
+    return { link, replica: theirs, replayer: engine.replayer, authorId };
   }
   await engine.start();
 

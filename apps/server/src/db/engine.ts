@@ -20,18 +20,47 @@ export interface Engine {
   close(): Promise<void>;
 }
 
+export type Run = EngineConnection['run'];
+
+/** Runs each statement by itself, behind any sales that are waiting. */
+export const runAlone =
+  (engine: Engine): Run =>
+  async (sql, params) => {
+    const connection = await engine.acquire('background');
+    return connection.run(sql, params).finally(connection.release);
+  };
+
+export async function inTransaction<Result>(engine: Engine, work: (run: Run) => Promise<Result>): Promise<Result> {
+  const { run, release } = await engine.acquire('foreground');
+  try {
+    await run('begin', null);
+    const result = await work(run);
+    await run('commit', null);
+    return result;
+  } catch (error) {
+    // On a lost connection this fails too, and the first error says more.
+    await run('rollback', null).catch(() => {});
+    throw error;
+  } finally {
+    release();
+  }
+}
+
 const INT8 = 20;
 const DATE = 1082;
 
 /** The two drivers disagree on these types unless told. */
 export const TYPE_PARSERS: Record<number, (text: string) => unknown> = { [INT8]: Number, [DATE]: String };
 
+/** Starts a statement that is not worth preparing. */
+export const ONCE = '/* once */';
+
 const MAX_PREPARED = 1000;
 const statementNames = new Map<string, string>();
 
 /** Statements are prepared once per connection, since planning costs more than running most of them. */
 export function statementName(sql: string): string | undefined {
-  if (!statementNames.has(sql) && statementNames.size < MAX_PREPARED) {
+  if (!statementNames.has(sql) && statementNames.size < MAX_PREPARED && !sql.startsWith(ONCE)) {
     statementNames.set(sql, `s${statementNames.size}`);
   }
   return statementNames.get(sql);

@@ -1,14 +1,13 @@
 import type { Database } from './database';
+import { runAlone } from './engine';
 
 const INTERVAL_MS = 60_000;
 const MAX_TABLES_PER_ROUND = 4;
 
 /** The embedded database has no checkpointer and no autovacuum; this does their work, one short statement at a time. */
 export async function maintainEmbedded({ engine }: Database): Promise<void> {
-  const run = async (statement: string, params: [] | null = null): Promise<Record<string, unknown>[]> => {
-    const connection = await engine.acquire('background');
-    return (await connection.run(statement, params).finally(connection.release)).rows;
-  };
+  const run = async (statement: string, params: [] | null = null): Promise<Record<string, unknown>[]> =>
+    (await runAlone(engine)(statement, params)).rows;
   await run('checkpoint');
   await run('vacuum business_counters, sequences, outbox, outbox_leases, shifts, stock_levels');
   const grown = await run(

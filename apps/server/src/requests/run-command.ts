@@ -26,7 +26,7 @@ export interface CommandRequest<Name extends CommandName> {
 }
 
 /** A command that creates a record once may be given the id of one that another command made. */
-function refuseTakenId(error: SqlFault): never {
+export function refuseTakenId(error: SqlFault): never {
   const taken = error.code === '23505' && error.constraint?.endsWith('_pkey');
   throw taken ? new Refused({ code: 'id_reused' }) : error;
 }

@@ -4,7 +4,7 @@ import type { InstallationKind, Row } from '../db/tables';
 import { OperatorError } from './operator-error';
 import type { SecretKey } from './secret-key';
 
-const fingerprintOf = (key: SecretKey): string => key.derive('fingerprint').toString('hex');
+export const fingerprintOf = (key: SecretKey): string => key.derive('fingerprint').toString('hex');
 
 /** Made on the first start. Later, checks that the key is the one the data was written with. */
 export async function loadInstallation(tx: Tx, kind: InstallationKind, key: SecretKey): Promise<Row<'installation'>> {

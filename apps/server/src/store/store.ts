@@ -1,5 +1,7 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
+import { stopWatching } from '../backup/snapshot';
+import { backUpBeforeUpgrade } from '../backup/upgrade';
 import { createDatabase, type Database } from '../db/database';
 import { openEmbeddedEngine } from '../db/embedded-engine';
 import type { Engine } from '../db/engine';
@@ -38,6 +40,8 @@ export async function openStore(options: StoreOptions, onError: (error: Error) =
     engine = databaseUrl
       ? openPostgresEngine(databaseUrl, onError)
       : await openEmbeddedEngine(join(dataDir, 'database'));
+    if (!databaseUrl) await stopWatching(engine);
+    await backUpBeforeUpgrade({ engine, embedded: !databaseUrl }, dataDir);
     await migrate(engine);
     return { db: createDatabase(engine), key, embedded: !databaseUrl, close };
   } catch (error) {

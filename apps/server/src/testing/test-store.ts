@@ -23,8 +23,8 @@ async function emptyDatabase() {
   return template;
 }
 
-async function administer(statement) {
-  const client = new pg.Client(process.env.TEST_DATABASE_URL);
+async function administer(statement, url = process.env.TEST_DATABASE_URL) {
+  const client = new pg.Client(url);
   await client.connect();
   await client.query(statement).finally(() => client.end());
 }
@@ -44,4 +44,11 @@ export async function createTestStore(engine = process.env.TEST_ENGINE) {
   url.pathname = name;
   const remove = () => removeFolder().then(() => administer(`drop database ${name}`));
   return { options: { dataDir, databaseUrl: url.href }, remove };
+}
+
+/** Leaves the secret key, and a database with nothing in it. */
+export async function wipeStore({ dataDir, databaseUrl }) {
+  if (databaseUrl) return administer('drop schema public cascade; create schema public', databaseUrl);
+  rmSync(join(dataDir, 'database'), { recursive: true, force: true });
+  cpSync(await emptyDatabase(), join(dataDir, 'database'), { recursive: true });
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { proof } from '../backups/schemas';
 import { ROLES } from '../permissions';
 import type { Problem } from '../refusals';
 import { business, register, warehouse } from './business';
@@ -18,6 +19,8 @@ const envelope = z.strictObject({
   input: z.record(z.string(), z.unknown()),
   /** Present once the device has shown the command as done: when, by the device's clock. Not part of the content. */
   completedOfflineAt: field.instant.optional(),
+  /** Present on a replay after a restore: the sealed proof that came with the first answer, or '' for want of it. */
+  proof: z.string().optional(),
 });
 export type CommandEnvelope = z.output<typeof envelope>;
 
@@ -31,6 +34,8 @@ export const pushInput = z.strictObject({
   commands: z.array(envelope).min(1).max(MAX_PUSH_COMMANDS),
   /** For an administrator who sends what this other person completed offline on this device. */
   authorId: field.id.optional(),
+  /** The last restore that the device has answered, or null. After a later one the push is refused until it replays. */
+  restoreId: field.id.nullable().optional(),
 });
 
 export const problem = z.looseObject({
@@ -39,15 +44,18 @@ export const problem = z.looseObject({
   detail: z.string(),
 }) as unknown as z.ZodType<Problem>;
 
+/** An installed app gets the proof of whatever its person has run under that id. */
+const answer = z.object({ id: z.string(), proof: proof.optional() });
+
 const pushResult = z.discriminatedUnion('outcome', [
   /** A pull that reaches `version` includes the command's effects. */
-  z.object({ id: z.string(), outcome: z.literal('done'), version: z.number(), result: z.unknown() }),
+  answer.extend({ outcome: z.literal('done'), version: z.number(), result: z.unknown() }),
   /** Nothing changed and nothing is remembered. */
-  z.object({ id: z.string(), outcome: z.literal('refused'), problem }),
+  answer.extend({ outcome: z.literal('refused'), problem }),
   /** Completed offline but impossible to apply: the server keeps it whole for the administrator. */
-  z.object({ id: z.string(), outcome: z.literal('parked'), problem }),
+  answer.extend({ outcome: z.literal('parked'), problem }),
   /** The server failed on it, or on one of its prerequisites: send it again later. */
-  z.object({ id: z.string(), outcome: z.literal('failed') }),
+  answer.extend({ outcome: z.literal('failed') }),
 ]);
 export type PushResult = z.output<typeof pushResult>;
 
@@ -79,6 +87,8 @@ export type Changes = z.output<typeof changes>;
 
 export const pullOutput = z.object({
   scope: z.string(),
+  /** The server's latest restore. A device that has not answered it replays before it applies this. */
+  restoreId: z.string().optional(),
   version: z.number(),
   /** The cache is of another role or another history: empty it, but never the queue, before applying this. */
   reset: z.boolean(),

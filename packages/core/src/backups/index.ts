@@ -1,1 +1,3 @@
 export * from './refusals';
+export * from './rules';
+export * from './schemas';

@@ -93,6 +93,7 @@ export class FakeServer {
       this.pushes.push(parsed.data.commands);
       return { results: parsed.data.commands.map((envelope) => this.run(envelope)) };
     }
+    if (pathname.endsWith('/sync/proofs')) return { proofs: {} };
     const document = this.documents.get(pathname.split('/').pop());
     if (!document) throw new Refused({ code: 'not_found' });
     return document;

@@ -57,6 +57,8 @@ export interface Tables
     history_id: Generated<string>;
     key_fingerprint: string;
     demo_ready: Generated<boolean>;
+    proof_key: Generated<string>;
+    restored_at: Date | null;
   };
   users: { id: string; email: string; name: string; password_hash: string; created_at: Date };
   devices: { user_id: string; id: string; name: string; kind: DeviceKind; enrolled_at: Date };
@@ -85,6 +87,7 @@ export interface Tables
     certificate_id: string | null;
     certificate_expires_at: Date | null;
     authorized_at: Date | null;
+    numbering_held: Generated<boolean>;
     dgii_unreachable: Generated<boolean>;
     created_at: Date;
     version: Generated<number>;
@@ -92,6 +95,7 @@ export interface Tables
   business_counters: {
     business_id: string;
     version: Generated<number>;
+    unused_series_at: Generated<number>;
     last_numbers: Generated<Record<string, number>>;
   };
   memberships: Versioned & {

@@ -20,7 +20,14 @@ import type { Services } from '../../services';
 type BusinessInput = z.output<typeof businessInput>;
 type Profile = Omit<
   Row<'businesses'>,
-  'id' | `certificate_${string}` | `${string}_at` | 'dgii_unreachable' | 'version' | 'rnc_confirmation' | 'logo_id'
+  | 'id'
+  | `certificate_${string}`
+  | `${string}_at`
+  | 'dgii_unreachable'
+  | 'numbering_held'
+  | 'version'
+  | 'rnc_confirmation'
+  | 'logo_id'
 >;
 
 const toPercent = (stored: string | null): string | null => stored && fromHundredths(toHundredths(stored));
@@ -49,6 +56,7 @@ export function toBusiness(row: Row<'businesses'>, { simulated, publicUrl }: Ser
     certStatus: row.authorized_at ? 'authorized' : row.certificate_id ? 'pending' : 'none',
     certificateExpiresAt: row.certificate_expires_at?.toISOString() ?? null,
     authorizedAt: row.authorized_at?.toISOString() ?? null,
+    ...(row.numbering_held && { numberingHeld: true }),
     simulated,
     publicUrl,
   };

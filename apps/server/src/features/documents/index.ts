@@ -1,3 +1,4 @@
+export { chargeAccount } from './account-entry';
 export { approveDiscount, listApprovers } from './approvals';
 export { deleteDocument, proposeDocument, saveDocument, voidDocument } from './composing';
 export { findInvoice, issueCreditNote } from './credit-notes';
@@ -7,6 +8,6 @@ export { documentSearchKey } from './insert-document';
 export { concernsBuyer, issueInvoice } from './issue-invoice';
 export { findPublicDocument, MISSING_RECEIPT_PAGE, publicLinkOf, receiptPage } from './public-receipt';
 export { getDocument, getDocumentPdf, getDocumentXml, listDocuments } from './queries';
-export { findDocument, loadDocuments, toSummary } from './records';
+export { findDocument, loadDocuments, toSummary, withEcf } from './records';
 export { reissueDocument, upgradeInvoice } from './reissuing';
 export { signOrRefuse } from './signing';

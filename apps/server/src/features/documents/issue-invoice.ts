@@ -4,6 +4,7 @@ import type { RawBuilder } from 'kysely';
 import type { Row } from '../../db/tables';
 import { demand } from '../../requests/actor';
 import type { CommandContext, CommandHandler } from '../../requests/handlers';
+import { isEnrolled } from '../../requests/offline';
 import { loadBusiness, mainWarehouseId, toBusiness } from '../business';
 import { enqueue, numberAndSign } from '../fiscal';
 import { addToShift, findSellingShift, type SellingShift } from '../shifts';
@@ -41,12 +42,13 @@ async function fiscalize(
   document: Document,
   objections: Refusal[],
   business: Row<'businesses'>,
-  { tx, services, object }: CommandContext,
+  { tx, services, actor, object }: CommandContext,
 ): Promise<{ document: Document; writes: RawBuilder<unknown>[] }> {
   if (document.fiscalStatus === 'not_fiscal' || objections.some(concernsBuyer)) return { document, writes: [] };
   const signed = await numberAndSign(tx, services, business, document);
   if ('blocked' in signed) {
-    object(signed.blocked);
+    // A till goes on selling after a restore, on provisional slips.
+    if (signed.blocked.code !== 'numbering_held' || !isEnrolled(actor)) object(signed.blocked);
     return { document, writes: [enqueue('number', document.id, services.now())] };
   }
   const issued = { ...document, contingency: business.dgii_unreachable };

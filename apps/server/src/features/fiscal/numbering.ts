@@ -52,6 +52,7 @@ export async function numberAndSign(
   { followsId, freedEncf, hasNewIssuer }: SigningTerms = {},
 ): Promise<SignedEcf | { blocked: Refusal }> {
   const signedAt = services.now();
+  if (business.numbering_held) return { blocked: { code: 'numbering_held' } };
   const blocked = certificateBlock(business, signedAt);
   if (blocked) return { blocked };
   const sequences = (await loadSequences(tx, business.id)).map(toSequence);

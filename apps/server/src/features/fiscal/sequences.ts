@@ -1,4 +1,4 @@
-import { dayOf, type FieldErrorCode, fieldRefusal, Refused, type Sequence } from '@pos/core';
+import { dayOf, type EcfType, type FieldErrorCode, fieldRefusal, formatEncf, Refused, type Sequence } from '@pos/core';
 import { sql } from 'kysely';
 import type { Tx } from '../../db/database';
 import { refuseViolations } from '../../db/statements';
@@ -24,6 +24,13 @@ export async function loadSequences(tx: Tx, businessId: string): Promise<Row<'se
 
 function refuse(field: string, code: FieldErrorCode): never {
   throw new Refused(fieldRefusal(field, code));
+}
+
+async function hasIssued(tx: Tx, ecfType: EcfType, from: number, to: number): Promise<boolean> {
+  const { rows } = await sql`
+    select from ecfs where environment = ${PRODUCTION} and ending is distinct from 'freed'
+      and encf between ${formatEncf(ecfType, from)} and ${formatEncf(ecfType, to)} limit 1`.execute(tx);
+  return rows.length > 0;
 }
 
 /** A range keeps every number that it has issued, and ranges never overlap, so no number can come round again. */
@@ -53,6 +60,8 @@ export const saveSequence: CommandHandler<'saveSequence'> = {
       if (next < overlapped.start_number) refuse('end', 'range_overlaps');
       refuse('next', next <= (overlapped.last_used ?? 0) ? 'number_used' : 'range_overlaps');
     }
+    // A restore may have lost the range of sales that the tills brought back.
+    if (next <= input.end && (await hasIssued(tx, input.ecfType, next, input.end))) refuse('next', 'number_used');
 
     const values = {
       ecf_type: input.ecfType,

@@ -60,7 +60,8 @@ export const pull: QueryHandler<'pull'> = async (input, context) => {
   const version = await pageEnd(tx, since, counter.version);
   const changes = await changesBetween(since, version, context);
   const more = version < counter.version;
-  const page = { scope, version, reset, more, role: actor.role, serverTime: now.toISOString(), changes };
+  const { restoreId } = services;
+  const page = { scope, restoreId, version, reset, more, role: actor.role, serverTime: now.toISOString(), changes };
   if (input.queue !== 'empty' || !(await isSyncRecordStale(tx, actor, now))) return page;
   return (slice) => slice((later) => recordSync(later, actor, now)).then(() => page);
 };

@@ -11,17 +11,19 @@ import {
   withoutSecrets,
 } from '@pos/core';
 import { lockBusiness } from '../../db/business-lock';
-import { type Caller, enterBusiness } from '../../requests/actor';
+import { type Actor, type Caller, enterBusiness } from '../../requests/actor';
 import { type Handlers, parseInput } from '../../requests/handlers';
 import { clampedTime, flagForReview, isEnrolled } from '../../requests/offline';
 import { runCommand } from '../../requests/run-command';
 import type { Services } from '../../services';
+import { proofsOf, replayCommand } from '../backups';
 
 const isCommand = (name: string): name is CommandName => Object.hasOwn(commands, name);
 
 /** Keeps, for the administrator, a command that a till has shown as done but that cannot be applied. */
 function park(services: Services, caller: Caller, envelope: CommandEnvelope, refused: Refused): Promise<boolean> {
-  const { id, name, input, completedOfflineAt } = envelope;
+  const { id, name, input, proof } = envelope;
+  const completedOfflineAt = envelope.completedOfflineAt ?? (proof === undefined ? undefined : services.now());
   const command: Command | undefined = isCommand(name) ? commands[name] : undefined;
   if (!completedOfflineAt || !command?.worksOffline) return Promise.resolve(false);
   const now = services.now();
@@ -51,6 +53,9 @@ async function runEnvelope<Name extends CommandName>(
   try {
     if (!isCommand(envelope.name)) throw new Refused(fieldRefusal('name', 'invalid'));
     const name = envelope.name as Name;
+    if (envelope.proof !== undefined) {
+      return { id, outcome: 'done', ...(await replayCommand(services, caller, { ...envelope, name }, handlers[name])) };
+    }
     const completedOfflineAt = envelope.completedOfflineAt ? new Date(envelope.completedOfflineAt) : undefined;
     const outcome = await runCommand(services, caller, {
       name,
@@ -74,12 +79,15 @@ export async function pushCommands(
   sender: Caller,
   raw: unknown,
 ): Promise<{ results: PushResult[] }> {
-  const enter = (who: Caller): Promise<unknown> =>
+  const enter = (who: Caller): Promise<Actor> =>
     services.db.transaction((tx) => enterBusiness(tx, who, push.permission, services.now()));
-  await enter(sender);
-  const { commands: envelopes, authorId } = parseInput(push, raw);
+  const actor = await enter(sender);
+  const { commands: envelopes, authorId, restoreId } = parseInput(push, raw);
+  if (services.restoreId && restoreId !== undefined && restoreId !== services.restoreId) {
+    throw new Refused({ code: 'server_restored', restoreId: services.restoreId });
+  }
   const caller = { ...sender, authorId };
-  if (authorId) await enter(caller);
+  const author = authorId ? await enter(caller) : actor;
   const results: PushResult[] = [];
   const hasFailed = (id: string): boolean => results.some((result) => result.id === id && result.outcome === 'failed');
   for (const envelope of envelopes) {
@@ -95,5 +103,8 @@ export async function pushCommands(
       results.push({ id: envelope.id, outcome: 'failed' });
     }
   }
-  return { results };
+  const ids = envelopes.flatMap(({ id, proof }) => (proof === undefined ? id : []));
+  if (!isEnrolled(author) || ids.length === 0) return { results };
+  const proofs = await proofsOf(services, author, ids);
+  return { results: results.map((result) => ({ ...result, proof: proofs[result.id] })) };
 }

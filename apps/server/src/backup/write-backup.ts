@@ -1,0 +1,60 @@
+import { mkdirSync, renameSync, rmSync, statSync } from 'node:fs';
+import { dirname } from 'node:path';
+import type { Engine } from '../db/engine';
+import { syncPath } from '../store/sync-path';
+import { ARCHIVE_FORMAT, ARCHIVE_KIND, type Contents, type Part, verifyArchive, writeArchive } from './archive';
+import { type Snapshot, withEmbeddedSnapshot, withServerSnapshot } from './snapshot';
+
+/** How long a sale may have to wait for the embedded database. */
+const SLICE_MS = 3;
+const MAX_SLICE_BLOCKS = 64;
+export const DRAFT_SUFFIX = '.partial';
+
+export interface Source {
+  engine: Engine;
+  embedded: boolean;
+}
+
+export interface Backup extends Contents {
+  path: string;
+  sizeBytes: number;
+}
+
+async function* partsOf(snapshot: Snapshot, madeAt: Date, signal: AbortSignal | undefined): AsyncGenerator<Part> {
+  const { migrations, keyFingerprint } = snapshot;
+  yield {
+    header: { kind: ARCHIVE_KIND, format: ARCHIVE_FORMAT, madeAt: madeAt.toISOString(), migrations, keyFingerprint },
+  };
+  for (const table of snapshot.tables) {
+    yield { heading: { table: table.name, columns: table.columns.map(({ name }) => name) } };
+    for (let from = 0, size = 1; from < table.blocks; ) {
+      signal?.throwIfAborted();
+      const started = performance.now();
+      const rows = await snapshot.read(table, from, from + size);
+      from += size;
+      size = performance.now() - started > SLICE_MS ? Math.ceil(size / 2) : Math.min(size + 1, MAX_SLICE_BLOCKS);
+      yield { rows };
+    }
+  }
+}
+
+/** The file takes its name only once it is on the disk and has been read back whole. */
+export async function writeBackup(
+  { engine, embedded }: Source,
+  path: string,
+  madeAt: Date,
+  signal?: AbortSignal,
+): Promise<Backup> {
+  const draft = `${path}.${process.pid}${DRAFT_SUFFIX}`;
+  const withSnapshot = embedded ? withEmbeddedSnapshot : withServerSnapshot;
+  mkdirSync(dirname(path), { recursive: true, mode: 0o700 });
+  try {
+    await withSnapshot(engine, (snapshot) => writeArchive(draft, partsOf(snapshot, madeAt, signal)));
+    const contents = await verifyArchive(draft);
+    renameSync(draft, path);
+    syncPath(dirname(path));
+    return { ...contents, path, sizeBytes: statSync(path).size };
+  } finally {
+    rmSync(draft, { force: true });
+  }
+}

@@ -1,0 +1,84 @@
+import { createHmac, timingSafeEqual } from 'node:crypto';
+import type { Day, Document, Problem, Proof } from '@pos/core';
+import { sql } from 'kysely';
+import type { Actor } from '../../requests/actor';
+import type { QueryHandler } from '../../requests/handlers';
+import type { Services } from '../../services';
+
+export interface KeptEcf extends Pick<Document, 'buyer'> {
+  encf: string;
+  xml: string;
+  securityCode: string;
+  signedAt: string;
+  sequenceExpiresOn: Day | null;
+}
+
+/** What a proof says. Devices keep proofs across upgrades, so a field is only ever added, as optional. */
+export interface Deed {
+  id: string;
+  authorId: string;
+  contentHash: string;
+  result: unknown;
+  /** What it was flagged for, if that is still to be reviewed. */
+  problems: Problem[] | null;
+  ecf: KeptEcf | null;
+}
+
+const sealOf = ({ proofKey }: Services, businessId: string, text: string): string =>
+  createHmac('sha256', proofKey).update(`${businessId}.${text}`).digest('base64url');
+
+/** Undefined unless this installation wrote every byte of it, for this business. */
+export function openProof(services: Services, businessId: string, sealed: string): Deed | undefined {
+  const dot = sealed.indexOf('.');
+  const text = sealed.slice(dot + 1);
+  const [given, expected] = [Buffer.from(sealed.slice(0, dot)), Buffer.from(sealOf(services, businessId, text))];
+  return given.length === expected.length && timingSafeEqual(given, expected) ? JSON.parse(text) : undefined;
+}
+
+/** Of those among these commands that the person ran. A sale's holds the e-CF on its receipt, or the one it got later. */
+export async function proofsOf(
+  services: Services,
+  { businessId, userId }: Actor,
+  ids: string[],
+): Promise<Record<string, Proof>> {
+  const query = sql<{ id: string; text: string; awaits_number: boolean }>`
+    select r.id, coalesce(d.fiscal_status = 'queued' and d.encf is null, false) as awaits_number, json_build_object(
+      'id', r.id, 'authorId', author_id, 'contentHash', content_hash, 'result', result,
+      'problems', (select problems from review_flags f
+        where f.business_id = r.business_id and command_id = r.id and not parked and resolved_at is null limit 1),
+      'ecf', (select json_build_object(
+          'encf', e.encf, 'xml', xml, 'securityCode', security_code, 'signedAt', signed_at,
+          'sequenceExpiresOn', sequence_expires_on, 'buyer', case when d.buyer_name is not null then json_build_object(
+            'taxId', d.buyer_tax_id, 'foreignId', d.buyer_foreign_id, 'name', d.buyer_name) end)
+        from ecfs e where e.business_id = r.business_id and document_id = r.id and ending is null
+          and left(e.encf, 3) = result ->> 'ecfType')
+    )::text as text
+    from unnest(${ids}::uuid[]) as asked (id),
+      lateral (select * from command_receipts where business_id = ${businessId} and id = asked.id limit 1) as r
+      left join documents d on d.business_id = r.business_id and d.id = r.id
+    where author_id = ${userId}`;
+  const { rows } = await services.db.transaction((tx) => query.execute(tx));
+  return Object.fromEntries(
+    rows.map(({ id, text, awaits_number }) => [
+      id,
+      { sealed: `${sealOf(services, businessId, text)}.${text}`, awaitsNumber: awaits_number },
+    ]),
+  );
+}
+
+export const getProofs: QueryHandler<'getProofs'> =
+  async ({ ids }, { services, actor }) =>
+  async () => ({ proofs: await proofsOf(services, actor, ids) });
+
+/** Anyone's, since a device replays for everyone who has used it. It tells nothing but whether an id is known. */
+export const findLostCommands: QueryHandler<'findLostCommands'> =
+  async ({ ids }, { services, actor }) =>
+  async () => {
+    const query = sql<{ id: string }>`
+      select asked.id from unnest(${ids}::uuid[]) as asked (id)
+      where (select true from command_receipts where business_id = ${actor.businessId} and id = asked.id) is null
+        or (select fiscal_status = 'queued' and encf is null from documents
+            where business_id = ${actor.businessId} and id = asked.id)`;
+    const { rows } = await services.db.transaction((tx) => query.execute(tx), 'background');
+    return { ids: rows.map(({ id }) => id) };
+  };

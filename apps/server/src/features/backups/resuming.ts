@@ -1,0 +1,120 @@
+import { fieldRefusal, formatEncf, Refused, type Sequence } from '@pos/core';
+import { sql } from 'kysely';
+import type { Tx } from '../../db/database';
+import { DgiiFailure, securityCodeHeld } from '../../dgii';
+import { type CommandHandler, found } from '../../requests/handlers';
+import { isEnrolled } from '../../requests/offline';
+import { loadBusiness } from '../business';
+import { certificateBlock, issuerOf, loadSequences, PRODUCTION } from '../fiscal';
+import { highestUsed } from './highest-used';
+import { findRestore, noteRange, restoredRanges } from './restore-record';
+
+async function demandHeld(tx: Tx, businessId: string): Promise<void> {
+  if (!(await loadBusiness(tx, businessId)).numbering_held) throw new Refused({ code: 'nothing_to_resume' });
+}
+
+/** A range entered after the backup, which would otherwise be entered again from its first number. */
+async function adoptRange(tx: Tx, businessId: string, { id, ecfType, start, end, expiresOn }: Sequence): Promise<void> {
+  const clashes = (await loadSequences(tx, businessId)).some(
+    (known) =>
+      known.id === id || (known.ecf_type === ecfType && known.start_number <= end && known.end_number >= start),
+  );
+  if (clashes || start < 1 || end < start) return;
+  const numbers = { start_number: start, next_number: start, end_number: end };
+  await tx
+    .insertInto('sequences')
+    .values({ id, environment: PRODUCTION, ecf_type: ecfType, ...numbers, expires_on: expiresOn })
+    .execute();
+}
+
+/** What a device says of the ranges is only its word, so it counts only while an administrator has yet to see it. */
+export const reportReplay: CommandHandler<'reportReplay'> = {
+  async handle({ ranges }, { tx, actor, at }) {
+    const { businessId, device } = actor;
+    if (!isEnrolled(actor) || !(await loadBusiness(tx, businessId)).numbering_held) return {};
+    await sql`set local role none`.execute(tx);
+    await sql`
+      insert into restored_devices (device_id, name, person_name, reported_at)
+      select id, name, ${actor.name}, ${at} from devices where user_id = ${actor.userId} and id = ${device.id}
+      on conflict (business_id, device_id) do update set reported_at = excluded.reported_at`.execute(tx);
+    for (const seen of ranges) await adoptRange(tx, businessId, seen);
+    for (const range of await restoredRanges(tx, businessId)) {
+      const seen = ranges.find(({ id, start, next }) => id === range.id && next > start);
+      const highest = Math.min((seen?.next ?? 0) - 1, range.end_number);
+      if (highest > (range.tills_highest ?? 0)) await noteRange(tx, range, { tills_highest: highest });
+    }
+    await sql`set local role pos_request`.execute(tx);
+    return {};
+  },
+};
+
+export const askDgiiAboutRanges: CommandHandler<'askDgiiAboutRanges', Map<string, number | null>> = {
+  async prepare(_input, { services, actor: { businessId } }) {
+    const { issuer, ranges } = await services.db.transaction(async (tx) => {
+      await demandHeld(tx, businessId);
+      const business = await loadBusiness(tx, businessId);
+      const block = certificateBlock(business, services.now());
+      if (block) throw new Refused(block);
+      return {
+        issuer: await issuerOf(tx, services, business, PRODUCTION),
+        ranges: await restoredRanges(tx, businessId),
+      };
+    });
+    const answers = new Map<string, number | null>();
+    try {
+      for (const range of ranges) {
+        const isUsed = async (number: number): Promise<boolean> =>
+          (await securityCodeHeld(services.dgii, issuer, formatEncf(range.ecf_type, number))) !== null;
+        // From the highest that the tills know first, in case a long run before it never reached DGII.
+        const known = Math.max(range.next_number, (range.tills_highest ?? 0) + 1);
+        const beyond = known > range.first_unknown ? await highestUsed(known, range.end_number, isUsed) : null;
+        answers.set(range.id, beyond ?? (await highestUsed(range.first_unknown, range.end_number, isUsed)));
+      }
+    } catch (error) {
+      if (!(error instanceof DgiiFailure)) throw error;
+      const code = error.kind === 'sign_in_refused' ? 'dgii_sign_in_refused' : 'dgii_unreachable';
+      throw new Refused({ code, reason: error.message });
+    }
+    return answers;
+  },
+  async handle(_input, { tx, actor }, answers) {
+    await demandHeld(tx, actor.businessId);
+    for (const range of await restoredRanges(tx, actor.businessId)) {
+      const highest = answers.get(range.id);
+      if (highest === undefined) continue;
+      await noteRange(tx, range, {
+        dgii_asked: true,
+        dgii_highest: Math.max(highest ?? 0, range.dgii_highest ?? 0) || null,
+      });
+    }
+    return found(await findRestore(tx, actor.businessId));
+  },
+};
+
+export const resumeNumbering: CommandHandler<'resumeNumbering'> = {
+  async handle(input, { tx, actor, at }) {
+    const { businessId } = actor;
+    await demandHeld(tx, businessId);
+    const { ranges } = found(await findRestore(tx, businessId));
+    if (!input.withoutDgii && !ranges.every(({ dgiiAsked }) => dgiiAsked))
+      throw new Refused({ code: 'dgii_not_asked' });
+    for (const row of await restoredRanges(tx, businessId)) {
+      const index = input.ranges.findIndex(({ id }) => id === row.id);
+      const next = input.ranges[index]?.next;
+      if (next === undefined) throw new Refused(fieldRefusal('ranges', 'required'));
+      const { lowestNext } = found(ranges.find(({ id }) => id === row.id));
+      if (next < lowestNext) throw new Refused(fieldRefusal(`ranges.${index}.next`, 'number_used'));
+      if (next > row.end_number + 1) throw new Refused(fieldRefusal(`ranges.${index}.next`, 'after_range_end'));
+      await noteRange(tx, row, { resumed_at: next });
+      if (next === row.next_number) continue;
+      await tx
+        .updateTable('sequences')
+        .set({ next_number: next, last_used: next - 1 })
+        .where('id', '=', row.id)
+        .execute();
+    }
+    await tx.updateTable('restores').set({ confirmed_at: at, confirmed_by_name: actor.name }).execute();
+    await tx.updateTable('businesses').set({ numbering_held: false }).execute();
+    return found(await findRestore(tx, businessId));
+  },
+};
