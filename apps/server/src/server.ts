@@ -2,8 +2,7 @@ import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { Server as TlsServer } from 'node:tls';
 import { DGII_HOSTS, type DgiiHosts } from '@pos/dgii';
-import { DEFAULT_DAILY_KEPT, startDailyBackups } from './backup/daily';
-import { backupFolder } from './backup/folder';
+import { type BackupSettings, DEFAULT_DAILY_KEPT, startBackupKeeper } from './backup/keeper';
 import { openChangeFeed } from './db/change-feed';
 import { scheduleMaintenance } from './db/maintenance';
 import { DgiiClient } from './dgii';
@@ -30,8 +29,8 @@ export interface ServerOptions extends StoreOptions, AppOptions {
   publicUrl?: string | undefined;
   /** Without it, messages are saved in the data folder's `outbox`. */
   smtp?: { url: string; from: string } | undefined;
-  /** The embedded database's daily backups. With `kept` 0 it makes none. */
-  backups?: { folder?: string | undefined; kept?: number | undefined } | undefined;
+  /** The embedded database's daily backups. */
+  backups?: BackupSettings | undefined;
   now?: (() => Date) | undefined;
   /** Leaves sending to calls of `outbox.flush()` and `courier.flush()`. */
   manualOutbox?: boolean | undefined;
@@ -98,10 +97,9 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
       await outbox.flush();
     }
     if (store.embedded) closers.push(scheduleMaintenance(db, (error) => logError(error, 'database maintenance')));
-    if (services.dailyBackupsKept) {
-      const folder = options.backups?.folder ?? backupFolder(options.dataDir);
-      const onError = (error: unknown): void => logError(error, 'the daily backup');
-      closers.push(startDailyBackups(db, { folder, kept: services.dailyBackupsKept, now, onError }).stop);
+    if (store.embedded) {
+      const onError = (error: unknown): void => logError(error, 'a backup');
+      closers.push(startBackupKeeper(db, { ...options.backups, dataDir: options.dataDir, now, onError }).stop);
     }
 
     const feed = await openChangeFeed(db.engine);

@@ -7,6 +7,7 @@ const NUMBERS_PER_DAY = 100;
 /** What the backup shows as still to come may have happened since. */
 const DOUBT_THE_PAST = `
   delete from sessions;
+  delete from sign_in_codes;
   delete from outbox_leases;
   update outbox set maybe_sent = true;
   update voidings set tries = tries + 1 where status = 'pending';

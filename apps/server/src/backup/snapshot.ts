@@ -57,7 +57,7 @@ export const withServerSnapshot: WithSnapshot = async (engine, work) => {
 
 const WATCH = `
   create schema backup;
-  create unlogged table backup.displaced (table_name name, place tid, writer xid, image text);
+  create table backup.displaced (table_name name, place tid, writer xid, image text);
   create index on backup.displaced (table_name, place);
   create function backup.keep() returns trigger language plpgsql security definer as $$
   begin

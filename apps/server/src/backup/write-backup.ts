@@ -1,6 +1,7 @@
 import { mkdirSync, renameSync, rmSync, statSync } from 'node:fs';
 import { dirname } from 'node:path';
 import type { Engine } from '../db/engine';
+import { demandRoom } from '../db/faults';
 import { syncPath } from '../store/sync-path';
 import { ARCHIVE_FORMAT, ARCHIVE_KIND, type Contents, type Part, verifyArchive, writeArchive } from './archive';
 import { type Snapshot, withEmbeddedSnapshot, withServerSnapshot } from './snapshot';
@@ -8,6 +9,8 @@ import { type Snapshot, withEmbeddedSnapshot, withServerSnapshot } from './snaps
 /** How long a sale may have to wait for the embedded database. */
 const SLICE_MS = 3;
 const MAX_SLICE_BLOCKS = 64;
+/** A backup gives up rather than fill a disk that the shop may be selling from. */
+const ROOM_LEFT_BYTES = 128 * 1024 * 1024;
 export const DRAFT_SUFFIX = '.partial';
 
 export interface Source {
@@ -20,7 +23,7 @@ export interface Backup extends Contents {
   sizeBytes: number;
 }
 
-async function* partsOf(snapshot: Snapshot, madeAt: Date, signal: AbortSignal | undefined): AsyncGenerator<Part> {
+async function* partsOf(snapshot: Snapshot, madeAt: Date, checkMayGoOn: () => void): AsyncGenerator<Part> {
   const { migrations, keyFingerprint } = snapshot;
   yield {
     header: { kind: ARCHIVE_KIND, format: ARCHIVE_FORMAT, madeAt: madeAt.toISOString(), migrations, keyFingerprint },
@@ -28,7 +31,7 @@ async function* partsOf(snapshot: Snapshot, madeAt: Date, signal: AbortSignal | 
   for (const table of snapshot.tables) {
     yield { heading: { table: table.name, columns: table.columns.map(({ name }) => name) } };
     for (let from = 0, size = 1; from < table.blocks; ) {
-      signal?.throwIfAborted();
+      checkMayGoOn();
       const started = performance.now();
       const rows = await snapshot.read(table, from, from + size);
       from += size;
@@ -48,8 +51,12 @@ export async function writeBackup(
   const draft = `${path}.${process.pid}${DRAFT_SUFFIX}`;
   const withSnapshot = embedded ? withEmbeddedSnapshot : withServerSnapshot;
   mkdirSync(dirname(path), { recursive: true, mode: 0o700 });
+  function checkMayGoOn(): void {
+    signal?.throwIfAborted();
+    demandRoom(dirname(path), ROOM_LEFT_BYTES);
+  }
   try {
-    await withSnapshot(engine, (snapshot) => writeArchive(draft, partsOf(snapshot, madeAt, signal)));
+    await withSnapshot(engine, (snapshot) => writeArchive(draft, partsOf(snapshot, madeAt, checkMayGoOn)));
     const contents = await verifyArchive(draft);
     renameSync(draft, path);
     syncPath(dirname(path));

@@ -9,6 +9,7 @@ import { OperatorError } from '../store/operator-error';
 import type { SecretKey } from '../store/secret-key';
 import { openStore } from '../store/store';
 import { addAccount, addBusiness, resetPassword } from './accounts';
+import { backup, restore, verifyBackup } from './backups';
 import { LOG_LEVELS, logError } from './log';
 import { loadRegistryFile } from './registry';
 import { SANDBOX_BUYER, trySandbox } from './sandbox';
@@ -19,12 +20,14 @@ const ENVIRONMENT_HELP = `
 Environment:
   DATABASE_URL            a PostgreSQL server to use in place of the embedded database
   POS_SECRET_KEY          64 hexadecimal digits to use in place of secret.key in the data folder
+  POS_BACKUP_DIR          where backups go, in place of backups/ in the data folder
+  POS_BACKUPS_KEPT        how many daily backups of the embedded database are kept (default: 14; 0 makes none)
   POS_DGII_SIMULATOR_URL  a simulator to use in place of DGII
   POS_PUBLIC_URL          the origin at which customers reach this server, for receipts' links
   POS_SMTP_URL            a mail server, like smtps://user:password@host; otherwise mail is saved in the data folder
   POS_MAIL_FROM           the sender's address
 
-The embedded database serves one process: stop the server before any other command.`;
+The embedded database serves one process: stop the server before any other command but backup.`;
 
 function parsePort(text: string): number {
   if (!/^\d{1,5}$/.test(text) || Number(text) > 65_535) throw new InvalidArgumentError('A port is 0 to 65535.');
@@ -87,6 +90,18 @@ command('load-registry', "replace the copy of DGII's public registry, which fill
   .requiredOption('--file <path>', 'DGII_RNC.zip or RNC_CONTRIBUYENTES.zip as downloaded, or the file inside')
   .option('--accept-smaller', 'load it even if it is much shorter than the loaded one')
   .action(onStore(loadRegistryFile));
+
+command('backup', 'save everything but the secret key in one verified file, even while the server runs')
+  .option('--to <file or folder>', 'where to (default: backups/ in the data folder)')
+  .action(backup);
+
+command('restore', 'load a backup into an empty data folder, or the empty database at DATABASE_URL')
+  .argument('<file>')
+  .option('--replace', 'set aside the embedded database that the folder already holds')
+  .option('--without-key', 'go on without its secret key; certificates must be uploaded again')
+  .action(restore);
+
+program.command('verify-backup <file>').description('check that a backup is whole').action(verifyBackup);
 
 command('accept-new-key', 'go on after losing the secret key; certificates must be uploaded again').action(
   onStore(async (tx, _flags, key) => {

@@ -4,6 +4,7 @@ import { ROLES } from '@pos/core';
 import { simulatorHosts, startSimulator } from '@pos/dgii-simulator';
 import { DEMO_PASSWORD, DEMO_PIN } from '../features/demo';
 import { type DgiiTarget, type RunningServer, startServer } from '../server';
+import { backupSettings } from './backups';
 import { type LOG_LEVELS, log, logError } from './log';
 import { deliveryOptions, storeOptions } from './settings';
 import { readTlsIdentity, type TlsFlags } from './tls';
@@ -67,6 +68,7 @@ export async function serve(options: ServeOptions): Promise<void> {
   const server = await startServer({
     ...store,
     ...deliveryOptions(),
+    backups: backupSettings(),
     host: options.host,
     port: options.port,
     target,

@@ -1,7 +1,10 @@
 import pg from 'pg';
 import { type Engine, statementName, TYPE_PARSERS } from './engine';
+import { markLost } from './faults';
 
 const RELISTEN_DELAY_MS = 1000;
+/** The classes of SQLSTATE for a broken connection, and for a server that is stopping or starting. */
+const CONNECTION_ENDED = /^(08|57P)/;
 const CONNECT_TIMEOUT_MS = 30_000;
 
 export function openPostgresEngine(connectionString: string, onError: (error: Error) => void): Engine {
@@ -33,10 +36,16 @@ export function openPostgresEngine(connectionString: string, onError: (error: Er
 
   return {
     async acquire() {
-      const client = await pool.connect();
+      const client = await pool.connect().catch(markLost);
       return {
         async run(text, values) {
-          const result = await client.query(values ? { text, values, name: statementName(text) } : text);
+          const result = await client
+            .query(values ? { text, values, name: statementName(text) } : text)
+            .catch((error: Error) =>
+              error instanceof pg.DatabaseError && !CONNECTION_ENDED.test(error.code ?? '')
+                ? Promise.reject(error)
+                : markLost(error),
+            );
           return { rows: result.rows ?? [], count: result.rowCount ?? 0 };
         },
         release: () => client.release(),

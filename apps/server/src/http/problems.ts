@@ -1,6 +1,7 @@
 import { STATUS_CODES } from 'node:http';
 import { type Refusal, Refused, toProblem } from '@pos/core';
 import type { FastifyError, FastifyReply } from 'fastify';
+import { isDatabaseLost, isDiskFull } from '../db/faults';
 import type { Services } from '../services';
 
 export function sendProblem(reply: FastifyReply, refusal: Refusal): FastifyReply {
@@ -16,5 +17,6 @@ export function refusalOf(error: FastifyError, services: Services, during: strin
   if (error.statusCode === 413) return { code: 'too_large' };
   if (error.statusCode && error.statusCode < 500) return { code: 'malformed_request', reason: error.message };
   services.logError(error, during);
-  return { code: 'internal_error' };
+  if (isDiskFull(error)) return { code: 'storage_full' };
+  return { code: isDatabaseLost(error) ? 'database_unavailable' : 'internal_error' };
 }

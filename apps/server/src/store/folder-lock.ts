@@ -2,7 +2,7 @@ import { spawnSync } from 'node:child_process';
 import fs from 'node:fs';
 import { createServer } from 'node:net';
 import { join } from 'node:path';
-import { OperatorError } from './operator-error';
+import { FolderInUse } from './operator-error';
 
 type Unlock = () => void;
 
@@ -55,7 +55,7 @@ export async function lockFolder(dir: string): Promise<Unlock> {
   } catch (error) {
     const { code } = error as NodeJS.ErrnoException;
     if (code !== 'EADDRINUSE' && code !== 'EAGAIN') throw error;
-    throw new OperatorError(
+    throw new FolderInUse(
       `The data folder ${dir} is in use by another server. Stop that one and try again, or choose another folder with --data.`,
     );
   }

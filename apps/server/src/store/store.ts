@@ -5,9 +5,11 @@ import { backUpBeforeUpgrade } from '../backup/upgrade';
 import { createDatabase, type Database } from '../db/database';
 import { openEmbeddedEngine } from '../db/embedded-engine';
 import type { Engine } from '../db/engine';
+import { isDiskFull } from '../db/faults';
 import { migrate } from '../db/migrate';
 import { openPostgresEngine } from '../db/postgres-engine';
 import { lockFolder } from './folder-lock';
+import { OperatorError } from './operator-error';
 import { SecretKey } from './secret-key';
 
 export interface StoreOptions {
@@ -46,6 +48,8 @@ export async function openStore(options: StoreOptions, onError: (error: Error) =
     return { db: createDatabase(engine), key, embedded: !databaseUrl, close };
   } catch (error) {
     await close();
-    throw error;
+    throw isDiskFull(error)
+      ? new OperatorError(`The disk that holds the data is full. Free some space and try again.`)
+      : error;
   }
 }

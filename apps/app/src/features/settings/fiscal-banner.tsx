@@ -2,6 +2,7 @@ import { type FiscalAlert, fiscalAlerts, formatDay } from '@pos/core';
 import { router } from 'expo-router';
 import { useBusiness, useCan, useShop, useShopState } from '@/data';
 import { refusalText, useText } from '@/i18n';
+import { backupsText } from '@/i18n/backups';
 import { settingsText } from '@/i18n/settings';
 import { Notice, type Tone } from '@/ui';
 
@@ -10,9 +11,11 @@ export function FiscalBanner({ blockingOnly }: { blockingOnly?: boolean }) {
   const t = useText(settingsText);
   const sequences = useShopState((snapshot) => snapshot.sequences);
   const alerts = fiscalAlerts(useBusiness(), sequences.values(), useShop().now());
-  const action = useCan('fiscal.manage')
-    ? { label: t.configure, onPress: () => router.push('/settings/fiscal') }
-    : undefined;
+  const backups = useText(backupsText);
+  const cure = alerts.some(({ code }) => code === 'numbering_held')
+    ? { label: backups.review, onPress: () => router.push('/settings/restore') }
+    : { label: t.configure, onPress: () => router.push('/settings/fiscal') };
+  const action = useCan('fiscal.manage') ? cure : undefined;
 
   function word(alert: FiscalAlert): { tone: Tone; title?: string; message: string } {
     switch (alert.code) {

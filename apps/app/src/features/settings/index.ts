@@ -1,3 +1,4 @@
+export { BackupsScreen } from './backups-screen';
 export { BusinessFields, NEW_BUSINESS } from './business-fields';
 export { BusinessScreen } from './business-screen';
 export { FiscalBanner } from './fiscal-banner';
@@ -5,4 +6,5 @@ export { FiscalScreen } from './fiscal-screen';
 export { PhoneScreen } from './phone-screen';
 export { PlacesScreen } from './places-screen';
 export { readSequenceNumber } from './ranges-section';
+export { RestoreScreen } from './restore-screen';
 export { SettingsScreen } from './settings-screen';

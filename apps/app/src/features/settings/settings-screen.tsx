@@ -7,6 +7,7 @@ import { settingsText } from '@/i18n/settings';
 import { shellText } from '@/i18n/shell';
 import { warehousesText } from '@/i18n/warehouses';
 import { ListRow, Screen, Section } from '@/ui';
+import { BackupsRow } from './backups-screen';
 import { PhoneRow } from './phone-screen';
 
 export function SettingsScreen() {
@@ -47,6 +48,7 @@ export function SettingsScreen() {
           subtitle={review.about}
           onPress={() => router.push('/review')}
         />
+        <BackupsRow />
         <PhoneRow />
       </Section>
     </Screen>

@@ -27,22 +27,27 @@ async function adoptRange(tx: Tx, businessId: string, { id, ecfType, start, end,
     .execute();
 }
 
+async function believeRanges(tx: Tx, businessId: string, ranges: Sequence[]): Promise<void> {
+  for (const seen of ranges) await adoptRange(tx, businessId, seen);
+  for (const range of await restoredRanges(tx, businessId)) {
+    const seen = ranges.find(({ id, start, next }) => id === range.id && next > start);
+    const highest = Math.min((seen?.next ?? 0) - 1, range.end_number);
+    if (highest > (range.tills_highest ?? 0)) await noteRange(tx, range, { tills_highest: highest });
+  }
+}
+
 /** What a device says of the ranges is only its word, so it counts only while an administrator has yet to see it. */
 export const reportReplay: CommandHandler<'reportReplay'> = {
-  async handle({ ranges }, { tx, actor, at }) {
+  async handle({ ranges }, { tx, actor, services, at }) {
     const { businessId, device } = actor;
-    if (!isEnrolled(actor) || !(await loadBusiness(tx, businessId)).numbering_held) return {};
+    if (!isEnrolled(actor) || !services.restoreId) return {};
+    const isHeld = (await loadBusiness(tx, businessId)).numbering_held;
     await sql`set local role none`.execute(tx);
     await sql`
       insert into restored_devices (device_id, name, person_name, reported_at)
       select id, name, ${actor.name}, ${at} from devices where user_id = ${actor.userId} and id = ${device.id}
       on conflict (business_id, device_id) do update set reported_at = excluded.reported_at`.execute(tx);
-    for (const seen of ranges) await adoptRange(tx, businessId, seen);
-    for (const range of await restoredRanges(tx, businessId)) {
-      const seen = ranges.find(({ id, start, next }) => id === range.id && next > start);
-      const highest = Math.min((seen?.next ?? 0) - 1, range.end_number);
-      if (highest > (range.tills_highest ?? 0)) await noteRange(tx, range, { tills_highest: highest });
-    }
+    if (isHeld) await believeRanges(tx, businessId, ranges);
     await sql`set local role pos_request`.execute(tx);
     return {};
   },

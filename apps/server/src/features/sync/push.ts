@@ -11,6 +11,7 @@ import {
   withoutSecrets,
 } from '@pos/core';
 import { lockBusiness } from '../../db/business-lock';
+import { isDatabaseLost, isDiskFull } from '../../db/faults';
 import { type Actor, type Caller, enterBusiness } from '../../requests/actor';
 import { type Handlers, parseInput } from '../../requests/handlers';
 import { clampedTime, flagForReview, isEnrolled } from '../../requests/offline';
@@ -98,7 +99,7 @@ export async function pushCommands(
     try {
       results.push(await runEnvelope(services, handlers, caller, envelope));
     } catch (error) {
-      if (error instanceof Refused) throw error;
+      if (error instanceof Refused || isDiskFull(error) || isDatabaseLost(error)) throw error;
       services.logError(error, `pushed command ${envelope.id}`);
       results.push({ id: envelope.id, outcome: 'failed' });
     }
