@@ -6,7 +6,7 @@ import { DEMO_PASSWORD, DEMO_PIN } from '../features/demo';
 import { type DgiiTarget, type RunningServer, startServer } from '../server';
 import { backupSettings } from './backups';
 import { type LOG_LEVELS, log, logError } from './log';
-import { deliveryOptions, storeOptions } from './settings';
+import { deliveryOptions, storeOptions, trustedProxies } from './settings';
 import { readTlsIdentity, type TlsFlags } from './tls';
 
 export interface ServeOptions extends TlsFlags {
@@ -69,6 +69,7 @@ export async function serve(options: ServeOptions): Promise<void> {
     ...store,
     ...deliveryOptions(),
     backups: backupSettings(),
+    trustedProxies: trustedProxies(),
     host: options.host,
     port: options.port,
     target,

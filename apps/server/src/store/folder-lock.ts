@@ -6,6 +6,8 @@ import { FolderInUse } from './operator-error';
 
 type Unlock = () => void;
 
+export class FolderInUse extends OperatorError {}
+
 /** macOS's O_EXLOCK, which Node passes through but does not name. */
 const EXCLUSIVE_LOCK = 0x20;
 
