@@ -14,14 +14,18 @@ const CACHE = join(MODULES, '.cache');
 export const compiledPglite = WebAssembly.compile(readFileSync(join(MODULES, '@electric-sql/pglite/dist/pglite.wasm')));
 
 /** Making and migrating an embedded database takes seconds, so tests copy an empty one. */
-async function emptyDatabase() {
-  const version = createHash('sha256').update(JSON.stringify(MIGRATIONS)).digest('hex').slice(0, 16);
+async function emptyDatabase({ migrated = true } = {}) {
+  const version = createHash('sha256')
+    .update(JSON.stringify(migrated && MIGRATIONS))
+    .digest('hex')
+    .slice(0, 16);
   const template = join(CACHE, `empty-database-${version}`);
   if (existsSync(template)) return template;
   mkdirSync(CACHE, { recursive: true });
   const draft = mkdtempSync(`${template}-`);
   const engine = await openEmbeddedEngine(join(draft, 'database'));
-  await migrate(engine).finally(() => engine.close());
+  if (migrated) await migrate(engine);
+  await engine.close();
   try {
     renameSync(join(draft, 'database'), template);
   } catch (error) {
@@ -58,5 +62,5 @@ export async function createTestStore(engine = process.env.TEST_ENGINE) {
 export async function wipeStore({ dataDir, databaseUrl }) {
   if (databaseUrl) return administer('drop schema public cascade; create schema public', databaseUrl);
   rmSync(join(dataDir, 'database'), { recursive: true, force: true });
-  cpSync(await emptyDatabase(), join(dataDir, 'database'), { recursive: true });
+  cpSync(await emptyDatabase({ migrated: false }), join(dataDir, 'database'), { recursive: true });
 }

@@ -13,7 +13,7 @@ import {
 import { sql } from 'kysely';
 import { lockBusiness } from '../../db/business-lock';
 import type { Tx } from '../../db/database';
-import { type Actor, type Caller, enterBusiness } from '../../requests/actor';
+import { type Actor, asOwner, type Caller, enterBusiness } from '../../requests/actor';
 import { type CommandContext, type CommandHandler, parseInput } from '../../requests/handlers';
 import { flagForReview } from '../../requests/offline';
 import { contentHash, type Outcome, saveReceipt } from '../../requests/receipts';
@@ -22,24 +22,23 @@ import type { Services } from '../../services';
 import { type Deed, openProof } from './proofs';
 import { refileSale, returnEcf, saleOf } from './replay-sale';
 
-const asOwner = (tx: Tx): Promise<unknown> => sql`set local role none`.execute(tx);
-
 /**
  * The command was allowed when it ran, whatever role the backup gives its author. One whom the backup does not know
  * leaves it to the sender.
  */
 async function becomeAuthor(tx: Tx, sender: Actor, authorId: string): Promise<Actor> {
-  await asOwner(tx);
-  const author = await tx
-    .selectFrom('memberships')
-    .innerJoin('users', 'users.id', 'user_id')
-    .select(['user_id as userId', 'name'])
-    .where('business_id', '=', sender.businessId)
-    .where('user_id', '=', authorId)
-    .executeTakeFirst();
+  const author = await asOwner(tx, () =>
+    tx
+      .selectFrom('memberships')
+      .innerJoin('users', 'users.id', 'user_id')
+      .select(['user_id as userId', 'name'])
+      .where('business_id', '=', sender.businessId)
+      .where('user_id', '=', authorId)
+      .executeTakeFirst(),
+  );
   const actor = { ...sender, ...author, role: 'admin' as const };
   await sql`
-    select set_config('app.user', ${actor.userId}, true), set_config('role', 'pos_request', true),
+    select set_config('app.user', ${actor.userId}, true), set_config('app.name', ${actor.name}, true),
       set_config('app.permissions', ${`,${permissionsOf(actor.role).join(',')},`}, true)`.execute(tx);
   return actor;
 }
@@ -93,7 +92,8 @@ export function replayCommand<Name extends CommandName>(
       const flag = { id, name, content: input, completedAt: at, objections, parked: false };
       if (objections.length > 0) await flagForReview(tx, actor, flag, now);
     }
-    if (isSale && deed.ecf) await asOwner(tx).then(() => deed.ecf && returnEcf(saleOf(deed), deed.ecf, context));
+    const { ecf } = deed;
+    if (isSale && ecf) await asOwner(tx, () => returnEcf(saleOf(deed), ecf, context));
     return { result: deed.result, version };
   }
   return services.db.transaction(replay).catch(refuseTakenId);

@@ -2,6 +2,7 @@ import { fieldRefusal, formatEncf, Refused, type Sequence } from '@pos/core';
 import { sql } from 'kysely';
 import type { Tx } from '../../db/database';
 import { DgiiFailure, securityCodeHeld } from '../../dgii';
+import { asOwner } from '../../requests/actor';
 import { type CommandHandler, found } from '../../requests/handlers';
 import { isEnrolled } from '../../requests/offline';
 import { loadBusiness } from '../business';
@@ -42,13 +43,13 @@ export const reportReplay: CommandHandler<'reportReplay'> = {
     const { businessId, device } = actor;
     if (!isEnrolled(actor) || !services.restoreId) return {};
     const isHeld = (await loadBusiness(tx, businessId)).numbering_held;
-    await sql`set local role none`.execute(tx);
-    await sql`
+    await asOwner(tx, async () => {
+      await sql`
       insert into restored_devices (device_id, name, person_name, reported_at)
       select id, name, ${actor.name}, ${at} from devices where user_id = ${actor.userId} and id = ${device.id}
       on conflict (business_id, device_id) do update set reported_at = excluded.reported_at`.execute(tx);
-    if (isHeld) await believeRanges(tx, businessId, ranges);
-    await sql`set local role pos_request`.execute(tx);
+      if (isHeld) await believeRanges(tx, businessId, ranges);
+    });
     return {};
   },
 };
