@@ -4,7 +4,7 @@ export { DgiiClient } from './client';
 export { findListing, type Listing } from './directory';
 export { DgiiFailure } from './failure';
 export { readXml } from './foreign-xml';
-export { securityCodeHeld } from './number-holder';
+export { isNumberKnown, securityCodeHeld } from './number-holder';
 export { type OpenedCertificate, openP12 } from './p12';
 export { PeerFailure, Peers } from './peers';
 export { pollDelayMs } from './polling';

@@ -1,10 +1,20 @@
+import { readVerdict } from './answer';
 import type { DgiiClient } from './client';
 import { dataOf, textOf } from './reply';
 import type { DgiiIssuer } from './sessions';
+import type { Reply } from './transport';
+
+function askAbout(dgii: DgiiClient, issuer: DgiiIssuer, encf: string): Promise<Reply> {
+  const query = { rncemisor: issuer.rnc, ncfelectronico: encf };
+  return dgii.call(issuer, { host: 'ecf', path: 'consultaestado/api/consultas/estado', query });
+}
 
 /** The security code of the e-CF that DGII holds under a number. Null if it does not say. */
 export async function securityCodeHeld(dgii: DgiiClient, issuer: DgiiIssuer, encf: string): Promise<string | null> {
-  const query = { rncemisor: issuer.rnc, ncfelectronico: encf };
-  const reply = await dgii.call(issuer, { host: 'ecf', path: 'consultaestado/api/consultas/estado', query });
-  return textOf(dataOf(reply), 'codigoseguridad');
+  return textOf(dataOf(await askAbout(dgii, issuer, encf)), 'codigoseguridad');
+}
+
+/** Whether DGII has received anything under a number. Throws `DgiiFailure` rather than take silence for a no. */
+export async function isNumberKnown(dgii: DgiiClient, issuer: DgiiIssuer, encf: string): Promise<boolean> {
+  return readVerdict(await askAbout(dgii, issuer, encf)).state !== 'not_found';
 }

@@ -2,7 +2,7 @@ import { spawnSync } from 'node:child_process';
 import fs from 'node:fs';
 import { createServer } from 'node:net';
 import { join } from 'node:path';
-import { FolderInUse } from './operator-error';
+import { OperatorError } from './operator-error';
 
 type Unlock = () => void;
 

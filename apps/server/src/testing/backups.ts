@@ -60,7 +60,9 @@ export async function tradingShop(server) {
   await (await buyerOf(shop, server)).buy();
   await server.running.outbox.flush();
   const lines = [{ lineId: sale.lines[0].id, qty: '1' }];
-  await shop.admin.call(commands.issueCreditNote, { id: randomUUID(), invoiceId: sale.id, lines });
+  await shop.admin.call(commands.issueCreditNote, { id: randomUUID(), invoiceId: sale.id, shiftId, lines });
+  await server.running.outbox.flush();
+  server.advance(60_000);
   await server.running.outbox.flush();
   return { ...shop, product, customer, shiftId };
 }

@@ -74,6 +74,8 @@ for (let count = 0; count < 3; count++) await office.admin.call(commands.issueIn
 const secondRange = await waiting.addRange({ next: 501, end: 900 });
 const doubted = await forged.till.sellOne(forged.product);
 await flush();
+server.advance(60_000);
+await flush();
 await waiting.till.pull();
 const lateSales = [await late.till.sellOne(late.product), await late.till.sellOne(late.product)];
 const before = {

@@ -1,7 +1,7 @@
 import { fieldRefusal, formatEncf, Refused, type Sequence } from '@pos/core';
 import { sql } from 'kysely';
 import type { Tx } from '../../db/database';
-import { DgiiFailure, securityCodeHeld } from '../../dgii';
+import { DgiiFailure, isNumberKnown } from '../../dgii';
 import { asOwner } from '../../requests/actor';
 import { type CommandHandler, found } from '../../requests/handlers';
 import { isEnrolled } from '../../requests/offline';
@@ -69,8 +69,8 @@ export const askDgiiAboutRanges: CommandHandler<'askDgiiAboutRanges', Map<string
     const answers = new Map<string, number | null>();
     try {
       for (const range of ranges) {
-        const isUsed = async (number: number): Promise<boolean> =>
-          (await securityCodeHeld(services.dgii, issuer, formatEncf(range.ecf_type, number))) !== null;
+        const isUsed = (number: number): Promise<boolean> =>
+          isNumberKnown(services.dgii, issuer, formatEncf(range.ecf_type, number));
         // From the highest that the tills know first, in case a long run before it never reached DGII.
         const known = Math.max(range.next_number, (range.tills_highest ?? 0) + 1);
         const beyond = known > range.first_unknown ? await highestUsed(known, range.end_number, isUsed) : null;
