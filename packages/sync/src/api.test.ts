@@ -39,6 +39,7 @@ test.each([
   ['not_the_api', reply('<html>', 'text/html', 401)],
   ['not_the_api', reply('{"portal":true}', 'application/json')],
   ['server_error', reply('', 'text/plain', 502)],
+  ['storage_full', reply('{"code":"storage_full","detail":""}', 'application/problem+json', 507)],
 ])('a reply that is not an answer is unreachable: %s', async (reason, response) => {
   await expect(answering(response).call(accountEndpoints.getSession, {})).rejects.toMatchObject({ reason });
 });

@@ -17,7 +17,7 @@ const DEFAULT_TIMEOUT_MS = 20_000;
 
 /** No answer came from the API. A write may or may not have happened. */
 export class Unreachable extends Error {
-  readonly reason: 'network' | 'timeout' | 'server_error' | 'not_the_api';
+  readonly reason: 'network' | 'timeout' | 'server_error' | 'storage_full' | 'database_unavailable' | 'not_the_api';
 
   constructor(reason: Unreachable['reason'], cause?: unknown) {
     super(`The server could not be reached: ${reason}`, { cause });
@@ -79,13 +79,17 @@ export function createApi({ baseUrl, fetch, token = () => null, clock = systemCl
   };
 }
 
+/** Failures of the server that someone can put right. */
+const OUTAGES = ['storage_full', 'database_unavailable'] as const;
+
 const problemBody = z.looseObject({ code: z.string(), detail: z.string() });
 
 async function readReply({ output }: Endpoint, reply: FetchReply): Promise<unknown> {
   const isOfType = (mediaType: string): boolean => reply.headers.get('content-type')?.startsWith(mediaType) ?? false;
-  if (reply.status >= 500) throw new Unreachable('server_error');
   if (reply.status >= 300) {
     const problem = isOfType('application/problem+json') && parseJson(problemBody, await reply.text());
+    if (reply.status >= 500)
+      throw new Unreachable(OUTAGES.find((code) => problem && problem.code === code) ?? 'server_error');
     if (problem) throw toRefused(problem);
   } else if (typeof output !== 'string') {
     const parsed = parseJson(output, await reply.text());

@@ -227,8 +227,11 @@ export function refusalText(refusal: Refusal): string {
 /** What happened and what to do, for anything thrown. */
 export function errorText(error: unknown): string {
   if (error instanceof Refused) return refusalText(error.problem);
-  if (error instanceof Unreachable)
-    return error.reason === 'server_error' ? refusalText({ code: 'internal_error' }) : textOf(wording).unreachable;
+  if (error instanceof Unreachable) {
+    const { reason } = error;
+    if (reason === 'storage_full' || reason === 'database_unavailable') return refusalText({ code: reason });
+    return reason === 'server_error' ? refusalText({ code: 'internal_error' }) : textOf(wording).unreachable;
+  }
   if (error instanceof StoreFailed) return textOf(wording).storeFailed;
   console.error(error);
   return textOf(wording).unexpected;

@@ -1,4 +1,4 @@
-import { existsSync, readdirSync, rmSync } from 'node:fs';
+import { readdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 
 /** Only `daily` ones are ever deleted. */
@@ -11,6 +11,9 @@ export const backupName = (occasion: Occasion, at: Date): string =>
   `${occasion}-${at.toISOString().slice(0, 19).replaceAll(':', '')}Z.backup.gz`;
 
 export function removeFiles(folder: string, choose: (sortedNames: string[]) => string[]): void {
-  if (!existsSync(folder)) return;
-  for (const name of choose(readdirSync(folder).sort())) rmSync(join(folder, name), { force: true });
+  try {
+    for (const name of choose(readdirSync(folder).sort())) rmSync(join(folder, name), { force: true });
+  } catch {
+    // A folder that cannot be used fails the backup itself, which is on record.
+  }
 }

@@ -3,7 +3,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { commands, queries } from '@pos/core';
-import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
+import { backup, restore } from '../cli/backups';
 import { createClient, createTestShop, freeTextSale, runProgram, startTestServer } from '../testing';
 import { backUp } from '../testing/backups';
 import { readArchive, writeArchive } from './archive';
@@ -16,6 +17,8 @@ const scratch = fs.mkdtempSync(join(tmpdir(), 'pos-backups-'));
 afterAll(() => server.close().finally(() => fs.rmSync(scratch, { recursive: true })));
 const shop = await (await createTestShop(server)).authorize();
 const { dataDir } = server.settings;
+// The commands must reach only this test's own store.
+for (const name of ['DATABASE_URL', 'POS_SECRET_KEY', 'POS_BACKUP_DIR']) vi.stubEnv(name, '');
 
 test('one backup is made a day, the oldest daily ones go, and Settings shows the last and any failure', async () => {
   const folder = join(scratch, 'daily');
@@ -90,14 +93,17 @@ test('a file that is cut short, altered, foreign or newer is refused before anyt
 test('the command line backs up a running server, and restores over its data only when told', async () => {
   const sale = await shop.admin.call(commands.issueInvoice, freeTextSale());
   const file = join(scratch, 'by hand.gz');
-  const saved = await runProgram(['backup', '--data', dataDir, '--to', file]).ended;
-  expect(saved).toMatchObject({ code: 0, output: expect.stringContaining('Saved and verified') });
+  const printed = vi.spyOn(console, 'log').mockImplementation(() => {});
+  onTestFinished(() => printed.mockRestore());
+  await backup({ data: dataDir, to: file });
+  await expect(backup({ data: dataDir, to: file })).rejects.toThrow('already exists');
+  await expect(backup({ data: scratch })).rejects.toThrow('There is no database');
   await server.stop();
   await expect(restoreBackup(file, { dataDir, now: new Date() })).rejects.toThrow('Add --replace');
 
   fs.rmSync(join(dataDir, 'secret.key'));
-  const restored = await runProgram(['restore', file, '--data', dataDir, '--replace', '--without-key']).ended;
-  expect(restored).toMatchObject({ code: 0, output: expect.stringContaining('upload its certificate again') });
+  await restore(file, { data: dataDir, replace: true, withoutKey: true });
+  expect(printed.mock.calls.join()).toMatch(/Saved and verified.*upload its certificate again/s);
   expect(fs.readdirSync(dataDir).filter((name) => name.startsWith('database.before-restore'))).toHaveLength(1);
   await server.start();
   Object.assign(shop.admin, await shop.admin.onPhone());

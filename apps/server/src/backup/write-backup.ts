@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { mkdirSync, renameSync, rmSync, statSync } from 'node:fs';
 import { dirname } from 'node:path';
 import type { Engine } from '../db/engine';
@@ -48,7 +49,7 @@ export async function writeBackup(
   madeAt: Date,
   signal?: AbortSignal,
 ): Promise<Backup> {
-  const draft = `${path}.${process.pid}${DRAFT_SUFFIX}`;
+  const draft = `${path}.${randomUUID()}${DRAFT_SUFFIX}`;
   const withSnapshot = embedded ? withEmbeddedSnapshot : withServerSnapshot;
   mkdirSync(dirname(path), { recursive: true, mode: 0o700 });
   function checkMayGoOn(): void {
