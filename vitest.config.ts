@@ -4,6 +4,7 @@ const serverTests = {
   include: ['apps/server/**/*.test.ts', 'simulation/*.test.ts'],
   // Loading the server takes longer than most files' tests, and each file starts its own from it.
   isolate: false,
+  globalSetup: 'testing/build-server.ts',
   testTimeout: 120_000,
   hookTimeout: 120_000,
 };

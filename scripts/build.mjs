@@ -3,7 +3,6 @@ import { copyFileSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync, w
 import { join, resolve } from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { build } from 'esbuild';
-import { generateSW } from 'workbox-build';
 import { EXPO_ENV, root, runNode, whenChanged } from './run.mjs';
 
 const out = resolve(root, process.env.BUILD_DIR ?? 'dist');
@@ -48,6 +47,7 @@ async function buildServer() {
 
 /** Keeps every file on the device, so that the app starts with no network. A new version waits until it is asked for. */
 async function addServiceWorker() {
+  const { generateSW } = await import('workbox-build');
   const { warnings } = await generateSW({
     globDirectory: web,
     globPatterns: ['**/*.{js,css,html,wasm,ttf,png,ico,webmanifest}'],

@@ -1,23 +1,23 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { join } from 'node:path';
+import { resolve } from 'node:path';
 
-const MAIN = join(import.meta.dirname, '../cli/main.ts');
+const BUILT_PROGRAM = resolve(import.meta.dirname, '../../../..', process.env.BUILD_DIR ?? 'dist', 'main.js');
 
 /** The command line in a process of its own. Only `env` says where its database and DGII are. */
-export function runProgram(args, env = {}, main = MAIN) {
-  const child = spawn(process.execPath, [...(main.endsWith('.ts') ? ['--import', 'tsx'] : []), main, ...args], {
+export function runProgram(args, env = {}, main = BUILT_PROGRAM) {
+  const child = spawn(process.execPath, [main, ...args], {
     env: { PATH: process.env.PATH, ...env },
   });
   let output = '';
   let url: string | undefined;
   const ended = once(child, 'close').then(([code]) => ({ code, output }));
-  const listening = new Promise((resolve) => {
+  const listening = new Promise((listens) => {
     for (const stream of [child.stdout, child.stderr]) {
       stream.on('data', (chunk) => {
         output += chunk;
         url ??= /Listening on (\S+)\n/.exec(output)?.[1];
-        if (url) resolve({ url, output });
+        if (url) listens({ url, output });
       });
     }
   });
