@@ -96,6 +96,7 @@ export async function workTheDay(day, device, registerId) {
       const receipt = result === DIED ? await settleInterrupted(id) : result.document;
       if (!receipt) continue;
       if (receipt.number === null) count('sales completed offline');
+      if (device.signs && !receipt.encf && receipt.number === null) count('slips from a signing register');
       count('sales');
       return book.sales.set(id, { attempts, receipt });
     }
@@ -117,6 +118,7 @@ export async function workTheDay(day, device, registerId) {
   for (let shift = 0; shift < SHIFTS; shift++) {
     for (let sale = 0; sale < SALES_PER_SHIFT; sale++) {
       await timeline.sleep(dice.below(25 * SECOND));
+      if (device.isLost) return device.kill();
       if (dice.chance(0.12)) await addCustomer();
       if (dice.chance(0.1)) await addCash();
       await sell();

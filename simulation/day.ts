@@ -2,11 +2,14 @@ import { lockBusiness } from '../apps/server/src/db/business-lock';
 import { createTestShop, startTestServer } from '../apps/server/src/testing';
 import { workTheDay } from './cashier';
 import { createDevice, DIED } from './device';
+import { loseTheServer } from './restore';
+import { befall, enrol } from './signing';
 import { checkTheBooks, FIRST_RANGE_END, OPENING_STOCK, pesos, SECOND_RANGE_START } from './tally';
 import { createDice, createTimeline } from './world';
 
 const [SECOND, MINUTE, HOUR] = [1000, 60_000, 3_600_000];
 const FIRST_DAY = Date.parse('2027-01-15T14:00:00Z');
+const SEEDS_PER_RESTORE = 3;
 const TAXES = ['18', '18', '16', 'exempt'];
 
 /** Each mishap happens at most a few times a day, at a moment of the seed's choosing. */
@@ -31,7 +34,10 @@ function scheduleMishaps(day, devices) {
     );
     timeline.after(dice.below(90 * SECOND), () => server.simulator.setFaults({}));
   });
-  timeline.after(30 * SECOND + dice.below(2 * MINUTE), () => shop.addRange({ next: SECOND_RANGE_START, end: 1000 }));
+  timeline.after(30 * SECOND + dice.below(2 * MINUTE), () => {
+    day.secondRange = { id: dice.id(), next: SECOND_RANGE_START, end: 1000 };
+    return shop.addRange(day.secondRange);
+  });
   const deliver = () => server.running.outbox.flush().then(() => timeline.after(20 * SECOND, deliver));
   timeline.after(0, deliver);
 }
@@ -41,7 +47,11 @@ async function calmDown(day, devices, inFlight) {
   day.isStormy = false;
   await day.timeline.sleep(SECOND);
   while (inFlight() > 0) await day.timeline.sleep(5 * SECOND);
-  for (const device of [...devices, ...devices]) {
+  // After a restore, a lost device has the only copy of sales that DGII holds.
+  for (const device of devices) device.isGone = device.isLost && !day.beforeRestore && day.dice.chance(0.5);
+  const present = devices.filter(({ isGone }) => !isGone);
+  for (const device of present) device.line.mend();
+  for (const device of [...present, ...present, ...present]) {
     for (;;) {
       const pulled = await device.unlessKilled(device.shop.pull());
       if (pulled === DIED) await device.start();
@@ -50,8 +60,6 @@ async function calmDown(day, devices, inFlight) {
     }
   }
   for (const device of devices) device.kill();
-  const owedToDgii = () => day.act(() => day.server.sql('select from outbox where business_id = $1', [day.shop.id]));
-  while ((await owedToDgii()).length > 0) await day.timeline.sleep(20 * SECOND);
 }
 
 /** One real server and simulator, on which any number of seeds each live one day of a new business. */
@@ -59,7 +67,22 @@ export async function openTown(engine) {
   let timeline = createTimeline(FIRST_DAY);
   const server = await startTestServer({ engine, manualOutbox: true, clock: () => new Date(timeline.now()) });
 
-  async function liveDay(seed, { breaksIdempotency = false } = {}) {
+  /** In leaps, since an e-CF signed by a fast clock waits days for its time. */
+  async function deliverTheRest(businessId) {
+    server.simulator.setFaults({});
+    const owed = `select min(due_at) as due from (
+      select business_id, due_at from outbox union all select business_id, due_at from voidings) as work
+      where business_id = $1`;
+    for (let leaps = 0; leaps < 200; leaps++) {
+      const [{ due }] = await server.sql(owed, [businessId]);
+      if (!due) return;
+      timeline = createTimeline(Math.max(timeline.now(), due.getTime()) + SECOND);
+      await server.running.outbox.flush();
+    }
+    throw new Error('Something never reached DGII');
+  }
+
+  async function liveDay(seed, { breaksIdempotency = false, restores = seed % SEEDS_PER_RESTORE === 0 } = {}) {
     timeline = createTimeline(timeline.now() + HOUR);
     server.simulator.setFaults({});
     const [dice, counts] = [createDice(seed), {}];
@@ -78,7 +101,7 @@ export async function openTown(engine) {
         errors: [],
         customerIds: [dice.id(), dice.id()],
       },
-      book: { sales: new Map(), cashIn: new Map(), closedShifts: new Set() },
+      book: { sales: new Map(), lostSales: new Map(), cashIn: new Map(), closedShifts: new Set() },
       count(name) {
         counts[name] = (counts[name] ?? 0) + 1;
         return true;
@@ -119,13 +142,17 @@ export async function openTown(engine) {
     }
 
     async function openToClose() {
+      const signers = devices.slice(0, dice.pick([0, 1, 1, 2, 2]));
+      for (const [index, device] of signers.entries()) await enrol(day, device, registerIds[index]);
       for (const device of devices) await device.start().then(() => device.shop.pull());
       day.isStormy = true;
       scheduleMishaps(day, devices);
-      await Promise.all(devices.map((device, index) => workTheDay(day, device, registerIds[index])));
+      const shifts = devices.map((device, index) => workTheDay(day, device, registerIds[index]));
+      await Promise.all([...shifts, ...signers.map((device) => befall(day, device)), restores && loseTheServer(day)]);
       await calmDown(day, devices, () => travelling);
     }
     await timeline.run(openToClose(), 3 * HOUR);
+    await deliverTheRest(shop.id);
     await checkTheBooks(day, devices);
     return counts;
   }

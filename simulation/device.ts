@@ -1,5 +1,6 @@
 import { createApi, openShop } from '@pos/sync';
 import { MemoryStore } from '@pos/sync/testing';
+import { memoryVault } from '../apps/server/src/testing/signing';
 import { createLine } from './network';
 
 export const DIED = Symbol('the app was killed');
@@ -9,13 +10,15 @@ const never = () => new Promise(() => {});
 export async function createDevice(day, person) {
   const { dice, timeline } = day;
   const [id, store, line] = [dice.id(), new MemoryStore(), createLine(day)];
+  const vault = memoryVault();
   let { token } = await person.onPhone(id);
   let kill = () => {};
   let death = never();
 
   const device = {
-    line,
-    person,
+    ...{ id, store, line, person },
+    signs: false,
+    isLost: false,
     skewMs: 0,
     shop: undefined,
     async start() {
@@ -45,6 +48,7 @@ export async function createDevice(day, person) {
             clock,
             newId: dice.id,
             random: dice.next,
+            vault,
           },
           api: createApi({ baseUrl: day.server.url, fetch, clock, token: () => token }),
           store: {
@@ -55,6 +59,18 @@ export async function createDevice(day, person) {
         }),
       );
       if (device.shop === DIED) await device.start();
+    },
+    /** The administrator, signed in at this device in a tab of their own. */
+    async withAdministrator(work) {
+      const { admin, id: businessId } = day.shop;
+      const session = await day.act(() => admin.onPhone(id));
+      const clock = { now: () => timeline.now() + device.skewMs, after: timeline.after };
+      const shop = await openShop({
+        ...{ businessId, user: { id: admin.userId, name: admin.name }, clock, newId: dice.id, random: dice.next },
+        ...{ store, vault, onError: (error) => day.errors.push(error) },
+        api: createApi({ baseUrl: day.server.url, fetch: line.fetch, clock, token: () => session.token }),
+      });
+      return work(shop).finally(() => shop.stop());
     },
     kill: () => kill(),
     /** The work's result, or DIED if the power goes first. */

@@ -33,12 +33,15 @@ export function createLine(day) {
 
   return {
     cut(durationMs) {
-      downUntil = timeline.now() + durationMs;
+      downUntil = Math.max(downUntil, timeline.now() + durationMs);
+    },
+    mend() {
+      downUntil = 0;
     },
     fetch: (url, request) =>
       new Promise((resolve, reject) => {
         const fail = () => void timeline.after(50, () => reject(new TypeError('Network request failed')));
-        if ((day.isStormy && timeline.now() < downUntil) || fault('lost requests', 0.05)) return fail();
+        if (timeline.now() < downUntil || fault('lost requests', 0.05)) return fail();
         if (fault('repeated requests', 0.06)) day.inFlight(dice.below(60 * SECOND), () => carry(send, url, request));
         day.inFlight(latency('late requests'), async () => {
           const { text, ...reply } = await carry(send, url, request);

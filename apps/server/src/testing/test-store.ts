@@ -14,14 +14,18 @@ const CACHE = join(MODULES, '.cache');
 export const compiledPglite = WebAssembly.compile(readFileSync(join(MODULES, '@electric-sql/pglite/dist/pglite.wasm')));
 
 /** Making and migrating an embedded database takes seconds, so tests copy an empty one. */
-async function emptyDatabase() {
-  const version = createHash('sha256').update(JSON.stringify(MIGRATIONS)).digest('hex').slice(0, 16);
+async function emptyDatabase({ migrated = true } = {}) {
+  const version = createHash('sha256')
+    .update(JSON.stringify(migrated && MIGRATIONS))
+    .digest('hex')
+    .slice(0, 16);
   const template = join(CACHE, `empty-database-${version}`);
   if (existsSync(template)) return template;
   mkdirSync(CACHE, { recursive: true });
   const draft = mkdtempSync(`${template}-`);
   const engine = await openEmbeddedEngine(join(draft, 'database'));
-  await migrate(engine).finally(() => engine.close());
+  if (migrated) await migrate(engine);
+  await engine.close();
   try {
     renameSync(join(draft, 'database'), template);
   } catch (error) {
@@ -31,8 +35,8 @@ async function emptyDatabase() {
   return template;
 }
 
-async function administer(statement) {
-  const client = new pg.Client(process.env.TEST_DATABASE_URL);
+async function administer(statement, url = process.env.TEST_DATABASE_URL) {
+  const client = new pg.Client(url);
   await client.connect();
   await client.query(statement).finally(() => client.end());
 }
@@ -52,4 +56,11 @@ export async function createTestStore(engine = process.env.TEST_ENGINE) {
   url.pathname = name;
   const remove = () => removeFolder().then(() => administer(`drop database ${name}`));
   return { options: { dataDir, databaseUrl: url.href }, remove };
+}
+
+/** Leaves the secret key, and a database with nothing in it. */
+export async function wipeStore({ dataDir, databaseUrl }) {
+  if (databaseUrl) return administer('drop schema public cascade; create schema public', databaseUrl);
+  rmSync(join(dataDir, 'database'), { recursive: true, force: true });
+  cpSync(await emptyDatabase({ migrated: false }), join(dataDir, 'database'), { recursive: true });
 }

@@ -1,7 +1,7 @@
 import type { Descriptions, NoFacts } from '../refusal-types';
 
 /** Why the server did not keep an e-CF that a register signed. */
-export type SignedEcfFault = 'lease' | 'number_taken' | 'certificate' | 'signature' | 'content';
+export type SignedEcfFault = 'lease' | 'number_taken' | 'certificate' | 'signature' | 'content' | 'time';
 
 export interface SigningRefusals {
   signing_unauthorized: NoFacts;
@@ -19,6 +19,7 @@ const FAULTS: Record<SignedEcfFault, string> = {
   number_taken: 'its number was already used or voided',
   certificate: "its certificate is not the register's, or was not in force",
   signature: 'its signature does not verify',
+  time: 'it is dated days ahead',
   content: 'it does not say what the sale says',
 };
 

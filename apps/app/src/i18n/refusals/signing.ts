@@ -8,6 +8,7 @@ const faults: Catalogue<Record<SignedEcfFault, string>> = {
     number_taken: 'lleva un número ya usado o anulado',
     certificate: 'lleva un certificado vencido o que no es el de esa caja',
     signature: 'tiene una firma que no es válida',
+    time: 'lleva una fecha de varios días adelante',
     content: 'no dice lo mismo que la venta',
   },
   en: {
@@ -15,6 +16,7 @@ const faults: Catalogue<Record<SignedEcfFault, string>> = {
     number_taken: 'has a number that was already used or voided',
     certificate: "has a certificate that had expired or is not that register's",
     signature: 'has a signature that is not valid',
+    time: 'is dated days ahead',
     content: 'does not say what the sale says',
   },
 };

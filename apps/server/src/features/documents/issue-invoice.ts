@@ -13,6 +13,7 @@ import type { RawBuilder } from 'kysely';
 import type { Row } from '../../db/tables';
 import { demand } from '../../requests/actor';
 import type { CommandContext, CommandHandler } from '../../requests/handlers';
+import { isEnrolled } from '../../requests/offline';
 import { loadBusiness, mainWarehouseId, toBusiness } from '../business';
 import { enqueue, numberAndSign } from '../fiscal';
 import { asSignedOnDevice, keepDeviceEcf, noteSlip } from '../number-blocks';
@@ -54,14 +55,15 @@ async function fiscalize(
   business: Row<'businesses'>,
   context: CommandContext,
 ): Promise<{ document: Document; writes: RawBuilder<unknown>[] }> {
-  const { tx, services, object } = context;
+  const { tx, services, actor, object } = context;
   if (document.fiscalStatus === 'not_fiscal') return { document, writes: [] };
   if (context.offline && !onDevice) await noteSlip(context);
   const kept = onDevice && (await keepDeviceEcf(document, onDevice, business, context));
   if (!kept && objections.some(concernsBuyer)) return { document, writes: [] };
   const signed = kept ?? (await numberAndSign(tx, services, business, document));
   if ('blocked' in signed) {
-    object(signed.blocked);
+    // A till goes on selling after a restore, on provisional slips.
+    if (signed.blocked.code !== 'numbering_held' || !isEnrolled(actor)) object(signed.blocked);
     return { document, writes: [enqueue('number', document.id, services.now())] };
   }
   const issued = { ...document, contingency: business.dgii_unreachable };
@@ -89,7 +91,7 @@ export const issueInvoice: CommandHandler<'issueInvoice'> = {
 
     const body = { ...sale.body, issuedAt: at.toISOString() };
     const unnumbered = unnumberedDocument(body, toBusiness(business, services), randomUUID);
-    const made = asSignedOnDevice(replacingPaper(unnumbered, input, request.at), input);
+    const made = asSignedOnDevice(replacingPaper(unnumbered, input, request.at), input, services.now());
     const { document: signed, writes } = await fiscalize(made, input, sale.objections, business, context);
     const document = await fileDocument(
       withSources(signed, input, setting),

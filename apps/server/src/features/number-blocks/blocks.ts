@@ -1,5 +1,5 @@
-import type { SigningEnding } from '@pos/core';
-import { sql } from 'kysely';
+import type { EcfType, SigningEnding } from '@pos/core';
+import { type RawBuilder, sql } from 'kysely';
 import type { Tx } from '../../db/database';
 import type { Row } from '../../db/tables';
 
@@ -7,6 +7,8 @@ export type Register = Row<'signing_registers'>;
 export type Block = Row<'number_blocks'>;
 
 const COPY_WINDOW_MS = 24 * 3_600_000;
+
+export const numberOf = (encf: string): number => Number(encf.slice(3));
 
 export const isOpen = (block: Block): boolean => !block.ending && block.next_number <= block.end_number;
 const OPEN = sql<boolean>`ending is null and next_number <= end_number`;
@@ -49,4 +51,22 @@ export async function setAsideBlocks(tx: Tx, register: Register, ids: string[], 
   const last = register.found_behind_at;
   if (last && now.getTime() - last.getTime() < COPY_WINDOW_MS) await endRegisters(tx, [register.id], 'copied', now);
   else await tx.updateTable('signing_registers').set({ found_behind_at: now }).where('id', '=', register.id).execute();
+}
+
+/** Counts a number as used in the blocks that hold it, if any does. */
+export const spendLeased = (businessId: string, encf: string): RawBuilder<unknown> => sql`
+  update number_blocks set used_count = used_count + 1, next_number = greatest(next_number, ${numberOf(encf) + 1})
+  where business_id = ${businessId} and ecf_type = ${encf.slice(0, 3)}
+    and ${numberOf(encf)} between start_number and end_number`;
+
+/** The last of these numbers that comes before any leased one. */
+export async function lastUnleased(
+  tx: Tx,
+  businessId: string,
+  { ecfType, start, end }: { ecfType: EcfType; start: number; end: number },
+): Promise<number> {
+  const { rows } = await sql<{ last: number }>`
+    select least(min(start_number) - 1, ${end}) as last from number_blocks
+    where business_id = ${businessId} and ecf_type = ${ecfType} and end_number >= ${start}`.execute(tx);
+  return rows[0]?.last ?? end;
 }

@@ -14,14 +14,18 @@ import { sql } from 'kysely';
 import type { Row } from '../../db/tables';
 import { readDeviceSignature } from '../../dgii';
 import type { CommandContext } from '../../requests/handlers';
-import { certificateBlock, enqueue, insertEcf, issuerOf, PRODUCTION, type SignedEcf } from '../fiscal';
-import { type Block, isOpen, openBlocksOf, type Register, setAsideBlocks } from './blocks';
+import { certificateBlock, insertEcf, issuerOf, PRODUCTION, type SignedEcf } from '../fiscal';
+import { type Block, isOpen, numberOf, openBlocksOf, type Register, setAsideBlocks, spendLeased } from './blocks';
 import { findLeased } from './leases';
 
+/** DGII rejects a signature from the future. One made by a fast clock waits for its time, if that comes soon enough. */
+const isTooFarAhead = (signedAt: Date | string, now: Date): boolean =>
+  new Date(signedAt).getTime() - now.getTime() >= DELIVERY_HOURS * 3_600_000;
+
 /** The sale in the words and with the date of the customer's receipt, though names may have changed since. */
-export function asSignedOnDevice(document: Document, { signed, lines }: InvoiceInput): Document {
+export function asSignedOnDevice(document: Document, { signed, lines }: InvoiceInput, now: Date): Document {
   if (!signed) return document;
-  const signedOn = dayOf(signed.signedAt);
+  const signedOn = dayOf(isTooFarAhead(signed.signedAt, now) ? document.issuedAt : signed.signedAt);
   return {
     ...document,
     issuer: { ...signed.issuer, rnc: document.issuer.rnc },
@@ -37,8 +41,6 @@ export async function noteSlip({ tx, at }: CommandContext): Promise<void> {
   await sql`insert into provisional_slips (last_at) values (${at})
             on conflict (business_id) do update set last_at = greatest(provisional_slips.last_at, ${at})`.execute(tx);
 }
-
-const numberOf = (encf: string): number => Number(encf.slice(3));
 
 const holds = (block: Block, encf: string): boolean =>
   encf.startsWith(block.ecf_type) && block.start_number <= numberOf(encf) && numberOf(encf) <= block.end_number;
@@ -62,17 +64,19 @@ async function verified(
   return fault ?? rebuilt ?? 'content';
 }
 
-/** DGII rejects a signature from the future, so one made by a fast clock waits for its time, if that comes soon enough. */
-function sendingTime(signedAt: Date, now: Date): Date {
-  const aheadMs = signedAt.getTime() - now.getTime();
-  return aheadMs > 0 && aheadMs < DELIVERY_HOURS * 3_600_000 ? signedAt : now;
-}
-
-function toSignedEcf(id: string, ecf: Numbering & SignedInvoice, block: Block, now: Date): SignedEcf {
-  const spend = sql`
-    update number_blocks set used_count = used_count + 1, next_number = greatest(next_number, ${numberOf(ecf.encf) + 1})
-    where id = ${block.id}`;
-  return { ...ecf, writes: [spend, insertEcf(id, ecf, null), enqueue('deliver', id, sendingTime(ecf.signedAt, now))] };
+function toSignedEcf(
+  documentId: string,
+  ecf: Numbering & SignedInvoice,
+  { register, block, signedAt }: { register: Register; block: Block; signedAt: Date },
+  { services, actor }: CommandContext,
+): SignedEcf {
+  const now = services.now();
+  const dueAt = signedAt > now && !isTooFarAhead(signedAt, now) ? signedAt : now;
+  // The server that a restore replaced may have sent it, so DGII is asked first.
+  const maybeSent = register.history_id !== services.historyId || numberOf(ecf.encf) < block.next_number;
+  const queue = sql`insert into outbox (document_id, environment, task, due_at, maybe_sent)
+                    values (${documentId}, ${PRODUCTION}, 'deliver', ${dueAt}, ${maybeSent})`;
+  return { ...ecf, writes: [spendLeased(actor.businessId, ecf.encf), insertEcf(documentId, ecf, null), queue] };
 }
 
 /**
@@ -116,12 +120,15 @@ export async function keepDeviceEcf(
 
   if (register.ending === 'revoked') object({ code: 'signed_by_revoked', encf });
   const numbering = { encf, sequenceExpiresOn, signedAt: new Date(signed.signedAt) };
-  const verdict = await verified(document, numbering, signed.xml, register);
-  if (typeof verdict !== 'string') return toSignedEcf(id, { ...numbering, ...verdict }, block, now);
+  const source = { ...leased, signedAt: numbering.signedAt };
+  const verdict = isTooFarAhead(signed.signedAt, now)
+    ? 'time'
+    : await verified(document, numbering, signed.xml, register);
+  if (typeof verdict !== 'string') return toSignedEcf(id, { ...numbering, ...verdict }, source, context);
 
   flag(verdict);
   if (!isAtRegister || certificateBlock(business, now)) return undefined;
   const anew = { ...numbering, signedAt: now };
   const { signer } = await issuerOf(tx, services, business, PRODUCTION);
-  return toSignedEcf(id, { ...anew, ...(await signInvoice(document, anew, signer)) }, block, now);
+  return toSignedEcf(id, { ...anew, ...(await signInvoice(document, anew, signer)) }, source, context);
 }

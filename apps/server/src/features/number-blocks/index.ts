@@ -1,11 +1,12 @@
 export {
   type Block,
   endRegisters,
-  isOpen,
+  lastUnleased,
   openBlocksOf,
   type Register,
   revokeRegistersOf,
   setAsideBlocks,
+  spendLeased,
 } from './blocks';
 export { asSignedOnDevice, keepDeviceEcf, noteSlip } from './device-ecf';
 export { findLeased, sealLease } from './leases';

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Tx } from '../../db/database';
 import type { QueryContext, RequestContext } from '../../requests/handlers';
+import { seal, unseal } from '../../requests/seals';
 import { PRODUCTION } from '../fiscal';
 import type { Block, Register } from './blocks';
 
@@ -23,15 +24,7 @@ export function sealLease(register: Register, block: Block, context: RequestCont
     fingerprint: register.fingerprints.at(-1),
     block: { id: block.id, sequence_id, ecf_type, start_number, end_number, expires_on },
   };
-  return context.services.key.seal(JSON.stringify(lease), ownerOf(context));
-}
-
-function unseal(sealed: string, context: RequestContext): Lease | undefined {
-  try {
-    return JSON.parse(context.services.key.unseal(sealed, ownerOf(context)));
-  } catch {
-    return undefined;
-  }
+  return seal(context.services, ownerOf(context), JSON.stringify(lease));
 }
 
 /** Takes the block's numbers from whoever the restored server took for their owner. True if that was nobody. */
@@ -75,7 +68,7 @@ export async function findLeased(
   context: QueryContext,
 ): Promise<{ register: Register; block: Block } | undefined> {
   const { tx } = context;
-  const lease = unseal(sealed, context);
+  const lease = unseal<Lease>(context.services, ownerOf(context), sealed);
   const known = await tx.selectFrom('number_blocks').selectAll().where('id', '=', id).executeTakeFirst();
   if (known) {
     const registers = tx.selectFrom('signing_registers').selectAll();

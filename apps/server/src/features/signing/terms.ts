@@ -10,6 +10,7 @@ import {
   type TillEcfType,
 } from '@pos/core';
 import { found, type QueryContext } from '../../requests/handlers';
+import { loadBusiness } from '../business';
 import { loadSequences, toSequence } from '../fiscal';
 import { type Block, openBlocksOf, type Register, sealLease } from '../number-blocks';
 
@@ -36,14 +37,15 @@ export const toNumberBlock = (register: Register, block: Block, context: QueryCo
 });
 
 /** After a restore, the end of a range may be on a device that has not said so yet. */
-async function isLeasingHeld({ tx, services }: QueryContext): Promise<boolean> {
+async function isLeasingHeld({ tx, actor, services }: QueryContext): Promise<boolean> {
+  if (!services.restoreId) return false;
   const awaited = await tx
     .selectFrom('signing_registers')
     .select('id')
     .where('ending', 'is', null)
     .where('history_id', 'is distinct from', services.historyId)
     .executeTakeFirst();
-  return awaited !== undefined;
+  return awaited !== undefined || (await loadBusiness(tx, actor.businessId)).numbering_held;
 }
 
 /** The usable ranges, the fullest first. */
