@@ -4,6 +4,7 @@ export { zipFiles } from './files/zip';
 export type { SheetRecord, Values } from './formats/format';
 export type { Shop } from './formats/products';
 export * from './lists/accounts';
+export * from './lists/filings';
 export * from './lists/importable';
 export { inLanguage, type Language, type ListFormat, toTableColumns, toTableRow } from './lists/list-format';
 export * from './lists/reports';

@@ -1,1 +1,11 @@
+export * from './checks';
+export * from './figures';
+export * from './files';
+export { type Box, type ItbisForm, PRORATION_BOX } from './form';
+export * from './itbis';
+export * from './months';
+export * from './purchases';
+export * from './records';
 export * from './refusals';
+export * from './sales';
+export * from './summary';

@@ -19,6 +19,7 @@ import { nextNumber } from '../../db/series';
 import type { Row } from '../../db/tables';
 import { demand } from '../../requests/actor';
 import type { CommandContext } from '../../requests/handlers';
+import { refuseClosedMonths } from '../closed-months';
 import { type Entry, postEntries } from '../ledger';
 import { moveInDrawer } from '../shifts';
 import { loadIssuer } from './accounts';
@@ -67,6 +68,7 @@ function drawerMoveOf({ party, effect }: Booking): DrawerMoveKind {
 export async function book(context: CommandContext, booking: Booking): Promise<{ withholdingId: string | null }> {
   const { tx, actor, at } = context;
   const { id, kind, party, day, method, cents, withheld, reference } = booking;
+  await refuseClosedMonths(context, [day]);
   const series = paymentSeries(kind, party.kind);
   const number = formatPaymentNumber(series, await nextNumber(tx, series));
   const move = { kind: drawerMoveOf(booking), method, amount: fromCents(cents), shiftId: booking.shiftId };

@@ -1,6 +1,7 @@
 import { dayOf, fieldRefusal, Refused } from '@pos/core';
 import type { Tx } from '../../db/database';
 import type { CommandHandler } from '../../requests/handlers';
+import { refuseClosedMonths } from '../closed-months';
 import { releaseSettlements, settle } from '../ledger';
 import { findSellingShift } from '../shifts';
 import { book, partyOf } from './book';
@@ -19,6 +20,8 @@ export const reversePayment: CommandHandler<'reversePayment'> = {
     if (!wrong) throw new Refused(fieldRefusal('paymentId', 'not_found'));
     if (wrong.kind === 'reversal') throw new Refused({ code: 'reversal_is_final' });
     if (wrong.reversed_by) throw new Refused({ code: 'already_reversed', number: wrong.reversed_by.number });
+    // What it withheld was declared with its month. Money alone can always be taken back: a cheque bounces.
+    if (wrong.withheld_cents > 0) await refuseClosedMonths(context, [wrong.day]);
 
     const day = dayOf(at);
     const wasPayment = wrong.kind === 'payment';

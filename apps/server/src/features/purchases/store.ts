@@ -3,6 +3,7 @@ import type { Tx } from '../../db/database';
 import { nextNumber } from '../../db/series';
 import { refuseViolations } from '../../db/statements';
 import { type CommandContext, found } from '../../requests/handlers';
+import { refuseClosedMonths } from '../closed-months';
 import { followBalance, spendOwnCredits } from './balance';
 import { followCosts } from './costs';
 import { findStored, isCreditNote, labelOf, type Stored } from './rows';
@@ -68,6 +69,15 @@ async function writeRow({ tx, actor, at }: CommandContext, isNew: boolean, next:
     .execute();
 }
 
+/** An e-CF of our own is reissued or annulled by a further one, which is no edit of its month. */
+function daysChangedBy(old: Stored | undefined, next: Stored): Day[] {
+  if (!old) return [next.day];
+  const isEdited = (['expense_code', 'tax_to_cost_cents', 'tax_prorated_cents'] as const).some(
+    (column) => old[column] !== next[column],
+  );
+  return old.document_id && !isEdited ? [] : [old.day, next.day];
+}
+
 /** Recording, correcting and voiding are one step: the record takes a new state, and costs, stock and balance follow. */
 export async function store(
   context: CommandContext,
@@ -77,6 +87,7 @@ export async function store(
 ): Promise<void> {
   const { tx, at } = context;
   const today = dayOf(at);
+  await refuseClosedMonths(context, daysChangedBy(old, next));
   await writeRow(context, !old, next, reason);
   const purchase = isCreditNote(next) && next.modifies_id ? found(await findStored(tx, next.modifies_id)) : next;
   await followCosts(tx, purchase);

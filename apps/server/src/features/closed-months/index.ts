@@ -1,0 +1,14 @@
+import { type Day, dayOf, Refused } from '@pos/core';
+import { sql } from 'kysely';
+import type { CommandContext } from '../../requests/handlers';
+
+// Apart from `filings`, which reads the features that need this.
+
+/** For any change that is dated on these days. Only a month that has ended can be closed. */
+export async function refuseClosedMonths({ tx, at }: CommandContext, days: readonly Day[]): Promise<void> {
+  const months = days.map((day) => day.slice(0, 7)).filter((month) => month < dayOf(at).slice(0, 7));
+  if (months.length === 0) return;
+  const { rows } = await sql<{ month: string }>`
+    select month from month_closings where month = any(${months}::text[]) and reopened is null order by month`.execute(tx);
+  if (rows[0]) throw new Refused({ code: 'month_closed', month: rows[0].month });
+}

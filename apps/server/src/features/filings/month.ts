@@ -1,0 +1,102 @@
+import {
+  addToTally,
+  CHECK_NAMES,
+  CHECKS,
+  dayOf,
+  emptyTally,
+  FINDING_NAMES,
+  type FilingRecord,
+  type FindingName,
+  type ItbisReport,
+  itbisReportOf,
+  LOOSE_ENDS,
+  type MonthFigures,
+  monthRange,
+  type Period,
+  SEVERITIES,
+  severityOf,
+  sumOf,
+  type Tally,
+  voidedCountOf,
+} from '@pos/core';
+import type { Tx } from '../../db/database';
+import type { QueryHandler, Slice } from '../../requests/handlers';
+import { closingInForce, closingsOf, toClosing } from './closings';
+import { creditsOf } from './credits';
+import { countLooseEnds } from './loose-ends';
+import { voidedPapersOf } from './voided-papers';
+import { walk } from './walk';
+
+type Visit = (record: FilingRecord) => void;
+
+export const taxIdOf = async (tx: Tx): Promise<string> =>
+  (await tx.selectFrom('businesses').select('rnc').executeTakeFirstOrThrow()).rnc;
+
+async function tallyOf(slice: Slice, period: Period, visit?: Visit): Promise<Tally> {
+  const tally = emptyTally();
+  for await (const batch of walk(slice, period)) {
+    for (const { record } of batch) {
+      addToTally(tally, record);
+      visit?.(record);
+    }
+  }
+  return tally;
+}
+
+const findingsOf = (counts: Partial<Record<FindingName, number>>): MonthFigures['findings'] =>
+  FINDING_NAMES.map((name) => ({ name, severity: severityOf(name), count: counts[name] ?? 0 }))
+    .filter(({ count }) => count > 0)
+    .sort((a, b) => SEVERITIES.indexOf(a.severity) - SEVERITIES.indexOf(b.severity));
+
+/** As the month stands now, closed or not, in one pass over its records. */
+export async function readMonth(slice: Slice, month: string, visit?: Visit): Promise<MonthFigures> {
+  const period = monthRange(month);
+  const counts: Partial<Record<FindingName, number>> = {};
+  const tally = await tallyOf(slice, period, (record) => {
+    for (const name of CHECK_NAMES) if (CHECKS[name](record)) counts[name] = (counts[name] ?? 0) + 1;
+    visit?.(record);
+  });
+  for (const name of LOOSE_ENDS) {
+    if (name !== 'changedSinceClosing') counts[name] = await slice((tx) => countLooseEnds(tx, name, period));
+  }
+  return slice(async (tx) => {
+    const { previousCreditFrom, ...credits } = await creditsOf(tx, month);
+    return {
+      taxId: await taxIdOf(tx),
+      records: {
+        606: tally.lines606.count,
+        607: tally.lines607.count,
+        '607-summary': tally.lines607Summary.count,
+        608: sumOf(await voidedPapersOf(tx, month), voidedCountOf),
+      },
+      findings: findingsOf(counts),
+      itbis: itbisReportOf(period, tally, credits),
+      previousCreditFrom,
+    };
+  });
+}
+
+export const getMonthStanding: QueryHandler<'getMonthStanding'> = async ({ month }, { tx, services }) => {
+  const rows = await closingsOf(tx, month);
+  const closings = rows.map(toClosing);
+  const kept = rows.find(({ reopened }) => !reopened)?.figures;
+  if (!kept) {
+    const status = monthRange(month).to < dayOf(services.now()) ? 'open' : 'running';
+    return async (slice) => ({ month, status, closings, ...(await readMonth(slice, month)) });
+  }
+  const changedSinceClosing = await countLooseEnds(tx, 'changedSinceClosing', monthRange(month));
+  const findings = [...findingsOf({ changedSinceClosing }), ...kept.findings];
+  return { month, status: changedSinceClosing > 0 ? 'flagged' : 'closed', closings, ...kept, findings };
+};
+
+/** A closed month's is the one that was kept. */
+export async function itbisOf(slice: Slice, period: Period): Promise<ItbisReport> {
+  const month = period.from.slice(0, 7);
+  const { from, to } = monthRange(month);
+  if (period.from !== from || period.to !== to) return itbisReportOf(period, await tallyOf(slice, period), null);
+  const closing = await slice((tx) => closingInForce(tx, month));
+  if (closing) return closing.figures.itbis;
+  return itbisReportOf(period, await tallyOf(slice, period), await slice((tx) => creditsOf(tx, month)));
+}
+
+export const getItbisReport: QueryHandler<'getItbisReport'> = async (period) => (slice) => itbisOf(slice, period);

@@ -1,0 +1,30 @@
+import type { Day, FilingRecord, Period } from '@pos/core';
+import { type RawBuilder, sql } from 'kysely';
+import type { Tx } from '../../db/database';
+
+/** Small enough that a sale which arrives meanwhile hardly waits. */
+export const RECORDS_PER_SLICE = 100;
+
+export type Key = readonly [day: Day, position: number, id: string];
+export const FIRST_KEY: Key = ['2000-01-01', Number.MIN_SAFE_INTEGER, '00000000-0000-0000-0000-000000000000'];
+
+export interface Keyed<Item> {
+  key: Key;
+  item: Item;
+}
+
+/** The next records of one kind, in the order of their keys. Fewer than a slice's worth are the last. */
+export type Source = (tx: Tx, period: Period, after: Key) => Promise<Keyed<FilingRecord>[]>;
+
+export const keyValues = ([day, position, id]: Key): RawBuilder<unknown> =>
+  sql`(${day}::date, ${position}::bigint, ${id}::uuid)`;
+
+/** Where a source starts, so that an index on the day skips what has been read. */
+export const firstDayOf = ({ from }: Period, [day]: Key): Day => (day > from ? day : from);
+
+/** DGII's own verdict: an e-CF that could not be delivered is still valid. */
+export const isVoided = (alias: string): RawBuilder<boolean> =>
+  sql.raw(`(${alias}.fiscal_status = 'rejected' and not ${alias}.undelivered)`);
+
+export const isUnsent = (alias: string): RawBuilder<boolean> =>
+  sql.raw(`(${alias}.encf is not null and (${alias}.fiscal_status in ('queued', 'sent') or ${alias}.undelivered))`);
