@@ -26,7 +26,8 @@ const identity = (taxId: string | null): string[] => (taxId ? [taxId, taxId.leng
 export function line606(purchase: PurchaseRecord, filerTaxId: string): string {
   const { goods, services, tax, taxToCost, withheld } = purchase;
   const { paidOn, form } = purchasePaymentOf(purchase);
-  const unlessAbroad = (cents: Cents | undefined): string => (purchaseTypeOf(purchase) === 'abroad' ? '' : ifAny(cents));
+  const unlessAbroad = (cents: Cents | undefined): string =>
+    purchaseTypeOf(purchase) === 'abroad' ? '' : ifAny(cents);
   return [
     ...identity(isUnderOwnTaxId(purchase) ? filerTaxId : purchase.taxId),
     purchase.expenseCode,

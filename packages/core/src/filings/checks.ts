@@ -12,11 +12,9 @@ const LARGEST_AMOUNT: Cents = 99_999_999_999;
 
 type Check = RecordRule<boolean>;
 
-const in606 =
-  (test: (purchase: PurchaseRecord) => boolean): Check =>
+const in606 = (test: (purchase: PurchaseRecord) => boolean): Check =>
   forPurchases((purchase) => purchase.isReported && test(purchase));
-const in607 =
-  (test: (sale: SaleRecord) => boolean): Check =>
+const in607 = (test: (sale: SaleRecord) => boolean): Check =>
   forSales((sale) => sale.standing === 'fiscal' && test(sale));
 const isInFile: Check = (record) => (record.side === 'sale' ? record.standing === 'fiscal' : record.isReported);
 
@@ -72,7 +70,10 @@ const DOUBTFUL = {
     checkTaxId(record.taxId).problem !== null,
   seriesB: in606(
     (purchase) =>
-      Boolean(purchase.ncf?.startsWith('B')) && !purchase.isRepeat && !isInformal(purchase) && !isUnderOwnTaxId(purchase),
+      Boolean(purchase.ncf?.startsWith('B')) &&
+      !purchase.isRepeat &&
+      !isInformal(purchase) &&
+      !isUnderOwnTaxId(purchase),
   ),
   cashOverLimit: in606(({ settled }) => sumOf(settled, ({ by, cents }) => (by === 'cash' ? cents : 0)) > CASH_LIMIT),
   withheldOutside606: forPurchases(({ isReported, withheld }) => !isReported && withheld !== null),
@@ -89,7 +90,7 @@ export const LOOSE_ENDS = ['voidedNumberUsed', 'unbilledDeliveries', 'unrecorded
 export type LooseEnd = (typeof LOOSE_ENDS)[number];
 
 export type FindingName = CheckName | LooseEnd;
-export const FINDING_NAMES = [...CHECK_NAMES, ...LOOSE_ENDS] as [FindingName, ...FindingName[]];
+export const FINDING_NAMES = [...LOOSE_ENDS, ...CHECK_NAMES] as const;
 
 export const SEVERITIES = ['refused', 'pending', 'doubtful'] as const;
 export type Severity = (typeof SEVERITIES)[number];

@@ -46,7 +46,7 @@ export const filingsCommands = {
     method: 'PUT',
     path: 'filings/credits',
     permission: 'filings.write',
-    summary: "Enter what card acquirers withheld in a month, and the credit that it starts with",
+    summary: 'Enter what card acquirers withheld in a month, and the credit that it starts with',
     input: monthCreditsInput,
     output: z.object({}),
   },

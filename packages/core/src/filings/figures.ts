@@ -1,7 +1,16 @@
 import type { Cents } from '../money';
 import type { Tax } from '../totals';
 import { servicesShareOf } from './purchases';
-import { type FilingRecord, forPurchases, forSales, type PurchaseRecord, type RecordRule, type SaleKind, type SaleRecord, saleKindOf } from './records';
+import {
+  type FilingRecord,
+  forPurchases,
+  forSales,
+  type PurchaseRecord,
+  type RecordRule,
+  type SaleKind,
+  type SaleRecord,
+  saleKindOf,
+} from './records';
 import { isConsumerInvoice, isIn607, isSmallConsumerInvoice, type SaleForm, saleFormsOf } from './sales';
 
 // A figure is a rule that gives each document's share of it. Its total and the list behind it come from the same rule.
@@ -14,9 +23,7 @@ type Figure = RecordRule<Share>;
 const signed = ({ isCreditNote }: FilingRecord, amount: Cents, tax: Cents): Share =>
   isCreditNote ? [0 - amount, 0 - tax] : [amount, tax];
 
-const sold =
-  (rule: Rule<SaleRecord>): Figure =>
-  forSales((sale) => !sale.isRepeat && rule(sale));
+const sold = (rule: Rule<SaleRecord>): Figure => forSales((sale) => !sale.isRepeat && rule(sale));
 const whole = (test: (sale: SaleRecord) => boolean): Figure =>
   sold((sale) => test(sale) && signed(sale, sale.subtotal, sale.tax));
 
@@ -68,8 +75,7 @@ function withheld(record: FilingRecord, tax: 'itbis' | 'isr'): Share | false {
 }
 const isStateBuyer = (sale: SaleRecord): boolean => invoiceKindOf(sale) === 'government';
 
-const bought =
-  (rule: Rule<PurchaseRecord>): Figure =>
+const bought = (rule: Rule<PurchaseRecord>): Figure =>
   forPurchases((purchase) => purchase.isReported && !purchase.isRepeat && rule(purchase));
 const taxPart = (partOf: (purchase: PurchaseRecord) => Cents): Figure =>
   bought((purchase) => partOf(purchase) > 0 && signed(purchase, netOf(purchase), partOf(purchase)));

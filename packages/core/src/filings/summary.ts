@@ -91,7 +91,10 @@ export function summaryOf(report: ItbisReport): Record<SummarySection, SummaryLi
       ),
       taxOnly(isInFavour ? 'inFavour' : 'due', isInFavour ? report.inFavour : report.due, 'balance', true),
       ...(toCents(withheld) > 0
-        ? [taxOnly('withheldFromSuppliers', withheld, 'withheldFromSuppliers'), taxOnly('payable', report.payable, null, true)]
+        ? [
+            taxOnly('withheldFromSuppliers', withheld, 'withheldFromSuppliers'),
+            taxOnly('payable', report.payable, null, true),
+          ]
         : []),
     ],
     isr: ifAny('isrWithheldByCustomers', 'isrWithheldFromSuppliers'),

@@ -9,6 +9,8 @@ export async function refuseClosedMonths({ tx, at }: CommandContext, days: reado
   const months = days.map((day) => day.slice(0, 7)).filter((month) => month < dayOf(at).slice(0, 7));
   if (months.length === 0) return;
   const { rows } = await sql<{ month: string }>`
-    select month from month_closings where month = any(${months}::text[]) and reopened is null order by month`.execute(tx);
+    select month from month_closings where month = any(${months}::text[]) and reopened is null order by month`.execute(
+    tx,
+  );
   if (rows[0]) throw new Refused({ code: 'month_closed', month: rows[0].month });
 }

@@ -4,7 +4,10 @@ import type { CommandHandler } from '../../requests/handlers';
 import { refuseClosedMonths } from '../closed-months';
 import { closingInForce } from './closings';
 
-export async function creditsOf(tx: Tx, month: string): Promise<MonthCredits & Pick<MonthFigures, 'previousCreditFrom'>> {
+export async function creditsOf(
+  tx: Tx,
+  month: string,
+): Promise<MonthCredits & Pick<MonthFigures, 'previousCreditFrom'>> {
   const typed = await tx.selectFrom('month_credits').selectAll().where('month', '=', month).executeTakeFirst();
   const { card_withheld_cents: cardWithheld = 0, previous_credit_cents: previousCredit = null } = typed ?? {};
   if (previousCredit !== null) return { cardWithheld, previousCredit, previousCreditFrom: 'typed' };

@@ -35,7 +35,11 @@ export const listFilingEntries: QueryHandler<'listFilingEntries'> = async ({ of,
   const start = after ? readCursor(after, cursor) : undefined;
   if (isLooseEnd(of)) {
     const rows = await listLooseEnds(tx, of, period, start?.[1] ?? FIRST_KEY);
-    return toPage(rows, ({ key }) => [0, key], ({ item }) => item);
+    return toPage(
+      rows,
+      ({ key }) => [0, key],
+      ({ item }) => item,
+    );
   }
   const rule = ruleOf(of);
   return async (slice) => {
@@ -47,6 +51,10 @@ export const listFilingEntries: QueryHandler<'listFilingEntries'> = async ({ of,
       }
       if (found.length >= PAGE_FETCH) break;
     }
-    return toPage(found.slice(0, PAGE_FETCH), ({ place }) => place, ({ entry }) => entry);
+    return toPage(
+      found.slice(0, PAGE_FETCH),
+      ({ place }) => place,
+      ({ entry }) => entry,
+    );
   };
 };

@@ -26,10 +26,17 @@ async function linesOf(
 ): Promise<{ taxId: string; lines: string[] }> {
   const file: MonthFile = format === '607' && consumers === 'summary' ? '607-summary' : format;
   const closings = await slice((tx) => closingsOf(tx, month));
-  const closing = closingId ? found(closings.find(({ id }) => id === closingId)) : closings.find(({ reopened }) => !reopened);
+  const closing = closingId
+    ? found(closings.find(({ id }) => id === closingId))
+    : closings.find(({ reopened }) => !reopened);
   if (closing) {
     const { lines } = await slice((tx) =>
-      tx.selectFrom('month_files').select('lines').where('closing_id', '=', closing.id).where('file', '=', file).executeTakeFirstOrThrow(),
+      tx
+        .selectFrom('month_files')
+        .select('lines')
+        .where('closing_id', '=', closing.id)
+        .where('file', '=', file)
+        .executeTakeFirstOrThrow(),
     );
     return { taxId: closing.figures.taxId, lines: await unpackLines(lines) };
   }
@@ -72,6 +79,11 @@ export const sheetFile =
 export const exportItbis: QueryHandler<'exportItbis'> =
   async ({ language, ...period }, { services }) =>
   async (slice) => {
-    const { content } = await exportList(itbisList, [itbisRowsOf(await itbisOf(slice, period))], language, services.now());
+    const { content } = await exportList(
+      itbisList,
+      [itbisRowsOf(await itbisOf(slice, period))],
+      language,
+      services.now(),
+    );
     return { name: `itbis-${period.from}-${period.to}.xlsx`, content };
   };

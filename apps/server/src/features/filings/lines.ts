@@ -6,7 +6,10 @@ import { line606, line607 } from '@pos/dgii';
 export type RecordFile = Exclude<MonthFile, '608'>;
 
 /** Gathers a file's lines. A repeated one stands on the day of its withholding. */
-export function linesFor(file: RecordFile, taxId: string): { add(record: FilingRecord): void; count(): number; all(): string[] } {
+export function linesFor(
+  file: RecordFile,
+  taxId: string,
+): { add(record: FilingRecord): void; count(): number; all(): string[] } {
   const byDay = new Map<string, string[]>();
   let count = 0;
   function lineOf(record: FilingRecord): string | false {

@@ -1,4 +1,12 @@
-import { type Day, type DocumentType, type FilingEntry, formatDocumentNumber, fromCents, type LooseEnd, type Period } from '@pos/core';
+import {
+  type Day,
+  type DocumentType,
+  type FilingEntry,
+  formatDocumentNumber,
+  fromCents,
+  type LooseEnd,
+  type Period,
+} from '@pos/core';
 import { type RawBuilder, sql } from 'kysely';
 import type { Tx } from '../../db/database';
 import { PAGE_FETCH } from '../../db/paging';

@@ -1,11 +1,20 @@
-import { type Day, formatPaymentNumber, type Period, type PurchaseRecord, type Settled, type Withheld } from '@pos/core';
+import {
+  type Day,
+  formatPaymentNumber,
+  type Period,
+  type PurchaseRecord,
+  type Settled,
+  type Withheld,
+} from '@pos/core';
 import { type RawBuilder, sql } from 'kysely';
 import type { Row } from '../../db/tables';
 import { settledBy, withheldOf, withheldOnIn } from './settling';
 import { firstDayOf, isUnsent, isVoided, keyValues, RECORDS_PER_SLICE, type Source } from './source';
 
-type Amount = 'goods' | 'services' | 'tax' | 'tax_to_cost' | 'tax_prorated' | 'excise' | 'other_taxes' | 'tip' | 'total';
-type Column = 'id' | 'number' | 'kind' | 'day' | 'ncf' | 'reported' | 'expense_code' | 'supplier_name' | 'supplier_tax_id';
+type Amount =
+  'goods' | 'services' | 'tax' | 'tax_to_cost' | 'tax_prorated' | 'excise' | 'other_taxes' | 'tip' | 'total';
+type Column =
+  'id' | 'number' | 'kind' | 'day' | 'ncf' | 'reported' | 'expense_code' | 'supplier_name' | 'supplier_tax_id';
 
 type PurchaseRow = Pick<Row<'purchases'>, Column | `${Amount}_cents`> & {
   tax_on_services: number | null;

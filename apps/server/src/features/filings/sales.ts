@@ -47,9 +47,16 @@ function receiptOf(row: SaleRow): Receipt {
   if (replaces && (isRejected || isLater(issuedOn))) {
     const former = isLater(reference.issuedOn) ? { ncf: row.paper_ncf, issuedOn: day } : reference;
     const replacedBy = isRejected ? null : encf;
-    return { standing: 'fiscal', ncf: former.ncf, issuedOn: former.issuedOn, ...(row.former_buyer ?? buyer), replacedBy };
+    return {
+      standing: 'fiscal',
+      ncf: former.ncf,
+      issuedOn: former.issuedOn,
+      ...(row.former_buyer ?? buyer),
+      replacedBy,
+    };
   }
-  const standing = row.fiscal_status === 'not_fiscal' ? 'nonFiscal' : isRejected ? 'rejected' : encf ? 'fiscal' : 'unnumbered';
+  const standing =
+    row.fiscal_status === 'not_fiscal' ? 'nonFiscal' : isRejected ? 'rejected' : encf ? 'fiscal' : 'unnumbered';
   return { standing, ncf: standing === 'fiscal' ? encf : null, issuedOn: issuedOn ?? day, ...buyer, replacedBy: null };
 }
 
@@ -125,4 +132,6 @@ const salesWhere =
 
 export const salesOfPeriod = salesWhere(({ to }, firstDay) => sql`day between ${firstDay} and ${to}`);
 
-export const salesWithheldLater = salesWhere((period) => sql`id = any(${withheldOnIn(period)}) and day < ${period.from}`);
+export const salesWithheldLater = salesWhere(
+  (period) => sql`id = any(${withheldOnIn(period)}) and day < ${period.from}`,
+);

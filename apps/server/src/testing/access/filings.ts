@@ -31,6 +31,11 @@ export const tables = {
 export async function fill({ admin }) {
   const month = '2020-01';
   await admin.call(commands.saveMonthCredits, { month, cardWithheld: '10' });
-  await admin.call(commands.voidPaperNumbers, { id: randomUUID(), ncf: 'B0100000006', day: '2020-01-07', reason: '04' });
+  await admin.call(commands.voidPaperNumbers, {
+    id: randomUUID(),
+    ncf: 'B0100000006',
+    day: '2020-01-07',
+    reason: '04',
+  });
   await admin.call(commands.closeMonth, { id: randomUUID(), month });
 }
