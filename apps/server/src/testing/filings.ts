@@ -49,14 +49,21 @@ export async function bookkeeperOf(server, firstDay, profile = {}) {
     upgrade: ({ id, encf }) =>
       accountant.call(commands.upgradeInvoice, { id, encf, buyer: { taxId: '199999029', name: 'Talleres Mejía SRL' } }),
     pay: (party, amount, more = {}) =>
-      accountant.call(commands.recordPayment, { id: randomUUID(), partyId: party.id, method: 'transfer', amount, ...more }),
+      accountant.call(commands.recordPayment, {
+        id: randomUUID(),
+        partyId: party.id,
+        method: 'transfer',
+        amount,
+        ...more,
+      }),
     reversal: ({ id }) => ({ id: randomUUID(), paymentId: id, reason: 'Cheque devuelto' }),
     close: (month) => accountant.call(commands.closeMonth, { id: randomUUID(), month }),
     standing: (month) => accountant.call(queries.getMonthStanding, { month }),
     itbis: (month) => accountant.call(queries.getItbisReport, { month }),
     file: (format, month, more = {}) => text(queries[`get${format}`], { month, ...more }),
     /** Without the header. */
-    lines: async (format, month, more = {}) => (await text(queries[`get${format}`], { month, ...more })).split('\r\n').slice(1),
+    lines: async (format, month, more = {}) =>
+      (await text(queries[`get${format}`], { month, ...more })).split('\r\n').slice(1),
     async entries(of, period) {
       const all = [];
       for (let after = null, more = true; more; more = after !== null) {

@@ -63,7 +63,10 @@ describe('the 606', () => {
     const { supplier, accountant } = shop;
     const part = ({ id }, amount) => ({ entryId: id, amount });
     const later = await shop.buy({ ncf: ' b0100000123 ' });
-    const [first, second] = [await shop.buy({ goods: '1000', tax: '180' }), await shop.buy({ goods: '500', tax: '90' })];
+    const [first, second] = [
+      await shop.buy({ goods: '1000', tax: '180' }),
+      await shop.buy({ goods: '500', tax: '90' }),
+    ];
     const [half, returned, bounced, retyped] = [await shop.buy(), await shop.buy(), await shop.buy(), await shop.buy()];
     const line = (description, kind, unitCost) => ({ description, kind, qty: '1', unitCost, tax: 'exempt' });
     await shop.buy({ lines: [line('Fundas', 'goods', '500'), line('Flete', 'service', '200')] });
@@ -107,7 +110,8 @@ describe('the 606', () => {
     const fee = await shop.buy(FEES);
     await shop.on('2026-12-20');
     const wrong = await shop.pay(shop.supplier, '8500', withholding(fee));
-    const withheldIn = async (month) => (await shop.lines(606, month)).map((row) => columns(row, 6, 7, 12, 18).join(' '));
+    const withheldIn = async (month) =>
+      (await shop.lines(606, month)).map((row) => columns(row, 6, 7, 12, 18).join(' '));
     expect(await withheldIn('2026-12')).toEqual(['20261203 20261220 1800.00 1500.00']);
     await shop.on('2027-01-04');
     await shop.accountant.call(commands.reversePayment, shop.reversal(wrong));
@@ -121,12 +125,15 @@ describe('the 606', () => {
     const shop = await bookkeeperOf(server, '2026-11-25');
     await shop.authorize(['E41', 'E34']);
     const person = await shop.addSupplier({ taxId: CEDULA });
-    const issue = () => shop.buy({ ...FEES, supplierId: person.id, ncf: null, ecf: { type: 'E41', isrPercent: '15', isrType: '02' } });
+    const issue = () =>
+      shop.buy({ ...FEES, supplierId: person.id, ncf: null, ecf: { type: 'E41', isrPercent: '15', isrType: '02' } });
     const [valid, rejected] = [await issue(), await shop.rejected(issue)];
     await shop.on('2026-12-02');
     const november = await shop.lines(606, '2026-11');
     expect(november.map((row) => columns(row, 4)[0])).toEqual([valid.ncf]);
-    expect(await shop.entries('ecfRejected', { month: '2026-11' })).toMatchObject([{ id: rejected.id, kind: 'purchase' }]);
+    expect(await shop.entries('ecfRejected', { month: '2026-11' })).toMatchObject([
+      { id: rejected.id, kind: 'purchase' },
+    ]);
     const closing = await shop.close('2026-11');
     await shop.void(valid);
     await shop.void(rejected);
@@ -147,7 +154,7 @@ test('the check finds what DGII would refuse, and what is unbilled', async () =>
   const unwithheld = await shop.buy({ ...FEES, supplierId: person.id, payment: { method: 'transfer' } });
   await shop.buy({ supplierId: person.id, ncf: 'B1100000001' });
   await shop.buy({ goods: '50000', tax: '9000', payment: { method: 'cash', shiftId } });
-  const suspended = await shop.addSupplier({ taxId: '199999038' , taxIdConfirmed: true});
+  const suspended = await shop.addSupplier({ taxId: '199999038', taxIdConfirmed: true });
   await shop.buy({ supplierId: suspended.id });
   await server.sql(
     "insert into taxpayers values ('199999038', 'x', null, 'SUSPENDIDO', '2026-12-01'), ($1, 'x', null, 'ACTIVO', '2026-12-01')",
@@ -172,7 +179,8 @@ test('voided paper numbers make the 608, each once and none that is in use', asy
   await shop.authorize(['E32']);
   const { accountant } = shop;
   const entry = (ncf, more = {}) => ({ id: randomUUID(), ncf, day: '2026-10-07', reason: '04', ...more });
-  const problemOf = async (...terms) => (await accountant.refusal(commands.voidPaperNumbers, entry(...terms))).errors[0].code;
+  const problemOf = async (...terms) =>
+    (await accountant.refusal(commands.voidPaperNumbers, entry(...terms))).errors[0].code;
   await accountant.call(commands.voidPaperNumbers, entry(' b0100000006 '));
   await accountant.call(commands.voidPaperNumbers, entry('B0200000099', { lastNcf: 'B0200000100', reason: '10' }));
   const mistake = await accountant.call(commands.voidPaperNumbers, entry('B0200000007'));
@@ -250,7 +258,10 @@ describe('closing a month', () => {
     await shop.close('2026-11');
     expect(await shop.standing('2026-11')).toMatchObject({
       ...{ status: 'closed', records: { 606: 3 } },
-      closings: [{ reopened: null }, { closedBy: accountant.name, reopened: { by: admin.name, reason: reopening.reason } }],
+      closings: [
+        { reopened: null },
+        { closedBy: accountant.name, reopened: { by: admin.name, reason: reopening.reason } },
+      ],
     });
     expect(await shop.file(606, '2026-11', { closingId: closing.id })).toBe(file);
   });

@@ -26,7 +26,11 @@ const sale = fc.record({
   wait: fc.integer({ min: 0, max: 30 }),
 });
 /** Whatever else a run draws, it has these, and its first sale is made before the authorisation on day 6. */
-const ALWAYS = [{ day: 0, fate: 'returnedLate' }, { day: 12, fate: 'rejected' }, { day: 8, fate: 'returnedLate' }];
+const ALWAYS = [
+  { day: 0, fate: 'returnedLate' },
+  { day: 12, fate: 'rejected' },
+  { day: 8, fate: 'returnedLate' },
+];
 const trade = fc
   .array(sale, { minLength: 10, maxLength: 14 })
   .map((sales) => sales.map((drawn, index) => ({ ...drawn, ...ALWAYS[index] })));
@@ -37,18 +41,31 @@ async function liveThrough(sales) {
   const ids = [];
   const events = [{ day: 6, run: () => shop.authorize(['E31', 'E32', 'E33', 'E34']) }];
   for (const { fate, day, wait, method, lines, ...terms } of sales) {
-    let invoice;
-    const input = freeTextSale({ ...terms, customerId: customer.id, lines: lines.map((drawn) => ({ ...item(), ...drawn })) });
+    let invoice = null;
+    const input = freeTextSale({
+      ...terms,
+      customerId: customer.id,
+      lines: lines.map((drawn) => ({ ...item(), ...drawn })),
+    });
     async function issue() {
       // The refusal of a payment of one cent says what the total is.
-      const { missing } = await shop.admin.refusal(commands.issueInvoice, { ...input, payments: [{ method, amount: '0.01' }] });
+      const { missing } = await shop.admin.refusal(commands.issueInvoice, {
+        ...input,
+        payments: [{ method, amount: '0.01' }],
+      });
       invoice = await shop.sell({ ...input, payments: [{ method, amount: fromCents(toCents(missing) + 1) }] });
       ids.push(invoice.id);
     }
     const note = async (made) => ids.push((await made).id);
-    const debit = () => ({ id: randomUUID(), invoiceId: invoice.id, reason: 'Flete', lines: [{ description: 'Flete', amount: '33.33', tax: '16' }] });
+    const debit = () => ({
+      id: randomUUID(),
+      invoiceId: invoice.id,
+      reason: 'Flete',
+      lines: [{ description: 'Flete', amount: '33.33', tax: '16' }],
+    });
     const sequel = {
-      reissued: () => invoice.encf && shop.accountant.call(commands.reissueDocument, { id: invoice.id, encf: invoice.encf }),
+      reissued: () =>
+        invoice.encf && shop.accountant.call(commands.reissueDocument, { id: invoice.id, encf: invoice.encf }),
       returned: () => note(shop.takeBack(invoice, '0.5')),
       returnedLate: () => note(shop.takeBack(invoice)),
       debited: () => note(shop.accountant.call(commands.issueDebitNote, debit())),
@@ -119,8 +136,13 @@ test('the sales reports, the 607, the ITBIS summary and the signed XML agree to 
       expect(ofFigure('nonFiscal')).toEqual(add(signed.nonFiscal).slice(0, 2));
       expect(toCents(charged)).toBe(everything[1]);
 
-      const boxesOf = (part) => (...numbers) =>
-        sumOf(numbers, (number) => Math.sign(number) * toCents(part.find(({ box }) => box === Math.abs(number)).amount));
+      const boxesOf =
+        (part) =>
+        (...numbers) =>
+          sumOf(
+            numbers,
+            (number) => Math.sign(number) * toCents(part.find(({ box }) => box === Math.abs(number)).amount),
+          );
       const [annex, it1] = [boxesOf(form.annexA), boxesOf(form.it1)];
       expect(annex(1, 2, 3, -4, 5, 6, 7, 8, 9, -10)).toBe(it1(1));
       expect(annex(11, -43)).toBe(everything[0]);

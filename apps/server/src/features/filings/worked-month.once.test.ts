@@ -38,7 +38,10 @@ await on('2026-12-03');
 const mixed = await sell({ ...toBuilder, payments: paid({ transfer: '500', cash: '600' }) });
 const stock = await buy({ ncf: 'E310000000101', goods: '10000', tax: '1800', taxProrated: '1000' });
 await on('2026-12-04');
-await sell({ lines: [item('125', '16', '3'), item('200', 'exempt'), item('5.75')], payments: paid({ card: '641.79' }) });
+await sell({
+  lines: [item('125', '16', '3'), item('200', 'exempt'), item('5.75')],
+  payments: paid({ card: '641.79' }),
+});
 await on('2026-12-05');
 await sell({ lines: [item('1000')], legalTip: true, payments: paid({ cash: '1280' }) });
 await buy({
@@ -63,8 +66,19 @@ await shop.takeBack(byCard);
 await on('2026-12-10');
 await shop.credit(stock, { ncf: 'E340000000007', goods: '1000', tax: '180' });
 const own = { ncf: null, expenseCode: '02', payment: { method: 'transfer' } };
-await buy({ ...own, supplierId: mason.id, ecf: { type: 'E41', isrPercent: '15', isrType: '02' }, services: '10000', tax: '1800' });
-await buy({ ...own, supplierId: foreigner.id, ecf: { type: 'E47', isrPercent: '27', isrType: '03' }, services: '5000' });
+await buy({
+  ...own,
+  supplierId: mason.id,
+  ecf: { type: 'E41', isrPercent: '15', isrType: '02' },
+  services: '10000',
+  tax: '1800',
+});
+await buy({
+  ...own,
+  supplierId: foreigner.id,
+  ecf: { type: 'E47', isrPercent: '27', isrType: '03' },
+  services: '5000',
+});
 // The 31st day.
 await on('2026-12-11');
 await shop.takeBack(onCredit);
@@ -74,7 +88,14 @@ await accountant.call(commands.issueDebitNote, {
   lines: [{ description: 'Flete', amount: '200', tax: '18' }],
 });
 await on('2026-12-14');
-await buy({ ncf: 'E310000000102', expenseCode: '06', goods: '1000', tax: '180', taxToCost: '180', payment: own.payment });
+await buy({
+  ncf: 'E310000000102',
+  expenseCode: '06',
+  goods: '1000',
+  tax: '180',
+  taxToCost: '180',
+  payment: own.payment,
+});
 await buy({ ncf: 'E320000000500', goods: '700', tax: '126' });
 await shop.void(await buy());
 await on('2026-12-15');
