@@ -93,6 +93,7 @@ export interface Paged<Item> {
 export function usePagedQuery<E extends BusinessEndpoint>(
   endpoint: E,
   input: InputOf<E>,
+  { live = true } = {},
 ): Paged<PageOf<E>['items'][number]> {
   const call = useCall();
   const { data, error, size, setSize, mutate } = useSWRInfinite<PageOf<E>>(
@@ -100,7 +101,7 @@ export function usePagedQuery<E extends BusinessEndpoint>(
     ([, given]: [string, InputOf<E>]) => call(endpoint, given) as Promise<PageOf<E>>,
     { ...SWR_OPTIONS, keepPreviousData: true, revalidateOnMount: true },
   );
-  useLive(mutate);
+  useLive(mutate, live);
   const pages = data ?? [];
   const hasMore = Boolean(pages[pages.length - 1]?.next);
   return {

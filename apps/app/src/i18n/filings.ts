@@ -24,7 +24,7 @@ export const filingsText = defineText({
       `El mes no tiene registros para el ${format}. Si le corresponde enviarlo, no hace falta archivo: declárelo en cero en la Oficina Virtual.`,
 
     check: 'Revisión antes de enviar',
-    checkKept: 'Revisión al cerrar',
+    checkKept: 'Revisión',
     checkAgain: 'Revisar de nuevo',
     clean: 'No hay nada que la DGII vaya a rechazar, ni nada sin enviar o sin facturar.',
     severities: { refused: 'La DGII lo rechazaría', pending: 'Pendiente', doubtful: 'Conviene revisarlo' },
@@ -132,7 +132,6 @@ export const filingsText = defineText({
     business: 'Negocio',
     toResolve: counted('por resolver', 'por resolver'),
     ready: 'Sin pendientes',
-    checkColumn: 'Revisión',
     failed: 'No se pudo cargar',
   },
   en: {
@@ -154,7 +153,7 @@ export const filingsText = defineText({
       `The month has no records for the ${format}. If you owe it, no file is needed: declare it nil in the Oficina Virtual.`,
 
     check: 'Check before filing',
-    checkKept: 'Check at closing',
+    checkKept: 'Check',
     checkAgain: 'Check again',
     clean: 'There is nothing that DGII would refuse, and nothing unsent or unbilled.',
     severities: { refused: 'DGII would refuse it', pending: 'Pending', doubtful: 'Worth a look' },
@@ -262,7 +261,6 @@ export const filingsText = defineText({
     business: 'Business',
     toResolve: counted('to resolve', 'to resolve'),
     ready: 'Nothing pending',
-    checkColumn: 'Check',
     failed: 'Could not load',
   },
 });

@@ -5,6 +5,8 @@ import { z } from 'zod';
 /** Fetch this many rows: the extra one says that there is another page. */
 export const PAGE_FETCH = field.PAGE_SIZE + 1;
 
+export const toCursor = (key: unknown): string => Buffer.from(JSON.stringify(key)).toString('base64url');
+
 export function toPage<Row, Item>(
   rows: Row[],
   keyOf: (row: Row) => unknown,
@@ -13,7 +15,7 @@ export function toPage<Row, Item>(
   const last = rows.length === PAGE_FETCH ? rows[field.PAGE_SIZE - 1] : undefined;
   return {
     items: rows.slice(0, field.PAGE_SIZE).map(toItem),
-    next: last ? Buffer.from(JSON.stringify(keyOf(last))).toString('base64url') : null,
+    next: last ? toCursor(keyOf(last)) : null,
   };
 }
 

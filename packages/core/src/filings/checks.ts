@@ -59,7 +59,6 @@ const REFUSED = {
 const PENDING = {
   ecfRejected: (record) => record.isRejected && !record.isRepeat,
   ecfUnnumbered: forSales((sale) => sale.standing === 'unnumbered' && !sale.isRepeat),
-  ecfUnsent: (record) => record.isUnsent && !record.isRepeat,
 } satisfies Record<string, Check>;
 
 const DOUBTFUL = {
@@ -85,8 +84,14 @@ export const CHECKS = { ...REFUSED, ...PENDING, ...DOUBTFUL };
 export type CheckName = keyof typeof CHECKS;
 export const CHECK_NAMES = Object.keys(CHECKS) as CheckName[];
 
-/** Findings about records that are in no return. */
-export const LOOSE_ENDS = ['voidedNumberUsed', 'unbilledDeliveries', 'unrecordedEcf', 'changedSinceClosing'] as const;
+/** Findings that no line of a return shows. They are looked for anew even in a closed month. */
+export const LOOSE_ENDS = [
+  'changedSinceClosing',
+  'voidedNumberUsed',
+  'ecfUnsent',
+  'unbilledDeliveries',
+  'unrecordedEcf',
+] as const;
 export type LooseEnd = (typeof LOOSE_ENDS)[number];
 
 export type FindingName = CheckName | LooseEnd;

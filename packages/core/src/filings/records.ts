@@ -43,8 +43,6 @@ interface Recorded {
   /** In the order in which they were made. */
   settled: Settled[];
   withheld: Withheld | null;
-  /** Its e-CF has no verdict from DGII yet. */
-  isUnsent: boolean;
   /** Its e-CF stands rejected by DGII, or waits behind an invoice that does. */
   isRejected: boolean;
 }

@@ -70,7 +70,15 @@ export function BusinessesScreen() {
     chooseBusiness(id);
   }
   return (
-    <Screen title={t.businesses} back="/taxes" toolbar={<Row><MonthStepper month={month} /></Row>}>
+    <Screen
+      title={t.businesses}
+      back="/taxes"
+      toolbar={
+        <Row>
+          <MonthStepper month={month} />
+        </Row>
+      }
+    >
       <DataList<Business>
         scroll={false}
         label={t.businesses}
@@ -81,7 +89,7 @@ export function BusinessesScreen() {
           { title: t.business, flex: 2, cell: ({ name }) => name },
           { title: 'RNC', width: 120, cell: ifRead(({ taxId }) => formatTaxId(taxId)) },
           { title: terms.status, width: 170, cell: status },
-          { title: t.checkColumn, cell: check },
+          { title: t.checkKept, cell: check },
           records('606'),
           records('607'),
           { title: terms.itbis, flex: 1.5, numeric: true, cell: outcome },

@@ -3,7 +3,21 @@ import { StyleSheet, View } from 'react-native';
 import { useText } from '@/i18n';
 import { filingsText } from '@/i18n/filings';
 import { findingsText } from '@/i18n/findings';
-import { Amount, Column, Icon, IconButton, Notice, Section, StatusChip, sizes, spacing, Text, type Tone, Touchable, useAppTheme } from '@/ui';
+import {
+  Amount,
+  Column,
+  Icon,
+  IconButton,
+  Notice,
+  Section,
+  StatusChip,
+  sizes,
+  spacing,
+  Text,
+  type Tone,
+  Touchable,
+  useAppTheme,
+} from '@/ui';
 import { showEntries } from './entry-list';
 import { isClosed, unresolvedIn } from './months';
 

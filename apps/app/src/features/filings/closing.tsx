@@ -74,7 +74,12 @@ export function ClosingsSection({ standing, onChanged }: ClosingProps) {
   const mayReopen = useCan('months.reopen');
   const [reopeningId, setReopeningId] = useState<string | null>(null);
   const [shownId, setShownId] = useState<string | null>(null);
-  const files = [['606', t.names[606]], ['607', t.whole607], ['607-summary', t.norm607], ['608', t.names[608]]] as const;
+  const files = [
+    ['606', t.names[606]],
+    ['607', t.whole607],
+    ['607-summary', t.norm607],
+    ['608', t.names[608]],
+  ] as const;
   return (
     <Section title={t.history}>
       {standing.closings.map(({ id, closedBy, closedAt, reopened }) => (
@@ -85,7 +90,12 @@ export function ClosingsSection({ standing, onChanged }: ClosingProps) {
           </Column>
           {reopened && <Button variant="secondary" label={t.keptFiles} onPress={() => setShownId(id)} />}
           {!reopened && mayReopen && (
-            <Button variant="secondary" icon="lock-open-variant-outline" label={t.reopen} onPress={() => setReopeningId(id)} />
+            <Button
+              variant="secondary"
+              icon="lock-open-variant-outline"
+              label={t.reopen}
+              onPress={() => setReopeningId(id)}
+            />
           )}
         </Row>
       ))}

@@ -39,8 +39,14 @@ export function CreditsSheet({ standing: { month, itbis, previousCreditFrom }, o
       footer={useSaveNotice(error)}
       primaryAction={{ label: common.save, loading: saving, onPress: submit }}
     >
-      <TextField control={control} name="cardWithheld" kind="amount" label={t.cardWithheld} hint={t.cardHelp} />
-      <TextField control={control} name="previousCredit" kind="amount" label={t.previousCredit} hint={t.previousHelp} />
+      <TextField control={control} name="cardWithheld" kind="amount" label={t.cardWithheld} helper={t.cardHelp} />
+      <TextField
+        control={control}
+        name="previousCredit"
+        kind="amount"
+        label={t.previousCredit}
+        helper={t.previousHelp}
+      />
     </FormSheet>
   );
 }

@@ -99,4 +99,3 @@ export function ItbisSheetButton({ from, to }: Period) {
   });
   return <Download label={t.sheet} of={t.tabs.itbis} icon="table" fetchFile={fetchFile} />;
 }
-

@@ -41,7 +41,11 @@ function Entries({ of, from, to, label }: EntryListProps) {
           { title: t.number, width: 140, cell: (entry) => entry.label },
           { title: terms.date, width: 90, cell: ({ day }) => formatDay(day) },
           { title: terms.name, flex: 2, cell: nameOf },
-          { title: terms.amount, numeric: true, cell: (entry) => (isBare(entry) ? repeated : formatMoney(entry.amount)) },
+          {
+            title: terms.amount,
+            numeric: true,
+            cell: (entry) => (isBare(entry) ? repeated : formatMoney(entry.amount)),
+          },
           { title: t.columns.tax, numeric: true, cell: ({ tax }) => tax !== '0.00' && formatMoney(tax) },
         ]}
         row={(entry) => ({
@@ -51,7 +55,11 @@ function Entries({ of, from, to, label }: EntryListProps) {
           trailing: entry.tax !== '0.00' ? formatMoney(entry.tax) : isBare(entry) && repeated,
         })}
         empty={
-          list.isLoading || list.error || isShort ? pending : <EmptyState title={t.noEntries} message={t.noEntriesHelp} />
+          list.isLoading || list.error || isShort ? (
+            pending
+          ) : (
+            <EmptyState title={t.noEntries} message={t.noEntriesHelp} />
+          )
         }
       />
       {list.items.length > 0 && list.error ? pending : null}
@@ -68,4 +76,6 @@ function Entries({ of, from, to, label }: EntryListProps) {
 }
 
 /** Starts afresh for another period, so that one month's documents never stand under another's name. */
-export const EntryList = (props: EntryListProps) => <Entries key={`${props.of} ${props.from} ${props.to}`} {...props} />;
+export const EntryList = (props: EntryListProps) => (
+  <Entries key={`${props.of} ${props.from} ${props.to}`} {...props} />
+);

@@ -17,12 +17,25 @@ export interface FigureRow {
   figure?: Selection | null;
 }
 
-function Line({ box, label, count = null, base = null, value, isTotal, figure, period }: FigureRow & { period: Period }) {
+function Line({
+  box,
+  label,
+  count = null,
+  base = null,
+  value,
+  isTotal,
+  figure,
+  period,
+}: FigureRow & { period: Period }) {
   const t = useText(filingsText);
   const [{ colors }, isWide] = [useAppTheme(), useIsWide()];
   const variant = isTotal ? 'strong' : 'body';
   const detail = [count ? t.documents(count) : '', count && base ? formatMoney(base) : ''].filter(Boolean).join(' · ');
-  const style = [styles.line, { borderColor: colors.outlineVariant }, isTotal && { backgroundColor: colors.background }];
+  const style = [
+    styles.line,
+    { borderColor: colors.outlineVariant },
+    isTotal && { backgroundColor: colors.background },
+  ];
   const cells = (
     <>
       {box !== undefined && (

@@ -43,7 +43,9 @@ export function MonthTab({ standing, isChecking, onChanged }: MonthTabProps) {
   return (
     <>
       <StatusNotice standing={standing} />
-      {status !== 'running' && isNilMonth(standing) && <Notice tone="warning" title={t.nilTitle} message={t.nilMonth} />}
+      {status !== 'running' && isNilMonth(standing) && (
+        <Notice tone="warning" title={t.nilTitle} message={t.nilMonth} />
+      )}
       <FormRow>
         <CheckSection standing={standing} isChecking={isChecking} onCheck={onChanged} />
         <Column>

@@ -7,7 +7,8 @@ import { calendarText } from '@/i18n/calendar';
 import { filingsText } from '@/i18n/filings';
 import { IconButton, type IconName, Row, StatusChip, Text, type Tone } from '@/ui';
 
-export const monthName = (month: string): string => textOf(calendarText).month(Number(month.slice(5)), month.slice(0, 4));
+export const monthName = (month: string): string =>
+  textOf(calendarText).month(Number(month.slice(5)), month.slice(0, 4));
 
 /** The month in the address; by default the last one, for as long as its returns are not yet due. */
 export function useMonth(): string {

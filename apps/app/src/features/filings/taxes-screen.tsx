@@ -61,13 +61,17 @@ export function TaxesScreen() {
     >
       {error ? <Pending error={error} onRetry={refresh} /> : !standing && <LoadingState label={t.reading} />}
       {unresolved > 0 && <Notice tone="warning" message={t.unresolved(unresolved)} action={toCheck} />}
-      {standing?.status === 'flagged' && tab !== 'month' && <Notice tone="error" message={t.flaggedHelp} action={toCheck} />}
+      {standing?.status === 'flagged' && tab !== 'month' && (
+        <Notice tone="error" message={t.flaggedHelp} action={toCheck} />
+      )}
       {standing && tab === 'month' && <MonthTab standing={standing} isChecking={isValidating} onChanged={refresh} />}
       {standing && tab === '606' && <PurchasesTab standing={standing} />}
       {standing && tab === '607' && <SalesTab standing={standing} />}
       {standing && tab === '608' && <VoidedTab standing={standing} onChanged={refresh} />}
       {standing && tab === 'itbis' && <ItbisTab standing={standing} onChanged={refresh} />}
-      {standing && isClosing && <CloseSheet standing={standing} onChanged={refresh} onClose={() => setIsClosing(false)} />}
+      {standing && isClosing && (
+        <CloseSheet standing={standing} onChanged={refresh} onClose={() => setIsClosing(false)} />
+      )}
     </Screen>
   );
 }

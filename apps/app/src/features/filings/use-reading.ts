@@ -12,7 +12,11 @@ export function useReading<E extends BusinessEndpoint>(
   input: InputOf<E> | null,
 ): SWRResponse<OutputOf<E>, unknown> {
   const call = useLongCall();
-  const response = useSWR(input && ([endpoint.path, input] as const), ([, given]) => call(endpoint, given), READING_OPTIONS);
+  const response = useSWR(
+    input && ([endpoint.path, input] as const),
+    ([, given]) => call(endpoint, given),
+    READING_OPTIONS,
+  );
   const refresh = useRef(response.mutate);
   refresh.current = response.mutate;
   const wasLeft = useRef(false);

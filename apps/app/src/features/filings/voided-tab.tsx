@@ -31,7 +31,7 @@ function VoidedSheet({ standing, onChanged, onClose }: VoidedProps & { onClose()
   const { to } = standing.itbis;
   const { form, control, submit, saving, error } = useApiForm({
     schema: voidedPaperInput,
-    defaultValues: { ncf: '', lastNcf: '', day: to < today ? to : today, reason: null as VoidingReason | null },
+    defaultValues: { ncf: '', lastNcf: '', day: standing.status === 'running' ? today : to, reason: null as VoidingReason | null },
     toInput: (values) => ({ id, ...values, reason: values.reason ?? (undefined as never) }),
     async submit(input) {
       await call(commands.voidPaperNumbers, input);
@@ -74,7 +74,12 @@ export function VoidedTab({ standing, onChanged }: VoidedProps) {
     });
   const remover = (run: VoidedPaper) =>
     isOpen && (
-      <Button variant="text" label={t.withdraw} accessibilityLabel={`${t.withdraw} ${run.ncf}`} onPress={withdraw(run)} />
+      <Button
+        variant="text"
+        label={t.withdraw}
+        accessibilityLabel={`${t.withdraw} ${run.ncf}`}
+        onPress={withdraw(run)}
+      />
     );
   return (
     <>

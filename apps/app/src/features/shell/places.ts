@@ -14,6 +14,7 @@ const PLACES = [
   { name: 'accounts', icon: 'hand-coin-outline', permission: 'accounts.manage' },
   { name: 'shifts', icon: 'cash-clock', permission: 'shifts.readAll' },
   { name: 'reports', icon: 'chart-bar', permission: 'reports.read' },
+  { name: 'taxes', icon: 'calculator-variant-outline', permission: 'reports.read' },
   { name: 'fiscal', icon: 'bank-outline', permission: 'fiscal.follow' },
   { name: 'settings', icon: 'cog-outline', permission: 'business.manage' },
 ] as const satisfies { name: string; icon: IconName; permission: Permission }[];

@@ -12,11 +12,14 @@ import {
   wholeShareOf,
 } from '@pos/core';
 import { z } from 'zod';
-import { PAGE_FETCH, readCursor, toPage } from '../../db/paging';
+import { readCursor, toCursor, toPage } from '../../db/paging';
 import type { QueryHandler } from '../../requests/handlers';
 import { isLooseEnd, listLooseEnds } from './loose-ends';
 import { FIRST_KEY } from './source';
-import { type Place, walk } from './walk';
+import { walk } from './walk';
+
+/** A page looks through about this many records at most, so a rare figure of a large month comes in short pages. */
+const RECORDS_PER_PAGE = 3000;
 
 const cursor = z.tuple([z.int().min(0).max(9), z.tuple([field.day, z.int(), field.id])]);
 
@@ -43,18 +46,16 @@ export const listFilingEntries: QueryHandler<'listFilingEntries'> = async ({ of,
   }
   const rule = ruleOf(of);
   return async (slice) => {
-    const found: { place: Place; entry: FilingEntry }[] = [];
+    const items: FilingEntry[] = [];
+    let seen = 0;
     for await (const batch of walk(slice, period, { only: rule.side, after: start })) {
       for (const { record, place } of batch) {
         const share = rule(record);
-        if (share) found.push({ place, entry: toEntry(record, share) });
+        if (share) items.push(toEntry(record, share));
+        const isFull = items.length === field.PAGE_SIZE || ++seen === RECORDS_PER_PAGE;
+        if (isFull) return { items, next: toCursor(place) };
       }
-      if (found.length >= PAGE_FETCH) break;
     }
-    return toPage(
-      found.slice(0, PAGE_FETCH),
-      ({ place }) => place,
-      ({ entry }) => entry,
-    );
+    return { items, next: null };
   };
 };

@@ -57,6 +57,10 @@ function voidedNumberUsed({ from, to }: Period): RawBuilder<unknown> {
 const QUERIES: Record<LooseEnd, (period: Period) => RawBuilder<unknown>> = {
   changedSinceClosing,
   voidedNumberUsed,
+  ecfUnsent: ({ from, to }) =>
+    documentsWhere(
+      sql`fiscal_status in ('queued', 'sent', 'rejected') and not ${IS_UNREPORTED} and day between ${from} and ${to}`,
+    ),
   // Art. 338: the tax arises on delivery, whenever that was.
   unbilledDeliveries: ({ to }) =>
     documentsWhere(sql`type = 'delivery' and type <> 'invoice' and status = 'confirmed' and day <= ${to}`),

@@ -27,6 +27,7 @@ import { countLooseEnds } from './loose-ends';
 import { voidedPapersOf } from './voided-papers';
 import { walk } from './walk';
 
+type Counts = Partial<Record<FindingName, number>>;
 type Visit = (record: FilingRecord) => void;
 
 export const taxIdOf = async (tx: Tx): Promise<string> =>
@@ -43,22 +44,28 @@ async function tallyOf(slice: Slice, period: Period, visit?: Visit): Promise<Tal
   return tally;
 }
 
-const findingsOf = (counts: Partial<Record<FindingName, number>>): MonthFigures['findings'] =>
+const findingsOf = (counts: Counts): MonthFigures['findings'] =>
   FINDING_NAMES.map((name) => ({ name, severity: severityOf(name), count: counts[name] ?? 0 }))
     .filter(({ count }) => count > 0)
     .sort((a, b) => SEVERITIES.indexOf(a.severity) - SEVERITIES.indexOf(b.severity));
 
+async function looseEndsOf(slice: Slice, month: string, isClosed: boolean): Promise<Counts> {
+  const counts: Counts = {};
+  for (const name of LOOSE_ENDS.filter((name) => isClosed || name !== 'changedSinceClosing')) {
+    counts[name] = await slice((tx) => countLooseEnds(tx, name, monthRange(month)));
+  }
+  return counts;
+}
+
 /** As the month stands now, closed or not, in one pass over its records. */
 export async function readMonth(slice: Slice, month: string, visit?: Visit): Promise<MonthFigures> {
   const period = monthRange(month);
-  const counts: Partial<Record<FindingName, number>> = {};
+  const counts: Counts = {};
   const tally = await tallyOf(slice, period, (record) => {
     for (const name of CHECK_NAMES) if (CHECKS[name](record)) counts[name] = (counts[name] ?? 0) + 1;
     visit?.(record);
   });
-  for (const name of LOOSE_ENDS) {
-    if (name !== 'changedSinceClosing') counts[name] = await slice((tx) => countLooseEnds(tx, name, period));
-  }
+  Object.assign(counts, await looseEndsOf(slice, month, false));
   return slice(async (tx) => {
     const { previousCreditFrom, ...credits } = await creditsOf(tx, month);
     return {
@@ -84,9 +91,12 @@ export const getMonthStanding: QueryHandler<'getMonthStanding'> = async ({ month
     const status = monthRange(month).to < dayOf(services.now()) ? 'open' : 'running';
     return async (slice) => ({ month, status, closings, ...(await readMonth(slice, month)) });
   }
-  const changedSinceClosing = await countLooseEnds(tx, 'changedSinceClosing', monthRange(month));
-  const findings = [...findingsOf({ changedSinceClosing }), ...kept.findings];
-  return { month, status: changedSinceClosing > 0 ? 'flagged' : 'closed', closings, ...kept, findings };
+  return async (slice) => {
+    const atClosing = Object.fromEntries(kept.findings.map(({ name, count }) => [name, count]));
+    const now = await looseEndsOf(slice, month, true);
+    const status = now.changedSinceClosing ? 'flagged' : 'closed';
+    return { month, status, closings, ...kept, findings: findingsOf({ ...atClosing, ...now }) };
+  };
 };
 
 /** A closed month's is the one that was kept. */

@@ -9,7 +9,7 @@ import {
 import { type RawBuilder, sql } from 'kysely';
 import type { Row } from '../../db/tables';
 import { settledBy, withheldOf, withheldOnIn } from './settling';
-import { firstDayOf, isUnsent, isVoided, keyValues, RECORDS_PER_SLICE, type Source } from './source';
+import { firstDayOf, isVoided, keyValues, RECORDS_PER_SLICE, type Source } from './source';
 
 type Amount =
   'goods' | 'services' | 'tax' | 'tax_to_cost' | 'tax_prorated' | 'excise' | 'other_taxes' | 'tip' | 'total';
@@ -19,7 +19,6 @@ type Column =
 type PurchaseRow = Pick<Row<'purchases'>, Column | `${Amount}_cents`> & {
   tax_on_services: number | null;
   is_rejected: boolean | null;
-  is_unsent: boolean | null;
   modified_ncf: string | null;
   is_orphan?: boolean;
   is_duplicate?: boolean;
@@ -42,7 +41,6 @@ function toRecord(row: PurchaseRow, { from }: Period): PurchaseRecord {
     isRepeat: row.day < from,
     isReported: row.reported && !row.is_rejected,
     isRejected: row.is_rejected ?? false,
-    isUnsent: row.is_unsent ?? false,
     isDuplicate: row.is_duplicate ?? false,
     isOrphan: row.is_orphan ?? false,
     registry: row.registry ? (row.registry === 'ACTIVO' ? 'active' : 'inactive') : null,
@@ -67,7 +65,7 @@ const ID = sql`p.id`;
 /** Of a purchase `p`, and of the e-CF `ecf` that the business issued for it. */
 const SHARED_COLUMNS = sql`p.id, p.number, p.reported, p.expense_code, p.supplier_name, p.supplier_tax_id, p.goods_cents,
   p.services_cents, p.tax_cents, p.tax_to_cost_cents, p.tax_prorated_cents, p.excise_cents, p.other_taxes_cents, p.tip_cents,
-  p.total_cents, ${isVoided('ecf')} as is_rejected, ${isUnsent('ecf')} as is_unsent,
+  p.total_cents, ${isVoided('ecf')} as is_rejected,
   (select sum(case line ->> 'kind' when 'service' then (line ->> 'taxAmount')::bigint else 0 end)::bigint
    from jsonb_array_elements(p.lines) as line) as tax_on_services`;
 

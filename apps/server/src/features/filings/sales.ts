@@ -3,7 +3,7 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Row } from '../../db/tables';
 import { PRODUCTION } from '../fiscal';
 import { settledBy, withheldOf, withheldOnIn } from './settling';
-import { firstDayOf, isUnsent, isVoided, keyValues, RECORDS_PER_SLICE, type Source } from './source';
+import { firstDayOf, isVoided, keyValues, RECORDS_PER_SLICE, type Source } from './source';
 
 type SaleRow = Pick<
   Row<'documents'>,
@@ -24,7 +24,6 @@ type SaleRow = Pick<
   number: number;
   is_late: boolean | null;
   is_rejected: boolean;
-  is_unsent: boolean;
   former_buyer: Pick<SaleRecord, 'taxId' | 'foreignId'> | null;
   rates: SaleRecord['rates'] | null;
   exported_services: number;
@@ -75,7 +74,6 @@ function toRecord(row: SaleRow, { from }: Period): SaleRecord {
     isLate: row.is_late ?? false,
     isRepeat: row.day < from,
     isRejected: row.is_rejected,
-    isUnsent: row.is_unsent && !row.is_rejected,
     subtotal: row.subtotal_cents,
     tax: row.tax_cents,
     tip: row.tip_cents,
@@ -106,7 +104,7 @@ const salesWhere =
     const { rows } = await sql<SaleRow>`
       select d.id, d.position, d.type, d.number, d.day, d.encf, d.fiscal_status, d.reference, d.ecf_issued_on, d.paper_ncf,
         d.buyer_name, d.buyer_tax_id, d.buyer_foreign_id, d.subtotal_cents, d.tax_cents, d.tip_cents, d.total_cents,
-        (d.modifies ->> 'late')::boolean as is_late, ${IS_REJECTED} as is_rejected, ${isUnsent('d')} as is_unsent,
+        (d.modifies ->> 'late')::boolean as is_late, ${IS_REJECTED} as is_rejected,
         ${FORMER_BUYER} as former_buyer, lines.rates, coalesce(lines.services, 0)::bigint as exported_services, paid.tenders,
         case when paid.is_charged then ${settledBy(ID, period.to)} end as settled,
         case when paid.is_charged then ${withheldOf(ID, period)} end as withheld

@@ -25,6 +25,3 @@ export const firstDayOf = ({ from }: Period, [day]: Key): Day => (day > from ? d
 /** DGII's own verdict: an e-CF that could not be delivered is still valid. */
 export const isVoided = (alias: string): RawBuilder<boolean> =>
   sql.raw(`(${alias}.fiscal_status = 'rejected' and not ${alias}.undelivered)`);
-
-export const isUnsent = (alias: string): RawBuilder<boolean> =>
-  sql.raw(`(${alias}.encf is not null and (${alias}.fiscal_status in ('queued', 'sent') or ${alias}.undelivered))`);

@@ -256,9 +256,15 @@ test('the check names what is rejected, unsent or doubtful, each with its record
 });
 
 test('each report is also a spreadsheet', async () => {
-  const cellsOf = async (endpoint) =>
-    JSON.stringify(await readLiteralSheets(await accountant.call(endpoint, { month: '2026-12' })));
-  expect(await cellsOf(queries.export606)).toMatch(/Forma de pago.*"00199999996","2","02","E410000000001"/);
-  expect(await cellsOf(queries.export607)).toMatch(/"AB12345","3","E320000000005".*"295000"/);
-  expect(await cellsOf(queries.exportItbis)).toMatch(/"ITBIS a pagar".*"45017.67".*"Diferencia a pagar"/);
+  async function rowsOf(endpoint) {
+    const [{ rows }] = await readLiteralSheets(await accountant.call(endpoint, { month: '2026-12' }));
+    return rows.map(({ cells }) => cells.map(({ text }) => text).join(' '));
+  }
+  expect(await rowsOf(queries.export606)).toContain(
+    '00199999996 2 02 E410000000001 2026-12-10 2026-12-10 10000 10000 1800 1800 1800 02 1500 02',
+  );
+  expect(await rowsOf(queries.export607)).toContain('AB12345 3 E320000000005 01 2026-12-06 250000 45000 295000');
+  expect(await rowsOf(queries.exportItbis)).toEqual(
+    expect.arrayContaining(['Resumen ITBIS a pagar 45017.67', 'IT-1 33 Diferencia a pagar 45017.67']),
+  );
 });
