@@ -121,7 +121,7 @@ test('a phone signs in to its server, is denied the camera, sells offline with t
     ['/fiscal', 'DGII'],
     [`/shifts/${sale.shiftId}`, 'Cuadre de caja'],
     [`/shifts/${sale.shiftId}/close`, 'Cerrar turno'],
-    ['/reports', 'Ventas por día'],
+    ['/reports', 'Reportes'],
     ['/review', 'Por revisar'],
     ['/settings', 'Ajustes'],
     ['/settings/business', 'Negocio y caja'],

@@ -1,15 +1,14 @@
 import { formatMoney, type Paper, type PartyPayment, type PaymentPart, sumOf, toCents } from '@pos/core';
-import { type Block, gap, inset, oneLine, padded, pair, paragraph, rule, stack } from '../blocks';
+import { type Block, gap, inset, pair, paragraph, stack } from '../blocks';
 import { PAYMENT_NAMES } from '../closing';
 import { describeIssuer, describeParty, type Heading, type Totals } from '../content';
 import { amount, type Entry, figure, present, unlessZero } from '../figures';
 import { figureRow, letterTotals, strongRow } from '../letter';
-import { BODY, QUIET, SMALL } from '../letter-style';
 import type { Page } from '../page';
 import { paginate } from '../pagination';
 import { centred, divider, MARGIN, MAX_HEIGHT, type Roll, rollHeader, rollOf, totalsBlock } from '../roll';
 import { COPY, type Notice, type PrintOptions } from '../standing';
-import { layOutSheets, type TableColumn, table } from './sheets';
+import { layOutSheets, signature, type TableColumn, table } from './sheets';
 import { entryName, IN_FAVOUR, PARTY_NAMES, printedDay } from './words';
 
 interface PaymentContent extends Heading {
@@ -69,12 +68,6 @@ function describePayment(payment: PartyPayment, { copy, logo }: PrintOptions): P
   };
 }
 
-function signature(): Block {
-  const column = inset(BODY, 6, 320);
-  const words = oneLine('Firma y sello', column, { ...SMALL, anchor: 'middle' });
-  return padded(stack([rule(column, 0.5, QUIET), gap(3), words]), 40, 0);
-}
-
 function onLetter(content: PaymentContent): Page[] {
   const withholding: TableColumn<PaymentPart>[] = [
     { title: 'ITBIS retenido', width: 60, cell: (part) => unlessZero(part.itbisWithheld) },
@@ -91,7 +84,7 @@ function onLetter(content: PaymentContent): Page[] {
     letterTotals(content.totals, content.notes),
     ...content.withheld.map(figureRow),
     strongRow(content.balance),
-    signature(),
+    signature('Firma y sello'),
   ]);
   return layOutSheets(content, [table(null, columns, content.parts), { blocks: [closing] }]);
 }

@@ -1,9 +1,9 @@
 import { sumOf } from '@pos/core';
-import { type Block, beside, bold, gap, inset, oneLine, padded, stack } from '../blocks';
+import { type Block, beside, bold, gap, inset, oneLine, padded, rule, stack } from '../blocks';
 import { type Heading, pageLabel } from '../content';
 import { FIGURES } from '../letter';
 import { letterHeader } from '../letter-header';
-import { BODY, INK, LETTER, SMALL } from '../letter-style';
+import { BODY, INK, LETTER, QUIET, SMALL } from '../letter-style';
 import { CELL, CELL_PADDING, GUTTER, HEAD, headRow, ruledRow } from '../letter-table';
 import type { Anchor, Page } from '../page';
 
@@ -40,6 +40,12 @@ export function table<Item>(title: string | null, columns: readonly TableColumn<
       ruledRow(placed.map(({ cell, place, anchor }) => oneLine(cell(item) ?? '', place, { ...CELL, anchor }))),
     ),
   };
+}
+
+export function signature(caption: string): Block {
+  const column = inset(BODY, 6, 320);
+  const words = oneLine(caption, column, { ...SMALL, anchor: 'middle' });
+  return padded(stack([rule(column, 0.5, QUIET), gap(3), words]), 40, 0);
 }
 
 /** Letter pages, each with the heading and its number. */

@@ -10,7 +10,7 @@ import {
   queries,
   toCents,
 } from '@pos/core';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { Pending, usePagedQuery, useQuery, useSearch } from '@/data';
 import { commonText, termsText, useText } from '@/i18n';
@@ -23,7 +23,7 @@ export function BalanceList({ kind }: { kind: PartyKind }) {
   const t = useText(accountsText);
   const [common, terms, isWide] = [useText(commonText), useText(termsText), useIsWide()];
   const { typed, setTyped, search } = useSearch();
-  const [only, setOnly] = useState<BalanceFilter>('open');
+  const [only, setOnly] = useState<BalanceFilter>(useLocalSearchParams().only === 'overdue' ? 'overdue' : 'open');
   const totals = useQuery(queries.getBalanceTotals, {}).data?.[kind];
   const list = usePagedQuery(queries.listBalances, { partyKind: kind, only, search });
 

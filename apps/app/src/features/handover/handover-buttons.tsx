@@ -15,17 +15,23 @@ export interface HandoverAction {
   work(): Promise<unknown>;
 }
 
+interface Message {
+  phone: string | null | undefined;
+  words: string;
+  link?: string | undefined;
+}
+
 interface HandoverButtonsProps {
   fileName: string;
   /** Lays the paper out for `deliver`, which throws if it could not print or share it. */
   withPages(deliver: (pages: Page[]) => Promise<void>): Promise<void>;
   /** For WhatsApp on a computer, which takes no file. */
-  message: { phone: string | null | undefined; words: string; link?: string | undefined };
-  onEmail(): void;
+  message?: Message;
+  onEmail?(): void;
   more?: HandoverAction[];
 }
 
-/** Every way to give someone a paper. */
+/** Every way to give someone a paper. One that is for nobody outside has no `message` and no `onEmail`. */
 export function HandoverButtons({ fileName, withPages, message, onEmail, more = [] }: HandoverButtonsProps) {
   const t = useText(documentsText);
   const terms = useText(termsText);
@@ -39,8 +45,7 @@ export function HandoverButtons({ fileName, withPages, message, onEmail, more = 
     );
   }
   /** With no link to send, the PDF is saved for the person to attach. */
-  async function write(): Promise<void> {
-    const { phone, words, link } = message;
+  async function write({ phone, words, link }: Message): Promise<void> {
     const text = encodeURIComponent(link ? `${words}: ${link}` : words);
     await Linking.openURL(`https://wa.me/${phone ? `1${phone.replace(/\D/g, '')}` : ''}?text=${text}`);
     if (link) return;
@@ -52,8 +57,10 @@ export function HandoverButtons({ fileName, withPages, message, onEmail, more = 
   useHotkeys({ p: () => task.run(print) });
 
   const actions: HandoverAction[] = [
-    { icon: 'whatsapp', label: t.whatsapp, work: sharesFiles() ? sharePdf : write },
-    { icon: 'email-outline', label: terms.email, work: async () => onEmail() },
+    ...(message
+      ? [{ icon: 'whatsapp', label: t.whatsapp, work: sharesFiles() ? sharePdf : () => write(message) } as const]
+      : []),
+    ...(onEmail ? [{ icon: 'email-outline', label: terms.email, work: async () => onEmail() } as const] : []),
     { icon: 'printer-outline', label: t.print, work: print },
     { icon: 'file-pdf-box', label: t.pdf, work: sharePdf },
     ...more,

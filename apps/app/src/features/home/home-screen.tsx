@@ -25,6 +25,7 @@ import { ReviewNotices } from '../review';
 import { FiscalBanner } from '../settings';
 import { DeviceNotices, type Place, usePlaces } from '../shell';
 import { InterruptedSalesOfOthers } from '../till';
+import { Today } from './today';
 
 function TillTile({ place }: { place: Place }) {
   const t = useText(shellText);
@@ -103,6 +104,7 @@ export function HomeScreen() {
         </Section>
       )}
       {till && <TillTile place={till} />}
+      <Today />
       <View style={styles.grid}>
         {places.map((place) => place !== till && <Tile key={place.name} place={place} />)}
       </View>

@@ -1,51 +1,65 @@
-import { addDays, dayOf, fieldErrorsOf, monthRange, periodInput, queries } from '@pos/core';
+import { type Comparison, queries, SALES_VIEWS } from '@pos/core';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { Pending, useQuery, useShop } from '@/data';
-import { fieldErrorText, useText } from '@/i18n';
+import { useText } from '@/i18n';
 import { reportsText } from '@/i18n/reports';
-import { DateInput, FormRow, Screen, Tabs } from '@/ui';
+import { Screen, Segmented } from '@/ui';
+import { ShiftList } from '../shifts';
 import { ExportButton } from '../spreadsheets';
-import { SalesTable } from './sales-table';
+import { CustomDates, PeriodTabs, periodText, usePeriod } from './period';
+import { SalesReport } from './sales-report';
+import { StockValue } from './stock-value';
 
-const PERIODS = ['today', 'month', 'lastMonth', 'custom'] as const;
+const REPORTS = ['sales', 'shifts', 'stock'] as const;
 
 export function ReportsScreen() {
   const t = useText(reportsText);
-  const today = dayOf(useShop().now());
-  const month = monthRange(today.slice(0, 7));
-  const [period, setPeriod] = useState<(typeof PERIODS)[number]>('month');
-  const [custom, setCustom] = useState({ from: month.from, to: today });
-  const lastMonth = monthRange(addDays(month.from, -1).slice(0, 7));
-  const range = { today: { from: today, to: today }, month, lastMonth, custom }[period];
-  const { error: invalid } = periodInput.safeParse(range);
-  const { data, error, mutate } = useQuery(queries.getSalesReport, invalid ? null : range);
+  const params = useLocalSearchParams<{ report?: string; by?: string }>();
+  const report = REPORTS.find((name) => name === params.report) ?? 'sales';
+  const by = SALES_VIEWS.find((name) => name === params.by) ?? 'day';
+  const choice = usePeriod();
+  const [against, setAgainst] = useState<Partial<Record<string, Comparison>>>({});
+  const [warehouseId, setWarehouseId] = useState<string>();
+  const { period, preset } = choice;
+  const compared = period && { ...period, against: against[preset] ?? choice.against };
+  const hasPeriod = report !== 'stock';
 
-  const dateInput = (name: 'from' | 'to') => {
-    const problem = invalid && fieldErrorsOf(invalid).find(({ field }) => field === name);
-    return (
-      <DateInput
-        label={t[name]}
-        value={custom[name]}
-        error={problem && fieldErrorText(problem.code)}
-        onChange={(day) => setCustom({ ...custom, [name]: day })}
+  const exports = {
+    sales: compared && (
+      <ExportButton
+        endpoint={queries.exportSales}
+        title={`${t.titles[by]} ${periodText(compared)}`}
+        filters={{ ...compared, by }}
       />
-    );
+    ),
+    shifts: period && <ExportButton endpoint={queries.exportShifts} title={t.reports.shifts} filters={period} />,
+    stock: <ExportButton endpoint={queries.exportStockValue} title={t.titles.stock} filters={{ warehouseId }} />,
   };
-  const options = PERIODS.map((value) => ({ value, label: t.periods[value] }));
   return (
     <Screen
       title={t.title}
+      subtitle={hasPeriod && period ? periodText(period) : undefined}
       back="/"
-      actions={!invalid && <ExportButton endpoint={queries.exportSales} title={t.title} filters={range} />}
-      toolbar={<Tabs label={t.period} options={options} value={period} onChange={setPeriod} />}
+      actions={exports[report]}
     >
-      {period === 'custom' && (
-        <FormRow>
-          {dateInput('from')}
-          {dateInput('to')}
-        </FormRow>
+      <Segmented
+        label={t.report}
+        options={REPORTS.map((value) => ({ value, label: t.reports[value] }))}
+        value={report}
+        onChange={(report) => router.setParams({ report })}
+      />
+      {hasPeriod && <PeriodTabs {...choice} />}
+      {hasPeriod && <CustomDates {...choice} />}
+      {report === 'sales' && compared && (
+        <SalesReport
+          period={compared}
+          onCompare={(chosen) => setAgainst({ ...against, [preset]: chosen })}
+          view={by}
+          onView={(by) => router.setParams({ by })}
+        />
       )}
-      {data ? <SalesTable report={data} /> : !invalid && <Pending error={error} onRetry={mutate} />}
+      {report === 'shifts' && period && <ShiftList scroll={false} filters={period} />}
+      {report === 'stock' && <StockValue warehouseId={warehouseId} onWarehouse={setWarehouseId} />}
     </Screen>
   );
 }

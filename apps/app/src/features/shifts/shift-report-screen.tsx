@@ -15,6 +15,7 @@ import { termsText, useText } from '@/i18n';
 import { shiftsText } from '@/i18n/shifts';
 import { Button, Screen, Section, SummaryRow, Text } from '@/ui';
 import { ShiftEvents } from './shift-events';
+import { ShiftPrinting } from './shift-printing';
 import { differenceColor, Verdict } from './verdict';
 import { WithShift } from './with-shift';
 
@@ -75,6 +76,7 @@ function Report({ shift }: { shift: Shift }) {
           />
         )}
       </Section>
+      <ShiftPrinting shift={shift} />
       {COUNTED_METHODS.map((method) => {
         const row = reconciled?.methods.find((other) => other.method === method);
         if (method !== 'cash' && expected[method] === 0 && !row?.counted) return null;
