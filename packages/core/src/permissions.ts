@@ -7,6 +7,9 @@ const GRANTS = {
   member: ['seller', 'cashier', 'accountant'],
   'business.manage': [],
   'fiscal.manage': [],
+  /** Invite people, set their roles, reset their PINs, deactivate them and revoke their devices. */
+  'team.manage': [],
+  'audit.read': [],
   /** Run one's own shifts. */
   'till.use': ['cashier'],
   'shifts.closeAny': [],
@@ -49,6 +52,9 @@ const GRANTS = {
   'documents.browse': ['seller', 'accountant'],
   'documents.readAll': ['accountant'],
   'reports.read': ['accountant'],
+  /** Close a month, and enter what its returns need: voided paper numbers, the card acquirer's withholding. */
+  'filings.write': ['accountant'],
+  'months.reopen': [],
   /** Work through flagged and parked commands, and send other people's queues. */
   'sales.review': [],
 } as const satisfies Record<string, readonly Role[]>;
