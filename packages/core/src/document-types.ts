@@ -31,6 +31,13 @@ const NUMBER_PREFIXES: Record<DocumentType, string> = {
 export const formatDocumentNumber = (number: number, type: DocumentType): string =>
   `${NUMBER_PREFIXES[type]}-${String(number).padStart(6, '0')}`;
 
+/** Null unless the text is a whole number as printed, in either case. */
+export function parseDocumentNumber(text: string): { type: DocumentType; number: number } | null {
+  const [, prefix, digits] = /^([A-Z]+)-(\d{6,12})$/.exec(text.toUpperCase()) ?? [];
+  const type = DOCUMENT_TYPES.find((name) => NUMBER_PREFIXES[name] === prefix);
+  return type ? { type, number: Number(digits) } : null;
+}
+
 /** Whether it records money owed or paid, and so may be an e-CF. */
 export const isBilling = (type: DocumentType): type is Exclude<DocumentType, 'quote' | 'order' | 'delivery'> =>
   DOCUMENT_TYPES.indexOf(type) >= DOCUMENT_TYPES.indexOf('invoice');

@@ -59,7 +59,7 @@ export function BreakdownList({ by, period }: { by: Breakdown; period: Period & 
         by === 'product'
           ? { title: t.qty, numeric: true, cell: (row) => qtyOf(row) ?? NONE }
           : { title: t.sales, numeric: true, width: 70, cell: ({ count }) => countText(count) },
-        moneyColumn(terms.total, ({ total }) => total),
+        moneyColumn(terms.total, 'total'),
         ...margin,
         ...previous,
       ]}

@@ -23,10 +23,10 @@ export function DayList<Item extends SalesReport['days'][number]>({ days, margin
       columns={[
         { title: t.views.day, flex: 1.4, cell: dayName },
         { title: t.sales, width: 70, numeric: true, cell: ({ count }) => countText(count) },
-        moneyColumn(terms.subtotal, ({ subtotal }) => subtotal),
-        moneyColumn(terms.itbis, ({ taxTotal }) => taxTotal),
-        ...(days.some(({ tip }) => toCents(tip) !== 0) ? [moneyColumn<Item>(terms.tip, ({ tip }) => tip)] : []),
-        moneyColumn(terms.total, ({ total }) => total),
+        moneyColumn(terms.subtotal, 'subtotal'),
+        moneyColumn(terms.itbis, 'taxTotal'),
+        ...(days.some(({ tip }) => toCents(tip) !== 0) ? [moneyColumn(terms.tip, 'tip')] : []),
+        moneyColumn(terms.total, 'total'),
         ...(margin?.columns ?? []),
       ]}
       row={(item) => ({

@@ -17,12 +17,12 @@ export const percentText = (percent: number | null): string =>
   percent === null ? NONE : `${groupThousands(String(percent))} %`;
 export const countText = (count: number): string => groupThousands(String(count));
 
-export const moneyColumn = <Item,>(title: string, read: (item: Item) => string | null): DataColumn<Item> => ({
+export const moneyColumn = <Key extends string>(title: string, key: Key): DataColumn<Record<Key, string | null>> => ({
   title,
   numeric: true,
   flex: 1.3,
   cell(item) {
-    const amount = read(item);
+    const amount: string | null = item[key];
     return amount === null ? NONE : formatMoney(amount);
   },
 });
@@ -30,7 +30,7 @@ export const moneyColumn = <Item,>(title: string, read: (item: Item) => string |
 export function useMarginColumns<Item extends FiguresWithMargin>(): DataColumn<Item>[] {
   const t = useText(reportsText);
   return [
-    moneyColumn(t.margin, (item) => (hasMargin(item) ? item.margin : null)),
+    { ...moneyColumn(t.margin, 'margin'), cell: (item) => (hasMargin(item) ? formatMoney(item.margin) : NONE) },
     { title: '%', numeric: true, width: 64, cell: (item) => percentText(marginPercent(item)) },
   ];
 }
@@ -55,7 +55,7 @@ export function Change({ now, before }: { now: string; before: string }) {
 export function usePreviousColumns<Item extends { total: string; previousTotal: string }>(): DataColumn<Item>[] {
   const t = useText(reportsText);
   return [
-    moneyColumn(t.before, ({ previousTotal }) => previousTotal),
+    moneyColumn(t.before, 'previousTotal'),
     {
       title: t.change,
       numeric: true,

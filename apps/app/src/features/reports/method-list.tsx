@@ -21,9 +21,9 @@ export function MethodList({ period }: { period: Period & { against: Comparison 
         keyOf={({ method }) => method}
         columns={[
           { title: t.views.method, flex: 1.4, cell: ({ method }) => terms.methods[method] },
-          moneyColumn(t.charged, ({ charged }) => charged),
-          moneyColumn(t.returns, ({ returned }) => returned),
-          moneyColumn(terms.total, ({ total }) => total),
+          moneyColumn(t.charged, 'charged'),
+          moneyColumn(t.returns, 'returned'),
+          moneyColumn(terms.total, 'total'),
           { title: '%', numeric: true, width: 64, cell: shareOf },
           ...previous,
         ]}

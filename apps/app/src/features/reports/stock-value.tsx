@@ -50,8 +50,8 @@ export function StockValue({ warehouseId, onWarehouse }: StockValueProps) {
           { title: t.views.product, flex: 2.4, cell: ({ name }) => name },
           { title: t.stock.category, flex: 1.4, cell: ({ category }) => category },
           { title: t.stock.qty, numeric: true, cell: ({ qty }) => groupThousands(qty) },
-          moneyColumn(t.stock.cost, ({ unitCost }) => unitCost),
-          moneyColumn(t.stock.value, ({ value }) => value),
+          moneyColumn(t.stock.cost, 'unitCost'),
+          moneyColumn(t.stock.value, 'value'),
         ]}
         row={({ name, qty, unitCost, value }) => ({
           title: name,

@@ -64,4 +64,14 @@ begin atomic
       select i.seller_id from documents i where i.business_id = d.business_id and i.id = (d.sources -> 0 ->> 'id')::uuid)
     else d.seller_id end;
 end;
+
+-- The documents that bear, bore or refer to a receipt's number. Under row-level security a request cannot use an index
+-- on an expression, so this gives their ids, and the request then reads those that it may.
+create index documents_by_reference on documents (business_id, (reference ->> 'ncf')) where reference is not null;
+create function documents_naming(ncf text) returns setof uuid language sql stable security definer set search_path = public
+begin atomic
+  select document_id from ecfs
+  where business_id = app_business() and environment = 'ecf' and encf = ncf and ending is distinct from 'freed'
+  union select id from documents where business_id = app_business() and reference is not null and reference ->> 'ncf' = ncf;
+end;
 `;

@@ -161,6 +161,13 @@ test('a month of mixed trade comes to the figures worked out by hand, in every r
     ['storeCredit', '0.00', '307.00'],
   ]);
 
+  const typesFound = async (person, search) =>
+    (await person.call(queries.listDocuments, { search })).items.map(({ type }) => type);
+  expect(await typesFound(accountant, onCredit.encf)).toEqual(['debit_note', 'credit_note', 'invoice']);
+  for (const search of [onCredit.encf, upgraded.encf, 'b0200000007', 'f-000003 este']) {
+    expect(await typesFound(seller, search)).toEqual(['invoice']);
+  }
+
   const own = await seller.call(queries.getOwnSales, JANUARY);
   expect(own.totals).toEqual({ count: 3, subtotal: '1900.00', taxTotal: '423.00', tip: '0.00', total: '2323.00' });
   const colleague = await shop.addMember('seller');
@@ -243,6 +250,26 @@ test('a period of many slices misses no sale and counts none twice', async () =>
   );
   await copySale(server, shop.id, first.id, { count: 799, lastDay: dayOf(first.issuedAt), days: 3 });
   expect(await agreedTotals(shop, FEBRUARY)).toMatchObject({ count: 800, total: '849600.00', margin: '240000.00' });
+});
+
+test('a search of a long history finds each document once, in order, across slices and pages', async () => {
+  const shop = await createTestShop(server);
+  const first = await shop.admin.call(issueInvoice, freeTextSale());
+  for (const skip of [0, 4990, 20_000]) {
+    await copySale(server, shop.id, first.id, { count: 40, skip, lastDay: dayOf(first.issuedAt), days: 1 });
+  }
+  const found = [];
+  for (let after = null; after !== undefined; ) {
+    const { items, next } = await shop.admin.call(queries.listDocuments, { search: 'a', after });
+    found.push(...items.map(({ id }) => id));
+    after = next ?? undefined;
+  }
+  const expected = await server.sql(
+    "select id from documents where business_id = $1 and search_key like '%a%' order by position desc",
+    [shop.id],
+  );
+  expect(found.length).toBeGreaterThan(100);
+  expect(found).toEqual(expected.map(({ id }) => id));
 });
 
 test('stock is valued at cost, leaving out what has no cost or is under zero', async () => {
