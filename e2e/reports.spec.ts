@@ -51,7 +51,7 @@ test('the owner follows the day from Home into the reports and prints a closing;
   for (const [tab, rows] of Object.entries({
     Producto: [/Cemento.*RD\$3,186\.00/],
     Cliente: [/Consumidor final.*RD\$2,124\.00/, /Constructora.*RD\$1,062\.00/],
-    'Forma de pago': [/Efectivo.*RD\$2,124\.00/, /Crédito.*RD\$1,062\.00/],
+    Pago: [/Efectivo.*RD\$2,124\.00/, /Crédito.*RD\$1,062\.00/],
     Vendedor: [/Caja uno.*RD\$2,124\.00/, /Ventas.*RD\$1,062\.00/],
   })) {
     await page.getByRole('tab', { name: tab }).click();

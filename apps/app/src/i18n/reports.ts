@@ -15,7 +15,7 @@ export const reportsText = defineText({
       stock: 'Valor del inventario',
     },
     salesBy: 'Ventas por',
-    views: { day: 'Día', product: 'Producto', customer: 'Cliente', seller: 'Vendedor', method: 'Forma de pago' },
+    views: { day: 'Día', product: 'Producto', customer: 'Cliente', seller: 'Vendedor', method: 'Pago' },
     period: 'Período',
     periods: {
       today: 'Hoy',
@@ -98,7 +98,7 @@ export const reportsText = defineText({
       stock: 'Stock value',
     },
     salesBy: 'Sales by',
-    views: { day: 'Day', product: 'Product', customer: 'Customer', seller: 'Seller', method: 'Payment method' },
+    views: { day: 'Day', product: 'Product', customer: 'Customer', seller: 'Seller', method: 'Payment' },
     period: 'Period',
     periods: {
       today: 'Today',

@@ -1,11 +1,15 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
+import { stopWatching } from '../backup/snapshot';
+import { backUpBeforeUpgrade } from '../backup/upgrade';
 import { createDatabase, type Database } from '../db/database';
 import { openEmbeddedEngine } from '../db/embedded-engine';
 import type { Engine } from '../db/engine';
+import { isDiskFull } from '../db/faults';
 import { migrate } from '../db/migrate';
 import { openPostgresEngine } from '../db/postgres-engine';
 import { lockFolder } from './folder-lock';
+import { OperatorError } from './operator-error';
 import { SecretKey } from './secret-key';
 
 export interface StoreOptions {
@@ -38,10 +42,14 @@ export async function openStore(options: StoreOptions, onError: (error: Error) =
     engine = databaseUrl
       ? openPostgresEngine(databaseUrl, onError)
       : await openEmbeddedEngine(join(dataDir, 'database'));
+    if (!databaseUrl) await stopWatching(engine);
+    await backUpBeforeUpgrade({ engine, embedded: !databaseUrl }, dataDir);
     await migrate(engine);
     return { db: createDatabase(engine), key, embedded: !databaseUrl, close };
   } catch (error) {
     await close();
-    throw error;
+    throw isDiskFull(error)
+      ? new OperatorError(`The disk that holds the data is full. Free some space and try again.`)
+      : error;
   }
 }

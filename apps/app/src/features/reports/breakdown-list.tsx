@@ -27,15 +27,14 @@ export function BreakdownList({ by, period }: { by: Breakdown; period: Period & 
   const [margin, previous] = [useMarginColumns<BreakdownRow>(), usePreviousColumns<BreakdownRow>()];
   const nameOf = ({ name }: BreakdownRow): string => name ?? (by === 'product' ? terms.tip : terms.anonymous);
   const codeOf = ({ code }: BreakdownRow): string | null => (code && by === 'customer' ? formatTaxId(code) : code);
-  const qtyOf = ({ qty, unit }: BreakdownRow): string | null =>
-    qty &&
-    (unit && unit !== 'unit' ? `${groupThousands(qty)} ${terms.units[unit].toLowerCase()}` : groupThousands(qty));
+  const detailOf = (row: BreakdownRow): string =>
+    [codeOf(row), row.unit && terms.units[row.unit]].filter(Boolean).join(' · ');
   const named = (row: BreakdownRow) => (
     <>
       <Text variant="strong" numberOfLines={2}>
         {nameOf(row)}
       </Text>
-      {row.code && <Text variant="secondary">{codeOf(row)}</Text>}
+      {detailOf(row) !== '' && <Text variant="secondary">{detailOf(row)}</Text>}
     </>
   );
   return (
@@ -57,7 +56,7 @@ export function BreakdownList({ by, period }: { by: Breakdown; period: Period & 
       columns={[
         { title: t.views[by], flex: 2.4, cell: named },
         by === 'product'
-          ? { title: t.qty, numeric: true, cell: (row) => qtyOf(row) ?? NONE }
+          ? { title: t.qty, numeric: true, cell: ({ qty }) => (qty ? groupThousands(qty) : NONE) }
           : { title: t.sales, numeric: true, width: 70, cell: ({ count }) => countText(count) },
         moneyColumn(terms.total, 'total'),
         ...margin,
@@ -66,7 +65,7 @@ export function BreakdownList({ by, period }: { by: Breakdown; period: Period & 
       row={(row) => ({
         title: nameOf(row),
         subtitle: [
-          row.qty ? `× ${qtyOf(row)}` : t.count(row.count),
+          row.qty ? `× ${groupThousands(row.qty)}` : t.count(row.count),
           hasMargin(row) && t.marginOf(formatMoney(row.margin)),
         ]
           .filter(Boolean)

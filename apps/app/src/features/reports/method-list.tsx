@@ -29,7 +29,7 @@ export function MethodList({ period }: { period: Period & { against: Comparison 
         ]}
         row={(row) => ({
           title: terms.methods[row.method],
-          subtitle: t.ofTotal(shareOf(row)),
+          subtitle: toCents(data.total) > 0 ? t.ofTotal(shareOf(row)) : undefined,
           value: formatMoney(row.total),
           trailing: <Change now={row.total} before={row.previousTotal} />,
         })}

@@ -17,6 +17,8 @@ import { periodText } from './period';
 
 const HEIGHT = 160;
 const AXIS_WIDTH = 64;
+/** The alpha of the earlier period's bars. */
+const FADED = 'A0';
 const MOST_BARS = 31;
 const MOST_DAYS_BY_WEEK = 16 * 7;
 
@@ -54,7 +56,7 @@ export function SalesChart({ report, previous }: { report: SalesReport; previous
   const unit = length <= MOST_BARS ? 'day' : length <= MOST_DAYS_BY_WEEK ? 'week' : 'month';
   const series = [
     { period: report, bars: barsOf(report, unit), color: colors.primary },
-    ...(previous ? [{ period: previous, bars: barsOf(previous, unit), color: colors.outline }] : []),
+    ...(previous ? [{ period: previous, bars: barsOf(previous, unit), color: colors.outline + FADED }] : []),
   ];
   const amounts = series.flatMap(({ bars }) => bars.map(({ cents }) => cents));
   const [top, bottom] = [roundedUp(Math.max(...amounts)), Math.min(0, ...amounts)];
@@ -85,7 +87,7 @@ export function SalesChart({ report, previous }: { report: SalesReport; previous
             key={slot}
             accessible={false}
             tabIndex={-1}
-            onPress={() => setChosen(slot === chosen ? null : slot)}
+            onPress={() => setChosen(slot)}
             onHoverIn={() => setChosen(slot)}
             onHoverOut={() => setChosen(null)}
             style={[styles.slot, slot === chosen && { backgroundColor: colors.surfaceVariant }]}

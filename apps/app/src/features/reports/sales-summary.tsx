@@ -8,9 +8,10 @@ import {
   type SalesTrend,
   toCents,
 } from '@pos/core';
+import { StyleSheet } from 'react-native';
 import { termsText, useText } from '@/i18n';
 import { reportsText } from '@/i18n/reports';
-import { Button, Row, Section, Text } from '@/ui';
+import { Button, Row, Section, spacing, Text } from '@/ui';
 import { Change, countText, Figure, Figures, NONE, percentText } from './figures';
 import { periodText } from './period';
 import { SalesChart } from './sales-chart';
@@ -52,7 +53,7 @@ export function SalesSummary({ trend, against, onCompare }: SalesSummaryProps) {
       </Figures>
       {toCents(totals.uncosted) > 0 && <Text variant="secondary">{t.uncosted(formatMoney(totals.uncosted))}</Text>}
       {hasChart && <SalesChart report={trend} previous={previous} />}
-      <Row wrap justify="space-between">
+      <Row wrap justify="flex-end" style={styles.comparison}>
         {!hasChart && <Text variant="secondary">{t.comparedWith(periodText(previous))}</Text>}
         <Button
           variant="text"
@@ -64,3 +65,5 @@ export function SalesSummary({ trend, against, onCompare }: SalesSummaryProps) {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ comparison: { rowGap: 0, marginVertical: -spacing.md } });
