@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { findProgram } from './testing/prerequisites';
+import { chromiumPath } from './testing/prerequisites';
 
 /** Acceptance checks and the demo run at both widths. The rest run at a phone's, unless tagged or asked for. */
 const ON_A_COMPUTER = process.env.EVERY_WIDTH ? /./ : /@computer|checks? \d|demo/;
@@ -19,7 +19,7 @@ export default defineConfig({
     locale: 'es-DO',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? findProgram('chromium') },
+    launchOptions: { executablePath: chromiumPath },
   },
   projects: [
     { name: 'phone', grepInvert: /@computer/, use: { viewport: { width: 390, height: 844 }, hasTouch: true } },

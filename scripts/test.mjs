@@ -9,7 +9,7 @@ const scratch = mkdtempSync(join(tmpdir(), 'pos-checks-'));
 process.on('exit', () => rmSync(scratch, { recursive: true, force: true }));
 process.env.SKIP_LOG = join(scratch, 'skipped');
 writeFileSync(process.env.SKIP_LOG, '');
-const { lacks, noteSkip } = await tsImport('../testing/prerequisites.ts', import.meta.url);
+const { chromiumPath, noteSkip } = await tsImport('../testing/prerequisites.ts', import.meta.url);
 
 const app = join(root, 'apps/app');
 const tool = (path, args, options) => runNode(join(root, 'node_modules', path), args, options);
@@ -34,7 +34,8 @@ const CHECKS = {
   },
   browser() {
     runNode('scripts/build.mjs', []);
-    if (process.env.CHROMIUM_PATH || !lacks('chromium')) tool('@playwright/test/cli.js', ['test']);
+    if (chromiumPath) tool('@playwright/test/cli.js', ['test']);
+    else noteSkip('the browser tests: chromium is not on PATH');
   },
 };
 

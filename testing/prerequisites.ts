@@ -13,6 +13,10 @@ export function findProgram(name: string): string | undefined {
     .find((path) => existsSync(path));
 }
 
+/** The headless shell comes first: it runs the tests in two thirds of the time. */
+export const chromiumPath =
+  process.env.CHROMIUM_PATH ?? findProgram('chromium-headless-shell') ?? findProgram('chromium');
+
 /** Notes a check that cannot run here. `npm test` lists the notes at its end, and fails on any under CI. */
 export function noteSkip(reason: string): void {
   if (process.env.SKIP_LOG) appendFileSync(process.env.SKIP_LOG, `${reason}\n`);
