@@ -41,7 +41,7 @@ const withBrowser = (argsFor) =>
 
 const filming = withBrowser((folder) => {
   writeFileSync(join(folder, 'barcode.y4m'), videoOf(EAN));
-  return [`--use-file-for-fake-video-capture=${join(folder, 'barcode.y4m')}`];
+  return ['--use-fake-ui-for-media-stream', `--use-file-for-fake-video-capture=${join(folder, 'barcode.y4m')}`];
 });
 
 filming(
