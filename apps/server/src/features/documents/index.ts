@@ -1,3 +1,4 @@
+export { chargeAccount } from './account-entry';
 export { approveDiscount, listApprovers } from './approvals';
 export { deleteDocument, proposeDocument, saveDocument, voidDocument } from './composing';
 export { findInvoice, issueCreditNote } from './credit-notes';
@@ -5,8 +6,9 @@ export { issueDebitNote } from './debit-notes';
 export { fileDocument } from './filing';
 export { documentSearchKey } from './insert-document';
 export { concernsBuyer, issueInvoice } from './issue-invoice';
+export { listDocuments } from './list';
 export { findPublicDocument, MISSING_RECEIPT_PAGE, publicLinkOf, receiptPage } from './public-receipt';
-export { getDocument, getDocumentPdf, getDocumentXml, listDocuments } from './queries';
-export { findDocument, loadDocuments, toSummary } from './records';
+export { getDocument, getDocumentPdf, getDocumentXml } from './queries';
+export { findDocument, loadDocuments, toSummary, withEcf } from './records';
 export { reissueDocument, upgradeInvoice } from './reissuing';
 export { signOrRefuse } from './signing';
