@@ -12,6 +12,7 @@ import {
 } from 'react-hook-form';
 import type { z } from 'zod';
 import { errorText } from '@/i18n';
+import { refreshSession } from './session';
 
 export interface Task {
   /** Ignored while an earlier run is going on, so that a double tap does nothing twice. */
@@ -33,6 +34,8 @@ export function useTask(): Task {
     try {
       await work();
     } catch (failure) {
+      // An administrator may have reset the PIN since the session was read.
+      if (failure instanceof Refused && failure.problem.code === 'pin_not_set') void refreshSession();
       setError(errorText(failure));
     } finally {
       isBusy.current = false;

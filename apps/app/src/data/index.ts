@@ -7,7 +7,19 @@ export { checkPinOffline, knowsPin, rememberPin } from './pins';
 export { useCall, usePagedQuery, useQuery } from './queries';
 export { useSearch } from './search';
 export { type AddressProblem, readServerAddress } from './server-address';
-export { api, chooseBusiness, leaveBusiness, refreshSession, setUp, signIn, signOut, useSessionStore } from './session';
+export {
+  api,
+  callAccount,
+  chooseBusiness,
+  leaveBusiness,
+  refreshSession,
+  sendCode,
+  setUp,
+  signIn,
+  signInWithCode,
+  signOut,
+  useSessionStore,
+} from './session';
 export {
   useBusiness,
   useCan,

@@ -23,4 +23,6 @@ export function tryToStore(place: Preferences, key: string, value: unknown): boo
 /** Names whatever the device keeps for one person in one business. */
 export const ownerKey = (businessId: string, userId: string): string => `${businessId}/${userId}`;
 
+export const pinKey = (owner: string): string => `pin/${owner}`;
+
 export const lockKey = (owner: string): string => `locked/${owner}`;

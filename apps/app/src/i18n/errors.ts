@@ -70,7 +70,7 @@ const wording: Catalogue<Wording> = {
     setup_link_invalid:
       'Este enlace no es válido o ya se usó. Use el que muestra el servidor al arrancar, o inicie sesión.',
     id_reused: 'Ya había llegado al servidor con otro contenido.',
-    pin_not_set: 'Este equipo aún no conoce su PIN. Úselo una vez con conexión.',
+    pin_not_set: 'Este equipo aún no conoce su PIN. Úselo una vez con conexión, o elija otro si se lo restablecieron.',
     wrong_pin: ({ triesLeft }) =>
       `PIN incorrecto. ${triesLeft === 1 ? 'Le queda 1 intento' : `Le quedan ${triesLeft} intentos`}.`,
     pin_locked: ({ minutes }) => `PIN bloqueado por varios errores. Espere ${minutes} min.`,
@@ -158,7 +158,7 @@ const wording: Catalogue<Wording> = {
     wrong_password: 'The password is wrong. Check it and try again.',
     setup_link_invalid: 'This link is wrong or was already used. Use the one that the server prints, or sign in.',
     id_reused: 'It had already reached the server with other content.',
-    pin_not_set: 'This device does not know your PIN yet. Use it once while online.',
+    pin_not_set: 'This device does not know your PIN yet. Use it once while online, or choose another if it was reset.',
     wrong_pin: ({ triesLeft }) => `Wrong PIN. Tries left: ${triesLeft}.`,
     pin_locked: ({ minutes }) => `The PIN is locked after repeated misses. Wait ${minutes} min.`,
     shift_required: 'An open shift is needed. Open the till first.',

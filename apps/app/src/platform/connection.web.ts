@@ -9,9 +9,31 @@ function listen(target: EventTarget, events: string[], listener: () => void): ()
   };
 }
 
+/** In this order, since each browser also claims to be those after it. */
+const BROWSERS = {
+  Edge: 'Edg',
+  Opera: 'OPR',
+  Samsung: 'Samsung',
+  Firefox: 'Firefox|FxiOS',
+  Chrome: 'Chrome|CriOS',
+  Safari: 'Safari',
+};
+const SYSTEMS = {
+  Android: 'Android',
+  iPhone: 'iPhone',
+  iPad: 'iPad',
+  Windows: 'Windows',
+  Mac: 'Mac',
+  Chromebook: 'CrOS',
+  Linux: 'Linux',
+};
+
+const firstNamed = (marks: Record<string, string>): string | undefined =>
+  Object.entries(marks).find(([, mark]) => new RegExp(mark).test(navigator.userAgent))?.[0];
+
 export const connection: Connection = {
   deviceKind: 'browser',
-  deviceName: /\(([^;)]{1,80})/.exec(navigator.userAgent)?.[1] ?? 'Web',
+  deviceName: [firstNamed(BROWSERS), firstNamed(SYSTEMS)].filter(Boolean).join(' · ') || 'Web',
   serverUrl: () => location.origin,
   setServerUrl: null,
   token: () => null,

@@ -24,5 +24,5 @@ export { EmptyState, ErrorState, LoadingState } from './states';
 export { Notice, StatusChip, type Tone } from './status';
 export { Amount, Text } from './text';
 export { type AppTheme, type ColorName, sizes, spacing, typography, useAppTheme, useIsWide } from './theme';
-export { toast } from './toast';
+export { dismissToast, toast } from './toast';
 export { Touchable } from './touchable';

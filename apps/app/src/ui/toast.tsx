@@ -20,7 +20,7 @@ const LONG_MS = 8000;
 const PINNED_ACTION_HEIGHT = 96;
 
 const useToast = create<{ shown?: ToastOptions & { message: string } }>(() => ({}));
-const dismiss = () => useToast.setState({ shown: undefined });
+export const dismissToast = (): void => useToast.setState({ shown: undefined });
 
 export function toast(message: string, options: ToastOptions = {}): void {
   useToast.setState({ shown: { message, ...options } });
@@ -35,7 +35,7 @@ export function ToastHost() {
 
   useEffect(() => {
     if (!shown) return;
-    const timer = setTimeout(dismiss, shown.action || shown.tone === 'error' ? LONG_MS : BRIEF_MS);
+    const timer = setTimeout(dismissToast, shown.action || shown.tone === 'error' ? LONG_MS : BRIEF_MS);
     return () => clearTimeout(timer);
   }, [shown]);
 
@@ -55,7 +55,7 @@ export function ToastHost() {
               variant="text"
               label={action.label}
               onPress={() => {
-                dismiss();
+                dismissToast();
                 action.onPress();
               }}
             />

@@ -1,11 +1,13 @@
-import { useState } from 'react';
-import { leaveBusiness, useCan, useShopState, useWorkplace } from '@/data';
+import { useEffect, useState } from 'react';
+import { leaveBusiness, refreshSession, useCan, useShopState, useWorkplace } from '@/data';
 import { setLanguage, termsText, useLanguage, useText } from '@/i18n';
 import { sessionText } from '@/i18n/session';
 import { shellText } from '@/i18n/shell';
 import { shiftsText } from '@/i18n/shifts';
 import { ListRow, Screen, Section, SegmentedInput, Text } from '@/ui';
 import { PinSheet } from '../shifts';
+import { OwnDevices } from '../team';
+import { PasswordSheet } from './password-sheet';
 import { ServerRow } from './server-row';
 import { SignOutButton } from './sign-out-button';
 
@@ -16,15 +18,28 @@ export function AccountScreen() {
   const { changePin, choosePin } = useText(shiftsText);
   const usesPin = useCan('till.use');
   const [isChangingPin, setIsChangingPin] = useState(false);
+  const [isChangingPassword, setIsChangingPassword] = useState(false);
+  const invitationCount = session.invitations.length;
+  useEffect(() => void refreshSession(), []);
   const languages = (['es', 'en'] as const).map((value) => ({ value, label: t.languages[value] }));
   return (
     <Screen title={useText(shellText).account} back="/" width="form">
       <Section padded={false}>
         <ListRow icon="account-outline" title={session.user.name} subtitle={session.user.email} />
         <ListRow icon="storefront-outline" title={membership.name} subtitle={roles[membership.role]} />
-        {session.businesses.length > 1 && (
-          <ListRow icon="swap-horizontal" title={t.switchBusiness} onPress={leaveBusiness} />
+        {session.businesses.length + invitationCount > 1 && (
+          <ListRow
+            icon="swap-horizontal"
+            title={t.switchBusiness}
+            subtitle={invitationCount > 0 ? t.invitations(invitationCount) : undefined}
+            onPress={leaveBusiness}
+          />
         )}
+        <ListRow
+          icon="key-outline"
+          title={session.user.hasPassword ? t.changePassword : t.createPassword}
+          onPress={() => setIsChangingPassword(true)}
+        />
         {usesPin && (
           <ListRow
             icon="dialpad"
@@ -34,11 +49,13 @@ export function AccountScreen() {
         )}
       </Section>
       {isChangingPin && <PinSheet onClose={() => setIsChangingPin(false)} />}
+      {isChangingPassword && <PasswordSheet onClose={() => setIsChangingPassword(false)} />}
       <Section>
         <SegmentedInput label={t.language} options={languages} value={useLanguage()} onChange={setLanguage} />
       </Section>
       <ServerRow />
       <SignOutButton unsentCount={useShopState(({ status }) => status.unsentCount)} />
+      {!isChangingPassword && <OwnDevices />}
       <Text variant="secondary">{t.notGovernment}</Text>
     </Screen>
   );

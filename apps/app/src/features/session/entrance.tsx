@@ -1,10 +1,10 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLanguage, useText } from '@/i18n';
 import { sessionText } from '@/i18n/session';
 import { usePageTitle } from '@/platform/page';
-import { Column, Logo, Row, sizes, spacing, Text, useAppTheme, useIsWide } from '@/ui';
+import { Column, dismissToast, Logo, Row, sizes, spacing, Text, useAppTheme, useIsWide } from '@/ui';
 
 /** The frame of the screens that come before the shop. */
 export function Entrance({ title, roomy, children }: { title: string; roomy?: boolean; children: ReactNode }) {
@@ -13,6 +13,8 @@ export function Entrance({ title, roomy, children }: { title: string; roomy?: bo
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();
   usePageTitle(title, useLanguage());
+  // What the last business or person was told is not for the next.
+  useEffect(dismissToast, []);
   const brand = (
     <Column
       gap="md"

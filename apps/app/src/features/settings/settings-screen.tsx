@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
 import { useBusiness } from '@/data';
 import { useText } from '@/i18n';
+import { auditText } from '@/i18n/audit';
 import { certificationText } from '@/i18n/certification';
 import { reviewText } from '@/i18n/review';
 import { settingsText } from '@/i18n/settings';
 import { shellText } from '@/i18n/shell';
+import { teamText } from '@/i18n/team';
 import { warehousesText } from '@/i18n/warehouses';
 import { ListRow, Screen, Section } from '@/ui';
 import { PhoneRow } from './phone-screen';
@@ -14,6 +16,7 @@ export function SettingsScreen() {
   const places = useText(warehousesText);
   const certification = useText(certificationText);
   const review = useText(reviewText);
+  const [team, audit] = [useText(teamText), useText(auditText)];
   return (
     <Screen title={useText(shellText).places.settings} back="/" width="form">
       <Section padded={false}>
@@ -41,6 +44,26 @@ export function SettingsScreen() {
           subtitle={places.about}
           onPress={() => router.push('/settings/warehouses')}
         />
+      </Section>
+      <Section padded={false}>
+        <ListRow
+          icon="account-group-outline"
+          title={team.title}
+          subtitle={team.about}
+          onPress={() => router.push('/settings/team')}
+        />
+        <ListRow
+          icon="devices"
+          title={team.devices}
+          subtitle={team.devicesAbout}
+          onPress={() => router.push('/settings/devices')}
+        />
+        <ListRow
+          icon="history"
+          title={audit.title}
+          subtitle={audit.about}
+          onPress={() => router.push('/settings/audit')}
+        />
         <ListRow
           icon="flag-outline"
           title={review.title}
@@ -48,6 +71,14 @@ export function SettingsScreen() {
           onPress={() => router.push('/review')}
         />
         <PhoneRow />
+      </Section>
+      <Section padded={false}>
+        <ListRow
+          icon="store-plus-outline"
+          title={team.newBusiness}
+          subtitle={team.newBusinessAbout}
+          onPress={() => router.push('/settings/new-business')}
+        />
       </Section>
     </Screen>
   );

@@ -17,6 +17,7 @@ import {
   useWorkplace,
 } from '@/data';
 import { termsText, useText } from '@/i18n';
+import { sessionText } from '@/i18n/session';
 import { shellText } from '@/i18n/shell';
 import { connection } from '@/platform/connection';
 import { onChangeInOtherTab, preferences } from '@/platform/preferences';
@@ -44,7 +45,8 @@ export function useLockState(): [isLocked: boolean, setLocked: (isLocked: boolea
 
 export function LockScreen({ onUnlock }: { onUnlock: () => void }) {
   const t = useText(shellText);
-  const { session } = useWorkplace();
+  const { session, membership } = useWorkplace();
+  const { pinWasReset } = useText(sessionText);
   const [call, owner, isOnline] = [useCall(), useOwnerKey(), useIsOnline()];
 
   async function serverAccepts(pin: string): Promise<boolean> {
@@ -82,7 +84,7 @@ export function LockScreen({ onUnlock }: { onUnlock: () => void }) {
         label={useText(termsText).pin}
         onSubmitEditing={submit}
       />
-      {error && <Notice tone="error" message={error} />}
+      {error && <Notice tone="error" message={membership.hasPin ? error : pinWasReset} />}
       <Button size="large" icon="lock-open-outline" label={t.unlock} loading={saving} onPress={submit} />
       <SignOutButton unsentCount={useShopState(({ status }) => status.unsentCount)} />
     </Entrance>

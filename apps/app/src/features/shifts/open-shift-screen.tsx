@@ -1,6 +1,6 @@
 import { formatDateTime, normalizeTypedNumber, openShiftInput } from '@pos/core';
 import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { completed, rememberPin, useApiForm, useOwnerKey, useShop, useShopState, useWorkplace } from '@/data';
 import { termsText, useText } from '@/i18n';
 import { shiftsText } from '@/i18n/shifts';
@@ -22,6 +22,9 @@ export function OpenShiftScreen({ notices }: { notices?: ReactNode }) {
   );
   const [id] = useState(newId);
   const [isChoosingPin, setIsChoosingPin] = useState(!membership.hasPin);
+  useEffect(() => {
+    if (!membership.hasPin) setIsChoosingPin(true);
+  }, [membership.hasPin]);
   const { form, control, submit, saving, error } = useApiForm({
     schema: openShiftInput,
     defaultValues: { registerId: registers.length === 1 ? (registers[0]?.id ?? '') : '', openingCash: '', pin: '' },

@@ -1,0 +1,4 @@
+import { backOffice } from '@/data';
+import { DevicesScreen } from '@/features/team';
+
+export default backOffice('team.manage', DevicesScreen);

@@ -1,0 +1,4 @@
+import { backOffice } from '@/data';
+import { TeamScreen } from '@/features/team';
+
+export default backOffice('team.manage', TeamScreen);

@@ -1,0 +1,3 @@
+export { AuditScreen } from './audit-screen';
+export { DevicesScreen, OwnDevices } from './devices';
+export { TeamScreen } from './team-screen';

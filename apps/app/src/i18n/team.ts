@@ -1,0 +1,143 @@
+import { defineText } from './text';
+
+export const teamText = defineText({
+  es: {
+    title: 'Usuarios',
+    about: 'Invitaciones, roles, PIN y acceso',
+    search: 'Buscar por nombre o correo',
+    invite: 'Invitar',
+    inviteTitle: 'Invitar a una persona',
+    inviteHelp: (hours: number) => `Recibirá por correo un código para entrar, que vence en ${hours} horas.`,
+    send: 'Enviar invitación',
+    invited: (name: string) => `Invitación creada para ${name}`,
+    role: 'Rol',
+    roleHelp: {
+      admin: 'Todo, incluidos los usuarios y los ajustes.',
+      seller: 'Cotizaciones, pedidos, conduces, facturas y clientes. No ve costos.',
+      cashier: 'Vende en caja, lleva sus turnos y cobra deudas. No ve costos.',
+      accountant: 'Compras, cuentas por cobrar y pagar, notas de crédito y reportes.',
+    },
+    you: (name: string) => `${name} (usted)`,
+    statuses: { invited: 'Invitado', active: 'Activo', disabled: 'Desactivado' },
+    notSent: 'No enviado',
+    expired: 'Código vencido',
+    invitationMail: {
+      queued: 'La invitación se está enviando.',
+      sent: 'La invitación fue enviada. Falta que la persona escriba su código.',
+      saved:
+        'Este servidor no envía correos. Quien lo administra puede darle el código a la persona con el comando sign-in-code.',
+      failed: 'No se pudo enviar el correo. Reenvíe la invitación.',
+      undeliverable: 'Esa dirección no recibe correos. Cancele la invitación y haga otra con la dirección correcta.',
+      expired: 'El código ya no sirve. Reenvíe la invitación.',
+    },
+    resend: 'Reenviar invitación',
+    disabledHelp: 'No puede entrar a este negocio. Sus ventas y documentos se conservan.',
+    actions: {
+      cancel: 'Cancelar invitación',
+      resetPin: 'Restablecer PIN',
+      deactivate: 'Desactivar',
+      reactivate: 'Reactivar',
+    },
+    questions: {
+      cancel: (name: string) => `El código que recibió ${name} dejará de servir.`,
+      resetPin: (name: string) => `El PIN de ${name} dejará de servir. Elegirá uno nuevo al abrir su próximo turno.`,
+      deactivate: (name: string) =>
+        `${name} perderá el acceso a este negocio ahora mismo. Si tiene un turno abierto, podrá cerrarlo usted en Turnos.`,
+      reactivate: (name: string) =>
+        `${name} volverá a tener acceso, también en los equipos donde dejó su sesión abierta.`,
+    },
+    ownRole: 'Es su propio rol: al cambiarlo dejará de ver los ajustes.',
+
+    devices: 'Equipos',
+    devicesAbout: 'Dónde hay una sesión abierta',
+    devicesHelp: 'Si un equipo se pierde o deja de usarse, quítele el acceso.',
+    searchDevices: 'Buscar por equipo o persona',
+    ownDevices: 'Sus equipos',
+    device: 'Equipo',
+    person: 'Persona',
+    thisDevice: 'Este equipo',
+    programs: 'Programas (API)',
+    signedIn: 'Inició sesión',
+    lastSeen: 'Última actividad',
+    revoke: 'Quitar acceso',
+    revokeDevice: (name: string) =>
+      `Nadie podrá usar este negocio en «${name}» sin volver a iniciar sesión. Lo que tenga sin enviar se queda en ese equipo hasta entonces.`,
+    revokePrograms: (person: string) =>
+      `Los programas que usan la cuenta de ${person} tendrán que volver a iniciar sesión para usar este negocio.`,
+    revoked: 'Acceso retirado',
+    signOutThere: 'Cerrar esa sesión',
+    signOutQuestion: (name: string) => `Se cerrará su sesión en «${name}», en todos sus negocios.`,
+
+    newBusiness: 'Nuevo negocio',
+    newBusinessAbout: 'Otro RNC con esta misma cuenta',
+    newBusinessHelp:
+      'Empieza vacío, con sus propios productos, clientes, usuarios y comprobantes. Usted será su administrador, y podrá cambiar de negocio en Cuenta.',
+    createBusiness: 'Crear negocio',
+  },
+  en: {
+    title: 'Users',
+    about: 'Invitations, roles, PINs and access',
+    search: 'Search by name or e-mail',
+    invite: 'Invite',
+    inviteTitle: 'Invite a person',
+    inviteHelp: (hours) => `They will get a code by e-mail to sign in, which expires in ${hours} hours.`,
+    send: 'Send invitation',
+    invited: (name) => `Invitation made for ${name}`,
+    role: 'Role',
+    roleHelp: {
+      admin: 'Everything, including users and settings.',
+      seller: 'Quotes, orders, delivery notes, invoices and customers. Sees no costs.',
+      cashier: 'Sells at the till, runs own shifts and collects debts. Sees no costs.',
+      accountant: 'Purchases, receivables and payables, credit notes and reports.',
+    },
+    you: (name) => `${name} (you)`,
+    statuses: { invited: 'Invited', active: 'Active', disabled: 'Deactivated' },
+    notSent: 'Not sent',
+    expired: 'Code expired',
+    invitationMail: {
+      queued: 'The invitation is being sent.',
+      sent: 'The invitation was sent. The person has yet to type its code.',
+      saved: 'This server sends no e-mail. Its operator can give the person the code with the sign-in-code command.',
+      failed: 'The e-mail could not be sent. Send the invitation again.',
+      undeliverable: 'That address takes no e-mail. Cancel the invitation and make another with the right address.',
+      expired: 'The code no longer works. Send the invitation again.',
+    },
+    resend: 'Send invitation again',
+    disabledHelp: 'They cannot enter this business. Their sales and documents are kept.',
+    actions: { cancel: 'Cancel invitation', resetPin: 'Reset PIN', deactivate: 'Deactivate', reactivate: 'Reactivate' },
+    questions: {
+      cancel: (name) => `The code that ${name} got will stop working.`,
+      resetPin: (name) => `${name}'s PIN will stop working. They will choose a new one when they next open a shift.`,
+      deactivate: (name) =>
+        `${name} will lose access to this business right now. If they have an open shift, you can close it under Shifts.`,
+      reactivate: (name) => `${name} will have access again, also on the devices where they stayed signed in.`,
+    },
+    ownRole: 'This is your own role: once you change it, you will no longer see the settings.',
+
+    devices: 'Devices',
+    devicesAbout: 'Where someone is signed in',
+    devicesHelp: 'If a device is lost or no longer used, revoke its access.',
+    searchDevices: 'Search by device or person',
+    ownDevices: 'Your devices',
+    device: 'Device',
+    person: 'Person',
+    thisDevice: 'This device',
+    programs: 'Programs (API)',
+    signedIn: 'Signed in',
+    lastSeen: 'Last active',
+    revoke: 'Revoke access',
+    revokeDevice: (name) =>
+      `Nobody will be able to use this business on "${name}" without signing in again. What it has not sent stays on that device until then.`,
+    revokePrograms: (person) =>
+      `Programs that use ${person}'s account will have to sign in again to use this business.`,
+    revoked: 'Access revoked',
+    signOutThere: 'Sign out there',
+    signOutQuestion: (name) => `You will be signed out on "${name}", in all your businesses.`,
+
+    newBusiness: 'New business',
+    newBusinessAbout: 'Another RNC under this same account',
+    newBusinessHelp:
+      'It starts empty, with its own products, customers, users and receipts. You will be its administrator, and can switch business under Account.',
+    createBusiness: 'Create business',
+  },
+});
