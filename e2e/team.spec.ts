@@ -106,7 +106,7 @@ test('an administrator manages people and devices, reads the trail, and takes no
   await shot('member');
   await button(dialog(page, 'Administración'), 'Cerrar').click();
   await button(page, /Caja uno/).click();
-  await button(page, /^Rol/).click();
+  await page.getByRole('combobox', { name: /^Rol/ }).click();
   await page.getByRole('radio', { name: /Vendedor/ }).click();
   await button(page, 'Guardar').click();
   await expect(button(page, /Caja uno.*Vendedor/)).toBeVisible();
