@@ -2,6 +2,7 @@ import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { Server as TlsServer } from 'node:tls';
 import { DGII_HOSTS, type DgiiHosts } from '@pos/dgii';
+import { type BackupSettings, DEFAULT_DAILY_KEPT, startBackupKeeper } from './backup/keeper';
 import { openChangeFeed } from './db/change-feed';
 import { scheduleMaintenance } from './db/maintenance';
 import { DgiiClient } from './dgii';
@@ -28,6 +29,8 @@ export interface ServerOptions extends StoreOptions, AppOptions {
   publicUrl?: string | undefined;
   /** Without it, messages are saved in the data folder's `outbox`. */
   smtp?: { url: string; from: string } | undefined;
+  /** The embedded database's daily backups. */
+  backups?: BackupSettings | undefined;
   now?: (() => Date) | undefined;
   /** Leaves sending to calls of `outbox.flush()` and `courier.flush()`. */
   manualOutbox?: boolean | undefined;
@@ -85,6 +88,9 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
       simulated: kind !== 'live',
       publicUrl: options.publicUrl ?? null,
       historyId: installation.history_id,
+      restoreId: installation.restored_at ? installation.history_id : undefined,
+      proofKey: installation.proof_key,
+      dailyBackupsKept: (store.embedded && (options.backups?.kept ?? DEFAULT_DAILY_KEPT)) || null,
       logError,
     };
     const outbox = createOutbox(services, { soleProcess: store.embedded });
@@ -96,6 +102,10 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
       await outbox.flush();
     }
     if (store.embedded) closers.push(scheduleMaintenance(db, (error) => logError(error, 'database maintenance')));
+    if (store.embedded) {
+      const onError = (error: unknown): void => logError(error, 'a backup');
+      closers.push(startBackupKeeper(db, { ...options.backups, dataDir: options.dataDir, now, onError }).stop);
+    }
 
     const feed = await openChangeFeed(db.engine);
     const { app, routes } = await createApp(services, feed, options);

@@ -1,3 +1,4 @@
+export { BackupsScreen } from './backups-screen';
 export { BusinessFields, NEW_BUSINESS } from './business-fields';
 export { BusinessScreen } from './business-screen';
 export { FiscalBanner } from './fiscal-banner';
@@ -6,4 +7,5 @@ export { NewBusinessScreen } from './new-business-screen';
 export { PhoneScreen } from './phone-screen';
 export { PlacesScreen } from './places-screen';
 export { readSequenceNumber } from './ranges-section';
+export { RestoreScreen } from './restore-screen';
 export { SettingsScreen } from './settings-screen';

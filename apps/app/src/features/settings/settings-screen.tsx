@@ -9,6 +9,7 @@ import { shellText } from '@/i18n/shell';
 import { teamText } from '@/i18n/team';
 import { warehousesText } from '@/i18n/warehouses';
 import { ListRow, Screen, Section } from '@/ui';
+import { BackupsRow } from './backups-screen';
 import { PhoneRow } from './phone-screen';
 
 export function SettingsScreen() {
@@ -70,6 +71,7 @@ export function SettingsScreen() {
           subtitle={review.about}
           onPress={() => router.push('/review')}
         />
+        <BackupsRow />
         <PhoneRow />
       </Section>
       <Section padded={false}>
