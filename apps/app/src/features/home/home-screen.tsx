@@ -26,6 +26,7 @@ import { FiscalBanner } from '../settings';
 import { DeviceNotices, type Place, usePlaces } from '../shell';
 import { SigningNotices, SigningSuggestion } from '../signing';
 import { InterruptedSalesOfOthers } from '../till';
+import { Today } from './today';
 
 function TillTile({ place }: { place: Place }) {
   const t = useText(shellText);
@@ -105,6 +106,7 @@ export function HomeScreen() {
         </Section>
       )}
       {till && <TillTile place={till} />}
+      <Today />
       <SigningSuggestion />
       <View style={styles.grid}>
         {places.map((place) => place !== till && <Tile key={place.name} place={place} />)}
