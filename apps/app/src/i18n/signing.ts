@@ -44,7 +44,7 @@ export const signingText = defineText({
       unknown: 'Este equipo dejó de firmar porque el servidor ya no lo reconoce.',
     },
     all: 'Todos los equipos',
-    allHelp: 'Si uno se pierde o se daña, ábralo y délo por perdido.',
+    allHelp: 'Si uno se pierde o se daña, ábralo y delo por perdido.',
     states: {
       active: 'Firma',
       awaited: 'Falta conectarlo',
@@ -70,6 +70,8 @@ export const signingText = defineText({
     certificateExpiring: (name: string, day: string) => `El certificado con que firma ${name} vence el ${day}.`,
     unsent: (waited: string) =>
       `Este equipo tiene comprobantes sin enviar desde hace ${waited}. La DGII da 72 horas: conéctelo, aunque sea con los datos de un celular.`,
+    parked: (encf: string) =>
+      `El cliente ya tiene el comprobante ${encf}. La DGII solo lo recibirá si registra la venta.`,
     see: 'Revisar',
     leased: 'El final de una secuencia baja cuando se apartan números para una caja que firma.',
   },
@@ -136,6 +138,7 @@ export const signingText = defineText({
     certificateExpiring: (name: string, day: string) => `The certificate that ${name} signs with expires on ${day}.`,
     unsent: (waited: string) =>
       `This device has had unsent receipts for ${waited}. DGII allows 72 hours: connect it, even through a phone's data.`,
+    parked: (encf: string) => `The customer already has receipt ${encf}. DGII gets it only if you record the sale.`,
     see: 'Check',
     leased: 'The end of a range moves down when numbers are leased to a signing register.',
   },

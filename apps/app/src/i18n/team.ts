@@ -61,7 +61,7 @@ export const teamText = defineText({
     lastSeen: 'Última actividad',
     revoke: 'Quitar acceso',
     revokeDevice: (name: string) =>
-      `Nadie podrá usar este negocio en «${name}» sin volver a iniciar sesión. Lo que tenga sin enviar se queda en ese equipo hasta entonces.`,
+      `Nadie podrá usar este negocio en «${name}» sin volver a iniciar sesión. Lo que tenga sin enviar se queda en ese equipo hasta entonces. Si es una caja que firma, deja de firmar.`,
     revokePrograms: (person: string) =>
       `Los programas que usan la cuenta de ${person} tendrán que volver a iniciar sesión para usar este negocio.`,
     revoked: 'Acceso retirado',
@@ -127,7 +127,7 @@ export const teamText = defineText({
     lastSeen: 'Last active',
     revoke: 'Revoke access',
     revokeDevice: (name) =>
-      `Nobody will be able to use this business on "${name}" without signing in again. What it has not sent stays on that device until then.`,
+      `Nobody will be able to use this business on "${name}" without signing in again. What it has not sent stays on that device until then. If it is a signing register, it stops signing.`,
     revokePrograms: (person) =>
       `Programs that use ${person}'s account will have to sign in again to use this business.`,
     revoked: 'Access revoked',

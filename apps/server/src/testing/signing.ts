@@ -1,4 +1,6 @@
 import { createPrivateKey } from 'node:crypto';
+import { commands, queries } from '@pos/core';
+import { signCanonicalXml } from '@pos/dgii';
 import { createTestCertificate } from '@pos/dgii-simulator';
 import { createSigner, openP12 } from '../dgii';
 
@@ -31,4 +33,11 @@ export function memoryVault() {
     open: async (id) => keys.get(id),
     forget: async (id) => void keys.delete(id),
   };
+}
+
+/** Makes an administrator's phone a signing register, with no app on it. */
+export async function enrolByApi(phone, input) {
+  const signer = createSigner(openP12(signerCertificate(), SIGNER_PASSWORD));
+  const signedSeed = await signCanonicalXml((await phone.call(queries.getSigningSeed)).seed, signer);
+  return phone.call(commands.saveSigningRegister, { ...input, signedSeed });
 }

@@ -28,6 +28,8 @@ export const AUDIT_ACTIONS = [
   'range_expiry',
   'certificate',
   'authorization',
+  'signing_certificate',
+  'signing_ended',
 ] as const;
 export type AuditAction = (typeof AUDIT_ACTIONS)[number];
 

@@ -16,7 +16,8 @@ import type { Shop } from '@pos/sync';
 import { Pending, useQuery, useShop } from '@/data';
 import { termsText, useText } from '@/i18n';
 import { reviewText } from '@/i18n/review';
-import { Section, SummaryRow } from '@/ui';
+import { signingText } from '@/i18n/signing';
+import { Notice, Section, SummaryRow } from '@/ui';
 
 interface Sale extends Pick<Document, 'buyer'>, Partial<Pick<Document, 'taxTotal' | 'tip' | 'total'>> {
   lines: (Pick<InvoiceInput['lines'][number], 'qty' | 'description' | 'unitPrice' | 'discount'> &
@@ -75,10 +76,12 @@ function RecordedSale({ id }: { id: string }) {
 /** What the till charged, and the sale that the server has under the same id. */
 export function ParkedSale({ flag: { input, document, landed } }: { flag: ReviewFlag }) {
   const t = useText(reviewText);
+  const { parked } = useText(signingText);
   const shop = useShop();
   const sent = commands.issueInvoice.input.safeParse(input).data;
   return (
     <>
+      {sent?.signed && !landed && <Notice tone="warning" message={parked(sent.signed.encf)} />}
       {sent && !landed && <SaleSummary title={t.sentSale} sale={asCharged(shop, sent)} />}
       {document && <RecordedSale id={document.id} />}
     </>

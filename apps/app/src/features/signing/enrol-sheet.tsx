@@ -7,6 +7,7 @@ import {
   TILL_ECF_TYPES,
 } from '@pos/core';
 import { base64 } from '@scure/base';
+import { useState } from 'react';
 import { useApiForm, useSaveNotice, useShop, useShopState } from '@/data';
 import { commonText, useText } from '@/i18n';
 import { signingText } from '@/i18n/signing';
@@ -25,7 +26,9 @@ interface EnrolSheetProps {
   onClose(): void;
 }
 
-export function EnrolSheet({ current, onClose }: EnrolSheetProps) {
+export function EnrolSheet({ current: given, onClose }: EnrolSheetProps) {
+  // The device starts to sign a moment before the sheet closes.
+  const [current] = useState(given);
   const [t, common, shop] = [useText(signingText), useText(commonText), useShop()];
   const registers = useShopState((snapshot) => snapshot.registers)
     .values()

@@ -26,6 +26,20 @@ ${stampUpdates('signing_registers')}
 ${permanent('signing_registers', 'business_id, id, device_id')}
 ${allow('signing_registers', { select: sells, insert: sells, update: sells })}
 
+create function audit_signing_register() returns trigger language plpgsql security definer set search_path = public as $$
+declare holder text := new.certificate ->> 'holderName';
+begin
+  insert into audit_events (topic, action, subject, search_key, detail)
+  values ('fiscal', case when new.ending is null then 'signing_certificate' else 'signing_ended' end,
+    holder, lower(holder || ' ' || new.device_name), new.device_name);
+  return null;
+end $$;
+create trigger audit_insert after insert on signing_registers for each row
+  when (current_user = 'pos_request') execute function audit_signing_register();
+create trigger audit_update after update on signing_registers for each row
+  when (current_user = 'pos_request' and (old.fingerprints <> new.fingerprints or old.ending is distinct from new.ending))
+  execute function audit_signing_register();
+
 create table number_blocks (
   ${OWNED},
   id uuid not null,

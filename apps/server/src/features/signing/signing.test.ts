@@ -5,7 +5,8 @@ import { createApi, openShop, systemClock } from '@pos/sync';
 import { MemoryStore } from '@pos/sync/testing';
 import { afterAll, describe, expect, test } from 'vitest';
 import { createTestShop, freeTextSale, startTestServer, testCertificate } from '../../testing';
-import { keyOf, memoryVault, SIGNER_PASSWORD } from '../../testing/signing';
+import { backUp, openTill, resumeAsSuggested, wipeAndRestore } from '../../testing/backups';
+import { enrolByApi, keyOf, memoryVault, SIGNER_PASSWORD } from '../../testing/signing';
 
 const server = await startTestServer({ manualOutbox: true });
 afterAll(() => server.close());
@@ -15,7 +16,7 @@ const key = keyOf();
 const BUYER = { taxId: '101000007', name: 'Constructora del Este SRL' };
 
 /** A shop with ranges of 5 to 1,000, and a cashier at a device that the administrator has made a signing register. */
-async function signingShop({ reserve = { E31: 4, E32: 10 }, end = 1000, certificate = key } = {}) {
+async function signingShop({ reserve = { E31: 4, E32: 10 }, end = 1000, certificate = key, beforeEnrolling } = {}) {
   const ranges = [
     { ecfType: 'E31', end },
     { next: 5, end },
@@ -24,12 +25,14 @@ async function signingShop({ reserve = { E31: 4, E32: 10 }, end = 1000, certific
   const product = await shop.addProduct({ name: 'Cemento «Ñ» & "gris"', stock: 100 });
   const shift = await shop.openShift();
   const device = { id: randomUUID(), store: new MemoryStore(), vault: memoryVault(), skewMs: 0, isLocked: false };
-  const line = { isDown: false, loses: undefined };
+  const line = { isDown: false, loses: undefined, holds: undefined };
   async function open(person = shop.cashier, store = device.store) {
     const { token } = await person.onPhone(device.id);
     const unreliable = async (url, request) => {
       if (line.isDown) throw new TypeError('No network');
-      const reply = await fetch(url, request);
+      // Without keep-alive, so that no request meets a connection that a restart has closed.
+      const reply = await fetch(url, { ...request, headers: { ...request.headers, connection: 'close' } });
+      if (line.holds?.test(url)) await new Promise(() => {});
       if (line.loses?.test(url)) throw new TypeError('Connection reset');
       return reply;
     };
@@ -42,9 +45,10 @@ async function signingShop({ reserve = { E31: 4, E32: 10 }, end = 1000, certific
       isLocked: () => device.isLocked,
       onError: (error) => server.errors.push(error.stack),
     });
-    await tab.pull();
+    if (!line.holds) await tab.pull();
     return tab;
   }
+  await beforeEnrolling?.(shop);
   const office = await open(shop.admin);
   await office.signing.enrol({ registerId: shop.register.id, reserve, key: certificate });
   const till = await open();
@@ -220,6 +224,7 @@ describe("the server's checks", () => {
       ['signature', 993, inXml(/<SignatureValue>.{8}/, '<SignatureValue>AAAAAAAA')],
       ['signature', 994, inXml(/.*/, 'not XML')],
       ['certificate', 995, inXml(/<X509Certificate>.*<\/X509Certificate>/, otherCertificate)],
+      ['time', 996, (input) => Object.assign(input.signed, { signedAt: '2040-01-01T00:00:00.000Z' })],
       ['lease', 6, (input) => Object.assign(input.signed, { encf: 'E320000000500' })],
       ['lease', 7, (input) => Object.assign(input.signed, { blockId: randomUUID() })],
       ['number_taken', 8, (input) => Object.assign(input.signed, { encf: 'E320000000991' })],
@@ -235,7 +240,7 @@ describe("the server's checks", () => {
     }
     await server.running.outbox.flush();
     const { items } = await shop.admin.call(queries.listDocuments);
-    expect(items.map(({ fiscalStatus }) => fiscalStatus)).toEqual(Array(9).fill('accepted'));
+    expect(items.map(({ fiscalStatus }) => fiscalStatus)).toEqual(Array(10).fill('accepted'));
 
     const { input } = queued((await sell()).id);
     expect(await phone.refusal(commands.issueInvoice, input)).toMatchObject({ errors: [{ field: 'signed' }] });
@@ -293,16 +298,19 @@ describe('blocks', () => {
   });
 
   test('a restored profile gives its blocks up before it sells, and a second live copy stops the register', async () => {
-    const { shop, till, sell, open, copyOfStore, listed, flags } = await signingShop();
+    const { shop, till, line, cart, sell, open, copyOfStore, listed, flags } = await signingShop();
     const backup = copyOfStore();
     await sell();
-    const restored = await open(shop.cashier, backup);
-    expect(await sell({}, restored)).toMatchObject({ encf: 'E320000000981' });
+    line.holds = /sync\/changes/;
+    const hurried = await open(shop.cashier, backup);
+    expect((await hurried.sell(cart())).document).toMatchObject({ encf: 'E320000000005' });
+    line.holds = undefined;
+    expect(await sell({}, await open(shop.cashier, backup))).toMatchObject({ encf: 'E320000000981' });
     expect((await listed()).numbers.E32).toEqual({ used: 2, held: 9, voided: 0, setAside: 9 });
 
     await till.pull();
     expect(await listed()).toMatchObject({ ending: 'copied' });
-    expect(await sell()).toMatchObject({ encf: 'E320000000005' });
+    expect(await sell()).toMatchObject({ encf: 'E320000000006' });
     expect(await flags()).toEqual([]);
   });
 
@@ -337,6 +345,8 @@ describe('blocks', () => {
       { ecfType: 'E32', from: 992, to: 1000 },
     ];
     expect((await shop.admin.call(queries.listVoidings)).items).toMatchObject([{ status: 'voided', spans }]);
+    const { items: trail } = await shop.admin.call(queries.listAuditEvents, { search: 'encargada' });
+    expect(trail.map(({ action }) => action)).toEqual(['signing_ended', 'signing_certificate']);
     expect(await listed()).toMatchObject({ ending: 'retired', numbers: { E32: { used: 1, held: 0, voided: 9 } } });
     expect([await flags(), device.vault.keys.size]).toEqual([[], 0]);
   });
@@ -357,4 +367,50 @@ describe('blocks', () => {
     expect([found.signing.status().state, device.vault.keys.size]).toEqual(['revoked', 0]);
     expect(await sell({}, found)).toMatchObject({ encf: 'E320000000005' });
   });
+});
+
+test('a restore leases no block twice, whether the backup knows the register or only another till has heard of it', async () => {
+  const known = await signingShop();
+  let [path, ordinary] = [];
+  const unknown = await signingShop({
+    async beforeEnrolling(shop) {
+      ordinary = await openTill(server, shop, shop.seller);
+      path = await backUp(server);
+    },
+  });
+  for (let sale = 0; sale < 5; sale++) await known.sell();
+  const delivered = await unknown.sell();
+  await server.running.outbox.flush();
+  await ordinary.pull();
+  await known.goOffline();
+  await unknown.goOffline();
+  const unsent = await unknown.sell();
+  await wipeAndRestore(server, path, [known.shop.admin, unknown.shop.admin]);
+  await ordinary.signInAgain();
+
+  /** What another device is leased now. */
+  async function leaseAnother({ shop }) {
+    await resumeAsSuggested(shop.admin).catch(() => {});
+    const [phone, id] = [await shop.admin.onPhone(), randomUUID()];
+    await enrolByApi(phone, { id, registerId: shop.register.id, reserve: { E31: 0, E32: 10 } });
+    const lease = { id: randomUUID(), signingRegisterId: id, ecfType: 'E32', held: 0 };
+    return (await phone.send(commands.leaseBlock, lease)).json();
+  }
+  expect(await leaseAnother(known)).toMatchObject({ code: 'no_numbers_to_lease' });
+  expect(await known.listed()).toMatchObject({ awaited: true });
+  known.line.isDown = false;
+  await known.open();
+  expect(await leaseAnother(known)).toMatchObject({ start: 976, end: 985 });
+  expect(await known.rangeOf('E32')).toMatchObject({ end: 975 });
+  expect((await known.listed()).numbers.E32).toEqual({ used: 5, held: 10, voided: 0, setAside: 0 });
+
+  expect(await leaseAnother(unknown)).toMatchObject({ start: 981, end: 990 });
+  unknown.line.isDown = false;
+  expect(await unknown.sell({}, await unknown.open())).toMatchObject({ encf: 'E320000000993' });
+  server.advance(1000);
+  await server.running.outbox.flush();
+  for (const { id, encf, securityCode } of [delivered, unsent]) {
+    expect(await unknown.stored(id)).toMatchObject({ encf, securityCode, fiscalStatus: 'accepted' });
+  }
+  expect([await known.flags(), await unknown.flags()]).toEqual([[], []]);
 });

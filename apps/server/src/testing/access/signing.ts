@@ -1,8 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { commands, queries } from '@pos/core';
-import { signCanonicalXml } from '@pos/dgii';
-import { createSigner, openP12 } from '../../dgii';
-import { CERTIFICATE_PASSWORD, testCertificate } from '../test-shop';
+import { commands } from '@pos/core';
+import { enrolByApi } from '../signing';
 import { ADMIN, SELLING } from './roles';
 
 export const routes = {
@@ -24,8 +22,6 @@ export const tables = {
 
 export async function fill({ admin, register }) {
   const [phone, id] = [await admin.onPhone(), randomUUID()];
-  const signer = createSigner(openP12(testCertificate(), CERTIFICATE_PASSWORD));
-  const signedSeed = await signCanonicalXml((await phone.call(queries.getSigningSeed)).seed, signer);
-  await phone.call(commands.saveSigningRegister, { id, registerId: register.id, signedSeed });
+  await enrolByApi(phone, { id, registerId: register.id });
   await phone.call(commands.leaseBlock, { id: randomUUID(), signingRegisterId: id, ecfType: 'E31', held: 0 });
 }
