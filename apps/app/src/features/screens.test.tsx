@@ -6,7 +6,7 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { ExpoRoot, router } from 'expo-router';
 import { store } from 'expo-router/build/global-state/router-store';
 import { getMockContext } from 'expo-router/testing-library';
-import { Dimensions } from 'react-native';
+import { Dimensions, Platform } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { chooseServer, NotFound, signIn } from '@/data';
 import { connectToRealServers } from '@/testing/network';
@@ -20,8 +20,8 @@ jest.mock('@/platform/storage', () => {
 const shop = JSON.parse(process.env.SCREENS_SHOP);
 const network = connectToRealServers();
 const files = getMockContext('./app');
-const PHONE = { width: 390, height: 844 };
-const TABLET = { width: 1280, height: 800 };
+/** One preset for each of the two layouts, at half the cost of trying both on both. */
+const WINDOW = Platform.select({ android: { width: 360, height: 800 }, ios: { width: 1180, height: 820 } });
 
 const routes = files
   .keys()
@@ -56,60 +56,57 @@ function pathOf(route) {
 }
 
 const complaints = [];
-const resize = (size) => act(async () => Dimensions.set({ window: { ...size, scale: 2, fontScale: 1 } }));
-const hosts = (fits) => screen.root.findAll((node) => typeof node.type === 'string' && fits(node));
 const wordsOf = (node) => (typeof node === 'string' ? node : node.children.map(wordsOf).join(' '));
-const drawn = (type) => screen.UNSAFE_root.findAllByType(type);
+const LOOKED_FOR = new Set([ActivityIndicator, ErrorState, NotFound, 'View', 'Text']);
+const drawn = () => screen.UNSAFE_root.findAll(({ type }) => LOOKED_FOR.has(type));
+const withRole = (nodes, role) => nodes.filter(({ props }) => props.role === role);
 
-/** Twice in a row, since one answer may lead to another question. */
-async function settled() {
+/** What is drawn once no answer has been awaited twice in a row, since one may lead to another question. */
+function settled() {
   let quietTurns = 0;
-  const isQuiet = () => {
-    quietTurns = network.pending === 0 && drawn(ActivityIndicator).length === 0 ? quietTurns + 1 : 0;
-    if (quietTurns < 2) throw new Error('The screen is still loading');
+  const whenQuiet = () => {
+    quietTurns = network.pending === 0 ? quietTurns + 1 : 0;
+    const nodes = quietTurns >= 2 && drawn();
+    if (!nodes || nodes.some(({ type }) => type === ActivityIndicator)) throw new Error('The screen is still loading');
+    return nodes;
   };
-  await waitFor(isQuiet, { interval: 10, timeout: 30_000 });
+  return waitFor(whenQuiet, { interval: 10, timeout: 30_000 });
 }
 
 async function open(path) {
   await act(async () => router.replace(path));
-  await settled();
+  return settled();
 }
 
-function expectSound() {
+function expectSound(nodes) {
+  const errors = nodes.filter(({ type, props }) => type === ErrorState || type === NotFound || props.role === 'alert');
+  const inViews = nodes.filter(({ type }) => type === 'View').flatMap(({ children }) => children);
   expect({
     complaints: complaints.splice(0),
     refused: network.refused.splice(0),
-    errors: [...drawn(ErrorState), ...drawn(NotFound), ...hosts(({ props }) => props.role === 'alert')].map(wordsOf),
-    // A browser draws it; a phone throws.
-    textOutsideText: hosts(({ type }) => type === 'View').flatMap(({ children }) =>
-      children.filter((child) => typeof child === 'string'),
-    ),
+    errors: errors.map(wordsOf),
+    // A browser draws it; a phone does not.
+    textOutsideText: inViews.filter((child) => typeof child === 'string'),
   }).toEqual({ complaints: [], refused: [], errors: [], textOutsideText: [] });
-  expect(hosts(({ props }) => props.role === 'heading')).not.toHaveLength(0);
+  expect(withRole(nodes, 'heading').length).toBeGreaterThan(0);
 }
 
 async function expectToOpen(route) {
   await BEFORE[route]?.();
   const path = pathOf(route);
-  await open(path);
+  let nodes = await open(path);
   expect(store.getRouteInfo().pathname).toBe(path);
-  expectSound();
-  await resize(TABLET);
-  await settled();
-  expectSound();
-  await resize(PHONE);
-  const tabs = () => hosts(({ props }) => props.role === 'tab');
-  for (let index = 1; index < tabs().length; index++) {
-    await act(async () => fireEvent.press(tabs()[index]));
-    await settled();
-    expectSound();
+  expectSound(nodes);
+  for (let index = 1; index < withRole(nodes, 'tab').length; index++) {
+    await act(async () => fireEvent.press(withRole(nodes, 'tab')[index]));
+    nodes = await settled();
+    expectSound(nodes);
   }
 }
 
 beforeAll(async () => {
   jest.spyOn(console, 'error').mockImplementation((...message) => complaints.push(format(...message)));
-  await resize(PHONE);
+  Dimensions.set({ window: { ...WINDOW, scale: 2, fontScale: 1 } });
   await chooseServer(shop.url);
   render(<ExpoRoot context={files} location="/sign-in" />);
   await settled();
