@@ -3,9 +3,7 @@ const { join } = require('node:path');
 
 /** Jest's global set-up: one real server for both presets. It stops when Jest does. */
 module.exports = async () => {
-  // Optimizing the database's WebAssembly would cost more than these few queries gain.
-  const execArgv = ['--liftoff-only', '--import', 'tsx'];
-  const child = fork(join(__dirname, '../../../server/src/testing/screens-shop.ts'), { execArgv });
+  const child = fork(join(__dirname, '../../../server/src/testing/screens-shop.ts'), { execArgv: ['--import', 'tsx'] });
   const shop = await new Promise((resolve, reject) => {
     child.once('message', resolve).once('exit', () => reject(new Error('The server for the screens did not start')));
   });
