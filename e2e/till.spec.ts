@@ -365,3 +365,20 @@ test('a price or stock change elsewhere shows at the till, which pulls only that
   await expect(till.tile('Cemento')).toContainText(/RD\$475\.00.*Hay 7/);
   expect(Object.values((await (await pulled).json()).changes).flat()).toMatchObject([{ id }, { productId: id }]);
 });
+
+test('scrolling the grid reaches the last of a long catalogue @phone', async ({ page, server, shop, signIn, till }) => {
+  const rows = Array.from({ length: 300 }, (_, n) => `Tubo ${100 + n},50`);
+  const imported = await fetch(`${server.url}/api/businesses/${shop.id}/imports/products?tax=18`, {
+    method: 'POST',
+    headers: { authorization: `Bearer ${shop.admin.token}` },
+    body: ['nombre,precio', ...rows].join('\n'),
+  });
+  expect(imported.status).toBe(200);
+  await shop.openShift();
+  await signIn(shop.cashier, '/till');
+  await till.tile('Tubo 100').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 20_000);
+    await expect(till.tile('Tubo 399')).toBeVisible({ timeout: 500 });
+  }).toPass();
+});

@@ -1,5 +1,7 @@
 /** Lower case without accents, so that "cafe" finds "Café" and "pina" finds "Piña". */
 export function foldText(text: string): string {
+  // Most names have no accent, and a till folds its whole catalogue as it starts.
+  if (!/[\u0080-\uffff]/.test(text)) return text.toLowerCase();
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')

@@ -106,3 +106,24 @@ test('products and customers are found as people type them', async () => {
     expect(searchCustomers(customers, query)).toEqual([MARIA]);
   }
 });
+
+test('a block with rows of two versions is pulled afresh', async () => {
+  const { world, shop } = await openTill();
+  shop.kill();
+  const block = [...world.store.records.keys()].find((key) => key.includes('/products/'));
+  const { minStock: _, ...older } = aProduct({ name: 'Pala' });
+  world.store.records.set(block, JSON.stringify([CEMENT, older, CEMENT]));
+  expect((await world.openTab()).getSnapshot().products.values()).toEqual([CEMENT]);
+});
+
+test('a limited search gives the start of the whole list', async () => {
+  const { shop, server } = await openTill();
+  for (let n = 0; n < 1000; n++) server.save('products', aProduct({ name: `Tubo ${(n * 37) % 400}`, sku: null }));
+  await shop.pull();
+  const { products } = shop.getSnapshot();
+  for (const query of ['', 'tubo 1', '399']) {
+    for (const limit of [1, 7, 120, 2000]) {
+      expect(searchProducts(products, query, { limit })).toEqual(searchProducts(products, query).slice(0, limit));
+    }
+  }
+});

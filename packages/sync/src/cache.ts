@@ -98,16 +98,31 @@ export function staleBlocks(cache: Cache, head: CacheHead): string[] {
   return Object.keys(head.stamps).filter((name) => held?.[name] !== head.stamps[name]);
 }
 
+/**
+ * Checking every row would double a large shop's start. Damage breaks a block's JSON, and rows of another version
+ * have other fields, so it checks one row for each number of fields.
+ */
+const blockOf = (name: keyof Changes): z.ZodType<unknown[]> =>
+  z.custom<object[]>(Array.isArray).refine((rows) => {
+    const samples = new Map<number, object>();
+    for (const row of rows) samples.set(Object.keys(row).length, row);
+    return changes.shape[name].safeParse([...samples.values()]).success;
+  });
+
 /** One damaged block empties the whole cache, since the cursor would never bring its rows back. */
 export function loadBlocks(cache: Cache, head: CacheHead, textOf: (block: string) => string | undefined): Cache {
   const stale = staleBlocks(cache, head);
   const tables = { ...baseFor(cache, head).tables } as AnyTables;
   for (const name of NAMES) {
-    const blocks = stale
-      .filter((block) => block.startsWith(`${name}/`))
-      .map((block): unknown[] | undefined => parseJson(changes.shape[name], textOf(block)));
-    if (blocks.includes(undefined)) return EMPTY_CACHE;
-    tables[name] = tables[name].with(blocks.flat());
+    const stored = new Map<number, unknown[]>();
+    for (const block of stale) {
+      const [table, index] = block.split('/');
+      if (table !== name) continue;
+      const rows = parseJson(blockOf(name), textOf(block));
+      if (!rows) return EMPTY_CACHE;
+      stored.set(Number(index), rows);
+    }
+    tables[name] = tables[name].withBlocks(stored);
   }
   return { head, tables: tables as Tables };
 }

@@ -17,24 +17,41 @@ function oncePer<Key extends object, Value>(compute: (key: Key) => Value): (key:
 
 type Search<Row> = (table: Table<Row>, query: string, options: SearchOptions, keep?: (row: Row) => boolean) => Row[];
 
-/** Keys are computed once for each block, and sorted once for each table. */
+interface Keyed<Row> {
+  row: Row;
+  key: string;
+}
+
+const byKey = (a: Keyed<unknown>, b: Keyed<unknown>): number => (a.key < b.key ? -1 : Number(a.key > b.key));
+
+/** The first `limit` in order, in one pass: a till shows a screenful, and need not wait for the rest to be sorted. */
+function firstOf<Row>(blocks: Keyed<Row>[][], limit: number, wanted: (entry: Keyed<Row>) => boolean): Keyed<Row>[] {
+  const found: Keyed<Row>[] = [];
+  let last: string | undefined;
+  for (const block of blocks) {
+    for (const entry of block) if ((last === undefined || entry.key < last) && wanted(entry)) found.push(entry);
+    if (found.length <= 2 * limit) continue;
+    found.sort(byKey).length = limit;
+    last = found.at(-1)?.key;
+  }
+  return found.sort(byKey).slice(0, limit);
+}
+
+/** Keys are computed once for each block and, for whole lists, sorted once for each table. */
 function searchIn<Row extends { name: string; active: boolean }>(
   codesOf: (row: Row) => (string | null)[],
 ): Search<Row> {
+  // A line end sorts before any letter, so the codes only order rows of the same name.
   const keyed = oncePer((block: Table<Row>['blocks'][number]) =>
-    [...block.values()].map((row) => ({ row, name: searchKey(row.name), key: searchKey(row.name, ...codesOf(row)) })),
+    Array.from(block.values(), (row) => ({ row, key: searchKey(`${row.name}\n`, ...codesOf(row)) })),
   );
-  const sorted = oncePer((table: Table<Row>) =>
-    table.blocks.flatMap(keyed).sort((a, b) => (a.name < b.name ? -1 : Number(a.name > b.name))),
-  );
-  return (table, query, { includeInactive = false, limit = Number.POSITIVE_INFINITY }, keep = () => true) => {
+  const sorted = oncePer((table: Table<Row>) => table.blocks.flatMap(keyed).sort(byKey));
+  return (table, query, { includeInactive = false, limit }, keep = () => true) => {
     const terms = searchTerms(query);
-    const found: Row[] = [];
-    for (const { row, key } of sorted(table)) {
-      if (found.length >= limit) break;
-      if ((row.active || includeInactive) && keep(row) && matchesTerms(key, terms)) found.push(row);
-    }
-    return found;
+    const wanted = ({ row, key }: Keyed<Row>): boolean =>
+      matchesTerms(key, terms) && (row.active || includeInactive) && keep(row);
+    const found = limit === undefined ? sorted(table).filter(wanted) : firstOf(table.blocks.map(keyed), limit, wanted);
+    return found.map(({ row }) => row);
   };
 }
 
@@ -81,8 +98,6 @@ export function findByBarcode(products: Table<Product>, barcode: string): Produc
 
 /** The active product with this barcode or, failing that, this SKU. */
 export function findByCode(products: Table<Product>, code: string): Product | undefined {
-  return (
-    findByBarcode(products, code) ??
-    searchProducts(products, code).find(({ sku }) => sku?.toLowerCase() === code.toLowerCase())
-  );
+  const keep = ({ sku }: Product): boolean => sku?.toLowerCase() === code.toLowerCase();
+  return findByBarcode(products, code) ?? searchProducts(products, code, { keep, limit: 1 })[0];
 }

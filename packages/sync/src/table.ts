@@ -29,6 +29,19 @@ export class Table<Row> {
     return this.rows;
   }
 
+  /** Replaces whole blocks, by their index, with rows that were stored from them. With none, it is this same table. */
+  withBlocks(stored: ReadonlyMap<number, readonly Row[]>): Table<Row> {
+    if (stored.size === 0) return this;
+    const blocks = this.blocks.map((block, index) => {
+      const rows = stored.get(index);
+      if (!rows) return block;
+      const loaded = new Map<string, Row>();
+      for (const row of rows) loaded.set(this.keyOf(row), row);
+      return loaded;
+    });
+    return new Table(this.keyOf, blocks);
+  }
+
   /** Adds or replaces rows. With none, it is this same table. */
   with(rows: readonly Row[]): Table<Row> {
     if (rows.length === 0) return this;

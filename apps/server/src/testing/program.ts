@@ -6,7 +6,7 @@ const BUILT_PROGRAM = resolve(import.meta.dirname, '../../../..', process.env.BU
 
 /** The command line in a process of its own. Only `env` says where its database and DGII are. */
 export function runProgram(args, env = {}, main = BUILT_PROGRAM) {
-  const child = spawn(process.execPath, [main, ...args], {
+  const child = spawn(process.execPath, [...(main.endsWith('.ts') ? ['--import', 'tsx'] : []), main, ...args], {
     env: { PATH: process.env.PATH, ...env },
   });
   let output = '';

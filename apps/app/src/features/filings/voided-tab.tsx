@@ -31,7 +31,12 @@ function VoidedSheet({ standing, onChanged, onClose }: VoidedProps & { onClose()
   const { to } = standing.itbis;
   const { form, control, submit, saving, error } = useApiForm({
     schema: voidedPaperInput,
-    defaultValues: { ncf: '', lastNcf: '', day: standing.status === 'running' ? today : to, reason: null as VoidingReason | null },
+    defaultValues: {
+      ncf: '',
+      lastNcf: '',
+      day: standing.status === 'running' ? today : to,
+      reason: null as VoidingReason | null,
+    },
     toInput: (values) => ({ id, ...values, reason: values.reason ?? (undefined as never) }),
     async submit(input) {
       await call(commands.voidPaperNumbers, input);

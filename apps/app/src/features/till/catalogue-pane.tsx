@@ -17,6 +17,9 @@ import { ProductGrid } from './product-grid';
 import { readTyped } from './typed';
 import { useCodeReader } from './use-code-reader';
 
+/** More than any screen shows; scrolling brings the rest. */
+const FIRST_TILES = 120;
+
 /** "3*cemento" is three of what "cemento" finds. */
 function splitSearch(typed: string): { qty: number; query: string } {
   const [, count = '', rest = ''] = /^\s*([\d.,]+)\s*\*(.*)$/.exec(typed) ?? [];
@@ -36,16 +39,22 @@ export function CataloguePane() {
   const [typed, setTyped] = useState('');
   const [chosenCategory, setCategory] = useState('');
   const [highlighted, setHighlighted] = useState(0);
+  const [limit, setLimit] = useState(FIRST_TILES);
   const [isScanning, setIsScanning] = useState(false);
 
   const { qty, query } = splitSearch(typed);
   // A search looks in every category.
   const categoryId = query || !tabs.some(({ value }) => value === chosenCategory) ? '' : chosenCategory;
-  const found = useMemo(() => searchProducts(products, query, { categoryId }), [products, query, categoryId]);
+  const found = useMemo(
+    () => searchProducts(products, query, { categoryId, limit }),
+    [products, query, categoryId, limit],
+  );
+  const showMore = useCallback(() => setLimit((shown) => (found.length < shown ? shown : shown * 2)), [found.length]);
 
   function search(text: string): void {
     setTyped(text);
     setHighlighted(0);
+    setLimit(FIRST_TILES);
     reader.forget();
   }
   const pick = useCallback(
@@ -113,7 +122,12 @@ export function CataloguePane() {
         />
       )}
       {found.length > 0 ? (
-        <ProductGrid products={found} highlighted={HAS_HOTKEYS && query ? highlighted : null} onPick={pick} />
+        <ProductGrid
+          products={found}
+          highlighted={HAS_HOTKEYS && query ? highlighted : null}
+          onPick={pick}
+          onEndReached={showMore}
+        />
       ) : query ? (
         <EmptyState icon="magnify" title={common.noMatches} message={terms.searchHelp} />
       ) : (

@@ -70,9 +70,15 @@ interface ProductGridProps {
   /** The index that Enter would add. */
   highlighted: number | null;
   onPick(product: Product): void;
+  onEndReached(): void;
 }
 
-export const ProductGrid = memo(function ProductGrid({ products, highlighted, onPick }: ProductGridProps) {
+export const ProductGrid = memo(function ProductGrid({
+  products,
+  highlighted,
+  onPick,
+  onEndReached,
+}: ProductGridProps) {
   const t = useText(tillText);
   const list = useRef<FlashListRef<Product>>(null);
   const [columns, setColumns] = useState(2);
@@ -96,6 +102,8 @@ export const ProductGrid = memo(function ProductGrid({ products, highlighted, on
         numColumns={columns}
         keyExtractor={(product) => product.id}
         extraData={highlighted}
+        onEndReached={onEndReached}
+        onEndReachedThreshold={2}
         renderItem={({ item, index }) => <Tile product={item} isHighlighted={index === highlighted} onPick={onPick} />}
       />
     </View>
