@@ -58,7 +58,8 @@ export const id = z.uuid().toLowerCase();
 export const day = z.iso
   .date({ abort: true, error: (issue) => (issue.input ? 'date_format' : 'required') })
   .refine((value) => value >= '2000' && value < '2100', 'date_format');
-export const instant = z.iso.datetime();
+/** PostgreSQL has no year 0. */
+export const instant = z.iso.datetime().refine((value) => !value.startsWith('0000'), 'invalid');
 
 export const text = (maxLength: number): z.ZodString => z.string().overwrite(cleanText).min(1).max(maxLength);
 
