@@ -134,7 +134,11 @@ test('killing one while it sells, awaits DGII and sends a mail loses nothing and
   await expect.poll(queued, PATIENT).toHaveLength(1);
   await observer.running.services.db.transaction(async (tx) => {
     await lockBusiness(tx, shop.id);
-    await tx.updateTable('emails').set({ due_at: new Date(0) }).where('status', '=', 'queued').execute();
+    await tx
+      .updateTable('emails')
+      .set({ due_at: new Date(0) })
+      .where('status', '=', 'queued')
+      .execute();
   });
   await observer.sql("update outbox_leases set expires_at = expires_at - interval '20 seconds'");
   await survivor.call(commands.emailDocument, newEmail(sale.id));
