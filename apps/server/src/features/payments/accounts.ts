@@ -44,7 +44,7 @@ export const getAccount: QueryHandler<'getAccount'> = async ({ id }, { tx, servi
     ageing: ageingOfEntries([...charges, ...credits], dayOf(services.now())),
     charges: charges.slice(0, MAX_OPEN_ITEMS),
     chargeCount: charges.length,
-    credits: credits.slice(0, MAX_OPEN_ITEMS),
+    credits: credits.slice(0, MAX_OPEN_ITEMS).map(({ taxes: _, ...entry }) => entry),
   };
 };
 

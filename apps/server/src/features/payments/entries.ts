@@ -53,10 +53,7 @@ const toOpenItem = (row: OpenRow): OpenItem => ({
 });
 
 /** A party's unpaid charges and unspent credits, oldest first. An opening balance is older than its day says. */
-export async function openItemsOf(
-  tx: Tx,
-  party: Row<'parties'>,
-): Promise<{ charges: OpenItem[]; credits: AccountEntry[] }> {
+export async function openItemsOf(tx: Tx, party: Row<'parties'>): Promise<Record<'charges' | 'credits', OpenItem[]>> {
   const { rows } = await sql<OpenRow>`
     select ${ENTRY_COLUMNS}, coalesce(d.subtotal_cents, b.goods_cents + b.services_cents) as net,
       coalesce(d.tax_cents, b.tax_cents) as itbis, withheld.*,
@@ -75,6 +72,6 @@ export async function openItemsOf(
     order by e.kind <> 'opening', e.day, e.position`.execute(tx);
   return {
     charges: rows.filter((row) => row.open_cents > 0).map(toOpenItem),
-    credits: rows.filter((row) => row.open_cents < 0).map(toEntry),
+    credits: rows.filter((row) => row.open_cents < 0).map(toOpenItem),
   };
 }
