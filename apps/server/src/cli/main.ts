@@ -9,6 +9,7 @@ import { OperatorError } from '../store/operator-error';
 import type { SecretKey } from '../store/secret-key';
 import { openStore } from '../store/store';
 import { addAccount, addBusiness, resetPassword } from './accounts';
+import { adviceOn } from './advice';
 import { backup, restore, verifyBackup } from './backups';
 import { giveCode } from './codes';
 import { LOG_LEVELS, logError } from './log';
@@ -29,7 +30,12 @@ Environment:
   POS_SMTP_URL            a mail server, like smtps://user:password@host; otherwise mail is saved in the data folder
   POS_MAIL_FROM           the sender's address
 
-The embedded database serves one process: stop the server before any other command but backup.`;
+Examples:
+  invoicing-point-sale serve --demo    try a ready shop
+  invoicing-point-sale serve           your own shop; prints a link to make the first account
+  invoicing-point-sale help backup     a command's options
+
+The embedded database serves one process: stop the server before any command but backup and sign-in-code.`;
 
 function parsePort(text: string): number {
   if (!/^\d{1,5}$/.test(text) || Number(text) > 65_535) throw new InvalidArgumentError('A port is 0 to 65535.');
@@ -138,7 +144,8 @@ program
   .action(trySandbox);
 
 function fail(error: unknown, during: string): never {
-  if (error instanceof OperatorError) console.error(error.message);
+  const advice = error instanceof OperatorError ? error.message : during === 'starting' && adviceOn(error);
+  if (advice) console.error(advice);
   else logError(error, during);
   process.exit(1);
 }

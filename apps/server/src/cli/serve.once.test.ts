@@ -94,6 +94,15 @@ test.skipIf(lacks('openssl'))(
   },
 );
 
+test('a database that cannot be reached is named in plain words, without its password', async () => {
+  const { ended } = runProgram(['serve', '--data', folder], { DATABASE_URL: 'postgres://pos:secreta@127.0.0.1:1/pos' });
+  expect(await ended).toEqual({
+    code: 1,
+    output:
+      'Opening the PostgreSQL database…\nCannot reach PostgreSQL (ECONNREFUSED). Check that it is running, and DATABASE_URL.\n',
+  });
+});
+
 test.runIf(process.platform === 'linux')(
   'a folder locked from another container is refused until it ends',
   async () => {

@@ -44,7 +44,7 @@ export const getAccount: QueryHandler<'getAccount'> = async ({ id }, { tx, servi
     ageing: ageingOfEntries([...charges, ...credits], dayOf(services.now())),
     charges: charges.slice(0, MAX_OPEN_ITEMS),
     chargeCount: charges.length,
-    credits: credits.slice(0, MAX_OPEN_ITEMS).map(({ taxes: _, ...entry }) => entry),
+    credits: credits.slice(0, MAX_OPEN_ITEMS).map(({ taxes, toWithhold, ...entry }) => entry),
   };
 };
 
@@ -98,7 +98,7 @@ export async function getStatement(input: { id: string; from: Day | null }, cont
     to: today,
     balanceBefore: fromCents(party.balance_cents - sumOf(rows, (row) => row.amount_cents)),
     moves: rows.reverse().map((row) => toMove(row, party.balance_cents)),
-    charges: charges.map(({ taxes: _, ...entry }) => entry),
+    charges: charges.map(({ taxes, toWithhold, ...entry }) => entry),
   };
 }
 
