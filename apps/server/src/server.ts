@@ -102,7 +102,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
       await outbox.flush();
     }
     if (store.embedded) closers.push(scheduleMaintenance(db, (error) => logError(error, 'database maintenance')));
-    if (store.embedded) {
+    if (store.embedded && !options.idle) {
       const onError = (error: unknown): void => logError(error, 'a backup');
       closers.push(startBackupKeeper(db, { ...options.backups, dataDir: options.dataDir, now, onError }).stop);
     }
