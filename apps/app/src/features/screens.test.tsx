@@ -1,5 +1,5 @@
 // Every route file, drawn on a phone's preset with the answers of a real server. A new route is picked up by itself; one
-// with a [parameter] may need a line in the server's testing/screens-shop.ts.
+// with a [parameter] or a query may need a line in the server's testing/screens-shop.ts.
 import '@testing-library/react-native/dont-cleanup-after-each';
 import { format } from 'node:util';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native/pure';
@@ -94,7 +94,7 @@ function expectSound(nodes) {
 async function expectToOpen(route) {
   await BEFORE[route]?.();
   const path = pathOf(route);
-  let nodes = await open(path);
+  let nodes = await open(path + (shop.searches[route] ?? ''));
   expect(store.getRouteInfo().pathname).toBe(path);
   expectSound(nodes);
   for (let index = 1; index < withRole(nodes, 'tab').length; index++) {

@@ -1,6 +1,6 @@
 // A process of its own, for the app's test of every screen: the real server with a shop that has one of everything.
 import { randomUUID } from 'node:crypto';
-import { commands, queries } from '@pos/core';
+import { commands, dayOf, queries } from '@pos/core';
 import { buyerOf } from './purchases';
 import { listInDirectory } from './receiving';
 import { startTestServer } from './test-server';
@@ -65,4 +65,10 @@ const parameters = {
   '/suppliers': buyer.supplier.id,
 };
 
-process.send({ url: server.url, email: shop.admin.email, password: PASSWORD, product, parameters });
+const today = dayOf(server.now());
+/** For the routes that show nothing without a query string. */
+const searches = {
+  '/taxes/entries': `?of=lines606&from=${today}&to=${today}`,
+};
+
+process.send({ searches, url: server.url, email: shop.admin.email, password: PASSWORD, product, parameters });
