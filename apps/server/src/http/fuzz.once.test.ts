@@ -16,8 +16,8 @@ const SEED = Number(process.env.FUZZ_SEED ?? 1);
 const ROUNDS = Number(process.env.FUZZ_ROUNDS ?? 1);
 const PLAUSIBLE_TRIES = 4;
 const SPOILED_TRIES = 5;
-/** Tries are counted here, refused or not. */
-const COUNTERS = ['failed_attempts'];
+/** Where a refused try is meant to be counted. */
+const countersOf = ({ code }) => ['failed_attempts', ...(code === 'wrong_code' ? ['sign_in_codes'] : [])];
 
 let time = Date.parse('2027-03-15T15:00:00Z');
 const server = await startTestServer({
@@ -94,7 +94,7 @@ async function send({ method, path, body }, headers = { authorization: `Bearer $
   const type = body === undefined ? {} : { 'content-type': 'application/json' };
   const reply = await fetch(server.url + path, { method, body, headers: { ...type, ...headers } });
   const answer = await (reply.headers.get('content-type')?.includes('json') ? reply.json() : reply.text());
-  const written = (await writtenTables()).filter((table) => !COUNTERS.includes(table));
+  const written = (await writtenTables()).filter((table) => !countersOf(answer).includes(table));
   const fault = (what) =>
     faults.push(
       `${what}\n  ${method} ${path.slice(0, 300)} ${String(body)
