@@ -37,11 +37,13 @@ async function landedCharges({ shop, server, book, count }, neverSent) {
     book.lostSales.set(id, sale);
     book.sales.delete(id);
   }
-  assert.deepEqual(rows.map(({ id }) => id).sort(), [...book.sales.keys()].sort(), 'a paid sale is lost or doubled');
   const parked = await server.sql(
-    "select command_id from review_flags where business_id = $1 and parked and command_name = 'issueInvoice'",
+    "select command_id, problems from review_flags where business_id = $1 and parked and command_name = 'issueInvoice'",
     [shop.id],
   );
+  const reasons = parked.map(({ command_id, problems }) => `; ${command_id} is parked as ${problems[0].code}`).join('');
+  const ids = rows.map(({ id }) => id).sort();
+  assert.deepEqual(ids, [...book.sales.keys()].sort(), `a paid sale is lost or doubled${reasons}`);
   return rows.map((row) => {
     const { attempts, receipt } = book.sales.get(row.id);
     const stored = signatureOf(row.shift_id, row.total_cents, row.payments);

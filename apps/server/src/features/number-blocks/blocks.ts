@@ -29,12 +29,6 @@ export async function endRegisters(tx: Tx, ids: string[], ending: SigningEnding,
   );
 }
 
-export async function revokeRegistersOf(tx: Tx, deviceId: string, at: Date, { except = '' } = {}): Promise<void> {
-  const active = tx.selectFrom('signing_registers').select('id').where('ending', 'is', null);
-  const ids = (await active.where('device_id', '=', deviceId).execute()).flatMap(({ id }) => (id === except ? [] : id));
-  await endRegisters(tx, ids, 'revoked', at);
-}
-
 /**
  * For a register found behind its own record. It gets new blocks, unless this happened lately too: two live copies of
  * one installation would otherwise take turns at using up the range.

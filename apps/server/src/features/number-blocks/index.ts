@@ -4,9 +4,9 @@ export {
   lastUnleased,
   openBlocksOf,
   type Register,
-  revokeRegistersOf,
   setAsideBlocks,
   spendLeased,
 } from './blocks';
 export { asSignedOnDevice, keepDeviceEcf, noteSlip } from './device-ecf';
 export { findLeased, sealLease } from './leases';
+export { activeRegistersOf, revokeRegisters, revokeRegistersOf } from './revoking';

@@ -3,7 +3,7 @@ import { dayOf, spanSize, sumOf } from '@pos/core';
 import { sql } from 'kysely';
 import { type CommandHandler, found } from '../../requests/handlers';
 import { fileVoiding } from '../issuing';
-import { endRegisters, openBlocksOf } from '../number-blocks';
+import { endRegisters, openBlocksOf, revokeRegisters } from '../number-blocks';
 import { takeReports } from './leasing';
 import { findOwnRegister } from './terms';
 
@@ -30,9 +30,9 @@ export const retireSigningRegister: CommandHandler<'retireSigningRegister'> = {
 };
 
 export const revokeSigningRegister: CommandHandler<'revokeSigningRegister'> = {
-  async handle({ id }, { tx, at }) {
-    found(await tx.selectFrom('signing_registers').select('id').where('id', '=', id).executeTakeFirst());
-    await endRegisters(tx, [id], 'revoked', at);
+  async handle({ id }, context) {
+    const register = context.tx.selectFrom('signing_registers').selectAll().where('id', '=', id);
+    await revokeRegisters([found(await register.executeTakeFirst())], context);
     return {};
   },
 };

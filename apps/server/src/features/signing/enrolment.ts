@@ -43,7 +43,7 @@ export const saveSigningRegister: CommandHandler<'saveSigningRegister', Proven> 
     if (exists) await tx.updateTable('signing_registers').set(values).where('id', '=', id).execute();
     else {
       // A device is one register at a time, so any other is one whose key and blocks the device has lost.
-      await revokeRegistersOf(tx, actor.device.id, at);
+      await revokeRegistersOf(actor.device.id, context);
       const device = await asOwner(tx, () =>
         tx
           .selectFrom('devices')

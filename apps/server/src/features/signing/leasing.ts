@@ -1,7 +1,7 @@
 import { type BlockReport, dayOf, Refused, topUpSize } from '@pos/core';
 import { sql } from 'kysely';
 import type { CommandContext, CommandHandler, QueryHandler } from '../../requests/handlers';
-import { endRegisters, findLeased, openBlocksOf, revokeRegistersOf, setAsideBlocks } from '../number-blocks';
+import { activeRegistersOf, endRegisters, findLeased, openBlocksOf, setAsideBlocks } from '../number-blocks';
 import { activeOwnRegister, findOwnRegister, rangesToLease, targetOf, termsOf, toNumberBlock } from './terms';
 
 /** Of one type. The device says what it holds, so this bounds what a faulty one can take. */
@@ -74,7 +74,10 @@ export const reportBlocks: CommandHandler<'reportBlocks'> = {
     // One that was written before a restore may lack later blocks.
     if (register && history === services.historyId && register.history_id !== history) {
       await tx.updateTable('signing_registers').set({ history_id: history }).where('id', '=', id).execute();
-      if (!register.ending) await revokeRegistersOf(tx, register.device_id, at, { except: id });
+      const earlier = (await activeRegistersOf(tx, register.device_id)).flatMap((other) =>
+        other.id === id ? [] : other.id,
+      );
+      if (!register.ending) await endRegisters(tx, earlier, 'retired', at);
     }
     return termsOf(id, context);
   },

@@ -369,8 +369,8 @@ describe('blocks', () => {
   });
 });
 
-test('a restore leases no block twice, whether the backup knows the register or only another till has heard of it', async () => {
-  const known = await signingShop();
+test('a restore leases no block twice, whether its register reports, is lost, or is not in the backup', async () => {
+  const [known, lost] = [await signingShop(), await signingShop()];
   let [path, ordinary] = [];
   const unknown = await signingShop({
     async beforeEnrolling(shop) {
@@ -378,14 +378,18 @@ test('a restore leases no block twice, whether the backup knows the register or 
       path = await backUp(server);
     },
   });
-  for (let sale = 0; sale < 5; sale++) await known.sell();
+  for (let sale = 0; sale < 5; sale++) await Promise.all([known.sell(), lost.sell()]);
   const delivered = await unknown.sell();
   await server.running.outbox.flush();
   await ordinary.pull();
   await known.goOffline();
   await unknown.goOffline();
   const unsent = await unknown.sell();
-  await wipeAndRestore(server, path, [known.shop.admin, unknown.shop.admin]);
+  await wipeAndRestore(
+    server,
+    path,
+    [known, lost, unknown].map(({ shop }) => shop.admin),
+  );
   await ordinary.signInAgain();
 
   /** What another device is leased now. */
@@ -403,6 +407,9 @@ test('a restore leases no block twice, whether the backup knows the register or 
   expect(await leaseAnother(known)).toMatchObject({ start: 976, end: 985 });
   expect(await known.rangeOf('E32')).toMatchObject({ end: 975 });
   expect((await known.listed()).numbers.E32).toEqual({ used: 5, held: 10, voided: 0, setAside: 0 });
+
+  await lost.shop.admin.call(commands.revokeSigningRegister, { id: (await lost.listed()).id });
+  expect(await leaseAnother(lost)).toMatchObject({ start: 881, end: 890 });
 
   expect(await leaseAnother(unknown)).toMatchObject({ start: 981, end: 990 });
   unknown.line.isDown = false;

@@ -40,7 +40,7 @@ export const revokeDevice: CommandHandler<'revokeDevice'> = {
           where m.user_id = s.user_id and status = 'active' and m.business_id <> all(s.barred_from))`.execute(tx);
       await recordTeamEvent(tx, change, 'device_revoked', owner, { detail: device.name });
     });
-    await revokeRegistersOf(tx, id, context.at);
+    await revokeRegistersOf(id, context);
     return {};
   },
 };
