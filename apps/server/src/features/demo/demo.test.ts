@@ -1,4 +1,4 @@
-import { accountEndpoints, commands, ECF_TYPES, queries, ROLES } from '@pos/core';
+import { accountEndpoints, commands, dayOf, ECF_TYPES, monthBefore, queries, ROLES } from '@pos/core';
 import { expect, onTestFinished, test } from 'vitest';
 import { startServer } from '../../server';
 import { createClient, freeTextSale, startTestServer } from '../../testing';
@@ -33,6 +33,10 @@ test('the demo is an authorized shop with months of accepted trade, made once, a
     );
   await expect.poll(history, { timeout: 60_000 }).toEqual([{ fiscal_status: 'accepted', months: true }]);
   const { call } = people.accountant;
+  const lastMonth = monthBefore(dayOf(server.now()).slice(0, 7));
+  const taxes = await call(queries.getMonthStanding, { month: lastMonth });
+  expect(taxes).toMatchObject({ status: 'open', previousCreditFrom: 'closing', records: { 608: 1 } });
+  expect(taxes.findings.filter(({ severity }) => severity === 'refused')).toEqual([]);
   const standings = async (tray) => (await call(queries.listInbox, { tray })).items.map(({ standing }) => standing);
   await expect.poll(() => standings('waiting'), { timeout: 60_000 }).toEqual(['valid', 'valid']);
   expect(await standings('unconfirmed')).toEqual(['not_found']);
