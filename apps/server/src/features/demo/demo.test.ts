@@ -40,9 +40,14 @@ test('the demo is an authorized shop with months of accepted trade, made once, a
   const standings = async (tray) => (await call(queries.listInbox, { tray })).items.map(({ standing }) => standing);
   await expect.poll(() => standings('waiting'), { timeout: 60_000 }).toEqual(['valid', 'valid']);
   expect(await standings('unconfirmed')).toEqual(['not_found']);
+  const unrecorded = async () =>
+    (await call(queries.listFilingEntries, { of: 'unrecordedEcf', from: `${lastMonth}-01`, to: dayOf(server.now()) }))
+      .items;
+  expect(await unrecorded()).toMatchObject([{ kind: 'inbox' }, { kind: 'inbox' }]);
   for (const { id } of (await call(queries.listInbox, {})).items) {
     expect(await call(commands.recordReceived, { id })).toMatchObject({ tray: 'done', decision: 'approved' });
   }
+  expect(await unrecorded()).toEqual([]);
   expect(await people.admin.call(commands.issueInvoice, freeTextSale())).toMatchObject({
     encf: expect.stringMatching(/^E32/),
   });

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { commands, push, queries } from '@pos/core';
-import { afterAll, describe, expect, test } from 'vitest';
+import { afterAll, describe, expect, test, vi } from 'vitest';
 import { freeTextSale, startTestServer } from '../../testing';
 import { bookkeeperOf, copySale, item, paid } from '../../testing/filings';
+import { closeMonth } from './close';
 
 const server = await startTestServer({ manualOutbox: true });
 afterAll(() => server.close());
@@ -174,6 +175,22 @@ test('the check finds what DGII would refuse, and what is unbilled', async () =>
   expect(await shop.standing('2026-11')).toMatchObject({ findings: [], records: { 606: 0, 607: 0, 608: 0 } });
 });
 
+test('a sale with no number yet, and a note behind a rejected invoice, are in no file and still count', async () => {
+  const shop = await bookkeeperOf(server, '2026-12-03');
+  await shop.authorize(['E32', 'E34']);
+  const phone = await shop.admin.onPhone();
+  await shop.rejected(async () => shop.takeBack(await shop.sell()));
+  const input = freeTextSale({ ecfType: 'E31', buyer: { taxId: '101000007', name: 'Constructora' } });
+  const completedOfflineAt = server.now().toISOString();
+  await phone.call(push, { commands: [{ id: input.id, name: 'issueInvoice', input, completedOfflineAt }] });
+  expect(await shop.lines(607, '2026-12')).toEqual([]);
+  expect(await shop.itbis('2026-12')).toMatchObject({
+    charged: '243.00',
+    figures: { rejected: { count: 2, tax: '81.00' }, unnumbered: { count: 1, tax: '162.00' } },
+  });
+  expect(await findingsOf(shop, '2026-12')).toMatchObject({ ecfRejected: 2, ecfUnnumbered: 1 });
+});
+
 test('voided paper numbers make the 608, each once and none that is in use', async () => {
   const shop = await bookkeeperOf(server, '2026-10-07');
   await shop.authorize(['E32']);
@@ -264,6 +281,19 @@ describe('closing a month', () => {
       ],
     });
     expect(await shop.file(606, '2026-11', { closingId: closing.id })).toBe(file);
+  });
+
+  test('a purchase that is entered while the month is being read stops the closing', async () => {
+    const shop = await bookkeeperOf(server, '2026-12-05');
+    const { prepare } = closeMonth;
+    vi.spyOn(closeMonth, 'prepare').mockImplementationOnce(async (...terms) => {
+      const reading = await prepare(...terms);
+      await shop.buy({ day: '2026-11-25' });
+      return reading;
+    });
+    await expect(shop.close('2026-11')).rejects.toThrow('month_changed');
+    await shop.close('2026-11');
+    expect(await shop.lines(606, '2026-11')).toHaveLength(1);
   });
 
   test('a late offline sale, a late paper and a reissue are accepted, and flag it; its files stay', async () => {

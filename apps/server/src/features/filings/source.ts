@@ -3,7 +3,7 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Tx } from '../../db/database';
 
 /** Small enough that a sale which arrives meanwhile hardly waits. */
-export const RECORDS_PER_SLICE = 100;
+export const RECORDS_PER_SLICE = 50;
 
 export type Key = readonly [day: Day, position: number, id: string];
 export const FIRST_KEY: Key = ['2000-01-01', Number.MIN_SAFE_INTEGER, '00000000-0000-0000-0000-000000000000'];
