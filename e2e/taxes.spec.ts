@@ -64,7 +64,7 @@ test('an accountant checks, exports and closes a month, and a late sale flags it
   await expect(page.getByText('Presente una declaración en cero')).toBeVisible();
   await button(page, 'Registrar NCF anulado').click();
   await page.getByRole('textbox', { name: 'NCF', exact: true }).fill('b0100000006');
-  await button(page, /Motivo/).click();
+  await page.getByRole('combobox', { name: /Motivo/ }).click();
   await page.getByRole('radio', { name: /Impresión defectuosa/ }).click();
   await shot('taxes-608-form');
   await button(page, 'Guardar').click();
