@@ -40,9 +40,9 @@ test('after a restore the till gives back its sale, and the administrator resume
   await signIn(shop.admin, '/till', deviceId);
   await till.sell(/Cemento/);
   await expect(page.getByText('E320000000001').first()).toBeVisible();
+  await page.goto('about:blank');
   await shop.seller.call(commands.issueInvoice, freeTextSale());
   await own.running.outbox.flush();
-  await page.goto('about:blank');
   await wipeAndRestore(own, path, [shop.admin]);
 
   await signIn(shop.admin, '/', deviceId);

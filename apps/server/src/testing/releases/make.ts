@@ -31,7 +31,13 @@ const facts = {
   unsent: { id: unsent.id, customerId: customer.id, total: unsent.total },
 };
 fs.writeFileSync(join(dataDir, 'facts.json'), JSON.stringify(facts));
+// The log of making the database is most of the folder, and nothing needs it after a clean stop.
+await server.sql('select pg_switch_wal()');
+await server.sql('checkpoint');
+const [{ current }] = await server.sql('select pg_walfile_name(pg_current_wal_lsn()) as current');
 await server.stop();
+const logs = join(dataDir, 'database/pg_wal');
+for (const name of fs.readdirSync(logs)) if (/^[0-9A-F]{24}$/.test(name) && name !== current) fs.rmSync(join(logs, name));
 const path = join(import.meta.dirname, `${version}.zip.br`);
 packFixture(dataDir, path);
 await server.close();
