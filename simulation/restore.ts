@@ -26,12 +26,15 @@ export async function loseTheServer(day) {
   });
   count('restores');
   await timeline.sleep(dice.below(120 * SECOND));
-  await day.act(async () => {
-    const { items } = await shop.admin.call(queries.listSequences);
-    if (day.secondRange && !items.some(({ id }) => id === day.secondRange.id)) await shop.addRange(day.secondRange);
-    const { devices } = await resumeAsSuggested(shop.admin);
-    if (devices.some(({ hasReplayed }) => !hasReplayed)) count('resumed before every till had replayed');
-  });
+  await day.act(() => resume(day));
+}
+
+async function resume({ shop, secondRange, count }) {
+  const { items } = await shop.admin.call(queries.listSequences);
+  const isLost = secondRange && !items.some(({ id }) => id === secondRange.id);
+  if (isLost) await shop.addRange(secondRange);
+  const { devices } = await resumeAsSuggested(shop.admin);
+  if (devices.some(({ hasReplayed }) => !hasReplayed)) count('resumed before every till had replayed');
 }
 
 /** Gives the numbers that DGII holds with no document here: those of sales whose till never learnt their number. */

@@ -17,6 +17,10 @@ const marker = z.object({ restoreId: z.string(), isUnfinished: z.boolean() });
 const chunks = <Item>(items: Item[], size: number): Item[][] =>
   Array.from({ length: Math.ceil(items.length / size) }, (_, index) => items.slice(index * size, (index + 1) * size));
 
+/** A device's own order follows its clock, which may have been set back between a shift's opening and its sales. */
+const inServerOrder = (a: Entry, b: Entry): number =>
+  (a.proof?.version ?? Number.MAX_SAFE_INTEGER) - (b.proof?.version ?? Number.MAX_SAFE_INTEGER) || inOrder(a, b);
+
 /** Anyone may hand over what the server sealed. The rest goes out only under its author's session. */
 function envelopesOf(kept: Entry, isOwn: boolean): CommandEnvelope[] {
   const envelope = envelopeOf(kept);
@@ -93,7 +97,7 @@ export class Replayer {
         for (const text of (await this.store.read(some)).values()) lost.push(...[parseJson(entry, text) ?? []].flat());
       }
     }
-    return lost.sort(inOrder).flatMap((kept) => envelopesOf(kept, authors.get(kept.id) === userId));
+    return lost.sort(inServerOrder).flatMap((kept) => envelopesOf(kept, authors.get(kept.id) === userId));
   }
 
   /** Keeps a command that a crash left undecided, in case it landed. */

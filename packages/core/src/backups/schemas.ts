@@ -10,6 +10,8 @@ const MAX_RANGES = 500;
 /** The server's sealed record of a command that it ran, with the signed XML of a sale. Only a server reads it. */
 export const proof = z.object({
   sealed: z.string(),
+  /** Its place among the business's writes. */
+  version: z.number(),
   /** The sale has no eNCF yet, so a later proof will say more. */
   awaitsNumber: z.boolean(),
 });

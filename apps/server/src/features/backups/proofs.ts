@@ -1,5 +1,5 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
-import type { Day, Document, Problem, Proof } from '@pos/core';
+import type { Day, Document, Problem, Proof, Sequence } from '@pos/core';
 import { sql } from 'kysely';
 import type { Actor } from '../../requests/actor';
 import type { QueryHandler } from '../../requests/handlers';
@@ -11,6 +11,7 @@ export interface KeptEcf extends Pick<Document, 'buyer'> {
   securityCode: string;
   signedAt: string;
   sequenceExpiresOn: Day | null;
+  range: Omit<Sequence, 'next'> | null;
 }
 
 /** What a proof says. Devices keep proofs across upgrades, so a field is only ever added, as optional. */
@@ -41,14 +42,18 @@ export async function proofsOf(
   { businessId, userId }: Actor,
   ids: string[],
 ): Promise<Record<string, Proof>> {
-  const query = sql<{ id: string; text: string; awaits_number: boolean }>`
-    select r.id, coalesce(d.fiscal_status = 'queued' and d.encf is null, false) as awaits_number, json_build_object(
+  const query = sql<{ id: string; version: number; text: string; awaits_number: boolean }>`
+    select r.id, r.version, coalesce(d.fiscal_status = 'queued' and d.encf is null, false) as awaits_number, json_build_object(
       'id', r.id, 'authorId', author_id, 'contentHash', content_hash, 'result', result,
       'problems', (select problems from review_flags f
         where f.business_id = r.business_id and command_id = r.id and not parked and resolved_at is null limit 1),
       'ecf', (select json_build_object(
           'encf', e.encf, 'xml', xml, 'securityCode', security_code, 'signedAt', signed_at,
-          'sequenceExpiresOn', sequence_expires_on, 'buyer', case when d.buyer_name is not null then json_build_object(
+          'sequenceExpiresOn', sequence_expires_on, 'range', (
+            select json_build_object('id', s.id, 'ecfType', s.ecf_type, 'start', start_number, 'end', end_number, 'expiresOn', expires_on)
+            from sequences s where s.business_id = r.business_id and s.environment = e.environment
+              and s.ecf_type = left(e.encf, 3) and substr(e.encf, 4)::bigint between start_number and end_number limit 1),
+          'buyer', case when d.buyer_name is not null then json_build_object(
             'taxId', d.buyer_tax_id, 'foreignId', d.buyer_foreign_id, 'name', d.buyer_name) end)
         from ecfs e where e.business_id = r.business_id and document_id = r.id and ending is null
           and left(e.encf, 3) = result ->> 'ecfType')
@@ -59,9 +64,9 @@ export async function proofsOf(
     where author_id = ${userId}`;
   const { rows } = await services.db.transaction((tx) => query.execute(tx));
   return Object.fromEntries(
-    rows.map(({ id, text, awaits_number }) => [
+    rows.map(({ id, version, text, awaits_number }) => [
       id,
-      { sealed: `${sealOf(services, businessId, text)}.${text}`, awaitsNumber: awaits_number },
+      { sealed: `${sealOf(services, businessId, text)}.${text}`, version, awaitsNumber: awaits_number },
     ]),
   );
 }

@@ -13,7 +13,7 @@ import { sql } from 'kysely';
 import { nextNumber } from '../../db/series';
 import { refuseViolations, together } from '../../db/statements';
 import type { CommandContext } from '../../requests/handlers';
-import { mainWarehouseId } from '../business';
+import { loadBusiness, mainWarehouseId } from '../business';
 import { contactValues, findCustomer } from '../customers';
 import { chargeAccount, concernsBuyer, documentSearchKey, fileDocument, withEcf } from '../documents';
 import { enqueue, PRODUCTION } from '../fiscal';
@@ -22,6 +22,7 @@ import { productsForSale } from '../products';
 import { addToShift, findSellingShift } from '../shifts';
 import { moveStock } from '../stock';
 import type { Deed, KeptEcf } from './proofs';
+import { adoptRange } from './resuming';
 
 type Lose = (lost: LostRecord) => void;
 
@@ -130,6 +131,9 @@ export async function returnEcf(sale: Document, ecf: KeptEcf, context: CommandCo
     select number from documents where ${ours} and id = ${sale.id}
       and not exists (select from ecfs where ${ours} and document_id = ${sale.id} and ending is null)`.execute(tx);
   if (!rows[0]) return;
+  // Once numbering has resumed, nobody would look at how far such a range had gone.
+  if (ecf.range && (await loadBusiness(tx, actor.businessId)).numbering_held)
+    await adoptRange(tx, actor.businessId, ecf.range);
   const position = Number(encf.slice(3));
   await together(
     sql`update documents

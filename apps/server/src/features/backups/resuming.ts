@@ -15,7 +15,11 @@ async function demandHeld(tx: Tx, businessId: string): Promise<void> {
 }
 
 /** A range entered after the backup, which would otherwise be entered again from its first number. */
-async function adoptRange(tx: Tx, businessId: string, { id, ecfType, start, end, expiresOn }: Sequence): Promise<void> {
+export async function adoptRange(
+  tx: Tx,
+  businessId: string,
+  { id, ecfType, start, end, expiresOn }: Omit<Sequence, 'next'>,
+): Promise<void> {
   const clashes = (await loadSequences(tx, businessId)).some(
     (known) =>
       known.id === id || (known.ecf_type === ecfType && known.start_number <= end && known.end_number >= start),

@@ -37,7 +37,8 @@ await server.sql('checkpoint');
 const [{ current }] = await server.sql('select pg_walfile_name(pg_current_wal_lsn()) as current');
 await server.stop();
 const logs = join(dataDir, 'database/pg_wal');
-for (const name of fs.readdirSync(logs)) if (/^[0-9A-F]{24}$/.test(name) && name !== current) fs.rmSync(join(logs, name));
+for (const name of fs.readdirSync(logs))
+  if (/^[0-9A-F]{24}$/.test(name) && name !== current) fs.rmSync(join(logs, name));
 const path = join(import.meta.dirname, `${version}.zip.br`);
 packFixture(dataDir, path);
 await server.close();
