@@ -1,12 +1,12 @@
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLanguage, useText } from '@/i18n';
 import { sessionText } from '@/i18n/session';
 import { usePageTitle } from '@/platform/page';
-import { AboveKeyboard, Column, Logo, Row, sizes, spacing, Text, useAppTheme, useIsWide } from '@/ui';
+import { AboveKeyboard, Column, dismissToast, Logo, Row, sizes, spacing, Text, useAppTheme, useIsWide } from '@/ui';
 
 /** The frame of the screens that come before the shop. */
 export function Entrance({ title, roomy, children }: { title: string; roomy?: boolean; children: ReactNode }) {
@@ -16,6 +16,8 @@ export function Entrance({ title, roomy, children }: { title: string; roomy?: bo
   const insets = useSafeAreaInsets();
   const isInFront = useIsFocused();
   usePageTitle(title, useLanguage());
+  // What the last business or person was told is not for the next.
+  useEffect(dismissToast, []);
   // A dark band stays behind the status bar while the form scrolls.
   const edges = {
     borderTopWidth: insets.top,
