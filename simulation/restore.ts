@@ -26,12 +26,16 @@ export async function loseTheServer(day) {
   });
   count('restores');
   await timeline.sleep(dice.below(120 * SECOND));
-  await day.act(async () => {
-    const { items } = await shop.admin.call(queries.listSequences);
-    if (day.secondRange && !items.some(({ id }) => id === day.secondRange.id)) await shop.addRange(day.secondRange);
-    const { devices } = await resumeAsSuggested(shop.admin);
-    if (devices.some(({ hasReplayed }) => !hasReplayed)) count('resumed before every till had replayed');
-  });
+  await day.act(() => resume(day));
+}
+
+async function resume({ shop, secondRange, count }) {
+  const { items } = await shop.admin.call(queries.listSequences);
+  const isLost = secondRange && !items.some(({ id }) => id === secondRange.id);
+  // Short of its end, which signing registers may hold.
+  if (isLost) await shop.addRange({ ...secondRange, end: secondRange.end - 100 });
+  const { devices } = await resumeAsSuggested(shop.admin);
+  if (devices.some(({ hasReplayed }) => !hasReplayed)) count('resumed before every till had replayed');
 }
 
 /** Gives the numbers that DGII holds with no document here: those of sales whose till never learnt their number. */

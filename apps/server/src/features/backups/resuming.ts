@@ -16,7 +16,7 @@ async function demandHeld(tx: Tx, businessId: string): Promise<void> {
 }
 
 /** A range entered after the backup, which would otherwise be entered again from its first number. */
-async function adoptRange(tx: Tx, businessId: string, seen: Sequence): Promise<void> {
+export async function adoptRange(tx: Tx, businessId: string, seen: Omit<Sequence, 'next'>): Promise<void> {
   const { id, ecfType, start, expiresOn } = seen;
   const end = await lastUnleased(tx, businessId, seen);
   const clashes = (await loadSequences(tx, businessId)).some(
