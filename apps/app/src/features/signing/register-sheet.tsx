@@ -12,7 +12,8 @@ export function RegisterSheet({ register, onClose }: { register: SigningRegister
   const [t, call, task, nameOf] = [useText(signingText), useCall(), useTask(), useRegisterName()];
   const [isAsking, setIsAsking] = useState(false);
   const { id, certificate, numbers, endedAt } = register;
-  const isThisDevice = useSigningStatus()?.id === id;
+  const status = useSigningStatus();
+  const signsHere = status?.id === id && status.state === 'active';
   function revoke(): void {
     setIsAsking(false);
     void task.run(() => call(commands.revokeSigningRegister, { id }));
@@ -36,7 +37,7 @@ export function RegisterSheet({ register, onClose }: { register: SigningRegister
       ))}
       {TILL_ECF_TYPES.some((type) => numbers[type].setAside > 0) && <Text variant="secondary">{t.setAsideHelp}</Text>}
       {task.error && <Notice tone="error" message={task.error} />}
-      {!endedAt && !isThisDevice && (
+      {!endedAt && !signsHere && (
         <Button variant="danger" label={t.revoke} loading={task.isRunning} onPress={() => setIsAsking(true)} />
       )}
       <ConfirmDialog
