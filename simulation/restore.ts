@@ -46,7 +46,9 @@ export async function checkRestore(day, sent) {
     const { receipt } = book.sales.get(old.id) ?? {};
     const holder = now.find(({ encf }) => encf === old.encf);
     if (receipt?.encf === old.encf && receipt.securityCode === old.security_code) {
-      assert.deepEqual(holder, old, `${old.encf} is not as on its receipt`);
+      // One that a register signed offline was handed over without the shop's own number.
+      const number = receipt.number === null ? holder?.number : old.number;
+      assert.deepEqual(holder, { ...old, number }, `${old.encf} is not as on its receipt`);
     }
     if (holder && beforeRestore.atDgii.includes(old.encf))
       assert.equal(holder.xml, old.xml, `${old.encf} was issued twice`);
