@@ -84,6 +84,15 @@ test('an accountant checks, exports and closes a month, and a late sale flags it
   await page.getByRole('radio', { name: 'IT-1' }).click();
   await expect(button(page, /Diferencia a pagar/)).toContainText('RD$140.00');
   await shot('taxes-it1');
+  await page.getByRole('radio', { name: 'Anexo A' }).click();
+  await expect(button(page, /Comprobantes de consumo/)).toContainText('RD$900.00');
+  await shot('taxes-annex');
+  await button(page, 'Otro período').click();
+  await field(page, 'Desde').fill(`05/${month.slice(5)}/${month.slice(0, 4)}`);
+  // What was typed for the month is not part of another period.
+  await expect(button(page, /ITBIS a pagar/)).toContainText('RD$144.00');
+  await shot('taxes-period');
+  await page.goBack();
 
   await tab(page, 'Mes').click();
   await button(page, 'Cerrar el mes').click();

@@ -29,7 +29,7 @@ export const filingsText = defineText({
     clean: 'No hay nada que la DGII vaya a rechazar, ni nada sin enviar o sin facturar.',
     severities: { refused: 'La DGII lo rechazaría', pending: 'Pendiente', doubtful: 'Conviene revisarlo' },
     unresolved: (count: number) =>
-      `La revisión encontró ${count === 1 ? '1 punto' : `${count} puntos`} que la DGII rechazaría o que siguen pendientes.`,
+      `La revisión encontró ${count === 1 ? '1 punto' : `${count} puntos`} por resolver antes de enviar.`,
     seeCheck: 'Ver la revisión',
 
     close: 'Cerrar el mes',
@@ -60,6 +60,7 @@ export const filingsText = defineText({
     excused607:
       'Según se informa, la DGII exime del 607 y del 608 a quien solo emite e-CF, porque ya los tiene. Confírmelo antes de enviarlos.',
     whole607: '607 completo',
+    notForFiling: 'Copia para cuadrar: no es para subirla a la DGII.',
     norm607: '607 según la norma',
     consumerSummary: 'Resumen general de facturas de consumo',
     consumerHelp: 'Se digita en la Oficina Virtual. Las fuentes no coinciden en si incluye las facturas grandes.',
@@ -157,8 +158,7 @@ export const filingsText = defineText({
     checkAgain: 'Check again',
     clean: 'There is nothing that DGII would refuse, and nothing unsent or unbilled.',
     severities: { refused: 'DGII would refuse it', pending: 'Pending', doubtful: 'Worth a look' },
-    unresolved: (count) =>
-      `The check found ${count === 1 ? '1 item' : `${count} items`} that DGII would refuse or that are still pending.`,
+    unresolved: (count) => `The check found ${count === 1 ? '1 item' : `${count} items`} to resolve before filing.`,
     seeCheck: 'See the check',
 
     close: 'Close the month',
@@ -189,6 +189,7 @@ export const filingsText = defineText({
     excused607:
       'DGII is reported to excuse wholly electronic issuers from the 607 and 608, since it holds their e-CF. Confirm this before filing them.',
     whole607: 'Whole 607',
+    notForFiling: 'A copy for reconciling: it is not for uploading to DGII.',
     norm607: '607 as the norm takes it',
     consumerSummary: 'Summary of consumer invoices',
     consumerHelp: 'It is typed into the Oficina Virtual. Sources differ on whether it takes in the large invoices.',

@@ -84,7 +84,7 @@ export function FileSection({ children, ...props }: FileProps & { children?: Rea
       {isNil && <Notice tone="info" title={t.nilTitle} message={t.nilFile(format)} />}
       {count > limit && <Notice tone="warning" message={t.tooMany(groupThousands(String(limit)))} />}
       {!isNil && <FileButtons {...props} />}
-      {!isNil && props.file !== '607' && <Text variant="secondary">{t.prevalidate}</Text>}
+      {!isNil && <Text variant="secondary">{props.file === '607' ? t.notForFiling : t.prevalidate}</Text>}
     </Section>
   );
 }

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useText } from '@/i18n';
 import { filingsText } from '@/i18n/filings';
-import { Button, Notice, Row, Section, Segmented, SummaryRow, Text } from '@/ui';
+import { Button, Notice, Row, Section, Segmented, SummaryRow, Text, useIsWide } from '@/ui';
 import { CreditsSheet } from './credits-sheet';
 import { ItbisSheetButton } from './downloads';
 import { FigureTable } from './figure-table';
@@ -48,12 +48,28 @@ function Form({ report, part }: { report: ItbisReport; part: 'annexA' | 'it1' })
 
 export function ItbisTab({ standing, onChanged }: { standing: MonthStanding; onChanged(): void }) {
   const t = useText(filingsText);
+  const isWide = useIsWide();
   const [view, setView] = useState<(typeof VIEWS)[number]>('summary');
   const [isEditing, setIsEditing] = useState(false);
   const { itbis } = standing;
   const { from, to } = itbis;
   const edit = (): void => setIsEditing(true);
   const isOpen = !isClosed(standing);
+  const actions = (
+    <Row wrap style={styles.actions}>
+      <ItbisSheetButton from={from} to={to} />
+      <Button
+        variant="secondary"
+        icon="calendar-range"
+        label={t.otherPeriod}
+        onPress={() => router.push({ pathname: '/taxes/itbis', params: { from, to } })}
+      />
+      {isOpen && <Button variant="secondary" icon="pencil-outline" label={t.credits} onPress={edit} />}
+    </Row>
+  );
+  const notice = isOpen && standing.previousCreditFrom === 'nowhere' && (
+    <Notice tone="info" message={t.noPreviousCredit} />
+  );
   return (
     <>
       <Row wrap justify="space-between">
@@ -65,19 +81,12 @@ export function ItbisTab({ standing, onChanged }: { standing: MonthStanding; onC
             onChange={setView}
           />
         </View>
-        <Row wrap style={styles.actions}>
-          <ItbisSheetButton from={from} to={to} />
-          <Button
-            variant="secondary"
-            icon="calendar-range"
-            label={t.otherPeriod}
-            onPress={() => router.push({ pathname: '/taxes/itbis', params: { from, to } })}
-          />
-          {isOpen && <Button variant="secondary" icon="pencil-outline" label={t.credits} onPress={edit} />}
-        </Row>
+        {isWide && actions}
       </Row>
-      {isOpen && standing.previousCreditFrom === 'nowhere' && <Notice tone="info" message={t.noPreviousCredit} />}
+      {isWide && notice}
       {view === 'summary' ? <ItbisSummary report={itbis} /> : <Form report={itbis} part={view} />}
+      {!isWide && notice}
+      {!isWide && actions}
       {isEditing && <CreditsSheet standing={standing} onSaved={onChanged} onClose={() => setIsEditing(false)} />}
     </>
   );

@@ -1,7 +1,7 @@
 import { queries } from '@pos/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { Pending } from '@/data';
+import { Pending, useWorkplace } from '@/data';
 import { useText } from '@/i18n';
 import { filingsText } from '@/i18n/filings';
 import { shellText } from '@/i18n/shell';
@@ -21,13 +21,14 @@ function BusinessesButton({ month }: { month: string }) {
   const [t, isWide] = [useText(filingsText), useIsWide()];
   const onPress = (): void => router.push({ pathname: '/taxes/businesses', params: { month } });
   const action = { label: t.businesses, icon: 'domain', onPress } as const;
-  if (useAccountedBusinesses().length < 2) return null;
   return isWide ? <Button variant="secondary" {...action} /> : <IconButton {...action} />;
 }
 
 export function TaxesScreen() {
   const [t, { places }, isWide] = [useText(filingsText), useText(shellText), useIsWide()];
   const month = useMonth();
+  const { membership } = useWorkplace();
+  const hasSeveral = useAccountedBusinesses().length > 1;
   const linked = useLocalSearchParams<{ tab?: string }>().tab;
   const tab = TABS.find((known) => known === linked) ?? 'month';
   const [isClosing, setIsClosing] = useState(false);
@@ -40,9 +41,11 @@ export function TaxesScreen() {
   return (
     <Screen
       title={places.taxes}
-      subtitle={standing && !isWide ? t.statuses[standing.status] : undefined}
+      subtitle={[standing && !isWide && t.statuses[standing.status], hasSeveral && membership.name]
+        .filter(Boolean)
+        .join(' · ')}
       back="/"
-      actions={<BusinessesButton month={month} />}
+      actions={hasSeveral && <BusinessesButton month={month} />}
       primaryAction={mayClose ? { label: t.close, icon: 'lock-outline', onPress: () => setIsClosing(true) } : undefined}
       toolbar={
         <>
