@@ -9,7 +9,7 @@ import { itbisOf, taxIdOf } from './month';
 import { voidedPapersOf } from './voided-papers';
 import { walk } from './walk';
 
-const LINES_PER_PAGE = 500;
+const LINES_PER_PAGE = 50;
 
 interface FileInput {
   month: string;
