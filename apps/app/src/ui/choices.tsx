@@ -1,3 +1,4 @@
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
@@ -23,13 +24,22 @@ export interface ChoiceProps<Value> {
 
 export function Tabs<Value>({ label, options, value, onChange }: ChoiceProps<Value>) {
   const { colors } = useAppTheme();
+  const strip = useRef<ScrollView>(null);
+  const [width, setWidth] = useState(0);
+  const [middles, setMiddles] = useState<Record<string, number>>({});
+  const middle = middles[String(value)];
+  // On a narrow screen the chosen tab may lie past the edge.
+  useEffect(() => {
+    if (width && middle) strip.current?.scrollTo({ x: Math.max(0, middle - width / 2), animated: false });
+  }, [width, middle]);
   return (
     <View
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       role="tablist"
       aria-label={label}
       style={{ borderBottomWidth: sizes.rule, borderColor: colors.outlineVariant }}
     >
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
+      <ScrollView ref={strip} horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
         {options.map((option) => {
           const isSelected = option.value === value;
           const ink = isSelected ? 'onPrimaryContainer' : 'onSurfaceVariant';
@@ -37,6 +47,9 @@ export function Tabs<Value>({ label, options, value, onChange }: ChoiceProps<Val
             <Touchable
               key={String(option.value)}
               role="tab"
+              onLayout={({ nativeEvent: { layout } }) =>
+                setMiddles((known) => ({ ...known, [String(option.value)]: layout.x + layout.width / 2 }))
+              }
               aria-selected={isSelected}
               disabled={option.disabled}
               onPress={() => onChange(option.value)}
