@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { commands, queries } from '@pos/core';
 import { codeMailedTo } from '../apps/server/src/testing';
-import { button, dialog, expect, field, main, PASSWORD, PIN, test } from './testing/fixtures';
+import { button, createTestShop, dialog, expect, field, main, PASSWORD, PIN, test } from './testing/fixtures';
 
 const secret = (scope, label) => scope.getByLabel(label, { exact: true });
 const heading = (page, name) => page.getByRole('heading', { name, exact: true });
@@ -34,6 +34,7 @@ test('an invited cashier signs in by code and sells, gets a new PIN, and is cut 
   await shot('invite');
   const { code } = await codeMailedTo(server, email, () => button(page, 'Enviar invitación').click());
   await expect(button(page, /Yolanda Peña.*No enviado/)).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
   await shot('team');
   await button(page, /Yolanda Peña/).click();
   await expect(dialog(page, 'Yolanda Peña')).toContainText('Este servidor no envía correos');
@@ -91,9 +92,10 @@ test('an administrator manages people and devices, reads the trail, and takes no
   await page.goto('/');
   await field(page, 'Correo').fill(shop.admin.email);
   await shot('sign-in');
-  await button(page, 'Entrar con un código por correo').click();
+  await button(page, 'Olvidé mi contraseña').click();
   const { code } = await codeMailedTo(server, shop.admin.email, () => button(page, 'Enviar código').click());
   await field(page, 'Código').fill(code);
+  await secret(page, 'Nueva contraseña').fill('la-segunda-clave');
   await shot('sign-in-code');
   await button(page, 'Entrar').click();
   await button(main(page), /Ajustes/).click();
@@ -125,7 +127,8 @@ test('an administrator manages people and devices, reads the trail, and takes no
   await button(page, /Historial de cambios/).click();
   await expect(main(page)).toContainText('Cajero → Vendedor');
   await shot('audit');
-  await page.getByRole('tab', { name: 'Precios' }).click();
+  await page.getByRole('combobox', { name: 'Tema' }).click();
+  await page.getByRole('radio', { name: 'Precios' }).click();
   await expect(main(page).getByRole('listitem')).toHaveText([/RD\$450.00 → RD\$475.00.*Administración/s]);
   await button(page, /Cemento/).click();
   await expect(dialog(page, 'Precio')).toContainText('Ficha del producto');
@@ -147,6 +150,20 @@ test('an administrator manages people and devices, reads the trail, and takes no
   await expect(main(page)).toContainText('Aún no hay productos');
   // Hidden screens count too.
   await expect(page.locator('body')).not.toContainText(/Cemento|Constructora|Ferretería|560\.50/);
+
+  const other = await createTestShop(server, { legalName: 'Repuestos El Sol SRL' });
+  await other.admin.call(commands.inviteMember, { name: 'Contable', email: shop.admin.email, role: 'accountant' });
+  await page.goto('/account');
+  await button(page, /Cambiar contraseña/).click();
+  await secret(page, 'Contraseña actual').fill('la-segunda-clave');
+  await secret(page, 'Nueva contraseña').fill(PASSWORD);
+  await shot('password');
+  await button(page, 'Guardar').click();
+  await button(page, /Cambiar de negocio.*1 invitación/).click();
+  await expect(button(page, 'Aceptar')).toBeVisible();
+  await shot('picker-invitation');
+  await button(page, 'Aceptar').click();
+  await expect(heading(page, 'Repuestos El Sol SRL')).toBeVisible();
 
   await page.goto('/account');
   await button(page, /Cambiar de negocio/).click();

@@ -60,6 +60,7 @@ export const teamText = defineText({
     signedIn: 'Inició sesión',
     lastSeen: 'Última actividad',
     revoke: 'Quitar acceso',
+    revokeBriefly: 'Quitar',
     revokeDevice: (name: string) =>
       `Nadie podrá usar este negocio en «${name}» sin volver a iniciar sesión. Lo que tenga sin enviar se queda en ese equipo hasta entonces.`,
     revokePrograms: (person: string) =>
@@ -126,6 +127,7 @@ export const teamText = defineText({
     signedIn: 'Signed in',
     lastSeen: 'Last active',
     revoke: 'Revoke access',
+    revokeBriefly: 'Revoke',
     revokeDevice: (name) =>
       `Nobody will be able to use this business on "${name}" without signing in again. What it has not sent stays on that device until then.`,
     revokePrograms: (person) =>

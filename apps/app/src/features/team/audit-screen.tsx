@@ -1,9 +1,22 @@
 import { AUDIT_TOPICS, type AuditEvent, type AuditTopic, formatDateTime, queries } from '@pos/core';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Pending, usePagedQuery, useQuery } from '@/data';
 import { commonText, termsText, useText } from '@/i18n';
 import { auditText } from '@/i18n/audit';
-import { DataList, EmptyState, FormRow, Screen, SearchField, SelectInput, Sheet, SummaryRow, Tabs, Text } from '@/ui';
+import {
+  Column,
+  DataList,
+  EmptyState,
+  FormRow,
+  Row,
+  Screen,
+  SearchField,
+  SelectInput,
+  Sheet,
+  SummaryRow,
+  Text,
+} from '@/ui';
 import { wordValues, wordWay } from './audit-wording';
 
 function TwoLines({ first, second }: { first: string; second: string | null | undefined }) {
@@ -51,24 +64,29 @@ export function AuditScreen() {
       back="/settings"
       scroll={false}
       toolbar={
-        <>
-          <FormRow>
-            <SearchField label={t.search} maxLength={100} value={search} onChange={setSearch} />
-            <SelectInput
-              hideLabel
-              label={t.author}
-              options={[{ value: '', label: t.anyone }, ...authors]}
-              value={authorId}
-              onChange={setAuthorId}
-            />
-          </FormRow>
-          <Tabs
-            label={t.topic}
-            options={[{ value: '' as const, label: terms.all }, ...topics]}
-            value={topic}
-            onChange={setTopic}
-          />
-        </>
+        <FormRow>
+          <SearchField label={t.search} maxLength={100} value={search} onChange={setSearch} />
+          <Row>
+            <Column style={styles.half}>
+              <SelectInput
+                hideLabel
+                label={t.topic}
+                options={[{ value: '' as const, label: t.anyTopic }, ...topics]}
+                value={topic}
+                onChange={setTopic}
+              />
+            </Column>
+            <Column style={styles.half}>
+              <SelectInput
+                hideLabel
+                label={t.author}
+                options={[{ value: '', label: t.anyone }, ...authors]}
+                value={authorId}
+                onChange={setAuthorId}
+              />
+            </Column>
+          </Row>
+        </FormRow>
       }
     >
       <DataList
@@ -103,3 +121,5 @@ export function AuditScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ half: { flex: 1 } });

@@ -92,10 +92,10 @@ export function DevicesScreen() {
           trailing: device.current ? (
             current
           ) : (
-            <IconButton
-              icon="link-variant-off"
-              color="primary"
-              label={labelOf(device)}
+            <Button
+              variant="text"
+              label={t.revokeBriefly}
+              accessibilityLabel={labelOf(device)}
               onPress={() => revoke(device)}
             />
           ),

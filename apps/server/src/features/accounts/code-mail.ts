@@ -98,7 +98,8 @@ export async function mailNextInvitation(services: Services): Promise<boolean> {
       publicUrl
         ? `Escríbalo en ${publicUrl}/sign-in?invited=${encodeURIComponent(email)}`
         : `Abra ${APP_NAME}, toque «Tengo una invitación» y escriba su correo y el código.`,
-      `Sirve una sola vez, durante ${CODE_RULES.invitationHours} horas. No se lo dé a nadie, tampoco a quien le invita.`,
+      `Si ya usa ${APP_NAME} con este correo, también puede aceptarla en Cuenta → Cambiar de negocio.`,
+      `El código sirve una sola vez, durante ${CODE_RULES.invitationHours} horas. No se lo dé a nadie, tampoco a quien le invita.`,
     ],
   });
   await db.transaction(async (tx) => {
