@@ -1,4 +1,4 @@
-import { accountEndpoints, commands, ECF_TYPES, queries, ROLES } from '@pos/core';
+import { accountEndpoints, commands, dayOf, ECF_TYPES, monthBefore, queries, ROLES } from '@pos/core';
 import { expect, onTestFinished, test } from 'vitest';
 import { startServer } from '../../server';
 import { createClient, freeTextSale, startTestServer } from '../../testing';
@@ -33,12 +33,21 @@ test('the demo is an authorized shop with months of accepted trade, made once, a
     );
   await expect.poll(history, { timeout: 60_000 }).toEqual([{ fiscal_status: 'accepted', months: true }]);
   const { call } = people.accountant;
+  const lastMonth = monthBefore(dayOf(server.now()).slice(0, 7));
+  const taxes = await call(queries.getMonthStanding, { month: lastMonth });
+  expect(taxes).toMatchObject({ status: 'open', previousCreditFrom: 'closing', records: { 608: 1 } });
+  expect(taxes.findings.filter(({ severity }) => severity === 'refused')).toEqual([]);
   const standings = async (tray) => (await call(queries.listInbox, { tray })).items.map(({ standing }) => standing);
   await expect.poll(() => standings('waiting'), { timeout: 60_000 }).toEqual(['valid', 'valid']);
   expect(await standings('unconfirmed')).toEqual(['not_found']);
+  const unrecorded = async () =>
+    (await call(queries.listFilingEntries, { of: 'unrecordedEcf', from: `${lastMonth}-01`, to: dayOf(server.now()) }))
+      .items;
+  expect(await unrecorded()).toMatchObject([{ kind: 'inbox' }, { kind: 'inbox' }]);
   for (const { id } of (await call(queries.listInbox, {})).items) {
     expect(await call(commands.recordReceived, { id })).toMatchObject({ tray: 'done', decision: 'approved' });
   }
+  expect(await unrecorded()).toEqual([]);
   expect(await people.admin.call(commands.issueInvoice, freeTextSale())).toMatchObject({
     encf: expect.stringMatching(/^E32/),
   });
