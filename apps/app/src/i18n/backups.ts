@@ -36,11 +36,11 @@ export const backupsText = defineText({
     neverRestored: 'Este servidor nunca se ha restaurado',
     resumeTitle: 'Reanudar la numeración',
     review: 'Revisar',
-    fromBackup: (when: string) => `Los datos volvieron al ${when}`,
+    fromBackup: (when: string) => `Copia del ${when}`,
     whatIsLost:
       'Las ventas de las cajas se recuperan solas. Lo demás hecho después (precios, compras, cobros, devoluciones, cambios de usuarios y contraseñas) hay que repetirlo.',
     waitingSales: (count: number) => (count === 1 ? '1 venta espera su e-CF.' : `${count} ventas esperan su e-CF.`),
-    confirmedBy: (name: string, when: string) => `${name} reanudó la numeración el ${when}.`,
+    confirmedBy: (name: string, when: string) => `El ${when}, ${name} reanudó la numeración.`,
     tills: 'Cajas y equipos',
     tillsHelp: 'Inicie sesión en cada uno para que devuelva sus ventas.',
     noTills: 'Ningún equipo se ha conectado todavía.',
@@ -60,6 +60,7 @@ export const backupsText = defineText({
     notAsked: 'Sin consultar',
     next: (type: string) => `Próximo número de ${type}`,
     nextHelp: (lowest: string) => `Como mínimo, ${lowest}. Saltar números no causa daño; repetirlos, sí.`,
+    checkNumbers: 'Un próximo número ya se usó o no es de su secuencia. Corrija el marcado.',
     exhausted: 'Esta secuencia queda agotada.',
     unrecovered: 'Números sin documento aquí',
     unrecoveredHelp: (numbers: string) =>
@@ -107,12 +108,12 @@ export const backupsText = defineText({
     neverRestored: 'This server has never been restored',
     resumeTitle: 'Resume numbering',
     review: 'Review',
-    fromBackup: (when: string) => `The data went back to ${when}`,
+    fromBackup: (when: string) => `Backup of ${when}`,
     whatIsLost:
       "The tills' sales come back by themselves. Whatever else was done since (prices, purchases, payments, returns, changes to users and passwords) must be done again.",
     waitingSales: (count: number) =>
       count === 1 ? '1 sale is waiting for its e-CF.' : `${count} sales are waiting for their e-CF.`,
-    confirmedBy: (name: string, when: string) => `${name} resumed numbering on ${when}.`,
+    confirmedBy: (name: string, when: string) => `On ${when}, ${name} resumed numbering.`,
     tills: 'Tills and devices',
     tillsHelp: 'Sign in on each, so that it gives back its sales.',
     noTills: 'No device has connected yet.',
@@ -132,6 +133,7 @@ export const backupsText = defineText({
     notAsked: 'Not asked',
     next: (type: string) => `Next number of ${type}`,
     nextHelp: (lowest: string) => `At least ${lowest}. Skipping numbers does no harm; repeating them does.`,
+    checkNumbers: 'A next number was already used, or is not of its range. Correct the marked one.',
     exhausted: 'This range is used up.',
     unrecovered: 'Numbers with no document here',
     unrecoveredHelp: (numbers: string) =>

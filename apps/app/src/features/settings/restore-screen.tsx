@@ -71,7 +71,7 @@ function Resume({ restore }: { restore: Restore }) {
     },
   });
   // Suggestions follow what the tills and DGII say, except where the person has typed.
-  const { dirtyFields } = form.formState;
+  const { dirtyFields, errors } = form.formState;
   useEffect(() => {
     for (const [index, range] of restore.ranges.entries()) {
       const defaultValue = String(suggestedNext(range, restore));
@@ -84,7 +84,7 @@ function Resume({ restore }: { restore: Restore }) {
       title={t.resumeTitle}
       back={BACK}
       width="form"
-      footer={useSaveNotice(error)}
+      footer={useSaveNotice(error ?? (errors.ranges ? t.checkNumbers : null))}
       primaryAction={{ label: t.confirm, loading: saving, onPress: submit }}
     >
       <Notice
