@@ -27,10 +27,15 @@ export const test = base.extend({
     await use(await createTestShop(server));
     server.simulator.setFaults({});
   },
-  /** Fails the test on an uncaught error in the page. */
+  /** Fails the test on an uncaught error in the page, a breach of its security policy or a request to another host. */
   page: async ({ page }, use) => {
     const errors = [];
     page.on('pageerror', (error) => errors.push(error.stack));
+    page.on('console', (message) => /Content Security Policy/.test(message.text()) && errors.push(message.text()));
+    page.on(
+      'request',
+      (request) => /^https?:\/\/(?!127\.0\.0\.1|localhost)/.test(request.url()) && errors.push(request.url()),
+    );
     await use(page);
     expect(errors).toEqual([]);
   },
