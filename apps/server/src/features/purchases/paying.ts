@@ -1,5 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { fieldRefusal, fromCents, type Purchase, type PurchasePaymentInput, Refused, sumOf, toCents } from '@pos/core';
+import {
+  type Day,
+  fieldRefusal,
+  fromCents,
+  type Purchase,
+  type PurchasePaymentInput,
+  Refused,
+  sumOf,
+  toCents,
+} from '@pos/core';
 import { sql } from 'kysely';
 import type { Tx } from '../../db/database';
 import type { Row } from '../../db/tables';
@@ -24,6 +33,11 @@ async function paymentsOf(tx: Tx, id: string): Promise<PaidPart[]> {
     order by p.position`.execute(tx);
   return rows;
 }
+
+const withholds = (paid: PaidPart): boolean => paid.itbis_withheld_cents + paid.isr_withheld_cents > 0;
+
+export const withholdingDaysOf = async (tx: Tx, id: string): Promise<Day[]> =>
+  (await paymentsOf(tx, id)).filter(withholds).map(({ day }) => day);
 
 export async function ownPaymentOf(tx: Tx, record: Pick<Stored, 'id' | 'payment_id'>): Promise<Purchase['payment']> {
   if (!record.payment_id) return null;
@@ -101,7 +115,7 @@ export async function refuseAgainstPayments(tx: Tx, old: Stored, next: Stored): 
   const isSameDebt = !next.voided && next.supplier_id === old.supplier_id;
   const earlier = isSameDebt && payments.find(({ day }) => day < next.day);
   if (earlier) throw new Refused({ code: 'purchase_paid_earlier', number: earlier.number });
-  const withholding = payments.find((paid) => paid.itbis_withheld_cents + paid.isr_withheld_cents > 0);
+  const withholding = payments.find(withholds);
   const isCovered =
     isSameDebt &&
     sumOf(payments, (paid) => paid.itbis_withheld_cents) <= next.tax_cents &&

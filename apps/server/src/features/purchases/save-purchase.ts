@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 import {
   addDays,
   coversNotes,
@@ -22,11 +23,12 @@ import {
 import { sql } from 'kysely';
 import type { Tx } from '../../db/database';
 import type { CommandContext, CommandHandler } from '../../requests/handlers';
+import { refuseClosedMonths } from '../closed-months';
 import { findSupplierRow } from '../suppliers';
 import { spendOwnCredits } from './balance';
 import { asIssued, confirmOwnRejection, issuedRefusal, refuseOwnNumber } from './issued';
 import { annulEcf, minorSupplier, withIssuedEcf } from './issuing';
-import { ownPaymentOf, payAtOnce, refuseAgainstPayments, undoOwnPayment } from './paying';
+import { ownPaymentOf, payAtOnce, refuseAgainstPayments, undoOwnPayment, withholdingDaysOf } from './paying';
 import { loadPurchase } from './queries';
 import { figureColumns, figuresOf, isCreditNote, labelOf, notesOf, type Stored, toCosted } from './rows';
 import { warehouseFor } from './stock';
@@ -104,7 +106,8 @@ async function contentOf(input: PurchaseInput, old: Stored | undefined, context:
 }
 
 /** Its notes must still fit it. Credit notes take their expense type and their shares of ITBIS from it. */
-async function carryNotes(tx: Tx, old: Stored, next: Stored): Promise<void> {
+async function carryNotes(context: CommandContext, old: Stored, next: Stored): Promise<void> {
+  const { tx } = context;
   const notes = await notesOf(tx, old.id);
   if (notes.length === 0) return;
   const isSameReceipt =
@@ -115,12 +118,28 @@ async function carryNotes(tx: Tx, old: Stored, next: Stored): Promise<void> {
   if (notes.some(({ day }) => day < next.day)) throw new Refused(fieldRefusal('day', 'after_its_notes'));
   const creditNotes = notes.filter(isCreditNote);
   if (!coversNotes(toCosted(next), creditNotes.map(toCosted))) throw new Refused({ code: 'purchase_below_notes' });
+  if (next.ncf !== old.ncf)
+    await refuseClosedMonths(
+      context,
+      notes.map(({ day }) => day),
+    );
   for (const note of creditNotes) {
     const figures = figureColumns(withTaxShares(figuresOf(note), figuresOf(next)));
     const followed = { ...figures, expense_code: next.expense_code, supplier_tax_id: next.supplier_tax_id };
+    if (isDeepStrictEqual(note, { ...note, ...followed })) continue;
+    await refuseClosedMonths(context, [note.day]);
     await tx.updateTable('purchases').set(followed).where('id', '=', note.id).execute();
   }
 }
+
+/** The 606 repeats these in the month of a withholding. */
+const declaredOf = (purchase: Stored): unknown => [
+  purchase.supplier_tax_id,
+  purchase.ncf,
+  purchase.day,
+  purchase.expense_code,
+  figuresOf(purchase),
+];
 
 async function save(input: PurchaseInput, old: Stored | undefined, context: CommandContext): Promise<Purchase> {
   const { tx } = context;
@@ -129,8 +148,11 @@ async function save(input: PurchaseInput, old: Stored | undefined, context: Comm
   else if (input.ecf) content = await withIssuedEcf(content, input.ecf, context);
   const next = await nextState(tx, old, content);
   if (old) {
-    await carryNotes(tx, old, next);
+    await carryNotes(context, old, next);
     await refuseAgainstPayments(tx, old, next);
+    if (!isDeepStrictEqual(declaredOf(old), declaredOf(next))) {
+      await refuseClosedMonths(context, await withholdingDaysOf(tx, old.id));
+    }
   }
   await store(context, old, next);
   const paymentId = input.payment && (await payAtOnce(context, next, input.payment));
