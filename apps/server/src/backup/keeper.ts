@@ -45,6 +45,12 @@ export function startBackupKeeper(
 
   /** Counted from the last one, at whatever hour, since a shop's computer is off at night. */
   async function isDue(at: Date): Promise<boolean> {
+    // A new server that awaits a restore must not crowd the old one's backups out of their folder.
+    const anyBusiness = await db.transaction(
+      (tx) => tx.selectFrom('businesses').select('id').limit(1).executeTakeFirst(),
+      'background',
+    );
+    if (!anyBusiness) return false;
     const latest = await db.transaction(
       (tx) =>
         tx
@@ -61,7 +67,7 @@ export function startBackupKeeper(
 
   async function backUpIfDue(): Promise<void> {
     if (kept === 0 || !(await isDue(now()))) return;
-    removeFiles(folder, (names) => names.filter((name) => name.endsWith(DRAFT_SUFFIX)));
+    removeFiles(folder, (names) => names.filter((name) => name.includes('.backup.gz.') && name.endsWith(DRAFT_SUFFIX)));
     const made = backupName('daily', now());
     await backUp(join(folder, made));
     // The new one stays even if a wrong clock makes it sort first.

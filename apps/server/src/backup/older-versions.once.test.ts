@@ -3,7 +3,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { accountEndpoints, commands, queries } from '@pos/core';
 import { MemoryStore } from '@pos/sync/testing';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { backup } from '../cli/backups';
 import { openEmbeddedEngine } from '../db/embedded-engine';
 import { inTransaction, runAlone } from '../db/engine';
 import { applyMigrations } from '../db/migrate';
@@ -14,6 +15,7 @@ import { openTill, restoreStore, resumeAsSuggested, wipeAndRestore } from '../te
 import { unpackFixture } from '../testing/releases/pack';
 import { wipeStore } from '../testing/test-store';
 import { verifyArchive } from './archive';
+import { startBackupKeeper } from './keeper';
 
 const FIXTURES = join(import.meta.dirname, '../testing/releases');
 const releases = fs.readdirSync(FIXTURES).filter((name) => name.endsWith('.zip.br'));
@@ -55,8 +57,13 @@ test.each(releases)(
 
     Object.assign(admin, await admin.onPhone());
     await expectEverything();
-    await wipeAndRestore(server, join(dataDir, 'old.backup.gz'), [admin]);
-    expect(await admin.refusal(queries.getDocument, { id: facts.acknowledgedId })).toMatchObject({ code: 'not_found' });
+    // A version that made no backups has the one made on upgrading it, which lacks only the unsent sale.
+    const [own, upgrades] = [join(dataDir, 'old.backup.gz'), join(dataDir, 'backups')];
+    const [path, lostId] = fs.existsSync(own)
+      ? [own, facts.acknowledgedId]
+      : [join(upgrades, fs.readdirSync(upgrades)[0]), facts.unsent.id];
+    await wipeAndRestore(server, path, [admin]);
+    expect(await admin.refusal(queries.getDocument, { id: lostId })).toMatchObject({ code: 'not_found' });
     await expectEverything();
     await resumeAsSuggested(admin);
     expect(await admin.call(commands.issueInvoice, freeTextSale())).toMatchObject({ encf: expect.any(String) });
@@ -75,6 +82,10 @@ test('older data is backed up before it is migrated, and that backup restores in
     await run("insert into taxpayers values ('101000007', 'Constructora', null, 'ACTIVO', '2027-01-01')", null);
   });
   await engine.close();
+  // The command must reach only this test's own store, and leaves it as old as it was.
+  vi.stubEnv('DATABASE_URL', '');
+  await backup({ data: options.dataDir, to: join(options.dataDir, 'by-hand.gz') });
+  expect(await verifyArchive(join(options.dataDir, 'by-hand.gz'))).toMatchObject({ migrations: older });
   await (await openStore(options, () => {})).close();
 
   const [name, ...others] = fs.readdirSync(join(options.dataDir, 'backups'));
@@ -86,6 +97,10 @@ test('older data is backed up before it is migrated, and that backup restores in
   ]);
   await restoreStore(options, path, new Date());
   const store = await openStore(options, () => {});
+  // With no business, a day's backup would only push out older ones.
+  const tomorrow = () => new Date(Date.now() + 86_400_000);
+  const keeper = startBackupKeeper(store.db, { dataDir: options.dataDir, now: tomorrow, onError: expect.unreachable });
+  await keeper.look().finally(keeper.stop);
   const { rows } = await runAlone(store.db.engine)('select legal_name from taxpayers', []).finally(store.close);
   expect([rows, fs.readdirSync(join(options.dataDir, 'backups'))]).toEqual([[{ legal_name: 'Constructora' }], [name]]);
 }, 120_000);

@@ -40,7 +40,8 @@ test('one backup is made a day, the oldest daily ones go, and Settings shows the
   expect([errors.length, await status()]).toMatchObject([1, { last: null, failure: { reason: 'other' } }]);
   fs.rmSync(folder);
   fs.mkdirSync(folder);
-  fs.writeFileSync(join(folder, 'manual.backup.gz'), '');
+  for (const name of ['manual.backup.gz', 'daily-x.backup.gz.1.partial', 'video.partial'])
+    fs.writeFileSync(join(folder, name), '');
   const days = [];
   for (let day = 0; day < 3; day++) {
     server.advance(DAY_MS);
@@ -54,6 +55,7 @@ test('one backup is made a day, the oldest daily ones go, and Settings shows the
     `daily-${days[1]}`,
     `daily-${days[2]}`,
     'manual.backup.gz',
+    'video.partial',
   ]);
 });
 
@@ -102,6 +104,11 @@ test('the command line backs up a running server, and restores over its data onl
   await expect(restoreBackup(file, { dataDir, now: new Date() })).rejects.toThrow('Add --replace');
 
   fs.rmSync(join(dataDir, 'secret.key'));
+  await backup({ data: dataDir });
+  expect([printed.mock.lastCall[0], fs.existsSync(join(dataDir, 'secret.key'))]).toEqual([
+    expect.stringMatching('is NOT in'),
+    false,
+  ]);
   await restore(file, { data: dataDir, replace: true, withoutKey: true });
   expect(printed.mock.calls.join()).toMatch(/Saved and verified.*upload its certificate again/s);
   expect(fs.readdirSync(dataDir).filter((name) => name.startsWith('database.before-restore'))).toHaveLength(1);

@@ -28,7 +28,7 @@ export interface Restored extends Contents {
   setAside?: string | undefined;
 }
 
-function holdsKey({ dataDir, secretKey }: StoreOptions, { keyFingerprint }: Contents): boolean {
+export function holdsKey({ dataDir, secretKey }: StoreOptions, { keyFingerprint }: Contents): boolean {
   if (keyFingerprint === null) return true;
   if (!secretKey && !fs.existsSync(join(dataDir, 'secret.key'))) return false;
   return fingerprintOf(secretKey ? new SecretKey(secretKey) : SecretKey.inFolder(dataDir)) === keyFingerprint;

@@ -35,7 +35,12 @@ Examples:
   invoicing-point-sale serve           your own shop; prints a link to make the first account
   invoicing-point-sale help backup     a command's options
 
-The embedded database serves one process: stop the server before any command but backup and sign-in-code.`;
+The embedded database serves one process: stop the server before any command but backup, verify-backup and sign-in-code.`;
+
+const RESTORE_HELP = `
+First stop the server, and put its secret.key in the data folder (or set POS_SECRET_KEY).
+Nothing is deleted, and a restore that fails changes nothing. Afterwards everyone signs in
+again, and no e-CF is issued until an administrator confirms the numbering in Settings > Backups.`;
 
 function parsePort(text: string): number {
   if (!/^\d{1,5}$/.test(text) || Number(text) > 65_535) throw new InvalidArgumentError('A port is 0 to 65535.');
@@ -104,13 +109,14 @@ command('load-registry', "replace the copy of DGII's public registry, which fill
   .action(onStore(loadRegistryFile));
 
 command('backup', 'save everything but the secret key in one verified file, even while the server runs')
-  .option('--to <file or folder>', 'where to (default: backups/ in the data folder)')
+  .option('--to <file or folder>', 'where to (default: POS_BACKUP_DIR, or backups/ in the data folder)')
   .action(backup);
 
 command('restore', 'load a backup into an empty data folder, or the empty database at DATABASE_URL')
   .argument('<file>')
   .option('--replace', 'set aside the embedded database that the folder already holds')
   .option('--without-key', 'go on without its secret key; certificates must be uploaded again')
+  .addHelpText('after', RESTORE_HELP)
   .action(restore);
 
 program.command('verify-backup <file>').description('check that a backup is whole').action(verifyBackup);

@@ -28,9 +28,12 @@ export interface Store {
   close(): Promise<void>;
 }
 
-export async function openStore(options: StoreOptions, onError: (error: Error) => void): Promise<Store> {
-  const { dataDir, databaseUrl, secretKey } = options;
-  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+/** Opens the database as it is. If `work` fails, closes it; otherwise that is for `work` to do. */
+export async function withEngine<Result>(
+  { dataDir, databaseUrl }: StoreOptions,
+  onError: (error: Error) => void,
+  work: (engine: Engine, close: () => Promise<void>) => Promise<Result>,
+): Promise<Result> {
   const unlock = databaseUrl ? undefined : await lockFolder(dataDir);
   let engine: Engine | undefined;
   const close = async (): Promise<void> => {
@@ -38,18 +41,26 @@ export async function openStore(options: StoreOptions, onError: (error: Error) =
     unlock?.();
   };
   try {
-    const key = secretKey ? new SecretKey(secretKey) : SecretKey.inFolder(dataDir);
     engine = databaseUrl
       ? openPostgresEngine(databaseUrl, onError)
       : await openEmbeddedEngine(join(dataDir, 'database'));
     if (!databaseUrl) await stopWatching(engine);
-    await backUpBeforeUpgrade({ engine, embedded: !databaseUrl }, dataDir);
-    await migrate(engine);
-    return { db: createDatabase(engine), key, embedded: !databaseUrl, close };
+    return await work(engine, close);
   } catch (error) {
     await close();
     throw isDiskFull(error)
       ? new OperatorError(`The disk that holds the data is full. Free some space and try again.`)
       : error;
   }
+}
+
+export async function openStore(options: StoreOptions, onError: (error: Error) => void): Promise<Store> {
+  const { dataDir, databaseUrl, secretKey } = options;
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  return withEngine(options, onError, async (engine, close) => {
+    const key = secretKey ? new SecretKey(secretKey) : SecretKey.inFolder(dataDir);
+    await backUpBeforeUpgrade({ engine, embedded: !databaseUrl }, dataDir);
+    await migrate(engine);
+    return { db: createDatabase(engine), key, embedded: !databaseUrl, close };
+  });
 }
