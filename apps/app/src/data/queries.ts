@@ -8,7 +8,11 @@ import { newId } from '@/platform/ids';
 import { api } from './session';
 import { useShopState, useWorkplace } from './shop';
 
-export type Call = <E extends BusinessEndpoint>(endpoint: E, input: InputOf<E>) => Promise<OutputOf<E>>;
+export type Call = <E extends BusinessEndpoint>(
+  endpoint: E,
+  input: InputOf<E>,
+  timeoutMs?: number,
+) => Promise<OutputOf<E>>;
 
 /**
  * Calls the active business's API. A write resolves once the cache shows it, and sending the same one again after
@@ -19,13 +23,13 @@ export function useCall(): Call {
   const unanswered = useRef<{ content: string; key: string } | null>(null);
   const [businessId, userId] = [membership.id, session.user.id];
   return useCallback(
-    async (endpoint, input) => {
+    async (endpoint, input, timeoutMs) => {
       const isWrite = endpoint.method !== 'GET';
       const content = JSON.stringify([endpoint.path, input]);
       if (isWrite && unanswered.current?.content !== content) unanswered.current = { content, key: newId() };
       try {
         const idempotencyKey = isWrite ? unanswered.current?.key : undefined;
-        const output = await api.call(endpoint, input, { businessId, userId, idempotencyKey });
+        const output = await api.call(endpoint, input, { businessId, userId, idempotencyKey, timeoutMs });
         if (isWrite) {
           unanswered.current = null;
           await shop.pull();

@@ -16,7 +16,7 @@ export const backupsText = defineText({
         ? 'El servidor hace y verifica una copia cada día, sin detener las ventas, y guarda solo la última.'
         : `El servidor hace y verifica una copia cada día, sin detener las ventas, y guarda las últimas ${kept}.`,
     byOperator: 'Este servidor no hace copias por sí solo: las programa quien lo administra.',
-    firstSoon: 'Aún no hay ninguna copia. La primera se hace a los cinco minutos de encender el servidor.',
+    firstSoon: 'Aún no hay ninguna copia. La primera se hará en unos cinco minutos.',
     overdueHelp: 'No consta ninguna copia de los últimos dos días. Avise a quien administra el servidor.',
     failures: {
       disk_full: (when: string) =>
@@ -38,7 +38,7 @@ export const backupsText = defineText({
     review: 'Revisar',
     fromBackup: (when: string) => `Copia del ${when}`,
     whatIsLost:
-      'Las ventas de las cajas se recuperan solas. Lo demás hecho después (precios, compras, cobros, devoluciones, cambios de usuarios y contraseñas) hay que repetirlo.',
+      'Las ventas de las cajas se recuperan solas. Lo demás hecho después (precios, compras, cobros, devoluciones, números anulados) hay que repetirlo. Si desactivó a alguien o cambió una contraseña, vuelva a hacerlo ya.',
     waitingSales: (count: number) => (count === 1 ? '1 venta espera su e-CF.' : `${count} ventas esperan su e-CF.`),
     confirmedBy: (name: string, when: string) => `El ${when}, ${name} reanudó la numeración.`,
     tills: 'Cajas y equipos',
@@ -47,7 +47,8 @@ export const backupsText = defineText({
     replayed: 'Al día',
     notReplayed: 'Pendiente',
     dgii: 'DGII',
-    dgiiHelp: 'Dice hasta qué número recibió de cada secuencia.',
+    dgiiHelp:
+      'Dice hasta qué número recibió de cada secuencia. Si facturó fuera de las cajas y eso no llegó a enviarse, ponga un próximo número más alto.',
     askDgii: 'Consultar a la DGII',
     askAgain: 'Consultar de nuevo',
     dgiiAnswered: 'La DGII respondió por todas las secuencias.',
@@ -89,7 +90,7 @@ export const backupsText = defineText({
         ? 'The server makes and verifies a backup each day, without stopping sales, and keeps only the last.'
         : `The server makes and verifies a backup each day, without stopping sales, and keeps the last ${kept}.`,
     byOperator: 'This server makes no backups by itself: its operator schedules them.',
-    firstSoon: 'There is no backup yet. The first is made five minutes after the server starts.',
+    firstSoon: 'There is no backup yet. The first will be made in about five minutes.',
     overdueHelp: "There is no backup on record from the last two days. Tell the server's operator.",
     failures: {
       disk_full: (when: string) =>
@@ -110,7 +111,7 @@ export const backupsText = defineText({
     review: 'Review',
     fromBackup: (when: string) => `Backup of ${when}`,
     whatIsLost:
-      "The tills' sales come back by themselves. Whatever else was done since (prices, purchases, payments, returns, changes to users and passwords) must be done again.",
+      "The tills' sales come back by themselves. Whatever else was done since (prices, purchases, payments, returns, voided numbers) must be done again. If you deactivated someone or changed a password, do it again now.",
     waitingSales: (count: number) =>
       count === 1 ? '1 sale is waiting for its e-CF.' : `${count} sales are waiting for their e-CF.`,
     confirmedBy: (name: string, when: string) => `On ${when}, ${name} resumed numbering.`,
@@ -120,7 +121,8 @@ export const backupsText = defineText({
     replayed: 'Up to date',
     notReplayed: 'Waiting',
     dgii: 'DGII',
-    dgiiHelp: 'It tells the last number that it received of each range.',
+    dgiiHelp:
+      'It tells the last number that it received of each range. If you invoiced away from the tills and that was never sent, enter a higher next number.',
     askDgii: 'Ask DGII',
     askAgain: 'Ask again',
     dgiiAnswered: 'DGII has answered for every range.',

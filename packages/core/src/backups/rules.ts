@@ -1,7 +1,7 @@
 import type { BackupStatus, Restore, RestoredRange } from './schemas';
 
 /** Room for what a silent till signed and DGII never got. */
-const SAFETY_MARGIN = 100;
+export const SAFETY_MARGIN = 100;
 const OVERDUE_MS = 2 * 86_400_000;
 
 /** Right after the highest known number if everyone has answered, and otherwise well clear of it. */

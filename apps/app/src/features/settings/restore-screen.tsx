@@ -9,6 +9,8 @@ import { readSequenceNumber } from './ranges-section';
 import { RestoredRangeSection } from './restored-range';
 
 const BACK = '/settings/backups';
+/** DGII is asked about over a hundred numbers of each range. */
+const ASKING_MS = 5 * 60_000;
 
 function Devices({ devices }: Pick<Restore, 'devices'>) {
   const t = useText(backupsText);
@@ -41,7 +43,7 @@ function AskDgii({ isAsked }: { isAsked: boolean }) {
         icon="cloud-search-outline"
         label={isAsked ? t.askAgain : t.askDgii}
         loading={task.isRunning}
-        onPress={() => task.run(() => call(commands.askDgiiAboutRanges, {}))}
+        onPress={() => task.run(() => call(commands.askDgiiAboutRanges, {}, ASKING_MS))}
       />
     </Section>
   );

@@ -75,13 +75,18 @@ export const getProofs: QueryHandler<'getProofs'> =
   async ({ ids }, { services, actor }) =>
   async () => ({ proofs: await proofsOf(services, actor, ids) });
 
-/** Anyone's, since a device replays for everyone who has used it. It tells nothing but whether an id is known. */
+/**
+ * Anyone's, since a device replays for everyone who has used it. It tells nothing but whether an id is known. A parked
+ * command that an administrator has settled is not lost: run now, it could double what they entered by hand.
+ */
 export const findLostCommands: QueryHandler<'findLostCommands'> =
   async ({ ids }, { services, actor }) =>
   async () => {
     const query = sql<{ id: string }>`
       select asked.id from unnest(${ids}::uuid[]) as asked (id)
       where (select true from command_receipts where business_id = ${actor.businessId} and id = asked.id) is null
+          and not exists (select from review_flags
+            where business_id = ${actor.businessId} and command_id = asked.id and parked and resolved_at is not null)
         or (select fiscal_status = 'queued' and encf is null from documents
             where business_id = ${actor.businessId} and id = asked.id)`;
     const { rows } = await services.db.transaction((tx) => query.execute(tx), 'background');

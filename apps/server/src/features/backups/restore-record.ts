@@ -22,7 +22,11 @@ export async function restoredRanges(tx: Tx, businessId: string): Promise<RangeR
   return rows;
 }
 
-export async function noteRange(tx: Tx, range: RangeRow, news: Partial<Row<'restored_ranges'>>): Promise<void> {
+export async function noteRange(
+  tx: Tx,
+  range: Pick<RangeRow, 'id' | 'first_unknown'>,
+  news: Partial<Row<'restored_ranges'>>,
+): Promise<void> {
   await tx
     .insertInto('restored_ranges')
     .values({ sequence_id: range.id, first_unknown: range.first_unknown, ...news })

@@ -1,4 +1,4 @@
-import { fieldRefusal, formatEncf, Refused, type Sequence } from '@pos/core';
+import { fieldRefusal, formatEncf, Refused, type Sequence, spansOverlap } from '@pos/core';
 import { sql } from 'kysely';
 import type { Tx } from '../../db/database';
 import { DgiiFailure, isNumberKnown } from '../../dgii';
@@ -32,8 +32,27 @@ export async function adoptRange(
     .execute();
 }
 
+/** A range that gave numbers past the end that it has in the backup, which would otherwise be extended over them. */
+async function regrowRange(tx: Tx, businessId: string, { id, next, end }: Sequence): Promise<void> {
+  const known = await loadSequences(tx, businessId);
+  const range = known.find((candidate) => candidate.id === id);
+  if (!range || Math.min(next - 1, end) <= range.end_number) return;
+  const added = { ecfType: range.ecf_type, from: range.end_number + 1, to: end };
+  const voidings = await tx.selectFrom('voidings').select('spans').where('business_id', '=', businessId).execute();
+  const taken = [
+    ...known.map((other) => ({ ecfType: other.ecf_type, from: other.start_number, to: other.end_number })),
+    ...voidings.flatMap(({ spans }) => spans),
+  ];
+  if (taken.some((span) => span.from <= span.to && spansOverlap(span, added))) return;
+  await sql`update sequences set end_number = ${end} where business_id = ${businessId} and id = ${id}`.execute(tx);
+  await noteRange(tx, { id, first_unknown: range.next_number }, { dgii_asked: false });
+}
+
 async function believeRanges(tx: Tx, businessId: string, ranges: Sequence[]): Promise<void> {
-  for (const seen of ranges) await adoptRange(tx, businessId, seen);
+  for (const seen of ranges) {
+    await adoptRange(tx, businessId, seen);
+    await regrowRange(tx, businessId, seen);
+  }
   for (const range of await restoredRanges(tx, businessId)) {
     const seen = ranges.find(({ id, start, next }) => id === range.id && next > start);
     const highest = Math.min((seen?.next ?? 0) - 1, range.end_number);
@@ -77,8 +96,8 @@ export const askDgiiAboutRanges: CommandHandler<'askDgiiAboutRanges', Map<string
           isNumberKnown(services.dgii, issuer, formatEncf(range.ecf_type, number));
         // From the highest that the tills know first, in case a long run before it never reached DGII.
         const known = Math.max(range.next_number, (range.tills_highest ?? 0) + 1);
-        const beyond = known > range.first_unknown ? await highestUsed(known, range.end_number, isUsed) : null;
-        answers.set(range.id, beyond ?? (await highestUsed(range.first_unknown, range.end_number, isUsed)));
+        const beyond = await highestUsed(known, range.end_number, isUsed);
+        answers.set(range.id, beyond ?? (await highestUsed(range.first_unknown, known - 1, isUsed)));
       }
     } catch (error) {
       if (!(error instanceof DgiiFailure)) throw error;

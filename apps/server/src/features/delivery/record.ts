@@ -23,6 +23,9 @@ export async function recordAnswer(tx: Tx, entry: Entry, answer: DgiiAnswer, now
   const lost = state === 'not_found' && entry.polls >= POLLS_UNTIL_LOST;
   const due = new Date(now.getTime() + Math.min(FIRST_POLL_MS * 2 ** entry.polls, LAST_POLL_MS));
   const thisEntry = sql`business_id = ${entry.business_id} and id = ${entry.id}`;
+  // The history that a restore lost may have heard this rejection too, and used the freed number for a correction.
+  const predatesRestore = sql`exists (select from ecfs e, installation where e.business_id = ${entry.business_id}
+    and document_id = ${entry.document_id} and ending is null and signed_at < restored_at)`;
   await sql`
     with entry as (${
       pending
@@ -36,7 +39,7 @@ export async function recordAnswer(tx: Tx, entry: Entry, answer: DgiiAnswer, now
     update documents
     set fiscal_status = ${pending ? 'sent' : state}, track_id = ${lost ? null : answer.trackId},
         fiscal_messages = ${JSON.stringify(answer.messages)}, contingency = false, undelivered = false,
-        number_spent = ${state !== 'rejected' || answer.numberSpent}
+        number_spent = ${state !== 'rejected' || answer.numberSpent} or ${predatesRestore}
     where business_id = ${entry.business_id} and id = ${entry.document_id}`.execute(tx);
 }
 

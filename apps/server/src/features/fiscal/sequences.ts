@@ -70,6 +70,10 @@ export const saveSequence: CommandHandler<'saveSequence'> = {
       end_number: input.end,
       expires_on: input.expiresOn,
     };
+    // What DGII said after a restore was of the range as it then was.
+    await sql`
+      update restored_ranges set dgii_asked = false, first_unknown = least(first_unknown, ${next})
+      where sequence_id = ${input.id} and resumed_at is null`.execute(tx);
     const save = current
       ? tx.updateTable('sequences').set(values).where('id', '=', input.id).returningAll()
       : tx

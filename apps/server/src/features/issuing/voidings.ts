@@ -80,6 +80,8 @@ const isUnusedEndOf = (range: Row<'sequences'>, { ecfType, from, to }: NumberSpa
 export const voidNumbers: CommandHandler<'voidNumbers'> = {
   async handle({ id, spans }, context) {
     const { tx, actor } = context;
+    // After a restore, numbers that look unused may be on a till's receipts.
+    if ((await loadBusiness(tx, actor.businessId)).numbering_held) throw new Refused({ code: 'numbering_held' });
     const ranges = await loadSequences(tx, actor.businessId);
     const freed = await freedNumbers(tx, null);
     const taken = (await tx.selectFrom('voidings').select('spans').execute()).flatMap((voiding) => voiding.spans);
