@@ -57,6 +57,7 @@ test('an accountant checks, exports and closes a month, and a late sale flags it
   expect((await download(page, 'Descargar TXT: 607 según la norma')).text).toMatch(
     /\|1\r\n101000007\|1\|B0100000005\|/,
   );
+  expect((await download(page, 'Descargar TXT: 607 completo')).name).toBe(`COPIA_DGII_F_607_${rnc}_${period}.TXT`);
   await expect(button(page, /Monto facturado/)).toContainText('RD$900.00');
   await shot('taxes-607');
 
@@ -111,7 +112,10 @@ test('an accountant checks, exports and closes a month, and a late sale flags it
 
   await page.context().clearCookies();
   await page.evaluate(() => localStorage.clear());
-  await signIn(shop.admin, `/taxes?month=${month}`);
+  await signIn(shop.admin);
+  await button(page, 'Ver el mes').waitFor();
+  await shot('home-flagged');
+  await button(page, 'Ver el mes').click();
   await button(page, 'Reabrir el mes').waitFor();
   await shot('taxes-flagged');
   await button(page, 'Reabrir el mes').click();

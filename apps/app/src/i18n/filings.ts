@@ -42,6 +42,10 @@ export const filingsText = defineText({
     flaggedHelp:
       'Llegaron o cambiaron comprobantes de este mes después del cierre. Los archivos siguen como estaban: para incluirlos, un administrador lo reabre, y si ya se declaró se presenta una rectificativa.',
     see: 'Ver cuáles',
+    creditChanged: (taken: string, now: string) =>
+      `Este mes se cerró con un saldo a favor anterior de ${taken}, y el mes anterior ahora deja ${now}. Un administrador lo reabre para actualizarlo, y si ya se declaró se presenta una rectificativa.`,
+    monthFlagged: (month: string) => `El mes de ${month} cambió después de su cierre.`,
+    seeMonth: 'Ver el mes',
     reopen: 'Reabrir el mes',
     reopenHelp: 'Queda registrado quién lo reabrió y por qué. Los archivos de este cierre se conservan.',
     reason: 'Motivo',
@@ -171,6 +175,10 @@ export const filingsText = defineText({
     flaggedHelp:
       'Receipts of this month arrived or changed after it was closed. Its files are as they were: to take them in, an administrator reopens it, and if it was already filed an amended return follows.',
     see: 'See which',
+    creditChanged: (taken, now) =>
+      `This month was closed with ${taken} carried forward, and the month before now leaves ${now}. An administrator reopens it to bring it up to date, and if it was already filed an amended return follows.`,
+    monthFlagged: (month) => `${month} has changed since it was closed.`,
+    seeMonth: 'See the month',
     reopen: 'Reopen the month',
     reopenHelp: "Who reopened it and why goes on record. This closing's files are kept.",
     reason: 'Reason',

@@ -55,7 +55,7 @@ export const findingsText: Catalogue<Record<FindingName, { title: string; help: 
     },
     ecfRejected: {
       title: 'Rechazados por la DGII',
-      help: 'No van en los archivos hasta que se corrijan y reemitan. El ITBIS cobrado se debe igual.',
+      help: 'No van en los archivos hasta que se corrijan y reemitan. El ITBIS cobrado se debe igual. Si reemplazaban a un E32 o a un NCF de papel, en el 607 va ese.',
     },
     ecfUnnumbered: {
       title: 'Ventas que esperan su eNCF',
@@ -92,6 +92,10 @@ export const findingsText: Catalogue<Record<FindingName, { title: string; help: 
     withheldOutside606: {
       title: 'Retenciones en compras que no van en el 606',
       help: 'Lo retenido se paga igual, y ya cuenta en el ITBIS del mes.',
+    },
+    withheldOnOpeningBalance: {
+      title: 'Retenciones sobre un saldo inicial',
+      help: 'Ya cuentan en el ITBIS del mes. Su factura no está registrada aquí: agregue su línea al 606 o al 607 a mano.',
     },
     soldWithoutNcf: {
       title: 'Ventas y notas sin comprobante fiscal',
@@ -158,7 +162,7 @@ export const findingsText: Catalogue<Record<FindingName, { title: string; help: 
     },
     ecfRejected: {
       title: 'Rejected by DGII',
-      help: 'They are in no file until corrected and reissued. The ITBIS collected is still owed.',
+      help: 'They are in no file until corrected and reissued. The ITBIS collected is still owed. If one replaced an E32 or a paper NCF, the 607 has that.',
     },
     ecfUnnumbered: {
       title: 'Sales waiting for their eNCF',
@@ -195,6 +199,10 @@ export const findingsText: Catalogue<Record<FindingName, { title: string; help: 
     withheldOutside606: {
       title: 'Withholding on purchases that are not in the 606',
       help: "What was withheld is still payable, and counts in the month's ITBIS.",
+    },
+    withheldOnOpeningBalance: {
+      title: 'Withholding on an opening balance',
+      help: "It already counts in the month's ITBIS. Its invoice is not recorded here: add its line to the 606 or 607 by hand.",
     },
     soldWithoutNcf: {
       title: 'Non-fiscal sales and notes',

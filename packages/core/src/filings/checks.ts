@@ -75,7 +75,10 @@ const DOUBTFUL = {
       !isUnderOwnTaxId(purchase),
   ),
   cashOverLimit: in606(({ settled }) => sumOf(settled, ({ by, cents }) => (by === 'cash' ? cents : 0)) > CASH_LIMIT),
-  withheldOutside606: forPurchases(({ isReported, withheld }) => !isReported && withheld !== null),
+  withheldOutside606: forPurchases(
+    ({ isReported, isOpening, withheld }) => !isReported && !isOpening && withheld !== null,
+  ),
+  withheldOnOpeningBalance: ({ isOpening }) => isOpening ?? false,
   soldWithoutNcf: forSales((sale) => sale.standing === 'nonFiscal' && !sale.isRepeat),
   replacedLater: forSales((sale) => sale.replacedBy !== null && !sale.isRepeat),
 } satisfies Record<string, Check>;

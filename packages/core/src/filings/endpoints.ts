@@ -77,6 +77,13 @@ export const filingsQueries = {
     input: byMonth,
     output: monthStanding,
   },
+  listFlaggedMonths: {
+    ...read,
+    path: 'filings/flagged',
+    summary: 'Those of the last three closed months that have changed since, newest first',
+    input: z.strictObject({}),
+    output: z.object({ months: z.array(z.string()) }),
+  },
   listFilingEntries: {
     ...read,
     path: 'filings/entries',

@@ -179,4 +179,5 @@ export function addToTally(tally: Tally, record: FilingRecord): void {
 }
 
 /** The share that a list of findings shows beside each document. */
-export const wholeShareOf = (record: FilingRecord): Share => signed(record, netOf(record), record.tax);
+export const wholeShareOf = (record: FilingRecord): Share =>
+  record.isOpening ? [0, record.withheld?.itbis ?? 0] : signed(record, netOf(record), record.tax);

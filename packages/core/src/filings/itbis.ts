@@ -46,9 +46,8 @@ function prorationOf({ operations, taxed, exportedGoods, exemptByBuyer }: Tally)
   return (cents) => (whole > 0 ? scale(cents, part, whole) : cents);
 }
 
-/** `credits` are given for a calendar month, and then the report has its form. */
-export function itbisReportOf(period: { from: Day; to: Day }, tally: Tally, credits: MonthCredits | null): ItbisReport {
-  const { cardWithheld = 0, previousCredit = 0 } = credits ?? {};
+export function itbisReportOf(period: { from: Day; to: Day }, tally: Tally, credits: MonthCredits): ItbisReport {
+  const { cardWithheld, previousCredit } = credits;
   const prorate = prorationOf(tally);
   const allowed = prorate(tally.prorated.tax);
   const credit = tally.deductible.tax + allowed;
@@ -71,6 +70,6 @@ export function itbisReportOf(period: { from: Day; to: Day }, tally: Tally, cred
     due: fromCents(due),
     inFavour: fromCents(due - balance),
     payable: fromCents(due + tally.withheldFromSuppliers.tax),
-    form: credits && formOf(tally, { ...credits, prorate, percentOf: (cents, rate) => scale(cents, rate, 100) }),
+    form: formOf(tally, { ...credits, prorate, percentOf: (cents, rate) => scale(cents, rate, 100) }),
   };
 }

@@ -28,8 +28,10 @@ export type MonthFigures = z.output<typeof monthFigures>;
 
 export const monthStanding = monthFigures.extend({
   month: z.string(),
-  /** `running` until its last day has passed; `flagged` when it is closed and its documents have changed since. */
+  /** `running` until its last day has passed; `flagged` when it is closed and its documents or the credit that it took have changed since. */
   status: z.enum(['running', 'open', 'closed', 'flagged']),
+  /** What the month before now carries forward, if this one was closed with another figure. */
+  previousCreditNow: z.string().nullable(),
   /** Newest first. */
   closings: z.array(monthClosing),
 });
@@ -51,8 +53,8 @@ export type Selection = (typeof SELECTIONS)[number];
 /** A document behind a figure, with its share of it, or one that a check found. */
 export const filingEntry = z.object({
   id: z.string(),
-  /** Where it is kept: under documents, purchases or the inbox. */
-  kind: z.enum(['document', 'purchase', 'inbox']),
+  /** Where it is kept: under documents, purchases, payments or the inbox. */
+  kind: z.enum(['document', 'purchase', 'payment', 'inbox']),
   label: z.string(),
   day: z.string(),
   name: z.string().nullable(),

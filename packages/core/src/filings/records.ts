@@ -37,6 +37,8 @@ interface Recorded {
   isCreditNote: boolean;
   /** It is of an earlier period, and comes up again only for what was withheld in this one. */
   isRepeat: boolean;
+  /** It stands for a payment that withheld on an opening balance, whose invoices were never recorded here. */
+  isOpening?: true;
   tax: Cents;
   tip: Cents;
   total: Cents;

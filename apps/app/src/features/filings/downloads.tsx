@@ -54,7 +54,8 @@ export function FileButtons({ standing: { month, taxId, records }, file, title, 
   const format = formatOfFile(file);
   const input = { month, closingId, ...(file === '607-summary' && { consumers: 'summary' as const }) };
   const text = async (): Promise<SharedFile> => ({
-    name: filingFileName(format, taxId, month),
+    // Under one name, the copy could be uploaded by mistake, and the second download would be renamed.
+    name: (file === '607' ? 'COPIA_' : '') + filingFileName(format, taxId, month),
     mimeType: 'text/plain',
     bytes: await call(queries[`get${format}`], input),
   });

@@ -6,7 +6,7 @@ import { termsText, useText } from '@/i18n';
 import { filingsText } from '@/i18n/filings';
 import { Button, DataList, EmptyState, StatusChip } from '@/ui';
 
-const PATHS = { document: 'documents', purchase: 'purchases', inbox: 'inbox' } as const;
+const PATHS = { document: 'documents', purchase: 'purchases', payment: 'accounts/payments', inbox: 'inbox' } as const;
 
 export const showEntries = (of: Selection, { from, to }: Period, title: string): void =>
   router.push({ pathname: '/taxes/entries', params: { of, from, to, title } });

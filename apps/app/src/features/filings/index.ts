@@ -1,4 +1,5 @@
 export { BusinessesScreen } from './businesses-screen';
 export { EntriesScreen } from './entries-screen';
+export { FlaggedMonths } from './flags';
 export { ItbisPeriodScreen } from './itbis-period-screen';
 export { TaxesScreen } from './taxes-screen';

@@ -2,11 +2,9 @@ import { deadlinesOf, FILE_FORMATS, formatDay, formatMoney, type MonthStanding, 
 import { router } from 'expo-router';
 import { textOf, useText } from '@/i18n';
 import { filingsText } from '@/i18n/filings';
-import { findingsText } from '@/i18n/findings';
 import { Column, FormRow, ListRow, Notice, Section } from '@/ui';
 import { CheckSection } from './check-section';
 import { ClosingsSection } from './closing';
-import { showEntries } from './entry-list';
 
 /** As the IT-1 has it. */
 export function outcomeOf({ itbis: { form } }: MonthStanding): { value: string; trailing: string } {
@@ -18,15 +16,15 @@ export function outcomeOf({ itbis: { form } }: MonthStanding): { value: string; 
 }
 
 export const isNilMonth = ({ records, itbis }: MonthStanding): boolean =>
-  itbis.figures.sales.count === 0 && Object.values(records).every((count) => count === 0);
+  (['sales', 'withheldByCustomers', 'withheldFromSuppliers'] as const).every(
+    (name) => itbis.figures[name].count === 0,
+  ) && Object.values(records).every((count) => count === 0);
 
 function StatusNotice({ standing }: { standing: MonthStanding }) {
-  const [t, { changedSinceClosing }] = [useText(filingsText), useText(findingsText)];
+  const t = useText(filingsText);
   if (standing.status === 'running') return <Notice tone="info" icon="progress-clock" message={t.runningHelp} />;
   if (standing.status === 'closed') return <Notice tone="success" icon="lock-outline" message={t.closedHelp} />;
-  if (standing.status === 'open') return null;
-  const onPress = (): void => showEntries('changedSinceClosing', standing.itbis, changedSinceClosing.title);
-  return <Notice tone="error" message={t.flaggedHelp} action={{ label: t.see, onPress }} />;
+  return null;
 }
 
 interface MonthTabProps {

@@ -9,6 +9,7 @@ import { Button, IconButton, LoadingState, Notice, Row, Screen, Tabs, useIsWide 
 import { useAccountedBusinesses } from './businesses-screen';
 import { CloseSheet } from './closing';
 import { PurchasesTab, SalesTab } from './file-tabs';
+import { FlagNotices } from './flags';
 import { ItbisTab } from './itbis-tab';
 import { MonthTab } from './month-tab';
 import { isClosed, MonthChip, MonthStepper, unresolvedIn, useMonth } from './months';
@@ -64,9 +65,7 @@ export function TaxesScreen() {
     >
       {error ? <Pending error={error} onRetry={refresh} /> : !standing && <LoadingState label={t.reading} />}
       {unresolved > 0 && <Notice tone="warning" message={t.unresolved(unresolved)} action={toCheck} />}
-      {standing?.status === 'flagged' && tab !== 'month' && (
-        <Notice tone="error" message={t.flaggedHelp} action={toCheck} />
-      )}
+      {standing && <FlagNotices standing={standing} />}
       {standing && tab === 'month' && <MonthTab standing={standing} isChecking={isValidating} onChanged={refresh} />}
       {standing && tab === '606' && <PurchasesTab standing={standing} />}
       {standing && tab === '607' && <SalesTab standing={standing} />}

@@ -20,6 +20,7 @@ import {
   useAppTheme,
   useIsWide,
 } from '@/ui';
+import { FlaggedMonths } from '../filings';
 import { DgiiNotices } from '../fiscal';
 import { ReviewNotices } from '../review';
 import { FiscalBanner } from '../settings';
@@ -92,6 +93,7 @@ export function HomeScreen() {
     >
       <FiscalBanner />
       <DgiiNotices />
+      <FlaggedMonths />
       <DeviceNotices />
       {mayReview && <ReviewNotices />}
       {mayReview && <InterruptedSalesOfOthers />}

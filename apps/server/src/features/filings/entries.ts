@@ -29,9 +29,18 @@ function ruleOf(name: FigureName | CheckName): RecordRule<Share> {
   return Object.assign((record: FilingRecord): Share | false => check(record) && wholeShareOf(record), check);
 }
 
-function toEntry({ id, side, label, day, name, isRepeat }: FilingRecord, [amount, tax]: Share): FilingEntry {
-  const kind = side === 'sale' ? 'document' : 'purchase';
-  return { id, kind, label, day, name, amount: fromCents(amount), tax: fromCents(tax), isRepeat };
+function toEntry({ id, side, label, day, name, isRepeat, isOpening }: FilingRecord, [amount, tax]: Share): FilingEntry {
+  const kind = isOpening ? 'payment' : side === 'sale' ? 'document' : 'purchase';
+  return {
+    id,
+    kind,
+    label,
+    day,
+    name,
+    amount: fromCents(amount),
+    tax: fromCents(tax),
+    isRepeat: isRepeat && !isOpening,
+  };
 }
 
 export const listFilingEntries: QueryHandler<'listFilingEntries'> = async ({ of, after, ...period }, { tx }) => {

@@ -2,13 +2,14 @@ import { closeMonth, reopenMonth } from './close';
 import { saveMonthCredits } from './credits';
 import { listFilingEntries } from './entries';
 import { exportItbis, sheetFile, textFile } from './files';
-import { getItbisReport, getMonthStanding } from './month';
+import { getItbisReport, getMonthStanding, listFlaggedMonths } from './month';
 import { listVoidedPapers, voidPaperNumbers, withdrawVoidedPaper } from './voided-papers';
 
 export const filingsHandlers = {
   commands: { closeMonth, reopenMonth, saveMonthCredits, voidPaperNumbers, withdrawVoidedPaper },
   queries: {
     getMonthStanding,
+    listFlaggedMonths,
     listFilingEntries,
     listVoidedPapers,
     getItbisReport,

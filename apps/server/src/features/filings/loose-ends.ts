@@ -11,15 +11,20 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Tx } from '../../db/database';
 import { PAGE_FETCH } from '../../db/paging';
 import { PRODUCTION } from '../fiscal';
+import { IS_REJECTED } from './sales';
 import { isVoided, type Key, type Keyed, keyValues } from './source';
 
 const IS_UNREPORTED = sql`(${isVoided('d')} or d.fiscal_status = 'queued' and d.encf is null)`;
+
+/** An e-CF of a later month only replaces the receipt that this month declares, so what becomes of it changes nothing. */
+const isIssuedBy = (day: Day): RawBuilder<boolean> => sql`coalesce(ecf_issued_on, day) <= ${day}`;
 
 /** The documents that are in no file for now, and will be once they are reissued or numbered. */
 export async function unreportedIds(tx: Tx, { from, to }: Period): Promise<string[]> {
   const { rows } = await sql<{ id: string }>`
     select id from documents d
-    where fiscal_status in ('queued', 'rejected') and ${IS_UNREPORTED} and day between ${from} and ${to}`.execute(tx);
+    where fiscal_status in ('queued', 'rejected') and ${IS_UNREPORTED} and ${isIssuedBy(to)}
+      and day between ${from} and ${to}`.execute(tx);
   return rows.map(({ id }) => id);
 }
 
@@ -40,8 +45,8 @@ function changedSinceClosing({ from, to }: Period): RawBuilder<unknown> {
       union select id from documents where fiscal_status = 'rejected'
       union select unnest(${unreported}) union ${reissued}))
     and day between ${from} and ${to} and type in ('invoice', 'credit_note', 'debit_note', 'expense') and status = 'confirmed'
-    and (position > ${version} or coalesce(ecf_issued_on, day) <= ${to}
-      and (${IS_UNREPORTED} <> (id = any(${unreported})) or id in (${reissued})))`);
+    and (position > ${version} or (${IS_UNREPORTED} and ${isIssuedBy(to)}) <> (id = any(${unreported}))
+      or ${isIssuedBy(to)} and id in (${reissued}))`);
 }
 
 function voidedNumberUsed({ from, to }: Period): RawBuilder<unknown> {
@@ -59,7 +64,8 @@ const QUERIES: Record<LooseEnd, (period: Period) => RawBuilder<unknown>> = {
   voidedNumberUsed,
   ecfUnsent: ({ from, to }) =>
     documentsWhere(
-      sql`fiscal_status in ('queued', 'sent', 'rejected') and not ${IS_UNREPORTED} and day between ${from} and ${to}`,
+      sql`fiscal_status in ('queued', 'sent', 'rejected') and not ${IS_UNREPORTED} and not ${IS_REJECTED}
+        and day between ${from} and ${to}`,
     ),
   // Art. 338: the tax arises on delivery, whenever that was.
   unbilledDeliveries: ({ to }) =>

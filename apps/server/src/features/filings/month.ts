@@ -22,7 +22,7 @@ import {
 import type { Tx } from '../../db/database';
 import type { QueryHandler, Slice } from '../../requests/handlers';
 import { closingInForce, closingsOf, toClosing } from './closings';
-import { creditsOf } from './credits';
+import { cardWithheldIn, changedCreditOf, creditsOf } from './credits';
 import { countLooseEnds } from './loose-ends';
 import { voidedPapersOf } from './voided-papers';
 import { walk } from './walk';
@@ -89,13 +89,39 @@ export const getMonthStanding: QueryHandler<'getMonthStanding'> = async ({ month
   const kept = rows.find(({ reopened }) => !reopened)?.figures;
   if (!kept) {
     const status = monthRange(month).to < dayOf(services.now()) ? 'open' : 'running';
-    return async (slice) => ({ month, status, closings, ...(await readMonth(slice, month)) });
+    return async (slice) => ({ month, status, closings, previousCreditNow: null, ...(await readMonth(slice, month)) });
   }
+  const previousCreditNow = await changedCreditOf(tx, month, kept);
   return async (slice) => {
     const atClosing = Object.fromEntries(kept.findings.map(({ name, count }) => [name, count]));
     const now = await looseEndsOf(slice, month, true);
-    const status = now.changedSinceClosing ? 'flagged' : 'closed';
-    return { month, status, closings, ...kept, findings: findingsOf({ ...atClosing, ...now }) };
+    const status = now.changedSinceClosing || previousCreditNow !== null ? 'flagged' : 'closed';
+    return { month, status, closings, previousCreditNow, ...kept, findings: findingsOf({ ...atClosing, ...now }) };
+  };
+};
+
+/** Sales and verdicts come days late, not months. */
+const WATCHED_MONTHS = 3;
+
+export const listFlaggedMonths: QueryHandler<'listFlaggedMonths'> = async (_input, { tx }) => {
+  const closed = await tx
+    .selectFrom('month_closings')
+    .select(['month', 'figures'])
+    .where('reopened', 'is', null)
+    .orderBy('month', 'desc')
+    .limit(WATCHED_MONTHS)
+    .execute();
+  return async (slice) => {
+    const months: string[] = [];
+    for (const { month, figures } of closed) {
+      const isFlagged = await slice(
+        async (tx) =>
+          (await changedCreditOf(tx, month, figures)) !== null ||
+          (await countLooseEnds(tx, 'changedSinceClosing', monthRange(month))) > 0,
+      );
+      if (isFlagged) months.push(month);
+    }
+    return { months };
   };
 };
 
@@ -103,7 +129,10 @@ export const getMonthStanding: QueryHandler<'getMonthStanding'> = async ({ month
 export async function itbisOf(slice: Slice, period: Period): Promise<ItbisReport> {
   const month = period.from.slice(0, 7);
   const { from, to } = monthRange(month);
-  if (period.from !== from || period.to !== to) return itbisReportOf(period, await tallyOf(slice, period), null);
+  if (period.from !== from || period.to !== to) {
+    const cardWithheld = await slice((tx) => cardWithheldIn(tx, period));
+    return { ...itbisReportOf(period, await tallyOf(slice, period), { cardWithheld, previousCredit: 0 }), form: null };
+  }
   const closing = await slice((tx) => closingInForce(tx, month));
   if (closing) return closing.figures.itbis;
   return itbisReportOf(period, await tallyOf(slice, period), await slice((tx) => creditsOf(tx, month)));

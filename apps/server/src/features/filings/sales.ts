@@ -36,14 +36,16 @@ type Receipt = Pick<SaleRecord, 'standing' | 'ncf' | 'issuedOn' | 'taxId' | 'for
 
 /**
  * A sale counts once, in its own month, under the receipt that it had when that month ended. So a paper receipt or an E32
- * stays in place of an e-CF that replaced it in a later month, or that DGII rejected.
+ * stays in place of an e-CF that replaced it in a later month, or that DGII rejected. But a buyer who has since been
+ * given an E31 withholds on that, so a later period repeats the sale under it.
  */
-function receiptOf(row: SaleRow): Receipt {
+function receiptOf(row: SaleRow, { from, to }: Period): Receipt {
   const { day, encf, reference, ecf_issued_on: issuedOn, is_rejected: isRejected } = row;
   const isLater = (other: Day | null): boolean => other !== null && other.slice(0, 7) > day.slice(0, 7);
   const buyer = { taxId: row.buyer_tax_id, foreignId: row.buyer_foreign_id };
   const replaces = reference?.kind === 'paper' || reference?.kind === 'consumer';
-  if (replaces && (isRejected || isLater(issuedOn))) {
+  const isWithheldOnE31 = day < from && reference?.kind === 'consumer' && issuedOn !== null && issuedOn <= to;
+  if (replaces && (isRejected || (isLater(issuedOn) && !isWithheldOnE31))) {
     const former = isLater(reference.issuedOn) ? { ncf: row.paper_ncf, issuedOn: day } : reference;
     const replacedBy = isRejected ? null : encf;
     return {
@@ -59,8 +61,8 @@ function receiptOf(row: SaleRow): Receipt {
   return { standing, ncf: standing === 'fiscal' ? encf : null, issuedOn: issuedOn ?? day, ...buyer, replacedBy: null };
 }
 
-function toRecord(row: SaleRow, { from }: Period): SaleRecord {
-  const receipt = receiptOf(row);
+function toRecord(row: SaleRow, period: Period): SaleRecord {
+  const receipt = receiptOf(row, period);
   return {
     side: 'sale',
     id: row.id,
@@ -72,7 +74,7 @@ function toRecord(row: SaleRow, { from }: Period): SaleRecord {
     isCreditNote: row.type === 'credit_note',
     isDebitNote: row.type === 'debit_note',
     isLate: row.is_late ?? false,
-    isRepeat: row.day < from,
+    isRepeat: row.day < period.from,
     isRejected: row.is_rejected,
     subtotal: row.subtotal_cents,
     tax: row.tax_cents,
@@ -89,7 +91,7 @@ function toRecord(row: SaleRow, { from }: Period): SaleRecord {
 const ID = sql`d.id`;
 
 /** A note that waits behind a rejected invoice names a number that is void, so it stands or falls with it. */
-const IS_REJECTED = sql`(${isVoided('d')} or d.type <> 'invoice' and d.fiscal_status = 'queued' and coalesce(
+export const IS_REJECTED = sql`(${isVoided('d')} or d.type <> 'invoice' and d.fiscal_status = 'queued' and coalesce(
   (select ${isVoided('invoice')} from documents invoice where invoice.id = (d.sources -> 0 ->> 'id')::uuid), false))`;
 
 /** An upgrade writes over the document's buyer, so the E32's is read from what was signed. */

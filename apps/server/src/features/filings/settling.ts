@@ -3,7 +3,7 @@ import { type RawBuilder, sql } from 'kysely';
 
 // A withholding that was reversed never took place: its month must be open for that, and the reversal corrects it.
 
-const standingWithholdings = ({ from, to }: Period): RawBuilder<unknown> => sql`
+export const standingWithholdings = ({ from, to }: Period): RawBuilder<unknown> => sql`
   party_payments pay join party_payment_parts part on part.payment_id = pay.id
   where pay.withholding_id is not null and pay.day between ${from} and ${to}
     and part.itbis_withheld_cents + part.isr_withheld_cents > 0

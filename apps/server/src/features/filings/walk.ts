@@ -1,5 +1,6 @@
 import type { FilingRecord, Period } from '@pos/core';
 import type { Slice } from '../../requests/handlers';
+import { withheldOnOpenings } from './openings';
 import { annulmentsOfPeriod, purchasesOfPeriod, purchasesWithheldLater } from './purchases';
 import { salesOfPeriod, salesWithheldLater } from './sales';
 import { FIRST_KEY, type Key, RECORDS_PER_SLICE } from './source';
@@ -8,8 +9,10 @@ const SOURCES = [
   { side: 'purchase', read: purchasesOfPeriod },
   { side: 'purchase', read: annulmentsOfPeriod },
   { side: 'purchase', read: purchasesWithheldLater },
+  { side: 'purchase', read: withheldOnOpenings('supplier') },
   { side: 'sale', read: salesOfPeriod },
   { side: 'sale', read: salesWithheldLater },
+  { side: 'sale', read: withheldOnOpenings('customer') },
 ] as const;
 
 export type Place = readonly [source: number, key: Key];

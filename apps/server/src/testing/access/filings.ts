@@ -9,6 +9,7 @@ export const routes = {
   'PUT voided-papers/:id': OFFICE,
   'POST voided-papers/:id/withdraw': OFFICE,
   'GET filings/month': OFFICE,
+  'GET filings/flagged': OFFICE,
   'GET filings/entries': OFFICE,
   'GET voided-papers': OFFICE,
   'GET reports/itbis': OFFICE,
