@@ -29,7 +29,8 @@ const whole = (test: (sale: SaleRecord) => boolean): Figure =>
 
 const isFiscal = (sale: SaleRecord): boolean => sale.standing === 'fiscal';
 const isNote = (sale: SaleRecord): boolean => sale.isCreditNote || sale.isDebitNote;
-const invoiceKindOf = (sale: SaleRecord): SaleKind | undefined => saleKindOf(sale.modifiedNcf ?? sale.ncf);
+const invoiceKindOf = (sale: SaleRecord): SaleKind | undefined =>
+  saleKindOf(sale.modifiedNcf ?? sale.ncf ?? sale.ecfType);
 const ofKind = (kind: SaleKind): Figure => whole(({ ncf }) => saleKindOf(ncf) === kind);
 
 const atRate = (rate: Tax, test: (sale: SaleRecord) => boolean = () => true): Figure =>

@@ -53,6 +53,8 @@ export interface SaleRecord extends Recorded {
   side: 'sale';
   /** Only a `fiscal` one has an `ncf`. The ITBIS of all four is owed. */
   standing: 'fiscal' | 'nonFiscal' | 'rejected' | 'unnumbered';
+  /** What it is, or will be once it is reissued or numbered. Null on a non-fiscal one. */
+  ecfType: string | null;
   isDebitNote: boolean;
   /** A credit note after 30 days. */
   isLate: boolean;

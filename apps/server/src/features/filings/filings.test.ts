@@ -191,6 +191,18 @@ test('a sale with no number yet, and a note behind a rejected invoice, are in no
   expect(await findingsOf(shop, '2026-12')).toEqual({ ecfRejected: 2, ecfUnnumbered: 1 });
 });
 
+test('a rejected sale to an exempt buyer still lowers no credit by proration', async () => {
+  const shop = await bookkeeperOf(server, '2026-12-03');
+  await shop.authorize(['E44']);
+  await shop.buy({ taxProrated: '1800' });
+  const sale = { ecfType: 'E44', buyer: { taxId: '199999029', name: 'Zona Franca SRL' } };
+  await shop.rejected(() => shop.sell({ ...sale, lines: [item('500', 'exempt')], payments: paid({ card: '500' }) }));
+  expect(await shop.itbis('2026-12')).toMatchObject({
+    credit: '1800.00',
+    figures: { exemptByBuyer: { amount: '500.00' } },
+  });
+});
+
 test('voided paper numbers make the 608, each once and none that is in use', async () => {
   const shop = await bookkeeperOf(server, '2026-10-07');
   await shop.authorize(['E32']);

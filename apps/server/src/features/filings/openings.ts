@@ -20,6 +20,7 @@ function toRecord(row: OpeningRow, kind: PartyKind): FilingRecord {
     ? {
         side: 'sale',
         standing: 'nonFiscal',
+        ecfType: null,
         ...payment,
         ...{ isDebitNote: false, isLate: false, foreignId: null, issuedOn: day, replacedBy: null },
         ...{ subtotal: 0, rates: {}, exportedServices: 0, tenders: {} },

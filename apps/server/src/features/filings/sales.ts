@@ -12,6 +12,7 @@ type SaleRow = Pick<
   | 'type'
   | 'day'
   | 'encf'
+  | 'ecf_type'
   | 'fiscal_status'
   | 'reference'
   | 'ecf_issued_on'
@@ -69,6 +70,7 @@ function toRecord(row: SaleRow, period: Period): SaleRecord {
     label: receipt.ncf ?? row.encf ?? formatDocumentNumber(row.number, row.type),
     name: row.buyer_name,
     ...receipt,
+    ecfType: receipt.standing === 'nonFiscal' ? null : row.ecf_type,
     modifiedNcf: row.type === 'invoice' ? null : (row.reference?.ncf ?? null),
     day: row.day,
     isCreditNote: row.type === 'credit_note',
@@ -104,8 +106,8 @@ const salesWhere =
   (conditionOf: (...terms: [Period, Day]) => RawBuilder<unknown>): Source =>
   async (tx, period, after) => {
     const { rows } = await sql<SaleRow>`
-      select d.id, d.position, d.type, d.number, d.day, d.encf, d.fiscal_status, d.reference, d.ecf_issued_on, d.paper_ncf,
-        d.buyer_name, d.buyer_tax_id, d.buyer_foreign_id, d.subtotal_cents, d.tax_cents, d.tip_cents, d.total_cents,
+      select d.id, d.position, d.type, d.number, d.day, d.encf, d.ecf_type, d.fiscal_status, d.reference, d.ecf_issued_on,
+        d.paper_ncf, d.buyer_name, d.buyer_tax_id, d.buyer_foreign_id, d.subtotal_cents, d.tax_cents, d.tip_cents, d.total_cents,
         (d.modifies ->> 'late')::boolean as is_late, ${IS_REJECTED} as is_rejected,
         ${FORMER_BUYER} as former_buyer, lines.rates, coalesce(lines.services, 0)::bigint as exported_services, paid.tenders,
         case when paid.is_charged then ${settledBy(ID, period.to)} end as settled,
