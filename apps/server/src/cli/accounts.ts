@@ -52,7 +52,10 @@ export async function addAccount(
     await grantRole(tx, businessId, existing.id, flags.role).catch((error: unknown) => {
       throw error instanceof Refused ? new OperatorError(`${error.message}.`) : error;
     });
-    return `${email} now has the role ${flags.role}, and keeps the same password.`;
+    const entry = existing.password_hash
+      ? 'keeps the same password'
+      : 'has no password: use sign-in-code or reset-password';
+    return `${email} now has the role ${flags.role}, and ${entry}.`;
   }
   const { name, password } = parseFlags(accountInput, { name: flags.name, email, password: newPassword() });
   const userId = await createUser(tx, { name, email, passwordHash: await hashSecret(password) }, new Date());

@@ -3,7 +3,12 @@ import { email } from '../api/emails';
 import * as field from '../api/fields';
 import { ROLES } from '../permissions';
 
-export const TEAM_LIMITS = { members: 500, invitationsADay: 50, businessesOfAnAdmin: 100 } as const;
+export const TEAM_LIMITS = {
+  members: 500,
+  invitationsADay: 50,
+  invitationsToOneAddressAnHour: 10,
+  businessesOfAnAdmin: 100,
+} as const;
 
 export const MEMBER_STATUSES = ['invited', 'active', 'disabled'] as const;
 export type MemberStatus = (typeof MEMBER_STATUSES)[number];

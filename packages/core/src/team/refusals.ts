@@ -9,6 +9,7 @@ export interface TeamRefusals {
   invitation_unanswered: NoFacts;
   invitation_gone: NoFacts;
   too_many_invitations: { limit: number };
+  invited_too_often: { minutes: number };
   too_many_members: { limit: number };
   too_many_businesses: { limit: number };
 }
@@ -22,6 +23,7 @@ export const teamRefusals: Descriptions<TeamRefusals> = {
   invitation_unanswered: [409, 'active: the person has not accepted the invitation'],
   invitation_gone: [409, 'The invitation was already answered or withdrawn'],
   too_many_invitations: [429, ({ limit }) => `A business may send ${limit} invitations in 24 hours`],
+  invited_too_often: [429, ({ minutes }) => `This address was invited too often. Try again in ${minutes} minutes`],
   too_many_members: [422, ({ limit }) => `A business may have ${limit} members`],
   too_many_businesses: [422, ({ limit }) => `An account may administer ${limit} businesses`],
 };

@@ -13,6 +13,8 @@ export const teamRefusalText: Catalogue<RefusalWording<TeamRefusals>> = {
     invitation_unanswered: 'Esta persona aún no ha aceptado la invitación.',
     invitation_gone: 'Esta invitación ya fue respondida o cancelada.',
     too_many_invitations: ({ limit }) => `Se pueden enviar ${limit} invitaciones cada 24 horas. Siga mañana.`,
+    invited_too_often: ({ minutes }) =>
+      `Ese correo ya recibió muchas invitaciones. Inténtelo de nuevo en ${minutes} min.`,
     too_many_members: ({ limit }) => `Un negocio puede tener hasta ${limit} usuarios.`,
     too_many_businesses: ({ limit }) => `Una cuenta puede administrar hasta ${limit} negocios.`,
   },
@@ -25,6 +27,7 @@ export const teamRefusalText: Catalogue<RefusalWording<TeamRefusals>> = {
     invitation_unanswered: 'This person has not accepted the invitation yet.',
     invitation_gone: 'This invitation was already answered or cancelled.',
     too_many_invitations: ({ limit }) => `You can send ${limit} invitations in 24 hours. Go on tomorrow.`,
+    invited_too_often: ({ minutes }) => `That address has had many invitations. Try again in ${minutes} min.`,
     too_many_members: ({ limit }) => `A business can have up to ${limit} users.`,
     too_many_businesses: ({ limit }) => `An account can administer up to ${limit} businesses.`,
   },

@@ -1,6 +1,7 @@
 export { countUse, hashSecret } from './attempts';
 export { lastSavedCodeMail, mailNextInvitation, spaced } from './code-mail';
 export { digitsOf, issueSignInCode, queueInvitationCode } from './codes';
+export { deviceAlias } from './device-alias';
 export {
   alterMember,
   answerInvitation,

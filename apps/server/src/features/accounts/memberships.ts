@@ -52,6 +52,16 @@ export async function dropInvitationCode(tx: Tx, businessId: string, userId: str
   await tx.deleteFrom('sign_in_codes').where('user_id', '=', userId).where('invited_to', '=', businessId).execute();
 }
 
+/** A new account takes the name given by the first business that it joins, whichever invited it first. */
+async function nameNewcomer(tx: Tx, { id, name }: Member): Promise<void> {
+  const joined = tx
+    .selectFrom('memberships')
+    .select('user_id')
+    .where('user_id', '=', id)
+    .where('status', '<>', 'invited');
+  await tx.updateTable('users').set({ name }).where('id', '=', id).where('id', 'not in', joined).execute();
+}
+
 /** The one way to change a role or a status. It needs the business's lock, so two administrators cannot both go. */
 export async function alterMember(
   tx: Tx,
@@ -61,6 +71,7 @@ export async function alterMember(
 ): Promise<void> {
   const team = tx.updateTable('memberships').where('business_id', '=', change.businessId);
   const joins = member.status === 'invited' && status === 'active';
+  if (joins) await nameNewcomer(tx, member);
   await team
     .set({ role, status, ...(joins && { invited_name: null }) })
     .where('user_id', '=', member.id)

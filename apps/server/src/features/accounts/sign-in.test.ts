@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { statSync } from 'node:fs';
+import { join } from 'node:path';
 import { accountEndpoints, CODE_RULES, commands, publicPathOf, queries, receptionUrls } from '@pos/core';
 import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { trustedProxies } from '../../cli/settings';
 import { REQUESTS_A_MINUTE } from '../../http/rate-limits';
 import { startServer } from '../../server';
 import { codeMailedTo, createClient, createTestShop, PASSWORD, startTestServer } from '../../testing';
-import { SIGN_IN_LIMITS } from './sign-in';
+import { MAX_KNOWN_DEVICES, SIGN_IN_LIMITS } from './sign-in';
 
 const server = await startTestServer({ manualOutbox: true, trustedProxies: 'loopback' });
 /** On PostgreSQL, a second server on the same database, which must count with the first. */
@@ -44,6 +46,7 @@ describe('a code', () => {
     const replies = await times(4, (turn) => createClient(urls[turn % 2]).send(signInWithCode, { email, code }));
     expect(replies.map(({ status }) => status).sort()).toEqual([200, 401, 401, 401]);
     const late = await ask(who, { email });
+    expect(statSync(join(server.settings.dataDir, 'outbox')).mode & 0o077).toBe(0);
     server.advance(CODE_RULES.signInMinutes * 60_000);
     expect(await who.refusal(signInWithCode, { email, code: late })).toBe('wrong_code');
   });
@@ -74,6 +77,13 @@ describe('a code', () => {
     }
     expect(await visitor().refusal(sendCode, { email })).toBe('too_many_codes');
     expect(await visitor().call(sendCode, { email, device })).toEqual({ delivery: 'saved' });
+
+    await server.sql(
+      `insert into devices (user_id, id, name, kind, enrolled_at)
+       select $1, gen_random_uuid(), '', 'phone', $2 from generate_series(1, $3::int)`,
+      [person.userId, new Date(server.now().getTime() + 1000), MAX_KNOWN_DEVICES],
+    );
+    expect(await visitor().refusal(sendCode, { email, device })).toBe('too_many_codes');
   });
 
   test('that the mail server does not take is reported, to the person or to who invited them', async () => {

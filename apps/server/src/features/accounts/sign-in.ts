@@ -27,6 +27,9 @@ export const SIGN_IN_LIMITS = {
   strangersCodes: { tries: 20, minutes: 60 },
 } as const;
 
+/** An account's newest devices. With no bound, whoever once had its password could keep any number of allowances. */
+export const MAX_KNOWN_DEVICES = 20;
+
 interface Visitor {
   user: Row<'users'>;
   /**
@@ -48,8 +51,15 @@ async function admit(
   const { user, known } = await services.db.snapshot(async (tx) => {
     const found = await findUser(tx, email);
     if (!found || !device) return { user: found };
-    const enrolled = tx.selectFrom('devices').select('id').where('user_id', '=', found.id).where('id', '=', device.id);
-    return { user: found, known: await enrolled.where('kind', '<>', 'program').executeTakeFirst() };
+    const newest = await tx
+      .selectFrom('devices')
+      .select('id')
+      .where('user_id', '=', found.id)
+      .where('kind', '<>', 'program')
+      .orderBy('enrolled_at', 'desc')
+      .limit(MAX_KNOWN_DEVICES)
+      .execute();
+    return { user: found, known: newest.find(({ id }) => id === device.id) };
   });
   const lane = user && known ? `${user.id} ${known.id}` : sender;
   const { uses } = await countUse(services, { key: missesKey(lane), ...SIGN_IN_LIMITS.misses });

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { Tx } from '../../db/database';
 import type { Row } from '../../db/tables';
 import type { QueryHandler } from '../../requests/handlers';
+import { deviceAlias } from '../accounts';
 import { PRODUCTION, toSequence } from '../fiscal';
 
 const MAX_SPANS_SHOWN = 50;
@@ -73,7 +74,7 @@ export async function findRestore(tx: Tx, businessId: string): Promise<Restore |
     },
     ranges,
     devices: devices.map((row) => ({
-      id: row.device_id,
+      id: deviceAlias(businessId, row.device_id),
       name: row.name,
       personName: row.person_name,
       hasReplayed: row.reported_at !== null,

@@ -1,12 +1,13 @@
 import { sql } from 'kysely';
 import { asOwner } from '../../requests/actor';
 import { type CommandHandler, found, type QueryHandler } from '../../requests/handlers';
-import { findMember, recordTeamEvent, signedInDevices } from '../accounts';
+import { deviceAlias, findMember, recordTeamEvent, signedInDevices } from '../accounts';
 import { changeOf } from './members';
 
 export const listDevices: QueryHandler<'listDevices'> = async (_input, { tx, actor, services }) => {
   const asker = { userId: actor.userId, deviceId: actor.device.id };
-  return { items: await asOwner(tx, () => signedInDevices(tx, asker, services.now(), actor.businessId)) };
+  const devices = await asOwner(tx, () => signedInDevices(tx, asker, services.now(), actor.businessId));
+  return { items: devices.map((device) => ({ ...device, id: deviceAlias(actor.businessId, device.id) })) };
 };
 
 /**
@@ -21,15 +22,15 @@ export const revokeDevice: CommandHandler<'revokeDevice'> = {
     await asOwner(tx, async () => {
       const member = await findMember(tx, change, userId);
       const owner = found(member?.status === 'invited' ? undefined : member);
-      const enrolled = tx.selectFrom('devices').selectAll().where('user_id', '=', userId).where('id', '=', id);
-      const device = found(await enrolled.executeTakeFirst());
+      const enrolled = await tx.selectFrom('devices').selectAll().where('user_id', '=', userId).execute();
+      const device = found(enrolled.find((each) => deviceAlias(businessId, each.id) === id));
       const people =
         device.kind === 'program'
           ? userId
           : sql`select user_id from memberships where business_id = ${businessId} and status <> 'invited'`;
       const { rows: barred } = await sql<{ id: string }>`
         update sessions set barred_from = barred_from || ${businessId}::uuid
-        where device_id = ${id} and user_id in (${people}) and ${businessId} <> all(barred_from) returning id`.execute(
+        where device_id = ${device.id} and user_id in (${people}) and ${businessId} <> all(barred_from) returning id`.execute(
         tx,
       );
       if (barred.length === 0) return;

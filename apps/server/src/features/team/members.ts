@@ -5,6 +5,7 @@ import { type CommandContext, type CommandHandler, found, type QueryHandler } fr
 import {
   alterMember,
   type Change,
+  countUse,
   dropUnusedUser,
   ensureUser,
   findMember,
@@ -49,7 +50,13 @@ async function checkInvitationsLeft(tx: Tx, { businessId, at }: Change): Promise
 }
 
 /** The answer is the same whether or not the address has an account. */
-export const inviteMember: CommandHandler<'inviteMember'> = {
+export const inviteMember: CommandHandler<'inviteMember', void> = {
+  // Each code brings new tries at the whole account, and an administrator can make more businesses to send them from.
+  async prepare({ email }, { services }) {
+    const tries = TEAM_LIMITS.invitationsToOneAddressAnHour;
+    const { uses, minutesLeft } = await countUse(services, { key: `invitations ${email}`, tries, minutes: 60 });
+    if (uses > tries) throw new Refused({ code: 'invited_too_often', minutes: minutesLeft });
+  },
   handle: ({ name, email, role }, context) =>
     asOwner(context.tx, async () => {
       const { tx, at } = context;

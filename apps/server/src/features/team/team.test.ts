@@ -118,6 +118,26 @@ describe('an invitation', () => {
     expect(await shop.admin.refusal(cancelInvitation, { id: shop.seller.userId })).toMatchObject({ status: 409 });
   });
 
+  test('gives a new person the name that the business they join gave, and not that of one they ignored', async () => {
+    const [shop, ignored, email] = [await createTestShop(server), await createTestShop(server), newEmail()];
+    await codeMailedTo(server, email, () =>
+      ignored.admin.call(inviteMember, { name: 'La de Juan', email, role: 'seller' }),
+    );
+    const person = as(await stranger.call(signInWithCode, { email, code: (await invite(shop, email)).code }));
+    expect(await memberOf(shop, email)).toMatchObject({ name: 'Yolanda', status: 'active' });
+    await person.call(answerInvitation, { businessId: ignored.id, accept: true });
+    expect((await person.call(getSession)).user.name).toBe('Yolanda');
+  });
+
+  test("brings new tries at an account's code, so all businesses together can send it only a few an hour", async () => {
+    const [one, another] = [await createTestShop(server), await createTestShop(server)];
+    const input = { name: 'Yolanda', email: newEmail(), role: 'seller' };
+    for (let sent = 0; sent < TEAM_LIMITS.invitationsToOneAddressAnHour; sent++) await invite(one, input.email);
+    expect(await another.admin.refusal(inviteMember, input)).toMatchObject({ code: 'invited_too_often', minutes: 60 });
+    server.advance(3_600_000);
+    await invite(another, input.email);
+  });
+
   test('is no way to send mail without end', async () => {
     const shop = await createTestShop(server);
     await server.sql(
@@ -190,9 +210,9 @@ describe('a device', () => {
     const [shop, other, id] = [await createTestShop(server), await createTestShop(server), randomUUID()];
     await join(other, shop.seller, 'seller');
     const [cashier, seller] = [await shop.cashier.onPhone(id), await shop.seller.onPhone(id)];
-    const onIt = async () => (await shop.admin.call(queries.listDevices)).items.filter((device) => device.id === id);
+    const onIt = async () => (await shop.admin.call(queries.listDevices)).items.filter(({ kind }) => kind === 'phone');
     expect((await onIt()).map(({ userName }) => userName).sort()).toEqual(['Caja uno', 'Ventas']);
-    const lost = { id, userId: shop.cashier.userId };
+    const lost = { id: (await onIt())[0].id, userId: shop.cashier.userId };
     expect(await other.admin.refusal(revokeDevice, lost)).toMatchObject({ code: 'not_found' });
 
     const { closed } = await listen(shop, seller);
@@ -209,6 +229,26 @@ describe('a device', () => {
     await shop.admin.call(revokeDevice, { id: program.id, userId: shop.accountant.userId });
     expect(await shop.accountant.refusal(getSession)).toMatchObject({ status: 401 });
     await shop.cashier.call(queries.getBusiness);
+  });
+
+  test('is listed under an id that spends none of its codes and signs nobody in as being on it', async () => {
+    const [shop, id] = [await createTestShop(server), randomUUID()];
+    const { email, userId } = shop.seller;
+    const device = { id, name: 'Teléfono', kind: 'phone' };
+    await shop.seller.onPhone(id);
+    const listed = (await shop.admin.call(queries.listDevices)).items.find(({ kind }) => kind === 'phone');
+    const { code } = await codeMailedTo(server, email, () => stranger.call(sendCode, { email, device }));
+    expect(await stranger.refusal(signInWithCode, { email, code, device: { ...device, id: listed.id } })).toMatchObject(
+      {
+        code: 'wrong_code',
+      },
+    );
+    await stranger.call(signInWithCode, { email, code, device });
+    const elsewhere = await shop.admin.onPhone(listed.id);
+    const sale = { id: randomUUID(), name: 'issueInvoice', input: freeTextSale() };
+    expect(await elsewhere.refusal(push, { commands: [sale], authorId: userId })).toMatchObject({
+      code: 'author_not_on_device',
+    });
   });
 
   test("of one's own can be signed out from another", async () => {
