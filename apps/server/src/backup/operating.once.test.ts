@@ -105,6 +105,7 @@ test('the command line backs up a running server, and restores over its data onl
   await restore(file, { data: dataDir, replace: true, withoutKey: true });
   expect(printed.mock.calls.join()).toMatch(/Saved and verified.*upload its certificate again/s);
   expect(fs.readdirSync(dataDir).filter((name) => name.startsWith('database.before-restore'))).toHaveLength(1);
+  expect(fs.statSync(join(dataDir, 'database')).mode & 0o077).toBe(0);
   await server.start();
   Object.assign(shop.admin, await shop.admin.onPhone());
   expect(await shop.admin.call(queries.getDocument, { id: sale.id })).toMatchObject({

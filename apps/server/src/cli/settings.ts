@@ -45,7 +45,11 @@ export function deliveryOptions(): Pick<ServerOptions, 'publicUrl' | 'smtp'> {
   if (publicUrl && !/^https?:\/\/[^\s/]+\/?$/.test(publicUrl)) {
     throw new OperatorError('POS_PUBLIC_URL must be an origin, like https://tienda.example.com');
   }
-  if (url && !/^smtps?:\/\//.test(url)) throw new OperatorError('POS_SMTP_URL must start with smtp:// or smtps://');
+  if (url && !(/^smtps?:\/\//.test(url) && URL.canParse(url))) {
+    throw new OperatorError(
+      'POS_SMTP_URL must look like smtps://user:password@host, with any #, / or ? in the password as %23, %2F or %3F',
+    );
+  }
   if (url && !field.email.safeParse(from).success)
     throw new OperatorError('With POS_SMTP_URL, set POS_MAIL_FROM to an e-mail address.');
   return { publicUrl: publicUrl?.replace(/\/$/, '') || undefined, smtp: url ? { url, from } : undefined };

@@ -5,6 +5,7 @@ import PostalMime from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
 import { afterAll, expect, test } from 'vitest';
 import { createTestShop, freeTextSale, startTestServer } from '../../testing';
+import { mustEncrypt } from './mailer';
 
 const REFUSALS = {
   'nadie@example.com': [550, '5.1.1 No such user'],
@@ -132,4 +133,9 @@ test("a receipt's link needs no sign-in, shows only that receipt as text, and do
   for (const path of [`/r/${shop.id}/${id}`, publicPath.replace(shop.id, other.id), `/r/${shop.id}/1/pdf`]) {
     expect((await fetch(server.url + path)).status).toBe(404);
   }
+});
+
+test("the mail server's password leaves this machine only encrypted", () => {
+  const urls = ['a:b@correo.test:587', 'a:b@127.correo.test', 'a:b@127.0.0.1:25', 'a:b@localhost', 'correo.test'];
+  expect(urls.map((url) => mustEncrypt(`smtp://${url}`))).toEqual([true, true, false, false, false]);
 });

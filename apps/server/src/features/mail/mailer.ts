@@ -30,7 +30,8 @@ export function folderMailer(folder: string): Mailer {
   return {
     async send(message) {
       const composed = await composer.sendMail(toMail(message, 'recibos@localhost'));
-      await mkdir(folder, { recursive: true });
+      // A message may hold a code that signs someone in.
+      await mkdir(folder, { recursive: true, mode: 0o700 });
       await writeFile(join(folder, `${message.messageId.replace(/[^\w.-]/g, '')}.eml`), composed.message as Buffer);
       return 'saved';
     },
@@ -50,9 +51,16 @@ function refusesAddress({
   return command === 'RCPT TO' && [550, 551, 553].includes(responseCode ?? 0) && !/\b5\.7\.\d/.test(response ?? '');
 }
 
+/** Left to itself, the library sends the password in the clear to a server that seems not to offer STARTTLS. */
+export function mustEncrypt(url: string): boolean {
+  const { username, hostname } = new URL(url);
+  return username !== '' && !/^(localhost|127(\.\d+){3}|\[::1\])$/.test(hostname);
+}
+
 export function smtpMailer(url: string, from: string): Mailer {
   const transport = createTransport({
     url,
+    ...(mustEncrypt(url) && { requireTLS: true }),
     connectionTimeout: TIMEOUT_MS,
     greetingTimeout: TIMEOUT_MS,
     socketTimeout: TIMEOUT_MS,
