@@ -31,4 +31,4 @@ export {
   type Workplace,
   WorkplaceContext,
 } from './shop';
-export { lockKey, ownerKey, readStored, tryToStore } from './stored';
+export { lockKey, ownerKey, readLock, readStored, tryToStore } from './stored';

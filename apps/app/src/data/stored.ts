@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import type { Preferences } from '@/platform/types';
 
 /** Undefined for anything missing, damaged or of another shape. */
@@ -26,3 +26,5 @@ export const ownerKey = (businessId: string, userId: string): string => `${busin
 export const pinKey = (owner: string): string => `pin/${owner}`;
 
 export const lockKey = (owner: string): string => `locked/${owner}`;
+
+export const readLock = (place: Preferences, key: string): boolean => readStored(place, key, z.boolean()) ?? false;

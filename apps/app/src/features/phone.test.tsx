@@ -8,6 +8,8 @@ import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-librar
 import { shareAsync } from 'expo-sharing';
 import { AppState, BackHandler, DeviceEventEmitter, Linking, Modal, Platform } from 'react-native';
 import { connection } from '@/platform/connection';
+import { AppProviders } from '@/ui';
+import { EmailSheet } from './handover';
 
 jest.mock('@/platform/storage', () => {
   const store = new (require('@pos/sync/testing').MemoryStore)();
@@ -201,11 +203,41 @@ if (Platform.OS === 'android') {
     await pressBack();
     expect(exitApp).toHaveBeenCalledTimes(1);
     expect(screen).toHavePathname('/till');
+    screen.unmount();
+    renderRouter('./app', { initialUrl: '/businesses' });
+    await shown('Desbloquear');
+    expect(screen.queryByText('Elija un negocio')).toBeNull();
     isConnected = false;
     await type('PIN', '1234');
     await press('Desbloquear');
+    await press(/Punto de venta/);
     await shown('Caja 1');
     isConnected = true;
+  });
+
+  test('the back button asks about a typed address until it has been sent', async () => {
+    const onClose = jest.fn();
+    const sheet = <EmailSheet recipient={undefined} emails={[]} send={async () => {}} onClose={onClose} />;
+    renderRouter({ index: () => <AppProviders>{sheet}</AppProviders> });
+    await type('Correo', 'compras@example.com');
+    await pressBack();
+    await shown('¿Descartar los cambios?');
+    await pressBack();
+    await press('Enviar');
+    expect(onClose).not.toHaveBeenCalled();
+    await pressBack();
+    expect(onClose).toHaveBeenCalledTimes(1);
+  });
+
+  test.each([
+    ['/settings/fiscal', /certificado/i, /^Contraseña del/],
+    ['/account', /Cambiar contraseña/, 'Nueva contraseña'],
+  ])('the back button asks about a password typed in the sheet of %s', async (initialUrl, opener, label) => {
+    renderRouter('./app', { initialUrl });
+    await press(opener);
+    await type(label, 'una-clave-larga');
+    await pressBack();
+    await shown('¿Descartar los cambios?');
   });
 }
 

@@ -5,7 +5,7 @@ import { commonText, termsText, useText } from '@/i18n';
 import { customersText } from '@/i18n/customers';
 import { documentsText } from '@/i18n/documents';
 import { newId } from '@/platform/ids';
-import { Notice, Sheet, TextField, type Tone } from '@/ui';
+import { FormSheet, Notice, TextField, type Tone } from '@/ui';
 
 const TONES: Record<Email['status'], Tone> = {
   queued: 'info',
@@ -40,9 +40,10 @@ export function EmailSheet({ recipient, emails = [], obstacle, send, onClose }: 
       if (!attempt.current.id || attempt.current.to !== to) attempt.current = { id: newId(), to };
       return { ...attempt.current };
     },
-    async submit(input) {
+    async submit(input, values) {
       await send(input);
       attempt.current.id = '';
+      form.reset(values);
     },
   });
   function retry({ to }: Email): void {
@@ -50,8 +51,9 @@ export function EmailSheet({ recipient, emails = [], obstacle, send, onClose }: 
     submit();
   }
   return (
-    <Sheet
+    <FormSheet
       visible
+      isDirty={form.formState.isDirty}
       title={t.sendEmail}
       onClose={onClose}
       primaryAction={{
@@ -89,6 +91,6 @@ export function EmailSheet({ recipient, emails = [], obstacle, send, onClose }: 
           }
         />
       ))}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,8 +1,9 @@
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
-import { chooseBusiness, refreshSession, useSessionStore } from '@/data';
+import { chooseBusiness, lockKey, ownerKey, readLock, refreshSession, useSessionStore } from '@/data';
 import { termsText, useText } from '@/i18n';
 import { sessionText } from '@/i18n/session';
+import { preferences } from '@/platform/preferences';
 import { ListRow, LoadingState, Notice, Section } from '@/ui';
 import { Entrance } from './entrance';
 import { InvitationCard } from './invitation-card';
@@ -17,14 +18,17 @@ function choose(id: string): void {
 export function BusinessPickerScreen() {
   const t = useText(sessionText);
   const { roles } = useText(termsText);
-  const { session, isKnown } = useSessionStore();
+  const { session, businessId, isKnown } = useSessionStore();
+  // Or typing this screen's address at a locked till would open its person's other businesses.
+  const isLocked = session && businessId && readLock(preferences, lockKey(ownerKey(businessId, session.user.id)));
   const { open } = useLocalSearchParams<{ open?: string }>();
-  const wanted = session?.businesses.find(({ id }) => id === open)?.id;
+  const wanted = isLocked ? undefined : session?.businesses.find(({ id }) => id === open)?.id;
   useEffect(() => void refreshSession(), []);
   useEffect(() => {
     if (wanted) choose(wanted);
   }, [wanted]);
   if (!session) return isKnown ? <Redirect href="/sign-in" /> : <LoadingState />;
+  if (isLocked) return <Redirect href="/" />;
   if (wanted) return <LoadingState />;
   const { businesses, invitations } = session;
   return (

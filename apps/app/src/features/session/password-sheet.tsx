@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { callAccount, useApiForm, useWorkplace } from '@/data';
 import { commonText, useText } from '@/i18n';
 import { sessionText } from '@/i18n/session';
-import { Button, Notice, Sheet, TextField, toast } from '@/ui';
+import { Button, FormSheet, Notice, Sheet, TextField, toast } from '@/ui';
 import { CodeForm } from './code-form';
 
 /** The current password proves who is asking; with none, or a forgotten one, a code does. */
@@ -16,7 +16,7 @@ export function PasswordSheet({ onClose }: { onClose(): void }) {
     toast(t.passwordSaved);
     onClose();
   }
-  const { control, submit, saving, error } = useApiForm({
+  const { form, control, submit, saving, error } = useApiForm({
     schema: passwordChangeInput,
     defaultValues: { password: '', newPassword: '' },
     toInput: (values) => values,
@@ -31,8 +31,9 @@ export function PasswordSheet({ onClose }: { onClose(): void }) {
     );
   }
   return (
-    <Sheet
+    <FormSheet
       visible
+      isDirty={form.formState.isDirty}
       title={title}
       onClose={onClose}
       primaryAction={{ label: common.save, loading: saving, onPress: submit }}
@@ -49,6 +50,6 @@ export function PasswordSheet({ onClose }: { onClose(): void }) {
       />
       {error && <Notice tone="error" message={error} />}
       <Button variant="text" label={t.forgotPassword} onPress={() => setIsByCode(true)} />
-    </Sheet>
+    </FormSheet>
   );
 }

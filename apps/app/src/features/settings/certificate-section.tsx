@@ -5,7 +5,7 @@ import { useApiForm, useBusiness, useCall, useQuery, useSaveNotice, useTask } fr
 import { commonText, fieldErrorText, useText } from '@/i18n';
 import { settingsText } from '@/i18n/settings';
 import { pickFile } from '@/platform/files';
-import { Button, FieldFrame, Section, Sheet, SummaryRow, TextField, toast } from '@/ui';
+import { Button, FieldFrame, FormSheet, Section, SummaryRow, TextField, toast } from '@/ui';
 
 function UploadSheet({ title, onClose }: { title: string; onClose(): void }) {
   const t = useText(settingsText);
@@ -31,8 +31,9 @@ function UploadSheet({ title, onClose }: { title: string; onClose(): void }) {
   }
   const fileError = form.formState.errors.file?.message;
   return (
-    <Sheet
+    <FormSheet
       visible
+      isDirty={form.formState.isDirty || fileName !== undefined}
       title={title}
       onClose={onClose}
       footer={useSaveNotice(error ?? picking.error)}
@@ -54,7 +55,7 @@ function UploadSheet({ title, onClose }: { title: string; onClose(): void }) {
         label={t.certificatePassword}
         onSubmitEditing={submit}
       />
-    </Sheet>
+    </FormSheet>
   );
 }
 

@@ -2,11 +2,10 @@ import { commands, Refused } from '@pos/core';
 import { Unreachable } from '@pos/sync';
 import { createContext, useContext, useEffect, useState } from 'react';
 import { Modal } from 'react-native';
-import { z } from 'zod';
 import {
   checkPinOffline,
   lockKey,
-  readStored,
+  readLock,
   rememberPin,
   tryToStore,
   useApiForm,
@@ -30,13 +29,11 @@ export const LockContext = createContext<() => void>(() => {});
 /** Hides the whole app until its person types their PIN. */
 export const useLockTill = (): (() => void) => useContext(LockContext);
 
-const readLock = (key: string): boolean => readStored(preferences, key, z.boolean()) ?? false;
-
 /** The lock outlives a reload or a restart, and holds in every tab. */
 export function useLockState(): [isLocked: boolean, setLocked: (isLocked: boolean) => void] {
   const key = lockKey(useOwnerKey());
-  const [isLocked, setIsLocked] = useState(() => readLock(key));
-  useEffect(() => onChangeInOtherTab(key, () => setIsLocked(readLock(key))), [key]);
+  const [isLocked, setIsLocked] = useState(() => readLock(preferences, key));
+  useEffect(() => onChangeInOtherTab(key, () => setIsLocked(readLock(preferences, key))), [key]);
   const setLocked = (next: boolean): void => {
     tryToStore(preferences, key, next);
     setIsLocked(next);
