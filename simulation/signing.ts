@@ -2,6 +2,7 @@
 import assert from 'node:assert/strict';
 import { commands, queries, Refused } from '@pos/core';
 import { Unreachable } from '@pos/sync';
+import { deviceAlias } from '../apps/server/src/features/accounts';
 import { keyOf } from '../apps/server/src/testing/signing';
 
 const SECOND = 1000;
@@ -33,7 +34,11 @@ async function lose(day, device) {
     const { items } = await shop.admin.call(queries.listSigningRegisters);
     const { id } = items.find((register) => register.id === recordOf(day, device).id);
     if (dice.chance(0.5)) await shop.admin.call(commands.revokeSigningRegister, { id });
-    else await shop.admin.call(commands.revokeDevice, { id: device.id, userId: device.person.userId });
+    else
+      await shop.admin.call(commands.revokeDevice, {
+        id: deviceAlias(shop.id, device.id),
+        userId: device.person.userId,
+      });
   });
 }
 

@@ -3,10 +3,11 @@ import { type OpenSocket, openShop, type Shop, type Store } from '@pos/sync';
 import { connection } from '@/platform/connection';
 import { newId } from '@/platform/ids';
 import { keyVault } from '@/platform/key-vault';
+import { preferences } from '@/platform/preferences';
 import { openStore } from '@/platform/storage';
 import { checkPinOffline } from './pins';
 import { api } from './session';
-import { isLocked, ownerKey } from './stored';
+import { lockKey, ownerKey, readLock } from './stored';
 
 let store: Promise<Store> | undefined;
 
@@ -32,7 +33,7 @@ export async function openShopOnDevice(businessId: string, user: Pick<Session['u
     tabs: connection.tabs,
     checkPinOffline: (pin) => checkPinOffline(ownerKey(businessId, user.id), pin),
     vault: keyVault,
-    isLocked: () => isLocked(ownerKey(businessId, user.id)),
+    isLocked: () => readLock(preferences, lockKey(ownerKey(businessId, user.id))),
     onError: console.error,
   });
 }

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { preferences } from '@/platform/preferences';
 import type { Preferences } from '@/platform/types';
 
 /** Undefined for anything missing, damaged or of another shape. */
@@ -28,4 +27,4 @@ export const pinKey = (owner: string): string => `pin/${owner}`;
 
 export const lockKey = (owner: string): string => `locked/${owner}`;
 
-export const isLocked = (owner: string): boolean => readStored(preferences, lockKey(owner), z.boolean()) ?? false;
+export const readLock = (place: Preferences, key: string): boolean => readStored(place, key, z.boolean()) ?? false;

@@ -29,7 +29,8 @@ const whole = (test: (sale: SaleRecord) => boolean): Figure =>
 
 const isFiscal = (sale: SaleRecord): boolean => sale.standing === 'fiscal';
 const isNote = (sale: SaleRecord): boolean => sale.isCreditNote || sale.isDebitNote;
-const invoiceKindOf = (sale: SaleRecord): SaleKind | undefined => saleKindOf(sale.modifiedNcf ?? sale.ncf);
+const invoiceKindOf = (sale: SaleRecord): SaleKind | undefined =>
+  saleKindOf(sale.modifiedNcf ?? sale.ncf ?? sale.ecfType);
 const ofKind = (kind: SaleKind): Figure => whole(({ ncf }) => saleKindOf(ncf) === kind);
 
 const atRate = (rate: Tax, test: (sale: SaleRecord) => boolean = () => true): Figure =>
@@ -179,4 +180,5 @@ export function addToTally(tally: Tally, record: FilingRecord): void {
 }
 
 /** The share that a list of findings shows beside each document. */
-export const wholeShareOf = (record: FilingRecord): Share => signed(record, netOf(record), record.tax);
+export const wholeShareOf = (record: FilingRecord): Share =>
+  record.isOpening ? [0, record.withheld?.itbis ?? 0] : signed(record, netOf(record), record.tax);

@@ -37,6 +37,8 @@ interface Recorded {
   isCreditNote: boolean;
   /** It is of an earlier period, and comes up again only for what was withheld in this one. */
   isRepeat: boolean;
+  /** It stands for a payment that withheld on an opening balance, whose invoices were never recorded here. */
+  isOpening?: true;
   tax: Cents;
   tip: Cents;
   total: Cents;
@@ -51,6 +53,8 @@ export interface SaleRecord extends Recorded {
   side: 'sale';
   /** Only a `fiscal` one has an `ncf`. The ITBIS of all four is owed. */
   standing: 'fiscal' | 'nonFiscal' | 'rejected' | 'unnumbered';
+  /** What it is, or will be once it is reissued or numbered. Null on a non-fiscal one. */
+  ecfType: string | null;
   isDebitNote: boolean;
   /** A credit note after 30 days. */
   isLate: boolean;

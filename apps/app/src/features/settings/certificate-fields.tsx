@@ -27,7 +27,10 @@ export function CertificateFields<Form extends Values>({ form, helper, onSubmit 
     if (!picked) return;
     setFileName(picked.name);
     // One byte too many is enough for the schema to refuse it.
-    setValue('file', base64.encode(picked.bytes.subarray(0, MAX_CERTIFICATE_BYTES + 1)), { shouldValidate: true });
+    setValue('file', base64.encode(picked.bytes.subarray(0, MAX_CERTIFICATE_BYTES + 1)), {
+      shouldValidate: true,
+      shouldDirty: true,
+    });
   }
   const fileError = useFormState({ control }).errors.file?.message;
   return (

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useApiForm, useBusiness, useCall, useQuery, useSaveNotice } from '@/data';
 import { commonText, useText } from '@/i18n';
 import { settingsText } from '@/i18n/settings';
-import { Button, Section, Sheet, SummaryRow, toast } from '@/ui';
+import { Button, FormSheet, Section, SummaryRow, toast } from '@/ui';
 import { CertificateFields } from './certificate-fields';
 
 function UploadSheet({ title, onClose }: { title: string; onClose(): void }) {
@@ -20,15 +20,16 @@ function UploadSheet({ title, onClose }: { title: string; onClose(): void }) {
     },
   });
   return (
-    <Sheet
+    <FormSheet
       visible
+      isDirty={form.formState.isDirty}
       title={title}
       onClose={onClose}
       footer={useSaveNotice(error)}
       primaryAction={{ label: common.save, loading: saving, onPress: submit }}
     >
       <CertificateFields form={form} onSubmit={submit} />
-    </Sheet>
+    </FormSheet>
   );
 }
 

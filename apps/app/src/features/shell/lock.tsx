@@ -5,7 +5,7 @@ import { Modal } from 'react-native';
 import {
   checkPinOffline,
   lockKey,
-  isLocked as readLock,
+  readLock,
   rememberPin,
   tryToStore,
   useApiForm,
@@ -31,10 +31,9 @@ export const useLockTill = (): (() => void) => useContext(LockContext);
 
 /** The lock outlives a reload or a restart, and holds in every tab. */
 export function useLockState(): [isLocked: boolean, setLocked: (isLocked: boolean) => void] {
-  const owner = useOwnerKey();
-  const key = lockKey(owner);
-  const [isLocked, setIsLocked] = useState(() => readLock(owner));
-  useEffect(() => onChangeInOtherTab(key, () => setIsLocked(readLock(owner))), [key, owner]);
+  const key = lockKey(useOwnerKey());
+  const [isLocked, setIsLocked] = useState(() => readLock(preferences, key));
+  useEffect(() => onChangeInOtherTab(key, () => setIsLocked(readLock(preferences, key))), [key]);
   const setLocked = (next: boolean): void => {
     tryToStore(preferences, key, next);
     setIsLocked(next);

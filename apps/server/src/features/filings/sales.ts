@@ -12,6 +12,7 @@ type SaleRow = Pick<
   | 'type'
   | 'day'
   | 'encf'
+  | 'ecf_type'
   | 'fiscal_status'
   | 'reference'
   | 'ecf_issued_on'
@@ -36,14 +37,16 @@ type Receipt = Pick<SaleRecord, 'standing' | 'ncf' | 'issuedOn' | 'taxId' | 'for
 
 /**
  * A sale counts once, in its own month, under the receipt that it had when that month ended. So a paper receipt or an E32
- * stays in place of an e-CF that replaced it in a later month, or that DGII rejected.
+ * stays in place of an e-CF that replaced it in a later month, or that DGII rejected. But a buyer who has since been
+ * given an E31 withholds on that, so a later period repeats the sale under it.
  */
-function receiptOf(row: SaleRow): Receipt {
+function receiptOf(row: SaleRow, { from, to }: Period): Receipt {
   const { day, encf, reference, ecf_issued_on: issuedOn, is_rejected: isRejected } = row;
   const isLater = (other: Day | null): boolean => other !== null && other.slice(0, 7) > day.slice(0, 7);
   const buyer = { taxId: row.buyer_tax_id, foreignId: row.buyer_foreign_id };
   const replaces = reference?.kind === 'paper' || reference?.kind === 'consumer';
-  if (replaces && (isRejected || isLater(issuedOn))) {
+  const isWithheldOnE31 = day < from && reference?.kind === 'consumer' && issuedOn !== null && issuedOn <= to;
+  if (replaces && (isRejected || (isLater(issuedOn) && !isWithheldOnE31))) {
     const former = isLater(reference.issuedOn) ? { ncf: row.paper_ncf, issuedOn: day } : reference;
     const replacedBy = isRejected ? null : encf;
     return {
@@ -59,20 +62,21 @@ function receiptOf(row: SaleRow): Receipt {
   return { standing, ncf: standing === 'fiscal' ? encf : null, issuedOn: issuedOn ?? day, ...buyer, replacedBy: null };
 }
 
-function toRecord(row: SaleRow, { from }: Period): SaleRecord {
-  const receipt = receiptOf(row);
+function toRecord(row: SaleRow, period: Period): SaleRecord {
+  const receipt = receiptOf(row, period);
   return {
     side: 'sale',
     id: row.id,
     label: receipt.ncf ?? row.encf ?? formatDocumentNumber(row.number, row.type),
     name: row.buyer_name,
     ...receipt,
+    ecfType: receipt.standing === 'nonFiscal' ? null : row.ecf_type,
     modifiedNcf: row.type === 'invoice' ? null : (row.reference?.ncf ?? null),
     day: row.day,
     isCreditNote: row.type === 'credit_note',
     isDebitNote: row.type === 'debit_note',
     isLate: row.is_late ?? false,
-    isRepeat: row.day < from,
+    isRepeat: row.day < period.from,
     isRejected: row.is_rejected,
     subtotal: row.subtotal_cents,
     tax: row.tax_cents,
@@ -89,7 +93,7 @@ function toRecord(row: SaleRow, { from }: Period): SaleRecord {
 const ID = sql`d.id`;
 
 /** A note that waits behind a rejected invoice names a number that is void, so it stands or falls with it. */
-const IS_REJECTED = sql`(${isVoided('d')} or d.type <> 'invoice' and d.fiscal_status = 'queued' and coalesce(
+export const IS_REJECTED = sql`(${isVoided('d')} or d.type <> 'invoice' and d.fiscal_status = 'queued' and coalesce(
   (select ${isVoided('invoice')} from documents invoice where invoice.id = (d.sources -> 0 ->> 'id')::uuid), false))`;
 
 /** An upgrade writes over the document's buyer, so the E32's is read from what was signed. */
@@ -102,8 +106,8 @@ const salesWhere =
   (conditionOf: (...terms: [Period, Day]) => RawBuilder<unknown>): Source =>
   async (tx, period, after) => {
     const { rows } = await sql<SaleRow>`
-      select d.id, d.position, d.type, d.number, d.day, d.encf, d.fiscal_status, d.reference, d.ecf_issued_on, d.paper_ncf,
-        d.buyer_name, d.buyer_tax_id, d.buyer_foreign_id, d.subtotal_cents, d.tax_cents, d.tip_cents, d.total_cents,
+      select d.id, d.position, d.type, d.number, d.day, d.encf, d.ecf_type, d.fiscal_status, d.reference, d.ecf_issued_on,
+        d.paper_ncf, d.buyer_name, d.buyer_tax_id, d.buyer_foreign_id, d.subtotal_cents, d.tax_cents, d.tip_cents, d.total_cents,
         (d.modifies ->> 'late')::boolean as is_late, ${IS_REJECTED} as is_rejected,
         ${FORMER_BUYER} as former_buyer, lines.rates, coalesce(lines.services, 0)::bigint as exported_services, paid.tenders,
         case when paid.is_charged then ${settledBy(ID, period.to)} end as settled,

@@ -7,6 +7,7 @@ import { afterAll, describe, expect, test } from 'vitest';
 import { createTestShop, freeTextSale, startTestServer, testCertificate } from '../../testing';
 import { backUp, openTill, resumeAsSuggested, wipeAndRestore } from '../../testing/backups';
 import { enrolByApi, keyOf, memoryVault, SIGNER_PASSWORD } from '../../testing/signing';
+import { deviceAlias } from '../accounts';
 
 const server = await startTestServer({ manualOutbox: true });
 afterAll(() => server.close());
@@ -355,7 +356,7 @@ describe('blocks', () => {
     const { shop, device, sell, open, line, goOffline, stored, listed, flags, rangeOf } = await signingShop();
     await goOffline();
     const { id, encf } = await sell();
-    await shop.admin.call(commands.revokeDevice, { id: device.id, userId: shop.cashier.userId });
+    await shop.admin.call(commands.revokeDevice, { id: deviceAlias(shop.id, device.id), userId: shop.cashier.userId });
     expect(await listed()).toMatchObject({ ending: 'revoked', numbers: { E32: { held: 0, setAside: 10 } } });
     expect(await rangeOf('E32')).toMatchObject({ end: 990 });
     expect((await shop.admin.call(queries.listVoidings)).items).toEqual([]);
