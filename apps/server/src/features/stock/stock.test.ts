@@ -265,9 +265,8 @@ describe('a count', () => {
     await shop.admin.call(commands.applyCount, at('2999-01-01T00:00:00Z'));
     await shop.admin.call(commands.applyCount, shop.entry([line(shop.cement, 3)], { warehouseId: shop.branch }));
     expect(await shop.levels()).toEqual(['10', '3']);
-    for (const past of ['2020-01-01T00:00:00Z', '0000-01-01T00:00:00Z']) {
-      expect((await shop.admin.refusal(commands.applyCount, at(past))).code).toBe('count_too_old');
-    }
+    expect((await shop.admin.refusal(commands.applyCount, at('2020-01-01T00:00:00Z'))).code).toBe('count_too_old');
+    expect((await shop.admin.refusal(commands.applyCount, at('0000-01-01T00:00:00Z'))).code).toBe('invalid_input');
     const lines = Array.from({ length: MAX_COUNT_LINES + 1 }, () => line({ id: randomUUID() }, 1));
     expect(await shop.admin.refusal(commands.applyCount, shop.entry(lines))).toMatchObject(
       fieldError('lines', 'too_many'),
