@@ -35,6 +35,8 @@ export interface CommandHandler<Name extends CommandName, Prepared = undefined> 
     input: ParsedInputOf<(typeof commands)[Name]>,
     context: RequestContext & { offline: boolean; slice: Slice },
   ): Promise<Prepared>;
+  /** When the input itself says that it was completed offline. That time is then the one to be judged. */
+  claimedTime?(input: ParsedInputOf<(typeof commands)[Name]>): Date | undefined;
   handle(
     input: ParsedInputOf<(typeof commands)[Name]>,
     context: CommandContext,

@@ -70,8 +70,9 @@ export async function runCommand<Name extends CommandName>(
     if (first) return first;
 
     const now = services.now();
-    const at = offline && completedOfflineAt ? await clampedTime(tx, actor, completedOfflineAt, now) : now;
-    const objections = offline && completedOfflineAt ? clockObjections(completedOfflineAt, at) : [];
+    const claimed = offline && (handler.claimedTime?.(input) ?? completedOfflineAt);
+    const at = claimed ? await clampedTime(tx, actor, claimed, now) : now;
+    const objections = claimed ? clockObjections(claimed, at) : [];
     const object = (refusal: Refusal): void => {
       if (!offline) throw new Refused(refusal);
       objections.push(refusal);

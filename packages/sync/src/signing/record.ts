@@ -1,4 +1,4 @@
-import { type BlockReport, certificate, leaseTerms, numberBlock, TILL_ECF_TYPES } from '@pos/core';
+import { type BlockReport, certificate, leaseTerms, MAX_REPORTED_BLOCKS, numberBlock, TILL_ECF_TYPES } from '@pos/core';
 import { z } from 'zod';
 import { parseJson } from '../json';
 import type { Store } from '../ports';
@@ -34,8 +34,15 @@ export const hasEnded = ({ state }: SigningRecord): boolean => state !== 'active
 export const liveBlocks = ({ blocks }: SigningRecord): HeldBlock[] =>
   blocks.filter(({ givenUp, next, end }) => !givenUp && next <= end);
 
-export const reportsOf = (blocks: readonly HeldBlock[]): BlockReport[] =>
-  blocks.map(({ id, lease, next, givenUp }) => ({ id, lease, next, givenUp }));
+/** As many as one request takes. The oldest of those that were used up are left out. */
+export function reportsOf(blocks: readonly HeldBlock[]): BlockReport[] {
+  const excess = Math.max(0, blocks.length - MAX_REPORTED_BLOCKS);
+  const leftOut = new Set(blocks.filter(({ next, end }) => next > end).slice(0, excess));
+  return blocks
+    .filter((block) => !leftOut.has(block))
+    .slice(-MAX_REPORTED_BLOCKS)
+    .map(({ id, lease, next, givenUp }) => ({ id, lease, next, givenUp }));
+}
 
 export const parseRecord = (text: string | undefined): SigningRecord | undefined => parseJson(signingRecord, text);
 

@@ -2,7 +2,6 @@ import {
   commands,
   dayOf,
   type LeaseTerms,
-  MAX_REPORTED_BLOCKS,
   numbersHeld,
   queries,
   Refused,
@@ -25,7 +24,7 @@ const amend = ({ file }: Line, { id }: SigningRecord, change: (record: SigningRe
   file.update((record) => (record?.id === id ? change(record) : undefined));
 
 function report({ link }: Line, record: SigningRecord, history: string): Promise<LeaseTerms> {
-  const blocks = reportsOf(record.blocks.slice(-MAX_REPORTED_BLOCKS));
+  const blocks = reportsOf(record.blocks);
   return link.call(commands.reportBlocks, { id: record.id, history, blocks, ended: hasEnded(record) });
 }
 

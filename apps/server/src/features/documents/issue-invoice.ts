@@ -16,7 +16,7 @@ import type { CommandContext, CommandHandler } from '../../requests/handlers';
 import { isEnrolled } from '../../requests/offline';
 import { loadBusiness, mainWarehouseId, toBusiness } from '../business';
 import { enqueue, numberAndSign } from '../fiscal';
-import { asSignedOnDevice, keepDeviceEcf, noteSlip } from '../number-blocks';
+import { keepDeviceEcf, noteSlip } from '../number-blocks';
 import { addToShift, findSellingShift, type SellingShift } from '../shifts';
 import { moveStock } from '../stock';
 import { chargeAccount } from './account-entry';
@@ -50,27 +50,28 @@ export const concernsBuyer = (objection: Refusal): boolean =>
 /** Numbers and signs the sale if it is fiscal. One completed offline that cannot be numbered waits, queued. */
 async function fiscalize(
   document: Document,
-  { signed: onDevice }: InvoiceInput,
+  input: InvoiceInput,
   objections: Refusal[],
   business: Row<'businesses'>,
   context: CommandContext,
 ): Promise<{ document: Document; writes: RawBuilder<unknown>[] }> {
   const { tx, services, actor, object } = context;
   if (document.fiscalStatus === 'not_fiscal') return { document, writes: [] };
-  if (context.offline && !onDevice) await noteSlip(context);
-  const kept = onDevice && (await keepDeviceEcf(document, onDevice, business, context));
+  if (context.offline && !input.signed) await noteSlip(context);
+  const kept = await keepDeviceEcf(document, input, business, context);
   if (!kept && objections.some(concernsBuyer)) return { document, writes: [] };
-  const signed = kept ?? (await numberAndSign(tx, services, business, document));
+  const signed = kept?.ecf ?? (await numberAndSign(tx, services, business, document));
   if ('blocked' in signed) {
     // A till goes on selling after a restore, on provisional slips.
     if (signed.blocked.code !== 'numbering_held' || !isEnrolled(actor)) object(signed.blocked);
     return { document, writes: [enqueue('number', document.id, services.now())] };
   }
-  const issued = { ...document, contingency: business.dgii_unreachable };
+  const issued = { ...(kept?.document ?? document), contingency: business.dgii_unreachable };
   return { document: withEcf(issued, signed, services), writes: signed.writes };
 }
 
 export const issueInvoice: CommandHandler<'issueInvoice'> = {
+  claimedTime: ({ signed }) => signed && new Date(signed.signedAt),
   async handle(given, request) {
     const { tx, actor, services } = request;
     if (given.warehouseId || given.revision || given.paper) demand(actor, 'invoices.compose');
@@ -91,7 +92,7 @@ export const issueInvoice: CommandHandler<'issueInvoice'> = {
 
     const body = { ...sale.body, issuedAt: at.toISOString() };
     const unnumbered = unnumberedDocument(body, toBusiness(business, services), randomUUID);
-    const made = asSignedOnDevice(replacingPaper(unnumbered, input, request.at), input, services.now());
+    const made = replacingPaper(unnumbered, input, request.at);
     const { document: signed, writes } = await fiscalize(made, input, sale.objections, business, context);
     const document = await fileDocument(
       withSources(signed, input, setting),

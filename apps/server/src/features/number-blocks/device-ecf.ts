@@ -23,9 +23,8 @@ const isTooFarAhead = (signedAt: Date | string, now: Date): boolean =>
   new Date(signedAt).getTime() - now.getTime() >= DELIVERY_HOURS * 3_600_000;
 
 /** The sale in the words and with the date of the customer's receipt, though names may have changed since. */
-export function asSignedOnDevice(document: Document, { signed, lines }: InvoiceInput, now: Date): Document {
-  if (!signed) return document;
-  const signedOn = dayOf(isTooFarAhead(signed.signedAt, now) ? document.issuedAt : signed.signedAt);
+function asSignedOnDevice(document: Document, signed: DeviceEcf, lines: InvoiceInput['lines']): Document {
+  const signedOn = dayOf(signed.signedAt);
   return {
     ...document,
     issuer: { ...signed.issuer, rnc: document.issuer.rnc },
@@ -82,13 +81,15 @@ function toSignedEcf(
 /**
  * The e-CF that a register signed, byte for byte, if it is sound. Otherwise the sale is flagged, and the server signs
  * it under the number on the customer's receipt; where that cannot be, it gives nothing, and the sale takes another.
+ * The issuer and dates that a device names count only under its own sound signature.
  */
 export async function keepDeviceEcf(
   document: Document,
-  signed: DeviceEcf,
+  { signed, lines }: InvoiceInput,
   business: Row<'businesses'>,
   context: CommandContext,
-): Promise<SignedEcf | undefined> {
+): Promise<{ document: Document; ecf: SignedEcf } | undefined> {
+  if (!signed) return undefined;
   const { tx, services, actor, object } = context;
   const { encf, sequenceExpiresOn } = signed;
   const { id, ecfType } = document;
@@ -121,14 +122,18 @@ export async function keepDeviceEcf(
   if (register.ending === 'revoked') object({ code: 'signed_by_revoked', encf });
   const numbering = { encf, sequenceExpiresOn, signedAt: new Date(signed.signedAt) };
   const source = { ...leased, signedAt: numbering.signedAt };
+  const printed = asSignedOnDevice(document, signed, lines);
   const verdict = isTooFarAhead(signed.signedAt, now)
     ? 'time'
-    : await verified(document, numbering, signed.xml, register);
-  if (typeof verdict !== 'string') return toSignedEcf(id, { ...numbering, ...verdict }, source, context);
+    : await verified(printed, numbering, signed.xml, register);
+  if (typeof verdict !== 'string') {
+    return { document: printed, ecf: toSignedEcf(id, { ...numbering, ...verdict }, source, context) };
+  }
 
   flag(verdict);
   if (!isAtRegister || certificateBlock(business, now)) return undefined;
-  const anew = { ...numbering, signedAt: now };
+  const anew = { encf, sequenceExpiresOn: sequenceExpires(ecfType) ? block.expires_on : null, signedAt: now };
   const { signer } = await issuerOf(tx, services, business, PRODUCTION);
-  return toSignedEcf(id, { ...anew, ...(await signInvoice(document, anew, signer)) }, source, context);
+  const replacement = { ...anew, ...(await signInvoice(document, anew, signer)) };
+  return { document, ecf: toSignedEcf(id, replacement, source, context) };
 }

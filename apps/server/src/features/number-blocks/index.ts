@@ -7,6 +7,6 @@ export {
   setAsideBlocks,
   spendLeased,
 } from './blocks';
-export { asSignedOnDevice, keepDeviceEcf, noteSlip } from './device-ecf';
+export { keepDeviceEcf, noteSlip } from './device-ecf';
 export { findLeased, sealLease } from './leases';
 export { activeRegistersOf, revokeRegisters, revokeRegistersOf } from './revoking';

@@ -1,26 +1,35 @@
-import { type BlockReport, dayOf, Refused, topUpSize } from '@pos/core';
+import { type BlockReport, dayOf, Refused, type TillEcfType, topUpSize } from '@pos/core';
 import { sql } from 'kysely';
 import type { CommandContext, CommandHandler, QueryHandler } from '../../requests/handlers';
-import { activeRegistersOf, endRegisters, findLeased, openBlocksOf, setAsideBlocks } from '../number-blocks';
+import { activeRegistersOf, endRegisters, findLeased, setAsideBlocks } from '../number-blocks';
 import { activeOwnRegister, findOwnRegister, rangesToLease, targetOf, termsOf, toNumberBlock } from './terms';
 
-/** Of one type. The device says what it holds, so this bounds what a faulty one can take. */
-const MAX_OPEN_BLOCKS = 10;
+/** The device says what it holds and what it has used, so this bounds what a faulty one can take. */
+const MAX_TARGETS_UNSOLD = 3;
+
+/** Leased numbers of which the server has no sale. A gap in a block that was mostly sold does not count for ever. */
+async function unsoldBy(registerId: string, ecfType: TillEcfType, { tx, at }: CommandContext): Promise<number> {
+  const { rows } = await sql<{ unsold: number }>`
+    select coalesce(sum(end_number - start_number + 1 - used_count), 0)::bigint as unsold from number_blocks
+    where signing_register_id = ${registerId} and ecf_type = ${ecfType} and ending is null
+      and coalesce(expires_on >= ${dayOf(at)}, true)
+      and (next_number <= end_number or used_count * 2 <= end_number - start_number)`.execute(tx);
+  return rows[0]?.unsold ?? 0;
+}
 
 export const getLeaseTerms: QueryHandler<'getLeaseTerms'> = ({ id }, context) => termsOf(id, context);
 
 /** From the end of the range, so that the range's next number stays as it is. */
 export const leaseBlock: CommandHandler<'leaseBlock'> = {
   async handle({ id, signingRegisterId, ecfType, held }, context) {
-    const { tx, at } = context;
+    const { tx } = context;
     const register = await activeOwnRegister(signingRegisterId, context);
     const ranges = await rangesToLease(context);
     const range = ranges.find((candidate) => candidate.ecfType === ecfType);
-    const size = topUpSize(held, targetOf(register, ecfType, ranges));
-    const open = (await openBlocksOf(tx, register.id)).filter(
-      (block) => block.ecf_type === ecfType && (block.expires_on ?? dayOf(at)) >= dayOf(at),
-    );
-    if (!range || size === 0 || open.length >= MAX_OPEN_BLOCKS) throw new Refused({ code: 'no_numbers_to_lease' });
+    const target = targetOf(register, ecfType, ranges);
+    const size = topUpSize(held, target);
+    const hasTooMany = (await unsoldBy(register.id, ecfType, context)) >= MAX_TARGETS_UNSOLD * target;
+    if (!range || size === 0 || hasTooMany) throw new Refused({ code: 'no_numbers_to_lease' });
 
     const start = range.end - size + 1;
     await tx
