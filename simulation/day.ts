@@ -9,12 +9,12 @@ import { createDice, createTimeline } from './world';
 
 const [SECOND, MINUTE, HOUR] = [1000, 60_000, 3_600_000];
 const FIRST_DAY = Date.parse('2027-01-15T14:00:00Z');
-const SEEDS_PER_RESTORE = 3;
+export const restoresOn = (seed) => seed % 3 === 0;
 const TAXES = ['18', '18', '16', 'exempt'];
 
 /** Each mishap happens at most a few times a day, at a moment of the seed's choosing. */
 function scheduleMishaps(day, devices) {
-  const { dice, timeline, shop, server, count } = day;
+  const { dice, timeline, server, count } = day;
   const sometime = (name, times, happen) => {
     for (let index = dice.below(times + 1); index > 0; index--)
       timeline.after(dice.below(4 * MINUTE), () => day.isStormy && count(name) && happen());
@@ -34,12 +34,18 @@ function scheduleMishaps(day, devices) {
     );
     timeline.after(dice.below(90 * SECOND), () => server.simulator.setFaults({}));
   });
-  timeline.after(30 * SECOND + dice.below(2 * MINUTE), () => {
+  const deliver = () => server.running.outbox.flush().then(() => timeline.after(20 * SECOND, deliver));
+  timeline.after(0, deliver);
+}
+
+/** The first range runs out before this, and the day does not end without it. */
+async function enterSecondRange(day) {
+  const { dice, timeline, shop } = day;
+  await timeline.sleep(30 * SECOND + dice.below(2 * MINUTE));
+  await day.act(() => {
     day.secondRange = { id: dice.id(), next: SECOND_RANGE_START, end: 1000 };
     return shop.addRange(day.secondRange);
   });
-  const deliver = () => server.running.outbox.flush().then(() => timeline.after(20 * SECOND, deliver));
-  timeline.after(0, deliver);
 }
 
 /** Ends the faults, and waits until nothing is on its way. */
@@ -82,7 +88,7 @@ export async function openTown(engine) {
     throw new Error('Something never reached DGII');
   }
 
-  async function liveDay(seed, { breaksIdempotency = false, restores = seed % SEEDS_PER_RESTORE === 0 } = {}) {
+  async function liveDay(seed, { breaksIdempotency = false, restores = restoresOn(seed) } = {}) {
     timeline = createTimeline(timeline.now() + HOUR);
     server.simulator.setFaults({});
     const [dice, counts] = [createDice(seed), {}];
@@ -147,8 +153,14 @@ export async function openTown(engine) {
       for (const device of devices) await device.start().then(() => device.shop.pull());
       day.isStormy = true;
       scheduleMishaps(day, devices);
+      const ranged = enterSecondRange(day);
       const shifts = devices.map((device, index) => workTheDay(day, device, registerIds[index]));
-      await Promise.all([...shifts, ...signers.map((device) => befall(day, device)), restores && loseTheServer(day)]);
+      await Promise.all([
+        ranged,
+        ...shifts,
+        ...signers.map((device) => befall(day, device)),
+        restores && loseTheServer(day),
+      ]);
       await calmDown(day, devices, () => travelling);
     }
     await timeline.run(openToClose(), 3 * HOUR);

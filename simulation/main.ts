@@ -1,10 +1,7 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { parseArgs } from 'node:util';
-import { openTown } from './day';
-
-/** A restore carries every earlier seed's business too. */
-const SEEDS_PER_TOWN = 30;
+import { openTown, restoresOn } from './day';
 
 const text = (fallback) => ({ type: 'string', default: fallback });
 const { values } = parseArgs({
@@ -37,7 +34,8 @@ if (jobs > 1) {
 } else {
   let town = await openTown(engine);
   for (let seed = first; seed < first + seeds; seed++) {
-    if (seed > first && seed % SEEDS_PER_TOWN === 0) town = await town.close().then(() => openTown(engine));
+    // On a server that has been restored, a seed would not go as it does alone.
+    if (seed > first && restoresOn(seed - 1)) town = await town.close().then(() => openTown(engine));
     try {
       addUp({ 'seeds passed': 1, ...(await town.liveDay(seed, { breaksIdempotency: values['break-idempotency'] })) });
     } catch (error) {
