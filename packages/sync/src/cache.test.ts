@@ -1,8 +1,8 @@
 import { SOCKET_ACCESS_ENDED } from '@pos/core';
 import { expect, test, vi } from 'vitest';
-import { findByBarcode, searchCustomers, searchProducts } from './index';
+import { findByBarcode, findByCode, searchCustomers, searchProducts } from './index';
 import { settle } from './testing/fake-clock';
-import { aProduct, CEMENT, cart, MARIA, WAREHOUSE } from './testing/records';
+import { aProduct, CEMENT, cart, MARIA, newId, WAREHOUSE } from './testing/records';
 import { bagsLeft, down, openTill, World, working } from './testing/world';
 
 test('a new price arrives by the socket, with one pull, and leaves the rest untouched', async () => {
@@ -29,7 +29,7 @@ test('a dropped socket is reopened, unless access has ended', async () => {
   expect([world.sockets.size, shop.getSnapshot().status.access]).toEqual([2, 'ended']);
 });
 
-test('among 50,000 products, a sale copies and stores one small block', async () => {
+test('among 50,000 products, a sale copies and stores one small block, and a start parses few rows', async () => {
   const { world, shop, server } = await openTill();
   server.pageSize = 40_000;
   for (let index = 0; index < 50_000; index++) {
@@ -45,7 +45,15 @@ test('among 50,000 products, a sale copies and stores one small block', async ()
   expect(products === before.products).toBe(true);
   expect(stock.blocks.filter((block, index) => block !== before.stock.blocks[index])).toHaveLength(1);
   expect(JSON.stringify(write.mock.calls.map(([changes]) => changes)).length).toBeLessThan(80_000);
-  expect((await world.openTab()).getSnapshot().products.size).toBe(50_001);
+  const parse = vi.spyOn(JSON, 'parse');
+  const stored = (await world.openTab()).getSnapshot().products;
+  expect(searchProducts(stored, 'tor 4999', { limit: 2 })).toMatchObject([
+    { name: 'Tornillo 14999' },
+    { name: 'Tornillo 24999' },
+  ]);
+  expect(stored.size).toBe(50_001);
+  expect(parse.mock.calls.reduce((length, [text]) => length + text.length, 0)).toBeLessThan(2_000_000);
+  parse.mockRestore();
 });
 
 test('a first pull that is cut short shows nothing, then resumes where it was', async () => {
@@ -90,30 +98,47 @@ test('a damaged cache is pulled afresh', async () => {
 });
 
 test('products and customers are found as people type them', async () => {
-  const { shop, server } = await openTill();
+  const { world, shop, server } = await openTill();
   const coffee = server.save('products', aProduct({ name: 'Café molido', sku: 'CF-1', barcode: '012345678905' }));
   const sugar = server.save('products', aProduct({ name: 'azúcar', categoryId: 'food' }));
   const retired = server.save('products', aProduct({ name: 'Café viejo', barcode: '777', active: false }));
   await shop.pull();
-  const { products, customers } = shop.getSnapshot();
+  const { products, customers } = (await world.openTab()).getSnapshot();
   expect(searchProducts(products, '')).toEqual([sugar, coffee, CEMENT]);
   expect(searchProducts(products, '', { limit: 1 })).toEqual([sugar]);
   expect(searchProducts(products, '', { categoryId: 'food' })).toEqual([sugar]);
   for (const query of ['MOLIDO cafe', 'cf-1', '5678905']) expect(searchProducts(products, query)).toEqual([coffee]);
   expect(searchProducts(products, 'cafe', { includeInactive: true })).toEqual([coffee, retired]);
   expect([findByBarcode(products, '0012345678905'), findByBarcode(products, '777')]).toEqual([coffee, undefined]);
+  expect(['cf-1', 'CF', '5678905', ''].map((code) => findByCode(products, code))).toEqual([coffee, ...new Array(3)]);
   for (const query of ['pena', '1-01-00000-7', '(809) 555-0123', '8095550123']) {
     expect(searchCustomers(customers, query)).toEqual([MARIA]);
   }
 });
 
-test('a block with rows of two versions is pulled afresh', async () => {
+test('a row that is found damaged later is pulled afresh, and its block is never stored without it', async () => {
+  const { world, shop, server } = await openTill();
+  const [food, tools] = ['Comida', 'Herramientas'].map((name) =>
+    server.save('categories', { id: newId(), name, active: true }),
+  );
+  await shop.pull();
+  shop.kill();
+  const [key, text] = [...world.store.records].find(([name]) => name.includes('/categories/'));
+  world.store.records.set(key, text.slice(0, -9));
+  const renamed = server.save('categories', { ...food, name: 'Víveres' });
+  (await world.openTab()).kill();
+  world.network = down;
+  const { categories } = (await world.openTab()).getSnapshot();
+  expect([categories.get(food.id), categories.get(tools.id)]).toEqual([renamed, tools]);
+});
+
+test('a cache whose rows have other fields is not read', async () => {
   const { world, shop } = await openTill();
   shop.kill();
-  const block = [...world.store.records.keys()].find((key) => key.includes('/products/'));
-  const { minStock: _, ...older } = aProduct({ name: 'Pala' });
-  world.store.records.set(block, JSON.stringify([CEMENT, older, CEMENT]));
-  expect((await world.openTab()).getSnapshot().products.values()).toEqual([CEMENT]);
+  const [key, head] = [...world.store.records].find(([name]) => name.endsWith('/head/'));
+  world.store.records.set(key, head.replace('sku,barcode', 'barcode,sku'));
+  world.network = down;
+  expect((await world.openTab()).getSnapshot().status.ready).toBe(false);
 });
 
 test('a limited search gives the start of the whole list', async () => {
@@ -121,6 +146,8 @@ test('a limited search gives the start of the whole list', async () => {
   for (let n = 0; n < 1000; n++) server.save('products', aProduct({ name: `Tubo ${(n * 37) % 400}`, sku: null }));
   await shop.pull();
   const { products } = shop.getSnapshot();
+  const names = (rows) => rows.map(({ name }) => name);
+  expect(names(searchProducts(products, ''))).toEqual(names(products.values()).sort());
   for (const query of ['', 'tubo 1', '399']) {
     for (const limit of [1, 7, 120, 2000]) {
       expect(searchProducts(products, query, { limit })).toEqual(searchProducts(products, query).slice(0, limit));

@@ -1,10 +1,11 @@
 import { type Changes, changes, type Pull, ROLES } from '@pos/core';
 import { z } from 'zod';
-import { parseJson } from './json';
+import type { Layout } from './block';
+import { customerSearchKey, productSearchKey } from './search';
 import { Table } from './table';
 
-/** Raise it when a key or a block count below changes. A cache in another format is pulled afresh. */
-const CACHE_FORMAT = 1;
+/** Raise it when a key, a search key or a block count changes. A cache in another format is pulled afresh. */
+const CACHE_FORMAT = 2;
 
 export type Tables = { readonly [Name in keyof Changes]: Table<Changes[Name][number]> };
 type AnyTables = Record<keyof Changes, Table<unknown>>;
@@ -12,25 +13,36 @@ type AnyTables = Record<keyof Changes, Table<unknown>>;
 export const stockKey = (row: { productId: string; warehouseId: string }): string =>
   `${row.productId}/${row.warehouseId}`;
 
-const byId = (row: { id: string }): string => row.id;
-const empty = <Row>(keyOf: (row: Row) => string, blockCount: number): Table<Row> =>
-  new Table(keyOf, new Array(blockCount).fill(new Map()));
+const byId = { keyOf: (row: { id: string }): string => row.id };
+const fieldsOf = (name: keyof Changes): string[] => Object.keys(changes.shape[name].element.shape);
+
+function empty<Name extends keyof Changes, Row = Changes[Name][number]>(
+  name: Name,
+  blockCount: number,
+  keys: NoInfer<Pick<Layout<Row>, 'keyOf' | 'searchKeyOf'>>,
+): Table<Row> {
+  const schema: z.ZodType = changes.shape[name].element;
+  return Table.empty({ ...keys, schema: schema as z.ZodType<Row>, fields: fieldsOf(name) }, blockCount);
+}
 
 const EMPTY_TABLES: Tables = {
-  business: empty<Changes['business'][number]>(byId, 1),
-  warehouses: empty<Changes['warehouses'][number]>(byId, 1),
-  registers: empty<Changes['registers'][number]>(byId, 1),
-  sequences: empty<Changes['sequences'][number]>(byId, 1),
-  categories: empty<Changes['categories'][number]>(byId, 1),
-  products: empty<Changes['products'][number]>(byId, 128),
-  stock: empty<Changes['stock'][number]>(stockKey, 256),
-  customers: empty<Changes['customers'][number]>(byId, 64),
-  shifts: empty<Changes['shifts'][number]>(byId, 16),
+  business: empty('business', 1, byId),
+  warehouses: empty('warehouses', 1, byId),
+  registers: empty('registers', 1, byId),
+  sequences: empty('sequences', 1, byId),
+  categories: empty('categories', 1, byId),
+  products: empty('products', 128, { ...byId, searchKeyOf: productSearchKey }),
+  stock: empty('stock', 256, { keyOf: stockKey }),
+  customers: empty('customers', 64, { ...byId, searchKeyOf: customerSearchKey }),
+  shifts: empty('shifts', 16, byId),
 };
 const NAMES = Object.keys(EMPTY_TABLES) as (keyof Changes)[];
+/** Stored rows do not name their fields, so a cache with other fields is in another format too. */
+const FIELDS = NAMES.map(fieldsOf).join(';');
 
 export const cacheHead = z.object({
   format: z.literal(CACHE_FORMAT),
+  fields: z.literal(FIELDS),
   scope: z.string(),
   version: z.number(),
   role: z.enum(ROLES),
@@ -72,13 +84,14 @@ export function applyPages(
     tables[name] = before.with(kept.flatMap((page): unknown[] => page.changes[name]));
     tables[name].blocks.forEach((block, index) => {
       if (block === before.blocks[index]) return;
-      blocks.set(blockName(name, index), JSON.stringify([...block.values()]));
+      blocks.set(blockName(name, index), block.toText());
       stamps[blockName(name, index)] = stamp;
     });
   }
   const { scope, version, role } = last;
   const head: CacheHead = {
     format: CACHE_FORMAT,
+    fields: FIELDS,
     scope,
     version,
     role,
@@ -98,31 +111,24 @@ export function staleBlocks(cache: Cache, head: CacheHead): string[] {
   return Object.keys(head.stamps).filter((name) => held?.[name] !== head.stamps[name]);
 }
 
-/**
- * Checking every row would double a large shop's start. Damage breaks a block's JSON, and rows of another version
- * have other fields, so it checks one row for each number of fields.
- */
-const blockOf = (name: keyof Changes): z.ZodType<unknown[]> =>
-  z.custom<object[]>(Array.isArray).refine((rows) => {
-    const samples = new Map<number, object>();
-    for (const row of rows) samples.set(Object.keys(row).length, row);
-    return changes.shape[name].safeParse([...samples.values()]).success;
-  });
+/** Some of its rows could not be read, and its cursor would never bring them back. */
+export const isDamaged = ({ tables }: Cache): boolean =>
+  NAMES.some((name) => tables[name].blocks.some((block) => block.isDamaged));
 
-/** One damaged block empties the whole cache, since the cursor would never bring its rows back. */
+/** Empty if a block is missing or a table's first row is unreadable. Other damage shows when its row is read. */
 export function loadBlocks(cache: Cache, head: CacheHead, textOf: (block: string) => string | undefined): Cache {
   const stale = staleBlocks(cache, head);
   const tables = { ...baseFor(cache, head).tables } as AnyTables;
   for (const name of NAMES) {
-    const stored = new Map<number, unknown[]>();
-    for (const block of stale) {
-      const [table, index] = block.split('/');
-      if (table !== name) continue;
-      const rows = parseJson(blockOf(name), textOf(block));
-      if (!rows) return EMPTY_CACHE;
-      stored.set(Number(index), rows);
+    const stored = new Map<number, string>();
+    for (const block of stale.filter((one) => one.startsWith(`${name}/`))) {
+      const text = textOf(block);
+      if (!text) return EMPTY_CACHE;
+      stored.set(Number(block.split('/')[1]), text);
     }
     tables[name] = tables[name].withBlocks(stored);
+    const [first] = stored.keys();
+    if (first !== undefined && !tables[name].blocks[first]?.at(0)) return EMPTY_CACHE;
   }
   return { head, tables: tables as Tables };
 }

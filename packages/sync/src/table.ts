@@ -1,4 +1,4 @@
-export type Block<Row> = ReadonlyMap<string, Row>;
+import { Block, type Layout } from './block';
 
 function hash(key: string): number {
   let value = 0x811c9dc5;
@@ -8,53 +8,55 @@ function hash(key: string): number {
 
 /** An immutable map split into blocks by key, so that changing a row copies and stores only its block. */
 export class Table<Row> {
-  readonly blocks: readonly Block<Row>[];
-  readonly size: number;
-  private readonly keyOf: (row: Row) => string;
   private rows: readonly Row[] | undefined;
 
-  constructor(keyOf: (row: Row) => string, blocks: readonly Block<Row>[]) {
-    this.keyOf = keyOf;
-    this.blocks = blocks;
-    this.size = blocks.reduce((size, block) => size + block.size, 0);
+  private constructor(
+    private readonly layout: Layout<Row>,
+    readonly blocks: readonly Block<Row>[],
+  ) {}
+
+  static empty<Row>(layout: Layout<Row>, blockCount: number): Table<Row> {
+    return new Table(layout, new Array(blockCount).fill(Block.fromRows(layout, [])));
+  }
+
+  get size(): number {
+    return this.blocks.reduce((size, block) => size + block.size, 0);
   }
 
   get(key: string): Row | undefined {
     return this.blocks[hash(key) % this.blocks.length]?.get(key);
   }
 
-  /** In no particular order. The same array on every call. */
+  /** In no particular order. The same array on every call. The first one parses every row: prefer a search. */
   values(): readonly Row[] {
-    this.rows ??= this.blocks.flatMap((block) => [...block.values()]);
+    this.rows ??= this.blocks.flatMap((block) => block.values());
     return this.rows;
   }
 
-  /** Replaces whole blocks, by their index, with rows that were stored from them. With none, it is this same table. */
-  withBlocks(stored: ReadonlyMap<number, readonly Row[]>): Table<Row> {
-    if (stored.size === 0) return this;
-    const blocks = this.blocks.map((block, index) => {
-      const rows = stored.get(index);
-      if (!rows) return block;
-      const loaded = new Map<string, Row>();
-      for (const row of rows) loaded.set(this.keyOf(row), row);
-      return loaded;
-    });
-    return new Table(this.keyOf, blocks);
+  /** Replaces whole blocks, by their index, with their stored text. With none, it is this same table. */
+  withBlocks(stored: ReadonlyMap<number, string>): Table<Row> {
+    return this.replacing(stored, (text) => Block.fromText(this.layout, text));
   }
 
   /** Adds or replaces rows. With none, it is this same table. */
   with(rows: readonly Row[]): Table<Row> {
-    if (rows.length === 0) return this;
-    const copies = new Map<number, Map<string, Row>>();
+    const byBlock = new Map<number, Row[]>();
     for (const row of rows) {
-      const key = this.keyOf(row);
-      const index = hash(key) % this.blocks.length;
-      const copy = copies.get(index) ?? new Map(this.blocks[index]);
-      copies.set(index, copy.set(key, row));
+      const index = hash(this.layout.keyOf(row)) % this.blocks.length;
+      if (!byBlock.get(index)?.push(row)) byBlock.set(index, [row]);
     }
-    return new Table(
-      this.keyOf,
-      this.blocks.map((block, index) => copies.get(index) ?? block),
-    );
+    return this.replacing(byBlock, (added, block) => block.with(added));
+  }
+
+  private replacing<Change>(
+    changes: ReadonlyMap<number, Change>,
+    apply: (change: Change, block: Block<Row>) => Block<Row>,
+  ): Table<Row> {
+    if (changes.size === 0) return this;
+    const blocks = this.blocks.map((block, index) => {
+      const change = changes.get(index);
+      return change === undefined ? block : apply(change, block);
+    });
+    return new Table(this.layout, blocks);
   }
 }
