@@ -41,21 +41,26 @@ async function administer(statement, url = process.env.TEST_DATABASE_URL) {
   await client.query(statement).finally(() => client.end());
 }
 
-/** A new, empty store on the engine under test. */
-export async function createTestStore(engine = process.env.TEST_ENGINE) {
-  const dataDir = mkdtempSync(join(tmpdir(), 'pos-test-'));
-  const removeFolder = async () => rmSync(dataDir, { recursive: true, force: true });
-  if (engine !== 'postgres') {
-    cpSync(await emptyDatabase(), join(dataDir, 'database'), { recursive: true });
-    return { options: { dataDir, databaseUrl: undefined }, remove: removeFolder };
-  }
+export async function removeStore({ dataDir, databaseUrl }) {
+  rmSync(dataDir, { recursive: true, force: true });
+  if (databaseUrl) await administer(`drop database ${new URL(databaseUrl).pathname.slice(1)}`);
+}
+
+async function createDatabase() {
   if (!process.env.TEST_DATABASE_URL) throw new Error('Set TEST_DATABASE_URL, or run under .ci/postgres');
   const name = `pos_test_${randomBytes(6).toString('hex')}`;
   await administer(`create database ${name}`);
   const url = new URL(process.env.TEST_DATABASE_URL);
   url.pathname = name;
-  const remove = () => removeFolder().then(() => administer(`drop database ${name}`));
-  return { options: { dataDir, databaseUrl: url.href }, remove };
+  return url.href;
+}
+
+/** A new, empty store on the engine under test. */
+export async function createTestStore(engine = process.env.TEST_ENGINE) {
+  const dataDir = mkdtempSync(join(tmpdir(), 'pos-test-'));
+  const options = { dataDir, databaseUrl: engine === 'postgres' ? await createDatabase() : undefined };
+  if (engine !== 'postgres') cpSync(await emptyDatabase(), join(dataDir, 'database'), { recursive: true });
+  return { options, remove: () => removeStore(options) };
 }
 
 /** Leaves the secret key, and a database with nothing in it. */

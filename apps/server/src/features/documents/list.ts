@@ -32,7 +32,9 @@ function readPage(tx: Tx, actor: Actor, input: Filters, within: RawBuilder<boole
   else query = query.where('type', '<>', 'expense');
   if (status) query = query.where('status', '=', sql.lit(status));
   if (fiscalStatus)
-    query = query.where('fiscal_status', '=', fiscalStatus).where('type', 'in', DOCUMENT_TYPES.filter(isBilling));
+    query = query
+      .where('fiscal_status', '=', sql.lit(fiscalStatus))
+      .where('type', 'in', DOCUMENT_TYPES.filter(isBilling));
   if (shiftId) query = query.where('shift_id', '=', shiftId);
   if (customerId) query = query.where('party_id', '=', customerId);
   if (sourceId) {
