@@ -2,9 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { queries } from '@pos/core';
 import { crashWhileCharging } from './testing/crash';
 import { button, dialog, expect, field, main, PIN, row, test } from './testing/fixtures';
+import { documentsOf } from './testing/records';
 import { tillOf } from './testing/till';
-
-const documentsOf = async (shop) => (await shop.admin.call(queries.listDocuments)).items;
 
 test('an interrupted sale holds the cart and the closing; put off while offline, it outlasts the shift @phone', async ({
   page,

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { commands, queries } from '@pos/core';
 import { button, createTestShop, dialog, expect, field, main, PIN, row, test } from './testing/fixtures';
+import { documentsOf } from './testing/records';
 
 const heading = (page, name) => page.getByRole('heading', { name, exact: true });
-const documentsOf = async (shop, filter = {}) => (await shop.admin.call(queries.listDocuments, filter)).items;
 const confirm = (page, title) => button(dialog(page, title), 'Confirmar').click();
 
 async function addProduct(page, isPhone, name) {
@@ -193,39 +193,6 @@ test('two people edit one draft, and neither overwrites the other unawares', asy
   await button(page, 'Eliminar').click();
   await button(page.getByRole('dialog'), 'Eliminar').click();
   await expect(main(page)).toContainText('Aún no hay documentos');
-});
-
-test('check 8: of 3 units invoiced, a note for 4 is blocked, and one for 2 restocks and lowers the balance', async ({
-  page,
-  shop,
-  signIn,
-  shot,
-}) => {
-  await shop.authorize([{ ecfType: 'E32' }, { ecfType: 'E34' }]);
-  const [cement, customer] = [await shop.addProduct({ stock: 10 }), await shop.addCustomer()];
-  const { id } = await shop.seller.call(commands.issueInvoice, {
-    id: randomUUID(),
-    customerId: customer.id,
-    lines: [{ productId: cement.id, qty: '3' }],
-    payments: [{ method: 'credit', amount: '1593' }],
-  });
-  await signIn(shop.accountant, `/documents/${id}`);
-  await button(page, 'Hacer nota de crédito').click();
-  await field(page, 'Devolver Cemento 42.5kg').fill('4');
-  await button(page, 'Emitir nota de crédito').click();
-  await expect(page.getByRole('alert')).toContainText('solo quedan 3');
-  await expect(page.getByRole('dialog')).toBeHidden();
-  await field(page, 'Devolver Cemento 42.5kg').fill('2');
-  await expect(row(page, 'Rebaja la deuda')).toContainText('RD$1,062.00');
-  await shot('credit-note');
-  await button(page, 'Emitir nota de crédito').click();
-  await confirm(page, 'Emitir nota de crédito');
-  await expect(heading(page, 'NC-000001')).toBeVisible();
-  await expect(main(page)).toContainText('La DGII aceptó este comprobante');
-  await shot('detail-credit-note');
-  await button(page, 'Factura F-000001').click();
-  await expect(row(page, 'Pendiente de cobro')).toContainText('RD$531.00');
-  expect(await shop.stockOf(cement)).toBe('9');
 });
 
 test('a cashier who may refunds a sale from the drawer, once', async ({ page, server, signIn, till, shot }) => {

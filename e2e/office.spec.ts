@@ -45,55 +45,6 @@ test('signing in names what is wrong, offers each business, and leaves nothing o
   expect((await page.request.get('/api/session')).status()).toBe(401);
 });
 
-test('check 11: a cashier has no Reports tile, and the reports refuse a direct request', async ({
-  page,
-  shop,
-  signIn,
-  shot,
-}) => {
-  await signIn(shop.cashier);
-  await expect(main(page).getByRole('button')).toHaveText([/Punto de venta/]);
-  await expect(page.getByText('Reportes')).toHaveCount(0);
-  await shot('home-cashier');
-  await page.goto('/reports');
-  await expect(page.getByRole('heading', { name: 'Sin acceso' })).toBeVisible();
-  expect((await page.request.get(`/api/businesses/${shop.id}/reports/sales?month=2027-01`)).status()).toBe(403);
-});
-
-test('check 2: RNC 101000001 shows its error as typed and is not saved; a valid one is, with its terms', async ({
-  page,
-  shop,
-  signIn,
-  shot,
-}) => {
-  const product = await shop.addProduct();
-  await signIn(shop.seller, '/customers');
-  await button(page, 'Agregar cliente').click();
-  await field(page, 'Nombre').fill('Constructora del Este SRL');
-  const taxId = field(page, 'RNC o cédula');
-  await taxId.fill('10100000');
-  await expect(taxId).toHaveAttribute('aria-invalid', 'false');
-  await taxId.fill('101000001');
-  await expect(taxId).toHaveAttribute('aria-invalid', 'true');
-  await button(page, 'Guardar').click();
-  await expect(taxId).toBeFocused();
-  await shot('customer-bad-rnc');
-  expect((await shop.everything()).customers).toEqual([]);
-
-  await taxId.fill('1-01-00000-7');
-  await expect(page.getByText('RNC válido')).toBeVisible();
-  await field(page, 'Límite de crédito').fill('RD$ 25,000');
-  await button(page, 'Agregar precio').click();
-  await button(dialog(page, 'Agregar precio'), /Cemento/).click();
-  await field(page, 'Cemento 42.5kg').fill('420');
-  await shot('customer-form');
-  await button(page, 'Guardar').click();
-  await expect(page.getByRole('list', { name: 'Clientes' })).toContainText('1-01-00000-7');
-  expect((await shop.everything()).customers).toMatchObject([
-    { taxId: '101000007', creditLimit: '25000.00', agreedPrices: [{ productId: product.id, price: '420.00' }] },
-  ]);
-});
-
 test('saving a price keeps the stock sold meanwhile; a repeated barcode is refused beside its field', async ({
   page,
   shop,

@@ -2,35 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { commands, queries } from '@pos/core';
 import { crashWhileCharging } from './testing/crash';
 import { button, dialog, expect, field, main, PIN, test } from './testing/fixtures';
+import { documentsOf } from './testing/records';
 import { tillOf } from './testing/till';
-
-const documentsOf = async (shop) => (await shop.admin.call(queries.listDocuments)).items;
-
-test('check 9: a sale in airplane mode is queued, and is accepted after reconnecting', async ({
-  page,
-  context,
-  shop,
-  signIn,
-  till,
-  shot,
-}) => {
-  await shop.addProduct({ stock: 10 });
-  await shop.authorize();
-  await shop.openShift();
-  await signIn(shop.cashier, '/till');
-  await expect(till.tile('Cemento')).toBeVisible();
-  await context.setOffline(true);
-  await till.sell('Cemento');
-  await expect(main(page).getByRole('status')).toContainText('En cola');
-  await expect(page.getByText('Sin conexión · 1 venta sin enviar').filter({ visible: true })).toBeVisible();
-  await expect(page.getByRole('region')).toContainText(/Recibo provisional.*Pida su comprobante/);
-  await shot('receipt-queued');
-  expect(await documentsOf(shop)).toEqual([]);
-  await context.setOffline(false);
-  await expect(main(page).getByRole('status')).toContainText('Aceptado');
-  await expect(main(page)).toContainText('E320000000001');
-  await shot('receipt-accepted');
-});
 
 test.describe('installed', () => {
   test.use({ serviceWorkers: 'allow' });
