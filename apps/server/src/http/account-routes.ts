@@ -10,6 +10,7 @@ import {
   isSetUpPending,
   type LiveSession,
   loadSession,
+  renameUser,
   sendCode,
   setUp,
   signedInDevices,
@@ -58,6 +59,7 @@ export function addAccountRoutes(app: FastifyInstance, services: Services, crede
       credentials.clear(reply);
       return {};
     },
+    changeName: ({ name }, { session }) => db.transaction((tx) => renameUser(tx, session.user_id, name)).then(nothing),
     changePassword: (input, { session }) => changePassword(services, session, input).then(nothing),
     answerInvitation: (input, { session }) =>
       db.transaction((tx) => answerInvitation(tx, session.user_id, input, now())).then(nothing),

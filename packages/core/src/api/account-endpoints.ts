@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { taxpayerLookup, taxpayerLookupInput } from '../taxpayers/registry';
 import {
+  accountInput,
   codeRequestInput,
   codeSent,
   codeSignInInput,
@@ -79,6 +80,14 @@ export const accountEndpoints = {
     access: 'signedIn',
     summary: 'End this session',
     input: nothing,
+    output: nothing,
+  },
+  changeName: {
+    method: 'PUT',
+    path: 'account/name',
+    access: 'signedIn',
+    summary: "Correct one's name. Documents already issued keep the earlier one",
+    input: accountInput.pick({ name: true }),
     output: nothing,
   },
   changePassword: {

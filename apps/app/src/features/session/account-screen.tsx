@@ -7,6 +7,7 @@ import { shiftsText } from '@/i18n/shifts';
 import { ListRow, Screen, Section, SegmentedInput, Text } from '@/ui';
 import { PinSheet } from '../shifts';
 import { OwnDevices } from '../team';
+import { NameSheet } from './name-sheet';
 import { PasswordSheet } from './password-sheet';
 import { ServerRow } from './server-row';
 import { SignOutButton } from './sign-out-button';
@@ -17,6 +18,7 @@ export function AccountScreen() {
   const { session, membership } = useWorkplace();
   const { changePin, choosePin } = useText(shiftsText);
   const usesPin = useCan('till.use');
+  const [isChangingName, setIsChangingName] = useState(false);
   const [isChangingPin, setIsChangingPin] = useState(false);
   const [isChangingPassword, setIsChangingPassword] = useState(false);
   const invitationCount = session.invitations.length;
@@ -25,7 +27,12 @@ export function AccountScreen() {
   return (
     <Screen title={useText(shellText).account} back="/" width="form">
       <Section padded={false}>
-        <ListRow icon="account-outline" title={session.user.name} subtitle={session.user.email} />
+        <ListRow
+          icon="account-outline"
+          title={session.user.name}
+          subtitle={session.user.email}
+          onPress={() => setIsChangingName(true)}
+        />
         <ListRow icon="storefront-outline" title={membership.name} subtitle={roles[membership.role]} />
         {session.businesses.length + invitationCount > 1 && (
           <ListRow
@@ -48,6 +55,7 @@ export function AccountScreen() {
           />
         )}
       </Section>
+      {isChangingName && <NameSheet onClose={() => setIsChangingName(false)} />}
       {isChangingPin && <PinSheet onClose={() => setIsChangingPin(false)} />}
       {isChangingPassword && <PasswordSheet onClose={() => setIsChangingPassword(false)} />}
       <Section>

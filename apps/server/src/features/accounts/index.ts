@@ -25,4 +25,4 @@ export {
 } from './sessions';
 export { findSetUpTaxpayer, isSetUpPending, setUp, setUpToken } from './set-up';
 export { changePassword, sendCode, signIn, signInWithCode } from './sign-in';
-export { createUser, dropUnusedUser, ensureUser, findUser, replacePassword } from './users';
+export { createUser, dropUnusedUser, ensureUser, findUser, renameUser, replacePassword } from './users';

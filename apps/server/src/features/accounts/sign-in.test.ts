@@ -6,7 +6,7 @@ import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { trustedProxies } from '../../cli/settings';
 import { REQUESTS_A_MINUTE } from '../../http/rate-limits';
 import { startServer } from '../../server';
-import { codeMailedTo, createClient, createTestShop, PASSWORD, startTestServer } from '../../testing';
+import { codeMailedTo, createClient, createTestShop, freeTextSale, PASSWORD, startTestServer } from '../../testing';
 import { MAX_KNOWN_DEVICES, SIGN_IN_LIMITS } from './sign-in';
 
 const server = await startTestServer({ manualOutbox: true, trustedProxies: 'loopback' });
@@ -14,7 +14,7 @@ const server = await startTestServer({ manualOutbox: true, trustedProxies: 'loop
 const twin = server.settings.databaseUrl ? await startServer(server.settings) : undefined;
 afterAll(() => Promise.resolve(twin?.close()).then(server.close));
 const urls = [server.url, (twin ?? server).url];
-const { changePassword, getSession, sendCode, signIn, signInWithCode } = accountEndpoints;
+const { changeName, changePassword, getSession, sendCode, signIn, signInWithCode } = accountEndpoints;
 
 let visitors = 0;
 /** Someone at an address of their own, who reaches the servers in turn through the proxy. */
@@ -118,6 +118,17 @@ test('a password is changed with the old one, or reset with a code, and either s
   expect(await person.refusal(getSession)).toMatchObject({ status: 401 });
   expect(await who.refusal(signIn, { email, password: 'the-second-one' })).toBe('wrong_password');
   await who.call(signIn, { email, password: 'the-third-one' });
+});
+
+test('a person corrects their own name, and earlier documents keep the one that they had', async () => {
+  const person = await shop.addMember('seller');
+  const before = await person.call(commands.issueInvoice, freeTextSale());
+  expect(await person.refusal(changeName, { name: ' ' })).toMatchObject({ errors: [{ field: 'name' }] });
+  await person.call(changeName, { name: ' Ana María Peña ' });
+  expect((await person.call(getSession)).user.name).toBe('Ana María Peña');
+  expect((await shop.admin.call(getSession)).user.name).not.toBe('Ana María Peña');
+  expect((await person.call(commands.issueInvoice, freeTextSale())).sellerName).toBe('Ana María Peña');
+  expect((await person.call(queries.getDocument, { id: before.id })).sellerName).toBe(before.sellerName);
 });
 
 describe("a stranger's flood", () => {

@@ -28,6 +28,10 @@ export async function ensureUser(tx: Tx, { name, email }: { name: string; email:
   return id;
 }
 
+export async function renameUser(tx: Tx, userId: string, name: string): Promise<void> {
+  await tx.updateTable('users').set({ name }).where('id', '=', userId).execute();
+}
+
 /** Removes an account that was only ever invited, once no business is waiting for it. */
 export async function dropUnusedUser(tx: Tx, userId: string): Promise<void> {
   await tx.selectFrom('users').select('id').where('id', '=', userId).forUpdate().execute();
