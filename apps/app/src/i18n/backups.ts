@@ -27,7 +27,7 @@ export const backupsText = defineText({
     keep: 'Qué guardar fuera de la tienda',
     keepCopy: 'Una copia reciente. Si se daña o se roban el equipo, las copias que están en él se pierden con él.',
     keepKey:
-      'La clave secreta (el archivo secret.key), aparte de las copias. Sin ella hay que volver a cargar el certificado digital.',
+      'La llave secreta (el archivo secret.key), aparte de las copias. Sin ella hay que volver a cargar el certificado digital.',
     keepTills: 'Cada caja conserva sus ventas de 30 días y las devuelve tras una restauración. No borre sus datos.',
     restore: 'Restauración',
     restoredOn: (when: string) => `Se restauró el ${when}`,

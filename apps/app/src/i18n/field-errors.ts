@@ -70,7 +70,7 @@ const fieldErrors = defineText<Record<FieldErrorCode, string>>({
     type_locked: 'El tipo no se puede cambiar porque la secuencia ya se usó.',
     certificate_unreadable: 'El archivo no es un certificado .p12.',
     certificate_password: 'La contraseña no abre este certificado.',
-    certificate_no_key: 'El archivo no trae la clave privada RSA con su certificado.',
+    certificate_no_key: 'El archivo no trae la llave privada RSA con su certificado.',
     certificate_expired: 'El certificado está vencido. Cargue uno vigente.',
     certificate_not_yet_valid: 'El certificado todavía no está vigente.',
   },

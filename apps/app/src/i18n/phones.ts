@@ -13,7 +13,7 @@ export const phonesText = defineText({
     change: 'Cambiar de servidor',
     signsOut: 'Con otra dirección tendrá que iniciar sesión de nuevo. Las ventas sin enviar se quedan en este equipo.',
     unencrypted:
-      'Esta conexión no va cifrada. Úsela solo en el wifi del negocio, con una clave que no tengan los clientes.',
+      'Esta conexión no va cifrada. Úsela solo en el wifi del negocio, con una contraseña que no tengan los clientes.',
     problems: {
       not_an_address: 'Eso no es una dirección. Escríbala como tienda.example.com o 192.168.1.20:3000.',
       needs_https: 'Fuera de la red del negocio, la dirección debe empezar con https://.',

@@ -15,7 +15,7 @@ export const signingText = defineText({
       obtain:
         'Consiga un certificado digital a nombre de otra persona, como el encargado. Así, si se pierde el equipo, revoca solo ese y el del negocio sigue sirviendo.',
       delegate: 'En la Oficina Virtual de la DGII, delegue en esa persona el rol de Firmante.',
-      load: 'Cargue aquí su archivo .p12. La clave se queda en este equipo: no viaja al servidor.',
+      load: 'Cargue aquí su archivo .p12. Ni el archivo ni su contraseña salen de este equipo.',
     },
     enrol: 'Firmar en este equipo',
     change: 'Cambiar certificado o reserva',
@@ -89,7 +89,7 @@ export const signingText = defineText({
       obtain:
         "Get a digital certificate in someone else's name, such as the manager's. If the device is lost you revoke only that one, and the business's goes on working.",
       delegate: "In DGII's Oficina Virtual, delegate the Firmante role to that person.",
-      load: 'Load their .p12 file here. The key stays on this device and never goes to the server.',
+      load: 'Load their .p12 file here. Neither the file nor its password leaves this device.',
     },
     enrol: 'Sign on this device',
     change: 'Change certificate or reserve',

@@ -93,11 +93,13 @@ test.each(Object.entries({ browser: inBrowser, phone: onPhone }))('the %s forget
   expect(await vault.open('lost')).toBeUndefined();
 });
 
-test("a browser's key cannot be read back, and needs persistent storage", async () => {
+test("a browser's key cannot be read back, and needs persistent storage and HTTPS", async () => {
   const [key] = await (await openDB('signing-keys')).getAll('keys');
   await expect(crypto.subtle.exportKey('pkcs8', key)).rejects.toThrow('not extractable');
   vi.spyOn(storage, 'persist').mockResolvedValueOnce(false);
   await expect(signerIn(inBrowser)).rejects.toMatchObject({ problem: { code: 'storage_not_persistent' } });
+  vi.spyOn(crypto, 'subtle', 'get').mockReturnValueOnce(undefined);
+  await expect(signerIn(inBrowser)).rejects.toMatchObject({ problem: { code: 'signing_needs_https' } });
 });
 
 test("a phone's key is in secure storage, out of backups", () => {

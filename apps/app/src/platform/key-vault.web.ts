@@ -18,8 +18,8 @@ async function keys(mode: 'readonly' | 'readwrite') {
 /** The browser's own RSA. A key is stored as non-extractable, so no script can read it, this one included. */
 export const keyVault: KeyVault = {
   async keep(id, privateKey) {
-    // Both are missing on plain http.
-    if (!crypto.subtle || !(await navigator.storage?.persist())) throw new Refused({ code: 'storage_not_persistent' });
+    if (!crypto.subtle) throw new Refused({ code: 'signing_needs_https' });
+    if (!(await navigator.storage?.persist())) throw new Refused({ code: 'storage_not_persistent' });
     const key = await crypto.subtle.importKey('pkcs8', new Uint8Array(privateKey), RSA, false, ['sign']);
     const { store, done } = await keys('readwrite');
     await Promise.all([store.put(key, id), done]);

@@ -6,6 +6,7 @@ export type SignedEcfFault = 'lease' | 'number_taken' | 'certificate' | 'signatu
 export interface SigningRefusals {
   signing_unauthorized: NoFacts;
   signing_needs_app: NoFacts;
+  signing_needs_https: NoFacts;
   signing_register_ended: NoFacts;
   no_numbers_to_lease: NoFacts;
   storage_not_persistent: NoFacts;
@@ -26,6 +27,7 @@ const FAULTS: Record<SignedEcfFault, string> = {
 export const signingRefusals: Descriptions<SigningRefusals> = {
   signing_unauthorized: [409, "A register can sign once DGII's authorisation is recorded"],
   signing_needs_app: [409, 'This is done in the app, on the device that signs'],
+  signing_needs_https: [409, 'A browser keeps a key only for a page that is served over HTTPS'],
   signing_register_ended: [409, 'This register no longer signs'],
   no_numbers_to_lease: [409, 'No more numbers can be leased to this register now'],
   storage_not_persistent: [409, 'The browser has not granted persistent storage'],

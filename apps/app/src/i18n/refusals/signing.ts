@@ -27,6 +27,8 @@ export const signingRefusalText: Catalogue<RefusalWording<SigningRefusals>> = {
     signing_needs_app: 'Esto se hace en la aplicación, en el equipo que va a firmar.',
     signing_register_ended: 'Esta caja ya no firma. Actívela de nuevo con su certificado.',
     no_numbers_to_lease: 'Ahora no hay más números para esta caja. Revise las secuencias.',
+    signing_needs_https:
+      'El navegador solo puede firmar si la dirección empieza por https://. Pida a quien instaló el servidor que active HTTPS.',
     storage_not_persistent:
       'Este navegador podría borrar las ventas firmadas si le falta espacio. Instale la aplicación desde el menú del navegador, o permita el almacenamiento persistente, e inténtelo de nuevo.',
     till_locked: 'La caja está bloqueada. Desbloquéela con su PIN para cobrar.',
@@ -40,6 +42,8 @@ export const signingRefusalText: Catalogue<RefusalWording<SigningRefusals>> = {
     signing_needs_app: 'This is done in the app, on the device that will sign.',
     signing_register_ended: 'This register no longer signs. Turn it on again with its certificate.',
     no_numbers_to_lease: 'There are no more numbers for this register now. Check the ranges.',
+    signing_needs_https:
+      'A browser can sign only at an address that starts with https://. Ask whoever installed the server to turn on HTTPS.',
     storage_not_persistent:
       "This browser could delete signed sales when it runs short of space. Install the app from the browser's menu, or allow persistent storage, and try again.",
     till_locked: 'The till is locked. Unlock it with your PIN to charge.',
