@@ -52,6 +52,8 @@ export type EarlierEcf = z.output<typeof earlierEcf>;
 export const fiscalRecord = fiscalEntry.extend({
   /** On a rejected one: DGII freed its number and its range is in force, so reissuing can use the number again. */
   keepsNumber: z.boolean(),
+  /** A rejected one whose purchase was voided, so there is nothing to reissue. */
+  dropped: z.boolean(),
   /** The type that a reissue may be switched to. */
   otherType: z.enum(['E31', 'E32']).nullable(),
   earlier: z.array(earlierEcf),

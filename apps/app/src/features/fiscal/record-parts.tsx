@@ -14,8 +14,9 @@ export const quote = ({ code, text }: DgiiMessage): string => `«${text}»${code
 /** Where it stands, why, and what to do. DGII's own words always follow our reading of them. */
 export function Explanation({ record }: { record: FiscalRecord }) {
   const [t, causes, { about, statuses }] = [useText(fiscalText), useText(dgiiCausesText), useText(documentsText)];
-  const { standing, waitsFor, messages } = record;
-  const meaning = waitsFor ? t.waitsForHelp[waitsFor] : standing === 'rejected' ? t.rejectedHelp : about[standing];
+  const { standing, waitsFor, messages, dropped } = record;
+  const rejection = dropped ? t.droppedHelp : t.rejectedHelp;
+  const meaning = waitsFor ? t.waitsForHelp[waitsFor] : standing === 'rejected' ? rejection : about[standing];
   const found = [...new Set(messages.map(causeOf))];
   // While DGII has it, nothing is asked of the shop.
   const advice = { conditional: t.conditionalAction, sent: t.sentAction, accepted: t.sentAction }[standing as string];
@@ -25,9 +26,11 @@ export function Explanation({ record }: { record: FiscalRecord }) {
       {found.map((cause) => (
         <Column key={cause} gap="xs">
           <Text variant="strong">{causes[cause].meaning}</Text>
-          <Text>
-            {advice ?? (cause === 'unknown' && standing !== 'rejected' ? t.oddReplyAction : causes[cause].action)}
-          </Text>
+          {!dropped && (
+            <Text>
+              {advice ?? (cause === 'unknown' && standing !== 'rejected' ? t.oddReplyAction : causes[cause].action)}
+            </Text>
+          )}
           <Text variant="secondary" selectable>
             {messages
               .filter((message) => causeOf(message) === cause)

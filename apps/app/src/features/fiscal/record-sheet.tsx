@@ -27,7 +27,7 @@ export function RecordSheet({ id, linksDocument, onClose }: RecordSheetProps) {
     setWasResent(true);
   }
   function nextStep(): Action | undefined {
-    if (record?.standing === 'rejected')
+    if (record?.standing === 'rejected' && !record.dropped)
       return { label: t.reissue, icon: 'file-edit-outline', onPress: () => setRejected(record) };
     if (record?.standing !== 'undelivered') return undefined;
     const label = wasResent ? t.resendAgain : t.resend;
@@ -59,8 +59,11 @@ export function RecordSheet({ id, linksDocument, onClose }: RecordSheetProps) {
 export function FiscalRecordButton({ document }: { document: Document }) {
   const t = useText(fiscalText);
   const [isOpen, setIsOpen] = useState(false);
-  if (!useCan('fiscal.follow') || document.fiscalStatus === 'not_fiscal' || document.number === null) return null;
-  const isRejected = isVoidedByDgii(document);
+  const mayFollow = useCan('fiscal.follow');
+  const mayBeDropped = mayFollow && document.type === 'expense' && isVoidedByDgii(document);
+  const { data: record } = useQuery(queries.getFiscalRecord, mayBeDropped ? { id: document.id } : null);
+  if (!mayFollow || document.fiscalStatus === 'not_fiscal' || document.number === null) return null;
+  const isRejected = isVoidedByDgii(document) && !record?.dropped;
   return (
     <>
       <Button

@@ -61,13 +61,15 @@ export const listFiscalEntries: QueryHandler<'listFiscalEntries'> = async ({ sta
 };
 
 async function loadRecord(id: string, { tx, actor, services }: QueryContext): Promise<FiscalRecord> {
-  const row = found(await fiscalDocuments(tx).where('id', '=', id).executeTakeFirst());
+  const withFate = fiscalDocuments(tx).select(sql<boolean>`${IS_DROPPED}`.as('dropped'));
+  const row = found(await withFate.where('id', '=', id).executeTakeFirst());
   const earlier = await earlierEcfs(tx, id).select(['encf', 'signed_at', 'verdict']).execute();
   const ranges = row.number_spent ? [] : (await loadSequences(tx, actor.businessId)).map(toSequence);
   const maySwitch = row.type === 'invoice' && !row.reference;
   return {
     ...(await describe(tx, [row]))(row),
     keepsNumber: rangeHolding(ranges, row.encf ?? '', dayOf(services.now())) !== undefined,
+    dropped: row.dropped,
     otherType: maySwitch && row.ecf_type === 'E31' ? 'E32' : maySwitch && row.ecf_type === 'E32' ? 'E31' : null,
     earlier: earlier.map(({ encf, signed_at, verdict }, index) => ({
       turn: index + 1,

@@ -302,10 +302,11 @@ test('a rejected one is reissued with its purchase following, or voided with no 
   const rejected = async () => [
     (await accountant.call(queries.getFiscalOverview)).counts.rejected,
     (await accountant.call(queries.listFiscalEntries, { standing: 'rejected' })).items.length,
+    (await accountant.call(queries.getFiscalRecord, { id: dropped.ecf.document.id })).dropped,
   ];
-  expect(await rejected()).toEqual([1, 1]);
+  expect(await rejected()).toEqual([1, 1, false]);
   expect((await shop.void(dropped)).ecf.annulment).toBeNull();
-  expect(await rejected()).toEqual([0, 0]);
+  expect(await rejected()).toEqual([0, 0, true]);
   expect((await accountant.refusal(commands.reissueDocument, named(dropped))).code).toBe('purchase_voided');
 });
 
