@@ -4,6 +4,7 @@ import { startServer } from '../../server';
 import { createClient, freeTextSale, startTestServer } from '../../testing';
 
 test('the demo is an authorized shop with months of accepted trade, made once, and opens only as a demo', async () => {
+  const startedAt = new Date();
   const server = await startTestServer({ demo: true });
   onTestFinished(() => server.close());
   await server.stop();
@@ -34,6 +35,10 @@ test('the demo is an authorized shop with months of accepted trade, made once, a
   await expect.poll(history, { timeout: 60_000 }).toEqual([{ fiscal_status: 'accepted', months: true }]);
   const { call } = people.accountant;
   const lastMonth = monthBefore(dayOf(server.now()).slice(0, 7));
+  const sinceStart = await call(queries.getSalesTrend, { from: dayOf(startedAt), to: dayOf(server.now()) });
+  expect(sinceStart.totals.count).toBeGreaterThan(3);
+  expect(await server.sql('select id from documents where issued_at > $1', [server.now()])).toEqual([]);
+  expect((await call(queries.listStock, { show: 'low' })).items).not.toEqual([]);
   const taxes = await call(queries.getMonthStanding, { month: lastMonth });
   expect(taxes).toMatchObject({ status: 'open', previousCreditFrom: 'closing', records: { 608: 1 } });
   expect(taxes.findings.filter(({ severity }) => severity === 'refused')).toEqual([]);
