@@ -9,10 +9,8 @@ import {
   Column,
   Icon,
   IconButton,
-  ListRow,
   Notice,
   Screen,
-  Section,
   sizes,
   spacing,
   Text,
@@ -27,6 +25,7 @@ import { FiscalBanner } from '../settings';
 import { DeviceNotices, type Place, usePlaces } from '../shell';
 import { SigningNotices, SigningSuggestion } from '../signing';
 import { InterruptedSalesOfOthers } from '../till';
+import { StepsToEcf, StepsToFirstSale, useNextGoal } from './first-steps';
 import { Today } from './today';
 
 function TillTile({ place }: { place: Place }) {
@@ -79,8 +78,7 @@ export function HomeScreen() {
   const business = useBusiness();
   const places = usePlaces();
   const till = places.find(({ name }) => name === 'till');
-  const isEmpty = useShopState(({ products }) => products.size === 0);
-  const [mayAddProducts, mayReview] = [useCan('products.write'), useCan('sales.review')];
+  const [mayReview, goal] = [useCan('sales.review'), useNextGoal()];
   const update = useAppUpdate();
   return (
     <Screen
@@ -102,12 +100,9 @@ export function HomeScreen() {
       {update && (
         <Notice tone="info" icon="update" message={t.updateReady} action={{ label: t.update, onPress: update }} />
       )}
-      {isEmpty && mayAddProducts && (
-        <Section title={t.firstSteps} padded={false}>
-          <ListRow icon="plus-box-outline" title={t.steps.product} onPress={() => router.push('/products/new')} />
-        </Section>
-      )}
+      {goal === 'sale' && <StepsToFirstSale />}
       {till && <TillTile place={till} />}
+      {goal === 'ecf' && <StepsToEcf />}
       <Today />
       <SigningSuggestion />
       <View style={styles.grid}>

@@ -1,17 +1,17 @@
-import { commands, dayOf, formatDay, pickSequence, TILL_ECF_TYPES } from '@pos/core';
-import { useBusiness, useCall, useShop, useShopState, useTask } from '@/data';
+import { commands, dayOf, formatDay } from '@pos/core';
+import { useBusiness, useCall, useTask } from '@/data';
 import { useText } from '@/i18n';
 import { settingsText } from '@/i18n/settings';
 import { Button, confirm, Notice, Screen, Section } from '@/ui';
 import { CertificateSection } from './certificate-section';
+import { useMissingRanges } from './missing-ranges';
 import { RangesSection } from './ranges-section';
 import { SigningRow } from './signing-row';
 
 function AuthorizationSection() {
   const t = useText(settingsText);
-  const [{ certStatus, authorizedAt }, call, task, shop] = [useBusiness(), useCall(), useTask(), useShop()];
-  const sequences = useShopState((snapshot) => snapshot.sequences).values();
-  const missing = TILL_ECF_TYPES.filter((type) => 'blocked' in pickSequence(sequences, type, dayOf(shop.now())));
+  const [{ certStatus, authorizedAt }, call, task] = [useBusiness(), useCall(), useTask()];
+  const missing = useMissingRanges();
   async function authorize(): Promise<void> {
     if (await confirm({ title: t.authorize, message: t.authorizeQuestion, confirmLabel: t.authorize })) {
       await task.run(() => call(commands.recordAuthorization, {}));

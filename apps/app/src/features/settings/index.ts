@@ -4,6 +4,7 @@ export { BusinessScreen } from './business-screen';
 export { CertificateFields } from './certificate-fields';
 export { FiscalBanner } from './fiscal-banner';
 export { FiscalScreen } from './fiscal-screen';
+export { useMissingRanges } from './missing-ranges';
 export { NewBusinessScreen } from './new-business-screen';
 export { PhoneScreen } from './phone-screen';
 export { PlacesScreen } from './places-screen';
