@@ -55,6 +55,7 @@ const CAPABILITY_ROUTES = ['GET /r/:businessId/:token', 'GET /r/:businessId/:tok
 const SESSION_ROUTES = [
   'GET /api/session',
   'DELETE /api/session',
+  'PUT /api/account/name',
   'PUT /api/account/password',
   'POST /api/account/invitation-answers',
   'GET /api/account/devices',
