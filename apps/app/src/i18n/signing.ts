@@ -60,7 +60,7 @@ export const signingText = defineText({
     setAsideHelp: 'Los números fuera de uso no se repiten nunca. No se anulan, porque un cliente puede tener alguno.',
     revoke: 'Dar por perdido',
     revokeQuestion:
-      'Sus números no se usarán nunca más. Revoque también su certificado con quien lo emitió, quite la delegación en la Oficina Virtual y cierre la sesión de ese equipo en Ajustes.',
+      'El equipo pierde el acceso al negocio, y sus números no se usarán nunca más. Revoque también su certificado con quien lo emitió y quite la delegación en la Oficina Virtual.',
     givesSlips: 'Sin conexión entrega recibos provisionales.',
     noNumbers: (types: string) => `Esta caja no tiene números ${types} para firmar.`,
     fewNumbers: (left: number, type: string) =>
@@ -128,7 +128,7 @@ export const signingText = defineText({
     setAsideHelp: 'Numbers set aside are never used again. They are not voided, since a customer may hold one.',
     revoke: 'Report lost',
     revokeQuestion:
-      'Its numbers will never be used again. Also revoke its certificate with the issuer, remove the delegation in the Oficina Virtual, and sign the device out in Settings.',
+      'The device is signed out of the business, and its numbers will never be used again. Also revoke its certificate with the issuer, and remove the delegation in the Oficina Virtual.',
     givesSlips: 'Offline, it hands over provisional slips.',
     noNumbers: (types: string) => `This register has no ${types} numbers to sign with.`,
     fewNumbers: (left: number, type: string) =>

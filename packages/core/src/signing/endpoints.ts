@@ -43,7 +43,7 @@ export const signingCommands = {
     method: 'POST',
     path: 'signing-registers/:id/revoke',
     permission: 'fiscal.manage',
-    summary: 'End a lost signing register. Its numbers are never used again',
+    summary: 'End a lost signing register, and sign its device out. Its numbers are never used again',
     input: field.byId,
     output: z.object({}),
   },

@@ -1,4 +1,5 @@
 export { countUse, hashSecret } from './attempts';
+export { barDevice } from './barring';
 export { lastSavedCodeMail, mailNextInvitation, spaced } from './code-mail';
 export { digitsOf, issueSignInCode, queueInvitationCode } from './codes';
 export { deviceAlias } from './device-alias';

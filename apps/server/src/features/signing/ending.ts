@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { dayOf, spanSize, sumOf } from '@pos/core';
 import { sql } from 'kysely';
+import { asOwner } from '../../requests/actor';
 import { type CommandHandler, found } from '../../requests/handlers';
+import { barDevice } from '../accounts';
 import { fileVoiding } from '../issuing';
 import { endRegisters, openBlocksOf, revokeRegisters } from '../number-blocks';
 import { takeReports } from './leasing';
@@ -29,10 +31,19 @@ export const retireSigningRegister: CommandHandler<'retireSigningRegister'> = {
   },
 };
 
+/** Whoever has the lost device must not go on selling through the server either. */
 export const revokeSigningRegister: CommandHandler<'revokeSigningRegister'> = {
   async handle({ id }, context) {
-    const register = context.tx.selectFrom('signing_registers').selectAll().where('id', '=', id);
-    await revokeRegisters([found(await register.executeTakeFirst())], context);
+    const { tx, actor } = context;
+    const register = found(
+      await tx.selectFrom('signing_registers').selectAll().where('id', '=', id).executeTakeFirst(),
+    );
+    if (register.ending) return {};
+    await revokeRegisters([register], context);
+    // A device from which the administrator asks has lost only its key.
+    if (register.device_id !== actor.device.id) {
+      await asOwner(tx, () => barDevice(tx, actor.businessId, register.device_id));
+    }
     return {};
   },
 };

@@ -398,22 +398,29 @@ describe('blocks', () => {
     expect([await flags(), device.vault.keys.size]).toEqual([[], 0]);
   });
 
-  test("a revoked device's numbers are neither voided nor reused, and its sales count if it turns up", async () => {
-    const { shop, device, sell, open, line, goOffline, stored, listed, flags, rangeOf } = await signingShop();
-    await goOffline();
-    const { id, encf } = await sell();
-    await shop.admin.call(commands.revokeDevice, { id: deviceAlias(shop.id, device.id), userId: shop.cashier.userId });
-    expect(await listed()).toMatchObject({ ending: 'revoked', numbers: { E32: { held: 0, setAside: 10 } } });
-    expect(await rangeOf('E32')).toMatchObject({ end: 990 });
-    expect((await shop.admin.call(queries.listVoidings)).items).toEqual([]);
+  test.each(['device', 'register'])(
+    'a revoked %s is signed out, its numbers are neither voided nor reused, and its sales count if it turns up',
+    async (revoked) => {
+      const { shop, device, sell, open, line, goOffline, stored, listed, flags, rangeOf } = await signingShop();
+      await goOffline();
+      const { id, encf } = await sell();
+      const sessions = [await shop.cashier.onPhone(device.id), await shop.admin.onPhone(device.id)];
+      await (revoked === 'device'
+        ? shop.admin.call(commands.revokeDevice, { id: deviceAlias(shop.id, device.id), userId: shop.cashier.userId })
+        : shop.admin.call(commands.revokeSigningRegister, { id: (await listed()).id }));
+      for (const session of sessions) expect(await session.refusal(queries.pull)).toMatchObject({ status: 401 });
+      expect(await listed()).toMatchObject({ ending: 'revoked', numbers: { E32: { held: 0, setAside: 10 } } });
+      expect(await rangeOf('E32')).toMatchObject({ end: 990 });
+      expect((await shop.admin.call(queries.listVoidings)).items).toEqual([]);
 
-    line.isDown = false;
-    const found = await open();
-    expect(await stored(id)).toMatchObject({ encf });
-    expect(await flags()).toMatchObject([{ code: 'signed_by_revoked' }]);
-    expect([found.signing.status().state, device.vault.keys.size]).toEqual(['revoked', 0]);
-    expect(await sell({}, found)).toMatchObject({ encf: 'E320000000005' });
-  });
+      line.isDown = false;
+      const found = await open();
+      expect(await stored(id)).toMatchObject({ encf });
+      expect(await flags()).toMatchObject([{ code: 'signed_by_revoked' }]);
+      expect([found.signing.status().state, device.vault.keys.size]).toEqual(['revoked', 0]);
+      expect(await sell({}, found)).toMatchObject({ encf: 'E320000000005' });
+    },
+  );
 });
 
 test('a restore leases no block twice, whether its register reports, is lost, or is not in the backup', async () => {
