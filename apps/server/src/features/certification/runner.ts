@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { ChangeFeed } from '../../db/change-feed';
+import { startRounds } from '../../rounds';
 import type { Services } from '../../services';
 import { type SetKey, sendNext } from './send-next';
 
@@ -17,11 +18,9 @@ export async function startTestRunner(
 ): Promise<() => Promise<void>> {
   const { db, logError } = services;
   const running = new Map<string, Promise<void>>();
-  let sweep = Promise.resolve();
-  let stopped = false;
 
-  async function run(set: SetKey): Promise<void> {
-    while (!stopped) {
+  async function run(set: SetKey, stopping: AbortSignal): Promise<void> {
+    while (!stopping.aborted) {
       const waitMs = await sendNext(services, set);
       if (waitMs === undefined || waitMs >= SWEEP_MS) return;
       // A timer may fire a moment early, before the set is due.
@@ -29,7 +28,7 @@ export async function startTestRunner(
     }
   }
 
-  async function startDue(): Promise<void> {
+  async function startDue(stopping: AbortSignal): Promise<void> {
     const due = await db.transaction(
       (tx) =>
         tx
@@ -41,16 +40,12 @@ export async function startTestRunner(
       'background',
     );
     for (const set of due.filter(({ id }) => !running.has(id))) {
-      const ended = run(set).catch((error: unknown) => logError(error, `sending the test set ${set.id}`));
+      const ended = run(set, stopping).catch((error: unknown) => logError(error, `sending the test set ${set.id}`));
       running.set(
         set.id,
         ended.finally(() => running.delete(set.id)),
       );
     }
-  }
-
-  function wake(): void {
-    if (!stopped) sweep = sweep.then(startDue).catch((error: unknown) => logError(error, 'looking for test sets'));
   }
 
   // With no other process, any claim is a dead one's.
@@ -59,13 +54,11 @@ export async function startTestRunner(
       tx.updateTable('test_sets').set({ due_at: services.now() }).where('status', '<>', 'replaced').execute(),
     );
   }
-  const sweeper = setInterval(wake, SWEEP_MS);
+  const { wake, stop } = startRounds(startDue, SWEEP_MS, (error) => logError(error, 'looking for test sets'));
   feed.on('tests', wake);
   wake();
   return async () => {
-    stopped = true;
-    clearInterval(sweeper);
-    await sweep;
+    await stop();
     await Promise.all(running.values());
   };
 }

@@ -2,6 +2,7 @@ import { lockBusiness } from '../../db/business-lock';
 import type { ChangeFeed } from '../../db/change-feed';
 import type { Tx } from '../../db/database';
 import type { Row } from '../../db/tables';
+import { startRounds } from '../../rounds';
 import type { Services } from '../../services';
 import { mailNextInvitation } from '../accounts';
 import { recordStatus } from './emails';
@@ -32,8 +33,6 @@ async function claimNext(tx: Tx, now: Date): Promise<Row<'emails'> | null | unde
 /** Sends queued e-mails until the returned function is called. A failure is shown to the person, who may send again. */
 export function startPostman(services: Services, mailer: Mailer, feed: ChangeFeed): () => Promise<void> {
   const { db } = services;
-  let round = Promise.resolve();
-  let stopped = false;
 
   async function deliver(email: Row<'emails'>): Promise<void> {
     const status = await composeMessage(services, email)
@@ -45,8 +44,8 @@ export function startPostman(services: Services, mailer: Mailer, feed: ChangeFee
     await db.transaction((tx) => recordStatus(tx, email.business_id, email.id, status), 'background');
   }
 
-  async function deliverDue(): Promise<void> {
-    while (!stopped) {
+  async function deliverDue(stopping: AbortSignal): Promise<void> {
+    while (!stopping.aborted) {
       if (await mailNextInvitation(services)) continue;
       const email = await db.transaction((tx) => claimNext(tx, services.now()), 'background');
       if (email === undefined) return;
@@ -54,15 +53,8 @@ export function startPostman(services: Services, mailer: Mailer, feed: ChangeFee
     }
   }
 
-  const wake = (): void => {
-    round = round.then(deliverDue).catch((error: unknown) => services.logError(error, 'the queue of e-mails'));
-  };
-  const sweeper = setInterval(wake, SWEEP_MS);
+  const { wake, stop } = startRounds(deliverDue, SWEEP_MS, (error) => services.logError(error, 'the queue of e-mails'));
   feed.on('mail', wake).on('gap', wake);
   wake();
-  return () => {
-    stopped = true;
-    clearInterval(sweeper);
-    return round;
-  };
+  return stop;
 }
