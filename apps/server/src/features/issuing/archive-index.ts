@@ -1,4 +1,5 @@
 import type { DgiiMessage, FiscalStatus, VoidingStatus } from '@pos/core';
+import Papa from 'papaparse';
 
 const HEADINGS = {
   encf: 'e-NCF',
@@ -36,14 +37,16 @@ export const STATUS_WORDS: Record<FiscalStatus | 'undelivered' | VoidingStatus, 
 export const messageWords = (messages: DgiiMessage[]): string =>
   messages.map(({ code, text }) => (code ? `${code}: ${text}` : text)).join(' | ');
 
-/** A spreadsheet would run a buyer's name or a security code that starts like a formula. */
-function cell(text: string): string {
-  const inert = /^[=+\-@\t\r]/.test(text) ? `'${text}` : text;
-  return /[",;\r\n]/.test(inert) ? `"${inert.replaceAll('"', '""')}"` : inert;
-}
+const CSV_OPTIONS: Papa.UnparseConfig = {
+  header: false,
+  columns: Object.keys(HEADINGS),
+  // A spreadsheet would run a buyer's name or a security code that starts like a formula.
+  escapeFormulae: /^[=+\-@\t\r]/,
+  // Where the decimal mark is a comma, Excel splits at semicolons.
+  quotes: (text: string) => text.includes(';'),
+};
 
-export const csvLine = (line: IndexLine): string =>
-  `${(Object.keys(HEADINGS) as (keyof IndexLine)[]).map((key) => cell(line[key] ?? '')).join(',')}\r\n`;
+export const csvLine = (line: IndexLine): string => `${Papa.unparse([line], CSV_OPTIONS)}\r\n`;
 
 /** With the mark by which Excel knows UTF-8. */
 export const CSV_HEAD = `\ufeff${csvLine(HEADINGS)}`;

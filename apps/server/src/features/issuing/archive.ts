@@ -16,8 +16,9 @@ import type { QueryHandler, Slice } from '../../requests/handlers';
 import { loadBusiness } from '../business';
 import { PRODUCTION } from '../fiscal';
 import { CSV_HEAD, csvLine, type IndexLine, messageWords, STATUS_WORDS } from './archive-index';
+import { Spool } from './spool';
 import { voidingFileName } from './voidings';
-import { Spool, type ZipFile, ZipWriter } from './zip';
+import { type ZipFile, ZipWriter } from './zip';
 
 /** Few enough that a sale never waits long behind one slice. */
 export const ARCHIVE_SLICE = 40;

@@ -1,6 +1,7 @@
 import { strFromU8, unzipSync } from 'fflate';
 import { expect, test } from 'vitest';
-import { Spool, ZipWriter } from './zip';
+import { Spool } from './spool';
+import { ZipWriter } from './zip';
 
 test('a zip of more than 65,535 files opens whole', async () => {
   const directory = await Spool.open();

@@ -1,55 +1,11 @@
-import { randomUUID } from 'node:crypto';
-import { type FileHandle, open, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { crc32, deflateRawSync } from 'node:zlib';
 import { dayOf, timeOf } from '@pos/core';
+import type { Spool } from './spool';
 
 const [STORED, DEFLATED] = [0, 8];
 const ZIP64_VERSION = 45;
 const UTF8_NAMES = 0x800;
 const [MAX_16, MAX_32] = [0xffff, 0xffff_ffff];
-const READ_BYTES = 256 * 1024;
-
-/** Bytes that belong at the end of a long download, kept on disk until then. */
-export class Spool {
-  size = 0;
-  checksum = 0;
-
-  private constructor(
-    private readonly path: string,
-    private readonly file: FileHandle,
-  ) {}
-
-  static async open(): Promise<Spool> {
-    const path = join(tmpdir(), `pos-spool-${randomUUID()}`);
-    const spool = new Spool(path, await open(path, 'wx+', 0o600));
-    // Where an open file can be unlinked, a crash leaves nothing behind.
-    await rm(path).catch(() => {});
-    return spool;
-  }
-
-  async append(bytes: Buffer): Promise<void> {
-    if (bytes.length === 0) return;
-    await this.file.appendFile(bytes);
-    this.size += bytes.length;
-    this.checksum = crc32(bytes, this.checksum);
-  }
-
-  async *read(): AsyncGenerator<Buffer> {
-    for (let position = 0; position < this.size; ) {
-      const { buffer, bytesRead } = await this.file.read(Buffer.alloc(READ_BYTES), 0, READ_BYTES, position);
-      if (bytesRead === 0) throw new Error('A spooled file was cut short');
-      position += bytesRead;
-      yield buffer.subarray(0, bytesRead);
-    }
-  }
-
-  async close(): Promise<void> {
-    await this.file.close();
-    await rm(this.path, { force: true });
-  }
-}
 
 /** Little-endian fields, each given as its size in bytes and its value. */
 function pack(...fields: [size: 2 | 4 | 8, value: number][]): Buffer {
@@ -81,8 +37,8 @@ interface Entry extends Omit<ZipFile, 'text'> {
 }
 
 /**
- * Writes a zip piece by piece. Zip libraries keep a record of every file in memory until the end, and a month may
- * have 200,000; here the directory is spooled. It uses ZIP64 where 65,535 files or 4 GB are passed.
+ * Writes a zip piece by piece. Zip libraries keep a record of every file in memory until the end (zip-stream, 460
+ * bytes), and a month may have 200,000; here the directory is spooled. It uses ZIP64 past 65,535 files or 4 GB.
  */
 export class ZipWriter {
   private offset = 0;
