@@ -1,7 +1,7 @@
 const { transformIgnorePatterns: expoIgnorePatterns } = require('jest-expo/jest-preset');
 
 // The @pos/* workspaces resolve outside node_modules, so Babel sees them without being listed.
-const esModulePackages = ['@shopify/flash-list', '@noble', '@scure', '@point-of-sale', 'uqr'];
+const esModulePackages = ['@shopify/flash-list', '@noble', '@scure', '@point-of-sale', 'uqr', 'uuid'];
 
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,

@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { BoundedMap } from './bounded-map';
+import { LRUCache } from 'lru-cache';
 import type { DocumentKind, Facts } from './rules/document';
 import type { Verdict } from './verdict';
 
@@ -36,16 +36,16 @@ export interface NumberRecord {
 
 /** What DGII has on record. The XML is logged apart, so that numbers are remembered far longer than their text. */
 export class Ledger {
-  private readonly numbers = new BoundedMap<string, NumberRecord>(MAX_NUMBERS);
-  private readonly tracked = new BoundedMap<string, Submission>(MAX_NUMBERS);
-  private readonly log = new BoundedMap<Submission, ReceivedDocument>(
-    MAX_LOGGED_CHARACTERS,
-    ({ xml }) => xml.length + 1000,
-  );
-  private readonly voided = new BoundedMap<string, [from: string, to: string]>(MAX_NUMBERS);
+  private readonly numbers = new LRUCache<string, NumberRecord>({ max: MAX_NUMBERS });
+  private readonly tracked = new LRUCache<string, Submission>({ max: MAX_NUMBERS });
+  private readonly log = new LRUCache<Submission, ReceivedDocument>({
+    maxSize: MAX_LOGGED_CHARACTERS,
+    sizeCalculation: ({ xml }) => xml.length + 1000,
+  });
+  private readonly voided = new LRUCache<string, [from: string, to: string]>({ max: MAX_NUMBERS });
 
   /** In `certecf` a rejection restarts the issuer's test set, which frees all its numbers. */
-  private readonly restarts = new BoundedMap<string, number>(MAX_NUMBERS);
+  private readonly restarts = new LRUCache<string, number>({ max: MAX_NUMBERS });
 
   record(judged: Submission, xml: string): Submission {
     // A copy, because a string cut from the XML keeps the whole XML in memory.
@@ -87,7 +87,7 @@ export class Ledger {
   /** Voids the numbers from `first` to `last`, unless one of them is used or already voided. */
   voidSpan(environment: Environment, rnc: string, first: string, last: string): boolean {
     const [from, to] = [this.numberKey(environment, rnc, first), this.numberKey(environment, rnc, last)];
-    const isUsed = this.numbers.values().some(({ spentBy }) => {
+    const isUsed = [...this.numbers.values()].some(({ spentBy }) => {
       const key = spentBy && this.numberKey(spentBy.environment, spentBy.rnc, spentBy.encf);
       return key !== undefined && from <= key && key <= to;
     });
@@ -98,11 +98,11 @@ export class Ledger {
 
   isVoided(environment: Environment, rnc: string, first: string, last = first): boolean {
     const [from, to] = [this.numberKey(environment, rnc, first), this.numberKey(environment, rnc, last)];
-    return this.voided.values().some(([start, end]) => start <= to && from <= end);
+    return [...this.voided.values()].some(([start, end]) => start <= to && from <= end);
   }
 
   received(): ReceivedDocument[] {
-    return this.log.values();
+    return [...this.log.rvalues()];
   }
 
   private numberKey(environment: Environment, rnc: string, encf: string): string {

@@ -1,7 +1,7 @@
 import { setMaxListeners } from 'node:events';
 import multipart from '@fastify/multipart';
 import Fastify from 'fastify';
-import { BoundedMap } from './bounded-map';
+import { LRUCache } from 'lru-cache';
 import { FaultPlan, type Faults } from './faults';
 import { HOST_PATHS, mount } from './http/endpoint';
 import { Ledger, type ReceivedDocument } from './ledger';
@@ -68,10 +68,10 @@ export async function startSimulator(options: SimulatorOptions = {}): Promise<Si
     schemas: options.schemaDir === undefined ? undefined : new Schemas(options.schemaDir),
     trustUnknownOriginals: options.trustUnknownOriginals ?? false,
     ledger: new Ledger(),
-    approvals: new BoundedMap(MAX_APPROVALS),
+    approvals: new LRUCache({ max: MAX_APPROVALS }),
     directory: new Map(),
-    seeds: new BoundedMap(MAX_SIGN_INS),
-    tokens: new BoundedMap(MAX_SIGN_INS),
+    seeds: new LRUCache({ max: MAX_SIGN_INS }),
+    tokens: new LRUCache({ max: MAX_SIGN_INS }),
     closing: closing.signal,
     faults: new FaultPlan({}),
   };
@@ -85,7 +85,7 @@ export async function startSimulator(options: SimulatorOptions = {}): Promise<Si
     url,
     hosts: simulatorHosts(url),
     received: () => state.ledger.received(),
-    approvals: () => state.approvals.values(),
+    approvals: () => [...state.approvals.rvalues()],
     list: (entry) => void state.directory.set(entry.rnc, entry),
     setFaults(faults) {
       state.faults = new FaultPlan(faults);

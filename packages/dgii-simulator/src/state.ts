@@ -1,4 +1,4 @@
-import type { BoundedMap } from './bounded-map';
+import type { LRUCache } from 'lru-cache';
 import type { FaultPlan } from './faults';
 import type { Environment, Ledger } from './ledger';
 import type { ReceivedApproval } from './services/approval';
@@ -11,10 +11,10 @@ export interface State {
   readonly schemas: Schemas | undefined;
   readonly trustUnknownOriginals: boolean;
   readonly ledger: Ledger;
-  readonly approvals: BoundedMap<string, ReceivedApproval>;
+  readonly approvals: LRUCache<string, ReceivedApproval>;
   readonly directory: Map<string, DirectoryEntry>;
-  readonly seeds: BoundedMap<string, Environment>;
-  readonly tokens: BoundedMap<string, { environment: Environment; expiresAt: Date }>;
+  readonly seeds: LRUCache<string, Environment>;
+  readonly tokens: LRUCache<string, { environment: Environment; expiresAt: Date }>;
   readonly closing: AbortSignal;
   faults: FaultPlan;
 }

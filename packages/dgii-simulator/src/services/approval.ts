@@ -47,7 +47,7 @@ function take({ state, environment, upload, fault }: Call): void {
     demand(facts.buyerRnc === buyerRnc, 'El comprador no es el del e-CF.');
     demand(facts.issuedOn === text('FechaEmision'), 'La fecha no es la del e-CF.');
     demand(new Big(facts.total).eq(text('MontoTotal')), 'El monto no es el del e-CF.');
-    demand(!state.approvals.get(key), 'El e-CF ya tiene una aprobación comercial.');
+    demand(!state.approvals.has(key), 'El e-CF ya tiene una aprobación comercial.');
   }
   state.approvals.set(key, { environment, rnc, encf, buyerRnc, approved, xml: upload.bytes.toString('utf8') });
 }
