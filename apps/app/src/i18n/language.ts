@@ -1,13 +1,14 @@
 import { create } from 'zustand';
-import { preferences } from '@/platform/preferences';
+import { onChangeInOtherTab, preferences } from '@/platform/preferences';
 
 export type Language = 'es' | 'en';
 
 const PREFERENCE_KEY = 'language';
 
-const useLanguageStore = create<{ language: Language }>(() => ({
-  language: preferences.get(PREFERENCE_KEY) === 'en' ? 'en' : 'es',
-}));
+const stored = (): { language: Language } => ({ language: preferences.get(PREFERENCE_KEY) === 'en' ? 'en' : 'es' });
+
+const useLanguageStore = create(stored);
+onChangeInOtherTab(PREFERENCE_KEY, () => useLanguageStore.setState(stored()));
 
 export function useLanguage(): Language {
   return useLanguageStore((state) => state.language);

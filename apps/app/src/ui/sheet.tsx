@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonText, useText } from '@/i18n';
+import { Modal } from '@/platform/modal';
 import { AboveKeyboard } from './above-keyboard';
 import { type Action, Button, IconButton } from './button';
 import { Column, Row } from './layout';

@@ -1,7 +1,6 @@
 import { commands, Refused } from '@pos/core';
 import { Unreachable } from '@pos/sync';
 import { createContext, useContext, useEffect, useState } from 'react';
-import { Modal } from 'react-native';
 import {
   checkPinOffline,
   lockKey,
@@ -20,6 +19,7 @@ import { sessionText } from '@/i18n/session';
 import { shellText } from '@/i18n/shell';
 import { leaveApp, SystemBack } from '@/platform/back';
 import { connection } from '@/platform/connection';
+import { Modal } from '@/platform/modal';
 import { onChangeInOtherTab, preferences } from '@/platform/preferences';
 import { Button, Notice, Text, TextField } from '@/ui';
 import { Entrance, SignOutButton } from '../session';

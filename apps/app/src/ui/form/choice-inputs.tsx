@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 import { commonText, useText } from '@/i18n';
+import { OPENS_DIALOG } from '@/platform/modal';
 import { type ChoiceProps, Segmented } from '../choices';
 import { Icon } from '../icon';
 import { ListRow } from '../list-row';
@@ -37,7 +38,7 @@ function OptionSheet<Value>({
           <SearchField value={query} onChange={setQuery} />
         </View>
       )}
-      <View role="radiogroup">
+      <View role="radiogroup" aria-label={label}>
         {matches.map((option) => (
           <ListRow
             key={String(option.value)}
@@ -76,6 +77,7 @@ export function PickerInput({ text, placeholder, isOpen, onPress, ...field }: Pi
         role="combobox"
         aria-label={field.label}
         aria-expanded={isOpen}
+        {...OPENS_DIALOG}
         accessibilityValue={{ text }}
         disabled={field.disabled}
         onPress={() => onPress()}

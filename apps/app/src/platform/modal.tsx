@@ -1,0 +1,4 @@
+export { Modal } from 'react-native';
+
+/** Spread on a control that opens a sheet. */
+export const OPENS_DIALOG = {};
