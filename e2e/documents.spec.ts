@@ -34,7 +34,11 @@ test('a quote is ordered, delivered in two parts and billed once, though the rep
 }) => {
   await shop.authorize();
   const cement = await shop.addProduct({ stock: 100 });
-  await shop.addCustomer({ taxId: '101000007', agreedPrices: [{ productId: cement.id, price: '420' }] });
+  await shop.addCustomer({
+    taxId: '101000007',
+    creditLimit: '10000',
+    agreedPrices: [{ productId: cement.id, price: '420' }],
+  });
   await signIn(shop.seller, '/documents');
   await button(page, 'Nuevo documento').click();
   await shot('documents-new');
@@ -79,6 +83,7 @@ test('a quote is ordered, delivered in two parts and billed once, though the rep
   await expect(button(page, /Conduce CON-000001/)).toBeVisible();
   await shot('detail-order');
   await button(page, 'Hacer conduce').click();
+  await expect(main(page)).toContainText(/quedan RD\$10,000\.00 de crédito.*conduces abiertos por RD\$4,916\.67/);
   await button(page, 'Confirmar conduce').click();
   await confirm(page, 'Confirmar conduce');
   await expect(heading(page, 'CON-000002')).toBeVisible();

@@ -41,6 +41,9 @@ export const editorText = defineText({
       delivery: 'Confirmar conduce',
       invoice: 'Facturar',
     },
+    overCreditLimit: (available: string) =>
+      `Al cliente le quedan ${available} de crédito: lo que pase de ahí tendrá que pagarlo al facturar.`,
+    unbilled: (total: string) => `Ya tiene conduces abiertos por ${total}.`,
     deliveryQuestion: 'La mercancía sale del almacén. Después el conduce solo se puede anular, no cambiar.',
     fixFields: 'Corrija los campos marcados.',
     fixLine: (number: number, problem: string) => `Línea ${number}: ${problem}`,
@@ -115,6 +118,9 @@ export const editorText = defineText({
       delivery: 'Confirm delivery note',
       invoice: 'Invoice',
     },
+    overCreditLimit: (available) =>
+      `The customer has ${available} of credit left, and must pay anything more when billed.`,
+    unbilled: (total) => `They already have open delivery notes for ${total}.`,
     deliveryQuestion: 'The goods leave the warehouse. The delivery note can then be voided, but not changed.',
     fixFields: 'Correct the marked fields.',
     fixLine: (number, problem) => `Line ${number}: ${problem}`,

@@ -22,6 +22,7 @@ import { CustomerPicker } from '../customers';
 import { ApprovalSheet } from '../till';
 import { billOf } from './bill';
 import { ConflictSheet } from './conflict-sheet';
+import { CreditWarning } from './credit-warning';
 import type { DocumentForm } from './form';
 import { HeadingSection } from './heading-section';
 import { LinesSection } from './lines-section';
@@ -178,6 +179,7 @@ export function Editor({ opening }: { opening: Opening }) {
         isChoosing={panel === 'customer'}
         onChooseCustomer={() => setPanel('customer')}
       />
+      {type === 'delivery' && context.customer && <CreditWarning customer={context.customer} total={bill.total} />}
       <LinesSection form={form} views={views} context={context} onChange={changeLines} />
       <TotalsSection form={form} bill={bill} errors={errors} onChange={change} />
       {panel === 'customer' && (
