@@ -1,9 +1,11 @@
-import { expectedInShift, queries } from '@pos/core';
+import { addDays, dayOf, expectedInShift, queries } from '@pos/core';
 import { accountOf } from '../apps/server/src/testing';
+import { buyerOf } from '../apps/server/src/testing/purchases';
 import { button, dialog, expect, field, main, row, test } from './testing/fixtures';
 
 test('an accountant collects with withholding, reverses it, uses an advance and sends the statement', async ({
   page,
+  server,
   shop,
   signIn,
   shot,
@@ -75,6 +77,12 @@ test('an accountant collects with withholding, reverses it, uses an advance and 
   await page.goto('/accounts?tab=payments');
   await expect(button(page, /RI-000001/)).toContainText('Anulado');
   await shot('payments');
+
+  const buyer = await buyerOf(shop, server);
+  await buyer.buy({ day: addDays(dayOf(server.now()), -40), payment: { method: 'transfer', itbisWithheld: '540' } });
+  await button(page, /PG-000001/).click();
+  await button(page, 'Anular').click();
+  await expect(dialog(page, 'Anular PG-000001')).toContainText('Si ya los declaró, tendrá que rectificarlos');
 });
 
 test('a cashier collects a debt into the shift, and offline can spend credit in favour but not collect', async ({

@@ -79,6 +79,8 @@ export const paymentsText = defineText({
     reverseTitle: (number: string) => `Anular ${number}`,
     reverseHelp:
       'Queda en el historial con su anulación. Lo que saldó vuelve a estar pendiente y sus retenciones se deshacen.',
+    reverseChangesReturns: (month: string) =>
+      `Su retención saldrá de los impuestos de ${month}. Si ya los declaró, tendrá que rectificarlos.`,
     reverseRefundHelp: 'Queda en el historial con su anulación, y el monto vuelve a quedar a favor.',
     reason: 'Motivo',
     collect: 'Cobrar una deuda',
@@ -161,6 +163,8 @@ export const paymentsText = defineText({
     reverseTitle: (number) => `Reverse ${number}`,
     reverseHelp:
       'It stays in the history with its reversal. What it paid is open again, and its withholding is undone.',
+    reverseChangesReturns: (month) =>
+      `Its withholding will leave the returns of ${month}. If you have filed them, you must amend them.`,
     reverseRefundHelp: 'It stays in the history with its reversal, and the amount is credit again.',
     reason: 'Reason',
     collect: 'Collect a debt',

@@ -1,10 +1,11 @@
-import { commands, type PartyPayment, queries, reversalInput, toCents } from '@pos/core';
+import { commands, dayOf, type PartyPayment, queries, reversalInput, toCents } from '@pos/core';
 import { useState } from 'react';
-import { useApiForm, useCall, useQuery, useSaveNotice } from '@/data';
+import { useApiForm, useCall, useQuery, useSaveNotice, useShop } from '@/data';
 import { useText } from '@/i18n';
 import { paymentsText } from '@/i18n/payments';
 import { newId } from '@/platform/ids';
-import { FormSheet, Text, TextField } from '@/ui';
+import { FormSheet, Notice, Text, TextField } from '@/ui';
+import { monthName } from '../filings';
 import { DrawerSelect } from '../pickers';
 
 export function ReverseSheet({ payment, onClose }: { payment: PartyPayment; onClose(): void }) {
@@ -14,6 +15,9 @@ export function ReverseSheet({ payment, onClose }: { payment: PartyPayment; onCl
   const [picked, setPicked] = useState<string | null>(null);
   const drawers = useQuery(queries.listDrawers, {}).data?.items;
   const movesCash = payment.method === 'cash' && toCents(payment.amount) > 0;
+  const [month, today] = [payment.day.slice(0, 7), dayOf(useShop().now())];
+  // A closed month refuses this, but one may have been filed without being closed.
+  const changesReturns = toCents(payment.withheld) > 0 && !today.startsWith(month);
   const shiftId = picked ?? drawers?.find((drawer) => drawer.id === payment.shiftId)?.id ?? null;
   const { form, control, submit, saving, error } = useApiForm({
     schema: reversalInput,
@@ -34,6 +38,7 @@ export function ReverseSheet({ payment, onClose }: { payment: PartyPayment; onCl
       primaryAction={{ label: t.reverseTitle(payment.number), icon: 'cancel', loading: saving, onPress: submit }}
     >
       <Text>{payment.kind === 'refund' ? t.reverseRefundHelp : t.reverseHelp}</Text>
+      {changesReturns && <Notice tone="warning" message={t.reverseChangesReturns(monthName(month))} />}
       <TextField control={control} name="reason" autoFocus label={t.reason} />
       {movesCash && drawers && <DrawerSelect value={shiftId} onChange={setPicked} />}
     </FormSheet>
