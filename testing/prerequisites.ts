@@ -6,7 +6,7 @@ export const dgiiReferenceDir = resolve(
   process.env.DGII_REFERENCE_DIR ?? join(import.meta.dirname, '../../shared/dgii'),
 );
 
-export function findProgram(name: string): string | undefined {
+function findProgram(name: string): string | undefined {
   return (process.env.PATH ?? '')
     .split(delimiter)
     .map((dir) => join(dir, name))

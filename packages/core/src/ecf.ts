@@ -54,7 +54,6 @@ export const DGII_ENVIRONMENTS = ['testecf', 'certecf', 'ecf'] as const;
 export type DgiiEnvironment = (typeof DGII_ENVIRONMENTS)[number];
 
 export const CERT_STATUSES = ['none', 'pending', 'authorized'] as const;
-export type CertStatus = (typeof CERT_STATUSES)[number];
 
 export const FISCAL_STATUSES = ['not_fiscal', 'queued', 'sent', 'accepted', 'conditional', 'rejected'] as const;
 export type FiscalStatus = (typeof FISCAL_STATUSES)[number];

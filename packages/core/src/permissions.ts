@@ -60,7 +60,7 @@ const GRANTS = {
 } as const satisfies Record<string, readonly Role[]>;
 
 export type Permission = keyof typeof GRANTS;
-export const PERMISSIONS = Object.keys(GRANTS) as Permission[];
+const PERMISSIONS = Object.keys(GRANTS) as Permission[];
 
 export function can(role: Role, permission: Permission): boolean {
   return role === 'admin' || (GRANTS[permission] as readonly Role[]).includes(role);

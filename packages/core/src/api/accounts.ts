@@ -31,7 +31,7 @@ export const passwordChangeInput = z.strictObject({ password: field.password, ne
 
 export const invitationAnswerInput = z.strictObject({ businessId: field.id, accept: z.boolean() });
 
-export const signedInDevice = z.object({
+const signedInDevice = z.object({
   id: z.string(),
   name: z.string(),
   kind: z.enum(['browser', 'phone', 'program']),

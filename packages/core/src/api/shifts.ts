@@ -22,7 +22,7 @@ export type TillEventKind = (typeof TILL_EVENT_KINDS)[number];
 /** Money that another record moves: from a party, back to a customer, or to a supplier. */
 export const DRAWER_MOVE_KINDS = ['collection', 'refund', 'payout'] as const;
 export type DrawerMoveKind = (typeof DRAWER_MOVE_KINDS)[number];
-export const SHIFT_EVENT_KINDS = [...TILL_EVENT_KINDS, ...DRAWER_MOVE_KINDS] as const;
+const SHIFT_EVENT_KINDS = [...TILL_EVENT_KINDS, ...DRAWER_MOVE_KINDS] as const;
 export type ShiftEventKind = (typeof SHIFT_EVENT_KINDS)[number];
 
 /** What happens in a shift besides its sales. Only the first two kinds move cash. */
@@ -95,7 +95,6 @@ export type Shift = z.output<typeof shift>;
 
 /** An open shift, as someone who puts cash into it sees it. */
 export const drawer = shift.pick({ id: true, registerId: true, cashierId: true, cashierName: true });
-export type Drawer = z.output<typeof drawer>;
 
 /** `from` and `to` are days on which shifts were opened. */
 export const shiftListInput = z.strictObject({

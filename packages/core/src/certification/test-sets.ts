@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { dgiiMessage } from '../api/documents';
 
 /** DGII's two workbooks, and the documents made from the business's own data. */
-export const TEST_SET_KINDS = ['data', 'approvals', 'simulation'] as const;
+const TEST_SET_KINDS = ['data', 'approvals', 'simulation'] as const;
 export type TestSetKind = (typeof TEST_SET_KINDS)[number];
 
 export const MAX_TEST_PROBLEMS = 100;

@@ -15,7 +15,7 @@ export const monthClosing = z.object({
 export type MonthClosing = z.output<typeof monthClosing>;
 
 /** What a closing keeps, with the files. */
-export const monthFigures = z.object({
+const monthFigures = z.object({
   taxId: z.string(),
   /** How many lines each file has. With none, the return is a nil one. */
   records: z.record(z.enum(MONTH_FILES), z.number()),

@@ -47,7 +47,6 @@ const earlierEcf = z.object({
   trackId: z.string().nullable(),
   messages: z.array(dgiiMessage),
 });
-export type EarlierEcf = z.output<typeof earlierEcf>;
 
 export const fiscalRecord = fiscalEntry.extend({
   /** On a rejected one: DGII freed its number and its range is in force, so reissuing can use the number again. */

@@ -34,7 +34,7 @@ export const voidingInput = z.strictObject({
 });
 
 /** `unconfirmed`: DGII refused a repeat, which it may do because a send whose reply was lost had succeeded. */
-export const VOIDING_STATUSES = ['pending', 'voided', 'partial', 'refused', 'unconfirmed'] as const;
+const VOIDING_STATUSES = ['pending', 'voided', 'partial', 'refused', 'unconfirmed'] as const;
 export type VoidingStatus = (typeof VOIDING_STATUSES)[number];
 
 export const voiding = z.object({

@@ -85,4 +85,3 @@ export type Statement = z.output<typeof statement>;
 
 /** The other side of a settlement, and the part of it that was set against the entry in question. */
 export const settledPart = entry.extend({ part: z.string() });
-export type SettledPart = z.output<typeof settledPart>;

@@ -12,7 +12,7 @@ export type Ageing = Record<Age | 'overdue' | 'credit' | 'balance', string>;
 export const daysOverdue = ({ day, dueOn }: { day: Day; dueOn: Day | null }, today: Day): number =>
   Math.max(0, daysBetween(dueOn ?? day, today));
 
-export const ageOf = (daysLate: number): Age => AGES[Math.ceil(daysLate / 30)] ?? 'over90';
+const ageOf = (daysLate: number): Age => AGES[Math.ceil(daysLate / 30)] ?? 'over90';
 
 /** Negative cents are credit in the party's favour, which has no age. */
 export function ageingOf(open: readonly { day: Day; dueOn: Day | null; cents: Cents }[], today: Day): Ageing {

@@ -40,7 +40,7 @@ export function oldestFirst(charges: readonly Owed[], cents: Cents): Allocation[
 }
 
 /** DGII refuses a payment dated before its document. An opening balance is dated when it was typed in, not when it arose. */
-export const isPayableOn = (charge: Pick<AccountEntry, 'kind' | 'day'>, day: Day): boolean =>
+const isPayableOn = (charge: Pick<AccountEntry, 'kind' | 'day'>, day: Day): boolean =>
   charge.kind === 'opening' || charge.day <= day;
 
 interface Terms {

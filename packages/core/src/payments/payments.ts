@@ -62,7 +62,7 @@ export const reversalInput = z.strictObject({
   shiftId: field.optional(field.id),
 });
 
-export const PARTY_PAYMENT_KINDS = ['payment', 'refund', 'reversal'] as const;
+const PARTY_PAYMENT_KINDS = ['payment', 'refund', 'reversal'] as const;
 export type PartyPaymentKind = (typeof PARTY_PAYMENT_KINDS)[number];
 
 const paymentPart = z.object({

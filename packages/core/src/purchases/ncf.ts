@@ -56,7 +56,7 @@ const TYPES: Record<string, NcfType> = {
   E47: 'abroad',
 };
 
-export const normalizeNcf = (typed: string): string => typed.replace(/[\s\-\u2010-\u2015]/g, '').toUpperCase();
+const normalizeNcf = (typed: string): string => typed.replace(/[\s\-\u2010-\u2015]/g, '').toUpperCase();
 
 /** Known from the first three characters, so that a form can follow it as it is typed. */
 export const ncfTypeOf = (ncf: string | null): NcfType | undefined =>
@@ -69,7 +69,7 @@ export function governingNcfType(ncf: string | null, modifiedNcf: string | null)
 }
 
 /** An NCF has no check digit: `B`, two digits of type and eight of sequence, or `E` with two and ten. */
-export function ncfProblem(ncf: string, roles: readonly NcfRule['role'][]): FieldErrorCode | null {
+function ncfProblem(ncf: string, roles: readonly NcfRule['role'][]): FieldErrorCode | null {
   if (ncf === '') return 'required';
   if (!/^(B\d{10}|E\d{12})$/.test(ncf) || Number(ncf.slice(3)) === 0) return 'ncf_format';
   const type = ncfTypeOf(ncf);

@@ -13,7 +13,7 @@ import { EXPENSE_CODES } from './schemas';
 export const PURCHASE_KINDS = ['purchase', 'expense', 'credit_note'] as const;
 export type PurchaseKind = (typeof PURCHASE_KINDS)[number];
 
-export const PURCHASE_STATUSES = ['unpaid', 'overdue', 'paid', 'void'] as const;
+const PURCHASE_STATUSES = ['unpaid', 'overdue', 'paid', 'void'] as const;
 export type PurchaseStatus = (typeof PURCHASE_STATUSES)[number];
 
 export const purchaseListInput = field.search.extend({
@@ -78,7 +78,7 @@ export type PurchaseLine = z.output<typeof purchaseLine>;
 const withLines = purchaseSummary.extend({ lines: z.array(purchaseLine) });
 export type PurchaseWithLines = z.output<typeof withLines>;
 
-export const PURCHASE_ACTIONS = ['recorded', 'corrected', 'voided'] as const;
+const PURCHASE_ACTIONS = ['recorded', 'corrected', 'voided'] as const;
 export type PurchaseAction = (typeof PURCHASE_ACTIONS)[number];
 
 export const purchase = withLines.extend({

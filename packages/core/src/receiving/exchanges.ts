@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { RECEPTION_FAULTS } from './reception';
 
 /** The calls that follow an e-CF: ours goes to its buyer; a supplier's is checked, and then answered. */
-export const EXCHANGE_KINDS = ['to_buyer', 'check', 'approval_to_dgii', 'approval_to_issuer'] as const;
+const EXCHANGE_KINDS = ['to_buyer', 'check', 'approval_to_dgii', 'approval_to_issuer'] as const;
 export type ExchangeKind = (typeof EXCHANGE_KINDS)[number];
 
 /**
@@ -10,7 +10,7 @@ export type ExchangeKind = (typeof EXCHANGE_KINDS)[number];
  * or passed on a seed of DGII's.
  * `failed`: the tries ran out.
  */
-export const EXCHANGE_STATUSES = ['queued', 'done', 'refused', 'unlisted', 'unsafe', 'failed'] as const;
+const EXCHANGE_STATUSES = ['queued', 'done', 'refused', 'unlisted', 'unsafe', 'failed'] as const;
 export type ExchangeStatus = (typeof EXCHANGE_STATUSES)[number];
 
 export const exchange = z.object({
@@ -27,14 +27,13 @@ export const exchange = z.object({
 export type Exchange = z.output<typeof exchange>;
 
 /** An ACECF about one of our e-CF. Nothing proves that its signer acts for the buyer. */
-export const buyerApproval = z.object({
+const buyerApproval = z.object({
   approved: z.boolean(),
   reason: z.string().nullable(),
   signerName: z.string(),
   receivedAt: z.string(),
   xml: z.string(),
 });
-export type BuyerApproval = z.output<typeof buyerApproval>;
 
 export const MAX_BUYER_APPROVALS = 10;
 

@@ -7,7 +7,7 @@ import { exchange } from './exchanges';
 import { receivedEcf } from './received-ecf';
 
 /** What DGII says of a received e-CF. `differs`: it has that number and code, with another date or amount. */
-export const RECEIVED_STANDINGS = ['pending', 'valid', 'not_found', 'rejected', 'differs'] as const;
+const RECEIVED_STANDINGS = ['pending', 'valid', 'not_found', 'rejected', 'differs'] as const;
 export type ReceivedStanding = (typeof RECEIVED_STANDINGS)[number];
 
 /** What DGII does not confirm is kept apart, so that forgeries cannot bury the work. */
@@ -15,7 +15,7 @@ export const INBOX_TRAYS = ['waiting', 'unconfirmed', 'done'] as const;
 export type InboxTray = (typeof INBOX_TRAYS)[number];
 
 /** Why an e-CF cannot become a purchase now. */
-export const INBOX_OBSTACLES = [
+const INBOX_OBSTACLES = [
   'unconfirmed',
   'refused',
   'not_a_purchase',

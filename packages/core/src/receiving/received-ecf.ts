@@ -11,7 +11,7 @@ const MAX_NOTE_LINES = 10_000;
 const taxId = z.string().regex(/^(\d{9}|\d{11})$/);
 
 /** Its price and amount include ITBIS if the e-CF's prices do. A line at 0 % counts as exempt. */
-export const receivedLine = z.object({
+const receivedLine = z.object({
   description: field.text(80),
   code: field.text(35).nullable(),
   kind: z.enum(ITEM_KINDS),

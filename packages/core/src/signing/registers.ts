@@ -9,7 +9,7 @@ import { blockReports, DEFAULT_RESERVE, MAX_RESERVE, numberBlock } from './block
  * - `revoked`: ended from elsewhere, or with its device.
  * - `copied`: found behind its own record twice in a day, as two copies of one installation would be.
  */
-export const SIGNING_ENDINGS = ['retired', 'revoked', 'copied'] as const;
+const SIGNING_ENDINGS = ['retired', 'revoked', 'copied'] as const;
 export type SigningEnding = (typeof SIGNING_ENDINGS)[number];
 
 /** A sale that a device has signed and not delivered is mentioned from then on, well within DGII's 72 hours. */
@@ -19,7 +19,7 @@ const perType = <Value extends z.ZodType>(value: Value) => z.record(z.enum(TILL_
 const reserveSize = z.int('whole_number').min(0, 'too_small').max(MAX_RESERVE, 'too_large');
 
 /** How many numbers of each type the device keeps at hand. */
-export const reserveInput = z.strictObject({ E31: reserveSize, E32: reserveSize });
+const reserveInput = z.strictObject({ E31: reserveSize, E32: reserveSize });
 export type Reserve = z.output<typeof reserveInput>;
 
 export const signingRegisterInput = z.strictObject({
@@ -73,7 +73,7 @@ const numberAccount = z.object({
 });
 export type NumberAccount = z.output<typeof numberAccount>;
 
-export const signingRegister = z.object({
+const signingRegister = z.object({
   id: z.string(),
   registerId: z.string(),
   deviceName: z.string(),

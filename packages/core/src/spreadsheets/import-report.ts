@@ -6,7 +6,7 @@ export type ImportProblemCode = SheetProblemCode | FieldErrorCode;
 
 const importField = z.string() as z.ZodType<ImportField>;
 
-export const importProblem = z.object({
+const importProblem = z.object({
   /** As the spreadsheet numbers it. */
   row: z.number(),
   /** Its letter; null when no column is at fault. */
@@ -19,7 +19,7 @@ export const importProblem = z.object({
 });
 export type ImportProblem = z.output<typeof importProblem>;
 
-export const importColumn = z.object({
+const importColumn = z.object({
   column: z.string(),
   heading: z.string(),
   /** Its first value. */
@@ -30,7 +30,7 @@ export type ImportColumn = z.output<typeof importColumn>;
 
 const value = z.union([z.string(), z.boolean(), z.null()]);
 
-export const importChange = z.object({
+const importChange = z.object({
   row: z.number(),
   action: z.enum(['create', 'update']),
   name: z.string(),

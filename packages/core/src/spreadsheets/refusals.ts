@@ -5,7 +5,7 @@ export const MAX_IMPORT_BYTES = 50 * 1024 * 1024;
 export const MAX_IMPORT_ROWS = 200_000;
 
 /** Why a whole file cannot be read. */
-export const fileFaultMessages = {
+const fileFaultMessages = {
   empty: 'The file has no rows of data',
   old_excel: 'The file is an .xls workbook or has a password. Save it as .xlsx without one',
   unreadable: 'The file is damaged, or is neither .xlsx nor .csv',

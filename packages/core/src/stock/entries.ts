@@ -11,7 +11,7 @@ const PREFIXES: Record<StockEntryKind, string> = { transfer: 'TR', adjustment: '
 export const formatStockEntry = ({ kind, number }: { kind: StockEntryKind; number: number }): string =>
   `${PREFIXES[kind]}-${String(number).padStart(6, '0')}`;
 
-export const ADJUSTMENT_REASONS = ['damaged', 'expired', 'lost', 'own_use', 'found', 'opening', 'other'] as const;
+const ADJUSTMENT_REASONS = ['damaged', 'expired', 'lost', 'own_use', 'found', 'opening', 'other'] as const;
 export type AdjustmentReason = (typeof ADJUSTMENT_REASONS)[number];
 
 export const ADJUSTMENT_DIRECTIONS = ['out', 'in'] as const;

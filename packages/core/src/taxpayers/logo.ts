@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const LOGO_TYPES = ['image/png', 'image/jpeg'] as const;
+const LOGO_TYPES = ['image/png', 'image/jpeg'] as const;
 /** Of the picture that a person chooses. Their device shrinks it to what the server keeps. */
 export const MAX_LOGO_FILE_MEGABYTES = 25;
 /** Every device stores the logo and every letter PDF carries it. */

@@ -4,7 +4,7 @@ import * as field from '../api/fields';
 export const AUDIT_TOPICS = ['prices', 'stock', 'team', 'fiscal'] as const;
 export type AuditTopic = (typeof AUDIT_TOPICS)[number];
 
-export const TEAM_ACTIONS = [
+const TEAM_ACTIONS = [
   'invited',
   'invitation_cancelled',
   'invitation_declined',
@@ -17,7 +17,7 @@ export const TEAM_ACTIONS = [
 ] as const;
 export type TeamAction = (typeof TEAM_ACTIONS)[number];
 
-export const AUDIT_ACTIONS = [
+const AUDIT_ACTIONS = [
   ...TEAM_ACTIONS,
   'price',
   'tax',
