@@ -102,7 +102,7 @@ export class Ledger {
   }
 
   received(): ReceivedDocument[] {
-    return [...this.log.rvalues()];
+    return [...this.log.values()].reverse();
   }
 
   private numberKey(environment: Environment, rnc: string, encf: string): string {

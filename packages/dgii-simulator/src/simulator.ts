@@ -85,7 +85,7 @@ export async function startSimulator(options: SimulatorOptions = {}): Promise<Si
     url,
     hosts: simulatorHosts(url),
     received: () => state.ledger.received(),
-    approvals: () => [...state.approvals.rvalues()],
+    approvals: () => [...state.approvals.values()].reverse(),
     list: (entry) => void state.directory.set(entry.rnc, entry),
     setFaults(faults) {
       state.faults = new FaultPlan(faults);
