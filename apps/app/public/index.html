@@ -10,6 +10,7 @@
       html, body, #root { height: 100%; }
       body { margin: 0; overflow: hidden; background: #f6f1e8; }
       #root { display: flex; }
+      input { text-overflow: ellipsis; }
       /* Two tones, so that the ring shows on sand and on mahogany alike. */
       [tabindex="0"]:not(input, textarea):focus-visible {
         outline: 2px solid #261a15;

@@ -2,7 +2,7 @@ import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
-import { type ColorName, sizes, spacing, useAppTheme } from './theme';
+import { type ColorName, sizes, spacing, useAppTheme, useIsRoomy } from './theme';
 import { Touchable } from './touchable';
 
 export interface Action {
@@ -94,13 +94,19 @@ export function IconButton({ icon, label, onPress, disabled, color = 'onSurface'
       ink={color}
       style={[
         styles.square,
-        outlined && { borderWidth: sizes.rule, borderColor: colors.outline },
+        outlined && { borderWidth: sizes.rule, borderColor: colors.outline, backgroundColor: colors.surface },
         disabled && styles.disabled,
       ]}
     >
       <Icon name={icon} color={color} />
     </Touchable>
   );
+}
+
+/** An action in a header or a toolbar: labelled where there is room, and only an icon on a phone. */
+export function ToolButton({ outlined, ...action }: Action & Pick<IconButtonProps, 'icon' | 'outlined'>) {
+  if (useIsRoomy()) return <Button variant="secondary" {...action} />;
+  return <IconButton {...action} outlined={outlined} disabled={action.disabled || action.loading} />;
 }
 
 const centred = { alignItems: 'center', justifyContent: 'center', borderRadius: sizes.radius } as const;

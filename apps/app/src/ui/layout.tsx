@@ -1,6 +1,6 @@
 import { Children, type ReactNode } from 'react';
 import { type FlexStyle, StyleSheet, View, type ViewProps } from 'react-native';
-import { spacing, useIsWide } from './theme';
+import { spacing, useIsRoomy } from './theme';
 
 interface ColumnProps extends ViewProps {
   gap?: keyof typeof spacing;
@@ -21,12 +21,12 @@ export function Row({ gap = 'sm', justify, wrap, style, ...rest }: RowProps) {
   );
 }
 
-/** Fields side by side when wide, stacked on a phone. */
+/** Fields side by side where there is room, stacked on a phone. */
 export function FormRow({ children }: { children: ReactNode }) {
-  const isWide = useIsWide();
+  const isRoomy = useIsRoomy();
   return (
-    <Column style={isWide && styles.sideBySide}>
-      {Children.map(children, (child) => child && <View style={isWide && styles.share}>{child}</View>)}
+    <Column style={isRoomy && styles.sideBySide}>
+      {Children.map(children, (child) => child && <View style={isRoomy && styles.share}>{child}</View>)}
     </Column>
   );
 }

@@ -25,6 +25,8 @@ interface ListRowProps extends RowContent {
 export function ListRow({ title, subtitle, value, trailing, icon, onPress, checked, disabled }: ListRowProps) {
   const { colors } = useAppTheme();
   const isChoice = checked !== undefined;
+  // A remark with no figure above it goes under the words rather than squeeze them.
+  const mayWrap = Boolean(onPress && trailing) && !value;
   const style = [
     styles.row,
     { borderColor: colors.outlineVariant },
@@ -34,19 +36,21 @@ export function ListRow({ title, subtitle, value, trailing, icon, onPress, check
   const content = (
     <>
       {icon && <Icon name={icon} color="primary" />}
-      <View style={styles.words}>
-        <Text variant="strong" numberOfLines={2}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="secondary" numberOfLines={2}>
-            {subtitle}
+      <View style={[styles.middle, mayWrap && styles.wrap]}>
+        <View style={mayWrap ? styles.wholeWords : styles.words}>
+          <Text variant="strong" numberOfLines={2}>
+            {title}
           </Text>
-        ) : null}
-      </View>
-      <View style={styles.figures}>
-        {value ? <Amount variant="strong">{value}</Amount> : null}
-        {typeof trailing === 'string' ? <Amount variant="secondary">{trailing}</Amount> : trailing}
+          {subtitle ? (
+            <Text variant="secondary" numberOfLines={2}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        <View style={[styles.figures, !mayWrap && styles.narrow]}>
+          {value ? <Amount variant="strong">{value}</Amount> : null}
+          {typeof trailing === 'string' ? <Amount variant="secondary">{trailing}</Amount> : trailing}
+        </View>
       </View>
       {checked && <Icon name="check" color="onPrimaryContainer" />}
       {onPress && !isChoice && !value && <Icon name="chevron-right" size={20} />}
@@ -76,7 +80,11 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderBottomWidth: sizes.rule,
   },
+  middle: { flex: 1, flexDirection: 'row', alignItems: 'center', columnGap: spacing.md },
+  wrap: { flexWrap: 'wrap', rowGap: 2 },
   words: { flex: 1 },
-  figures: { alignItems: 'flex-end', gap: 2, maxWidth: '55%' },
+  wholeWords: { flexGrow: 1, maxWidth: '100%' },
+  figures: { alignItems: 'flex-end', gap: 2, maxWidth: '100%' },
+  narrow: { maxWidth: '55%' },
   disabled: { opacity: 0.55 },
 });

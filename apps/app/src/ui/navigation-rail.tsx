@@ -37,7 +37,8 @@ function Destination({ label, icon, onPress, active }: RailItem) {
     >
       <Icon name={icon} color={ink} />
       <Text variant="tableHead" color={ink} align="center" numberOfLines={2}>
-        {label}
+        {/* A line may not break after a slash by itself. */}
+        {label.replace('/', '/\n')}
       </Text>
     </Touchable>
   );

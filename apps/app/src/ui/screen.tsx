@@ -9,7 +9,7 @@ import { AboveKeyboard } from './above-keyboard';
 import { type Action, Button, IconButton } from './button';
 import { Column, Row } from './layout';
 import { Text } from './text';
-import { sizes, spacing, useAppTheme, useIsWide } from './theme';
+import { sizes, spacing, useAppTheme, useIsRoomy, useIsWide } from './theme';
 
 interface ScreenProps {
   title: string;
@@ -56,12 +56,12 @@ export function Screen({
 }: ScreenProps) {
   const t = useText(commonText);
   const { colors } = useAppTheme();
-  const isWide = useIsWide();
+  const [isRoomy, isWide] = [useIsRoomy(), useIsWide()];
   const insets = useSafeAreaInsets();
   const { badge, strip } = useContext(ScreenStatus);
   usePageTitle(title, useLanguage());
 
-  const gutter = isWide ? spacing.xl : spacing.lg;
+  const gutter = isRoomy ? spacing.xl : spacing.lg;
   const measure = [styles.measure, width !== 'full' && { maxWidth: sizes[width] + 2 * gutter }];
   const pinnedAction = isWide ? undefined : primaryAction;
   const hasFooter = Boolean(footer || pinnedAction);
@@ -72,7 +72,13 @@ export function Screen({
     <AboveKeyboard style={[styles.fill, { backgroundColor: colors.background }]}>
       <View style={[styles.fill, { paddingLeft: insets.left, paddingRight: insets.right }]}>
         <View style={[styles.header, bar, { paddingTop: insets.top }]}>
-          <Row style={[measure, styles.headerRow, { minHeight: isWide ? 72 : 56, paddingHorizontal: gutter }]}>
+          <Row
+            style={[
+              measure,
+              styles.headerRow,
+              { minHeight: isWide ? 72 : isRoomy ? 64 : 56, paddingHorizontal: gutter },
+            ]}
+          >
             {back && (
               <View style={styles.back}>
                 <IconButton
@@ -83,7 +89,7 @@ export function Screen({
               </View>
             )}
             <View style={styles.fill}>
-              <Text variant="title" role="heading" numberOfLines={2}>
+              <Text variant={isRoomy ? 'title' : 'barTitle'} role="heading" numberOfLines={2}>
                 {title}
               </Text>
               {subtitle ? (

@@ -36,7 +36,10 @@ export function Section({ title, description, action, padded = true, gap = 'lg',
           {children}
         </Column>
       ) : (
-        children
+        <>
+          {children}
+          <View style={styles.tuck} />
+        </>
       )}
     </View>
   );
@@ -48,15 +51,22 @@ interface SummaryRowProps {
   detail?: string;
   /** A total sits under a rule, as in an account book. */
   emphasis?: 'strong' | 'total';
+  /** Turn off for a total that already has a rule above it. */
+  ruled?: boolean;
   color?: ColorName;
 }
 
-export function SummaryRow({ label, value, detail, emphasis, color }: SummaryRowProps) {
+export function SummaryRow({ label, value, detail, emphasis, ruled = true, color }: SummaryRowProps) {
   const { colors } = useAppTheme();
   const isTotal = emphasis === 'total';
   const weight = emphasis ? 'strong' : 'body';
   return (
-    <Row accessible gap="lg" justify="space-between" style={isTotal && [styles.total, { borderColor: colors.outline }]}>
+    <Row
+      accessible
+      gap="lg"
+      justify="space-between"
+      style={isTotal && ruled && [styles.total, { borderColor: colors.outline }]}
+    >
       <View style={styles.shrink}>
         <Text variant={weight} color={color ?? (emphasis ? 'onSurface' : 'onSurfaceVariant')}>
           {label}
@@ -74,6 +84,8 @@ const styles = StyleSheet.create({
   panel: { borderWidth: sizes.rule, borderRadius: sizes.radius, overflow: 'hidden' },
   head: { paddingHorizontal: spacing.lg, borderBottomWidth: sizes.rule },
   titles: { flex: 1, paddingVertical: spacing.md },
+  // Hides the last row's rule under the panel's border.
+  tuck: { marginTop: -sizes.rule },
   body: { padding: spacing.lg },
   total: { borderTopWidth: sizes.rule, paddingTop: spacing.sm },
   shrink: { flexShrink: 1 },

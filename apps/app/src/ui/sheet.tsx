@@ -7,7 +7,7 @@ import { AboveKeyboard } from './above-keyboard';
 import { type Action, Button, IconButton } from './button';
 import { Column, Row } from './layout';
 import { Text } from './text';
-import { sizes, spacing, useAppTheme, useIsWide } from './theme';
+import { sizes, spacing, useAppTheme, useIsRoomy } from './theme';
 
 export interface SheetProps {
   visible: boolean;
@@ -34,7 +34,7 @@ export function Sheet({
 }: SheetProps) {
   const t = useText(commonText);
   const { colors } = useAppTheme();
-  const isWide = useIsWide();
+  const isRoomy = useIsRoomy();
   const insets = useSafeAreaInsets();
   if (!visible) return null;
 
@@ -59,16 +59,16 @@ export function Sheet({
         <View
           style={[
             styles.stage,
-            isWide ? [styles.centred, { paddingBottom: insets.bottom + spacing.xl }] : styles.docked,
+            isRoomy ? [styles.centred, { paddingBottom: insets.bottom + spacing.xl }] : styles.docked,
             { paddingTop: insets.top + spacing.xl },
           ]}
         >
           <View
             style={[
               styles.panel,
-              isWide && styles.dialog,
+              isRoomy && styles.dialog,
               !scroll && styles.tall,
-              !isWide && { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
+              !isRoomy && { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
               { backgroundColor: colors.surface },
             ]}
           >
@@ -92,7 +92,7 @@ export function Sheet({
             {(footer || primaryAction) && (
               <Column gap="sm" style={[styles.foot, rule]}>
                 {footer}
-                {primaryAction && <Button size={isWide ? 'regular' : 'large'} {...primaryAction} />}
+                {primaryAction && <Button size={isRoomy ? 'regular' : 'large'} {...primaryAction} />}
               </Column>
             )}
           </View>

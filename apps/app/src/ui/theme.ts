@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme, useTheme } from 'react-native-paper';
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
-export const sizes = { radius: 4, rule: 1, target: 48, form: 720, page: 1200, wide: 900 } as const;
+export const sizes = { radius: 4, rule: 1, target: 48, form: 720, page: 1200, roomy: 700, wide: 900 } as const;
 export const fontFamilies = {
   regular: 'SourceSans3_400Regular',
   semibold: 'SourceSans3_600SemiBold',
@@ -16,6 +16,7 @@ export const typography = {
   label: { fontFamily: fontFamilies.semibold, fontSize: 14, lineHeight: 20 },
   tableHead: { fontFamily: fontFamilies.semibold, fontSize: 13, lineHeight: 18 },
   heading: { fontFamily: fontFamilies.semibold, fontSize: 18, lineHeight: 24 },
+  barTitle: { fontFamily: fontFamilies.semibold, fontSize: 20, lineHeight: 24 },
   title: { fontFamily: fontFamilies.semibold, fontSize: 24, lineHeight: 30 },
   display: { fontFamily: fontFamilies.bold, fontSize: 36, lineHeight: 44 },
 } as const;
@@ -112,6 +113,12 @@ export function useAppTheme(): AppTheme {
   return useTheme<AppTheme>();
 }
 
+/** From an upright tablet on: two things fit side by side. */
+export function useIsRoomy(): boolean {
+  return useWindowDimensions().width >= sizes.roomy;
+}
+
+/** From a small computer on: there is room for the rail and for tables. */
 export function useIsWide(): boolean {
   return useWindowDimensions().width >= sizes.wide;
 }
