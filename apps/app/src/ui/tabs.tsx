@@ -11,7 +11,8 @@ import { Touchable } from './touchable';
 export function Tabs<Value>({ label, options, value, onChange }: ChoiceProps<Value>) {
   const t = useText(commonText);
   const { colors } = useAppTheme();
-  const [strip, offset] = [useRef<ScrollView>(null), useRef(0)];
+  const strip = useRef<ScrollView>(null);
+  const offset = useRef(0);
   const [width, setWidth] = useState(0);
   const [contentWidth, setContentWidth] = useState(0);
   const [middles, setMiddles] = useState<Record<string, number>>({});
