@@ -1,4 +1,4 @@
-# Untried: this image has never been built. See docs/installing.md.
+# Untried: this image has never been built. See docs/operating.md.
 FROM node:24-slim AS build
 WORKDIR /source
 COPY . .

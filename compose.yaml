@@ -1,4 +1,4 @@
-# Untried: this has never been started. See docs/installing.md.
+# Untried: this has never been started. See docs/operating.md.
 name: invoicing-point-sale
 
 services:

@@ -41,7 +41,7 @@ async function uploadOf(request: FastifyRequest): Promise<Upload> {
   throw new Refused({ code: 'malformed_request', reason: 'Send multipart/form-data with a file named xml' });
 }
 
-/** The services that DGII requires of every electronic issuer. They take no account: see docs/receiving.md. */
+/** The services that DGII requires of every electronic issuer. They take no account: see docs/reference/ecf.md. */
 export async function addReceiverRoutes(app: FastifyInstance, services: Services): Promise<void> {
   const routes = receptionUrls('', ':businessId', ':environment');
   app.removeAllContentTypeParsers();
