@@ -117,6 +117,6 @@ test('text stays text in an export', async () => {
     .map((text) => text.trim())
     .filter(Boolean);
   const columns = [{ heading: 'Texto', type: 'text' }];
-  const [sheet] = await readSheets(await writeXlsx({ name: 'Hoja', columns, rows: texts.map((text) => [text]) }));
+  const [sheet] = await readSheets(await writeXlsx({ name: 'Hoja', columns, pages: [texts.map((text) => [text])] }));
   expect(sheet.rows.slice(1).map(({ cells }) => cells[0])).toEqual(texts);
 });

@@ -1,5 +1,5 @@
 export { readLiteralSheets } from './files/read-file';
-export { type Table, type TableColumn, type TableRow, writeXlsx } from './files/write-xlsx';
+export { type TableColumn, type TableRow, writeXlsx } from './files/write-xlsx';
 export { zipFiles } from './files/zip';
 export type { SheetRecord, Values } from './formats/format';
 export type { Shop } from './formats/products';

@@ -1,44 +1,89 @@
-import writeXlsxFile, { type Cell } from 'write-excel-file/node';
+// Spreadsheet libraries hold every cell until the end, which takes a gigabyte for a year's sales. This compresses each
+// page of rows as it comes, and keeps only the result.
+import { buffer } from 'node:stream/consumers';
+import { pipeline } from 'node:stream/promises';
+import { crc32, createDeflateRaw } from 'node:zlib';
+import { daysBetween } from '@pos/core';
+import { strToU8, Zip, ZipDeflate, type ZipInputFile } from 'fflate';
+import { type CellType, escapeText, HEADING_STYLE, otherParts, SHEET_PATH, STYLES, sheetEnds } from './xlsx-parts';
 
 export interface TableColumn {
   heading: string;
   /** Numbers come as decimal strings, days as "2027-01-31". */
-  type: 'text' | 'money' | 'cost' | 'quantity' | 'day';
+  type: CellType;
 }
 
 export type TableRow = (string | null)[];
 
-export interface Table {
+interface Table {
   name: string;
   columns: TableColumn[];
-  rows: TableRow[];
+  pages: AsyncIterable<TableRow[]> | TableRow[][];
 }
 
-const NUMBER_FORMATS = { money: '#,##0.00', cost: '#,##0.00##', quantity: 'General' };
-const WIDTH = { min: 12, max: 50, rowsMeasured: 200 };
+const WIDTH = { min: 12, max: 50 };
+const DAY_ZERO = '1899-12-30';
+const DEFLATED = 8;
 
-/** A spreadsheet would read "_x0041_" as "A". */
-const escapeText = (text: string): string => text.replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_');
+const lettersOf = (column: number): string =>
+  (column < 26 ? '' : lettersOf(Math.floor(column / 26) - 1)) + String.fromCharCode(65 + (column % 26));
+
+const textCell = (place: string, style: number, text: string): string =>
+  `<c r="${place}" s="${style}" t="inlineStr"><is><t xml:space="preserve">${escapeText(text)}</t></is></c>`;
 
 /** Text is also formatted as text, so that editing a code does not turn it into a number or a formula. */
-function toCell(value: string | null, { type }: TableColumn): Cell {
-  if (type === 'text') return { value: value ? escapeText(value) : undefined, type: String, format: '@' };
-  if (value === null) return null;
-  if (type === 'day') return { value: new Date(`${value}T00:00:00Z`), type: Date, format: 'dd/mm/yyyy' };
-  return { value: Number(value), type: Number, format: NUMBER_FORMATS[type] };
+function toCell(place: string, value: string | null, type: CellType): string {
+  if (!value) return type === 'text' ? `<c r="${place}" s="${STYLES.text}"/>` : '';
+  if (type === 'text') return textCell(place, STYLES.text, value);
+  return `<c r="${place}" s="${STYLES[type]}"><v>${type === 'day' ? daysBetween(DAY_ZERO, value) : Number(value)}</v></c>`;
 }
 
 function widthOf({ heading }: TableColumn, index: number, rows: TableRow[]): number {
-  const lengths = rows.slice(0, WIDTH.rowsMeasured).map((row) => row[index]?.length ?? 0);
+  const lengths = rows.map((row) => row[index]?.length ?? 0);
   return Math.min(WIDTH.max, Math.max(WIDTH.min, heading.length, ...lengths) + 2);
 }
 
-export function writeXlsx({ name, columns, rows }: Table): Promise<Uint8Array> {
-  const header = columns.map(({ heading }): Cell => ({ value: escapeText(heading), type: String, fontWeight: 'bold' }));
-  const body = rows.map((row) => columns.map((column, index) => toCell(row[index] ?? null, column)));
-  return writeXlsxFile([header, ...body], {
-    sheet: name,
-    stickyRowsCount: 1,
-    columns: columns.map((column, index) => ({ width: widthOf(column, index, rows) })),
-  }).toBuffer();
+async function* sheetXml({ columns, pages }: Table): AsyncGenerator<string> {
+  let count = 0;
+  function toRow(cellOf: (place: string, column: TableColumn, index: number) => string): string {
+    count++;
+    return `<row r="${count}">${columns.map((column, index) => cellOf(lettersOf(index) + count, column, index)).join('')}</row>`;
+  }
+  const start = (firstRows: TableRow[]): string =>
+    sheetEnds.start(columns.map((column, index) => widthOf(column, index, firstRows))) +
+    toRow((place, { heading }) => textCell(place, HEADING_STYLE, heading));
+
+  for await (const rows of pages) {
+    if (count === 0) yield start(rows);
+    yield rows.map((row) => toRow((place, { type }, index) => toCell(place, row[index] ?? null, type))).join('');
+  }
+  yield (count === 0 ? start([]) : '') + sheetEnds.end;
+}
+
+export async function writeXlsx(table: Table): Promise<Uint8Array> {
+  const sheet: ZipInputFile = { filename: SHEET_PATH, compression: DEFLATED, size: 0, crc: 0 };
+  async function* sheetBytes(): AsyncGenerator<Buffer> {
+    for await (const xml of sheetXml(table)) {
+      const bytes = Buffer.from(xml);
+      sheet.size += bytes.length;
+      sheet.crc = crc32(bytes, sheet.crc);
+      yield bytes;
+    }
+  }
+  const deflated = await pipeline(sheetBytes, createDeflateRaw({ level: 3 }), buffer);
+
+  const chunks: Uint8Array[] = [];
+  const zip = new Zip((error, chunk) => {
+    if (error) throw error;
+    chunks.push(chunk);
+  });
+  for (const [path, xml] of Object.entries(otherParts(table.name))) {
+    const part = new ZipDeflate(path);
+    zip.add(part);
+    part.push(strToU8(xml), true);
+  }
+  zip.add(sheet);
+  sheet.ondata?.(null, deflated, true);
+  zip.end();
+  return Buffer.concat(chunks);
 }

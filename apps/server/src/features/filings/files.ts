@@ -61,8 +61,6 @@ export const textFile =
 async function* pagesOf(lines: readonly string[]): AsyncGenerator<string[][]> {
   for (let start = 0; start < lines.length; start += LINES_PER_PAGE) {
     yield lines.slice(start, start + LINES_PER_PAGE).map((line) => line.split('|'));
-    // Nothing else here waits, and a till's request must get its turn.
-    await new Promise(setImmediate);
   }
 }
 

@@ -1,5 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
-import { MAX_REPORT_ROWS } from '@pos/core';
 import { breakdownLists, type ListFormat, methodList, salesList, stockValueList } from '@pos/sheets';
 import type { File, QueryHandler } from '../../requests/handlers';
 import { exportList } from '../spreadsheets';
@@ -8,18 +6,11 @@ import { daysWithMargin } from './days';
 import { salesByMethod } from './methods';
 import { valueStock } from './stock-value';
 
-/** Other requests are served between pages. */
-async function* inPages<Row>(rows: Row[]): AsyncGenerator<Row[]> {
-  for (let start = 0; start < rows.length; start += MAX_REPORT_ROWS) {
-    yield await setImmediate(rows.slice(start, start + MAX_REPORT_ROWS));
-  }
-}
-
 export const exportSales: QueryHandler<'exportSales'> =
   async ({ by, language, ...input }, { services }) =>
   async (slice) => {
     async function file<Row>(format: ListFormat<Row>, rows: Row[]): Promise<File> {
-      const { name, content } = await exportList(format, inPages(rows), language, services.now());
+      const { name, content } = await exportList(format, [rows], language, services.now());
       // Named for its period, not for the day on which it was made.
       return { name: name.replace(/[\d-]{10}\.xlsx$/, `${input.from}_${input.to}.xlsx`), content };
     }
@@ -32,5 +23,5 @@ export const exportStockValue: QueryHandler<'exportStockValue'> =
   async ({ warehouseId, language }, { services }) =>
   async (slice) => {
     const { rows } = await valueStock(slice, warehouseId, Infinity);
-    return exportList(stockValueList, inPages(rows), language, services.now());
+    return exportList(stockValueList, [rows], language, services.now());
   };

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { can, dayOf, foldText, MAX_IMPORT_ROWS, type PartyKind, Refused } from '@pos/core';
 import {
   inLanguage,
@@ -5,12 +6,16 @@ import {
   type ListFormat,
   partyList,
   productList,
+  type TableRow,
   toTableColumns,
   toTableRow,
+  writeXlsx,
 } from '@pos/sheets';
 import type { File, QueryContext, Slice } from '../../requests/handlers';
 import { partyPages, readShop, recordPages } from './records';
-import { runJob } from './run-job';
+
+/** Other requests are served between them. */
+const ROWS_AT_ONCE = 50;
 
 export type ExportHandler<Filters = unknown> = (
   input: Filters & { language: Language },
@@ -23,17 +28,21 @@ export async function exportList<Item>(
   language: Language,
   now: Date,
 ): Promise<File> {
-  const pages: string[] = [];
-  let count = 0;
-  for await (const items of itemPages) {
-    count += items.length;
-    if (count > MAX_IMPORT_ROWS) throw new Refused({ code: 'export_too_large' });
-    pages.push(JSON.stringify(items.map((item) => toTableRow(format, item, language))));
+  async function* pages(): AsyncGenerator<TableRow[]> {
+    let count = 0;
+    for await (const items of itemPages) {
+      count += items.length;
+      if (count > MAX_IMPORT_ROWS) throw new Refused({ code: 'export_too_large' });
+      for (let start = 0; start < items.length; start += ROWS_AT_ONCE) {
+        yield items.slice(start, start + ROWS_AT_ONCE).map((item) => toTableRow(format, item, language));
+        await setImmediate();
+      }
+    }
   }
   const name = inLanguage(format.name, language);
   return {
     name: `${foldText(name).replace(/ /g, '-')}-${dayOf(now)}.xlsx`,
-    content: await runJob('write', { name, columns: toTableColumns(format, language), pages }),
+    content: await writeXlsx({ name, columns: toTableColumns(format, language), pages: pages() }),
   };
 }
 

@@ -7,11 +7,7 @@ import type { SheetJobs, SheetReply } from './sheet-worker';
 const MAX_HEAP_MB = 2048;
 /** The thread waits for a preview's next request, and then gives its memory back. */
 const IDLE_MS = 30_000;
-const OUT_OF_MEMORY: Record<keyof SheetJobs, Refusal> = {
-  plan: { code: 'file_unreadable', fault: 'too_big', row: null },
-  testSet: { code: 'file_unreadable', fault: 'too_big', row: null },
-  write: { code: 'export_too_large' },
-};
+const OUT_OF_MEMORY: Refusal = { code: 'file_unreadable', fault: 'too_big', row: null };
 
 let lastJob: Promise<unknown> = Promise.resolve();
 let worker: Worker | undefined;
@@ -29,7 +25,7 @@ async function runInWorker(job: keyof SheetJobs, input: unknown): Promise<unknow
   worker.postMessage({ job, input });
   const [reply] = (await once(worker, 'message').catch((error: NodeJS.ErrnoException) => {
     dismissWorker();
-    throw error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? new Refused(OUT_OF_MEMORY[job]) : error;
+    throw error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? new Refused(OUT_OF_MEMORY) : error;
   })) as [SheetReply];
   worker.unref();
   idleTimer = setTimeout(dismissWorker, IDLE_MS).unref();
@@ -37,7 +33,7 @@ async function runInWorker(job: keyof SheetJobs, input: unknown): Promise<unknow
   throw 'problem' in reply ? new Refused(reply.problem) : reply.error;
 }
 
-/** Reads or writes a file in a thread of its own, so that sales go on; one at a time, which bounds the memory. */
+/** Reads a file in a thread of its own, so that sales go on; one at a time, which bounds the memory. */
 export function runJob<Job extends keyof SheetJobs>(
   job: Job,
   input: SheetJobs[Job]['input'],

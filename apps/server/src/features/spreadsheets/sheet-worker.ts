@@ -1,7 +1,7 @@
 import { parentPort } from 'node:worker_threads';
 import { type ImportReport, type Problem, Refused } from '@pos/core';
 import { readTestWorkbook, type WorkbookRequest } from '@pos/dgii';
-import { type ImportRequest, planImport, readLiteralSheets, type Table, writeXlsx } from '@pos/sheets';
+import { type ImportRequest, planImport, readLiteralSheets } from '@pos/sheets';
 
 // Long lists cross between threads as pages of JSON: cloning their objects at once would stall the server's thread.
 
@@ -13,7 +13,6 @@ export interface SheetJobs {
     output: { report: ImportReport; pages: string[] };
   };
   testSet: { input: WorkbookRequest & { bytes: Uint8Array }; output: ReturnType<typeof readTestWorkbook> };
-  write: { input: Omit<Table, 'rows'> & { pages: string[] }; output: Uint8Array };
 }
 
 export type SheetReply = { output: unknown } | { problem: Problem } | { error: unknown };
@@ -35,7 +34,6 @@ const jobs: { [Job in keyof SheetJobs]: (input: SheetJobs[Job]['input']) => Prom
     if (!sheets) throw new Refused({ code: 'not_a_test_set', fault: 'not_a_workbook' });
     return readTestWorkbook(sheets, request);
   },
-  write: ({ pages, ...table }) => writeXlsx({ ...table, rows: unpage(pages) }),
 };
 
 const reply = (message: SheetReply): void => parentPort?.postMessage(message);
