@@ -1,7 +1,7 @@
 import type { Database } from './database';
 import { runAlone } from './engine';
 
-const INTERVAL_MS = 60_000;
+export const MAINTENANCE_INTERVAL_MS = 60_000;
 const MAX_TABLES_PER_ROUND = 4;
 
 /** The embedded database has no checkpointer and no autovacuum; this does their work, one short statement at a time. */
@@ -25,7 +25,7 @@ export function scheduleMaintenance(db: Database, onError: (error: unknown) => v
   let round = Promise.resolve();
   const timer = setInterval(() => {
     round = round.then(() => maintainEmbedded(db)).catch(onError);
-  }, INTERVAL_MS).unref();
+  }, MAINTENANCE_INTERVAL_MS).unref();
   return () => {
     clearInterval(timer);
     return round;

@@ -4,6 +4,8 @@ import { z } from 'zod';
 
 /** Fetch this many rows: the extra one says that there is another page. */
 export const PAGE_FETCH = field.PAGE_SIZE + 1;
+/** Written out: given a parameter, a prepared statement is planned to read a tenth of the table. */
+export const PAGE_LIMIT = sql.lit(PAGE_FETCH);
 
 export const toCursor = (key: unknown): string => Buffer.from(JSON.stringify(key)).toString('base64url');
 
@@ -30,7 +32,8 @@ export function readCursor<Key>(after: string, key: z.ZodType<Key>): Key {
 /** True for rows whose `search_key` holds every word of the search. */
 export function matchesSearch(search: string | null): RawBuilder<boolean> {
   const patterns = searchTerms(search ?? '').map((term) => `%${term.replace(/[\\%_]/g, '\\$&')}%`);
-  return sql`search_key like all(${patterns}::text[])`;
+  // With no words the statement differs, since a prepared one would be planned as if few rows matched.
+  return patterns.length === 0 ? sql`true` : sql`search_key like all(${patterns}::text[])`;
 }
 
 const nameCursor = z.tuple([field.text(600), field.id]);

@@ -75,25 +75,3 @@ export async function bookkeeperOf(server, firstDay, profile = {}) {
     },
   };
 }
-
-/** Copies of a sale with its lines and payments, numbered from `first`. Their e-CF are not copied. */
-export async function copySale(server, businessId, id, first, last) {
-  const version = "set_config('app.version', '1', true)";
-  await server.sql(
-    `with stamp as (select ${version}), copies as (
-      insert into documents select copy.* from stamp, documents d, generate_series($3::int, $4::int) as n,
-        jsonb_populate_record(d, jsonb_build_object('id', gen_random_uuid(), 'public_token', gen_random_uuid(),
-          'number', -n, 'position', n - 10000000, 'encf', d.ecf_type || 1000000000 + n,
-          'day', date_trunc('month', d.day)::date + n % 28)) as copy
-      where d.business_id = $1 and d.id = $2 returning id, day
-    ), lines as (
-      insert into document_lines select copy.* from copies, document_lines l,
-        jsonb_populate_record(l, jsonb_build_object('document_id', copies.id, 'day', copies.day)) as copy
-      where l.business_id = $1 and l.document_id = $2
-    )
-    insert into payments select copy.* from copies, payments p,
-      jsonb_populate_record(p, jsonb_build_object('document_id', copies.id)) as copy
-    where p.business_id = $1 and p.document_id = $2`,
-    [businessId, id, first, last],
-  );
-}

@@ -20,6 +20,7 @@ import { reports } from './019-reports';
 import { team } from './020-team';
 import { backups } from './021-backups';
 import { signing } from './022-signing';
+import { longHistory } from './023-long-history';
 import { selling } from './024-selling';
 
 /** In order. A released migration is never edited, and its SQL must suit PostgreSQL 15. */
@@ -46,5 +47,6 @@ export const MIGRATIONS: Record<string, string> = {
   '020-team': team,
   '021-backups': backups,
   '022-signing': signing,
+  '023-long-history': longHistory,
   '024-selling': selling,
 };

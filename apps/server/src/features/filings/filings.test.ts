@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { commands, push, queries } from '@pos/core';
 import { afterAll, describe, expect, test, vi } from 'vitest';
 import { freeTextSale, startTestServer } from '../../testing';
-import { bookkeeperOf, copySale, item, paid } from '../../testing/filings';
+import { bookkeeperOf, item, paid } from '../../testing/filings';
+import { copySale } from '../../testing/sales-history';
 import { closeMonth } from './close';
 
 const server = await startTestServer({ manualOutbox: true });
@@ -237,7 +238,7 @@ test('voided paper numbers make the 608, each once and none that is in use', asy
 test('a month of more sales than a slice or a page holds gives each once', async () => {
   const shop = await bookkeeperOf(server, '2026-12-03');
   await shop.authorize(['E32']);
-  await copySale(server, shop.id, (await shop.sell()).id, 1, 199);
+  await copySale(server, shop.id, (await shop.sell()).id, { count: 199, lastDay: '2026-12-28', days: 28 });
   expect(new Set(await shop.lines(607, '2026-12')).size).toBe(200);
   expect(new Set((await shop.entries('invoiced18', { month: '2026-12' })).map(({ id }) => id)).size).toBe(200);
   expect(await shop.itbis('2026-12')).toMatchObject({ charged: '32400.00' });

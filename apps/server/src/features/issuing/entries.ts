@@ -2,13 +2,14 @@ import { dayOf, type FiscalEntry, type FiscalRecord, Refused, type Standing } fr
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Tx } from '../../db/database';
-import { matchesSearch, PAGE_FETCH, readCursor, toPage } from '../../db/paging';
+import { PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
 import type { Row } from '../../db/tables';
 import { type CommandHandler, found, type QueryContext, type QueryHandler } from '../../requests/handlers';
 import { loadBusiness } from '../business';
 import { toSummary } from '../documents';
 import { loadSequences, PRODUCTION, rangeHolding, toSequence } from '../fiscal';
 import { IS_DROPPED } from '../purchases';
+import { matchesInHistory } from '../search';
 
 const WAITING: (Standing | null)[] = ['undelivered', 'queued', 'sent'];
 
@@ -42,8 +43,9 @@ async function describe(tx: Tx, rows: Row<'documents'>[]): Promise<(row: Row<'do
   };
 }
 
-export const listFiscalEntries: QueryHandler<'listFiscalEntries'> = async ({ standing, search, after }, { tx }) => {
-  let query = fiscalDocuments(tx).where(matchesSearch(search));
+export const listFiscalEntries: QueryHandler<'listFiscalEntries'> = async ({ standing, search, after }, context) => {
+  const { tx } = context;
+  let query = fiscalDocuments(tx).where(await matchesInHistory(context, 'documents', search));
   if (standing) {
     const isUndelivered = standing === 'undelivered';
     // Written out, so that a prepared statement can use the partial index.
@@ -55,7 +57,7 @@ export const listFiscalEntries: QueryHandler<'listFiscalEntries'> = async ({ sta
   if (after) query = query.where('position', oldestFirst ? '>' : '<', readCursor(after, z.int()));
   const rows = await query
     .orderBy('position', oldestFirst ? 'asc' : 'desc')
-    .limit(PAGE_FETCH)
+    .limit(PAGE_LIMIT)
     .execute();
   return toPage(rows, (row) => row.position, await describe(tx, rows));
 };

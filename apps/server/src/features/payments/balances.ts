@@ -1,6 +1,6 @@
 import { ageingOf, type BalanceFilter, type Cents, type Day, dayOf, type PartyKind } from '@pos/core';
 import { type RawBuilder, sql } from 'kysely';
-import { afterName, matchesSearch, nameKeyOf, PAGE_FETCH, toPage } from '../../db/paging';
+import { afterName, matchesSearch, nameKeyOf, PAGE_LIMIT, toPage } from '../../db/paging';
 import type { QueryHandler } from '../../requests/handlers';
 import { toParty } from './entries';
 
@@ -38,7 +38,7 @@ export const listBalances: QueryHandler<'listBalances'> = async (input, { tx, se
       sql<boolean>`exists (select from account_entries where ${ofParty} and open_cents <> 0 and ${conditions[only]})`,
     );
   }
-  const rows = await query.orderBy('search_key').orderBy('id').limit(PAGE_FETCH).execute();
+  const rows = await query.orderBy('search_key').orderBy('id').limit(PAGE_LIMIT).execute();
   return toPage(rows, nameKeyOf, (row) => ({ party: toParty(row), ageing: ageingOf(row.dues, today) }));
 };
 

@@ -2,9 +2,10 @@ import { fromCents, type PartyPayment, type PartyPaymentSummary, type PaymentPar
 import { type SelectQueryBuilder, sql } from 'kysely';
 import { z } from 'zod';
 import type { Tx } from '../../db/database';
-import { matchesSearch, PAGE_FETCH, readCursor, toPage } from '../../db/paging';
+import { PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
 import type { Row, Tables } from '../../db/tables';
 import { found, type QueryHandler } from '../../requests/handlers';
+import { matchesInHistory } from '../search';
 
 type Link = PartyPayment['reverses'];
 export type PaymentRow = Row<'party_payments'> & { reverses: Link; reversed_by: Link };
@@ -74,9 +75,9 @@ export async function loadPayment(tx: Tx, id: string): Promise<PartyPayment> {
 
 export const getPayment: QueryHandler<'getPayment'> = ({ id }, { tx }) => loadPayment(tx, id);
 
-export const listPayments: QueryHandler<'listPayments'> = async ({ partyKind, search, after }, { tx }) => {
-  let query = selectPayments(tx).where(matchesSearch(search));
+export const listPayments: QueryHandler<'listPayments'> = async ({ partyKind, search, after }, context) => {
+  let query = selectPayments(context.tx).where(await matchesInHistory(context, 'party_payments', search));
   if (partyKind) query = query.where('party_kind', '=', partyKind);
   if (after) query = query.where('position', '<', readCursor(after, z.int()));
-  return toPage(await query.orderBy('position', 'desc').limit(PAGE_FETCH).execute(), (row) => row.position, toSummary);
+  return toPage(await query.orderBy('position', 'desc').limit(PAGE_LIMIT).execute(), (row) => row.position, toSummary);
 };

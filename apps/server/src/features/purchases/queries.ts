@@ -12,9 +12,10 @@ import {
 import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import { z } from 'zod';
 import type { Tx } from '../../db/database';
-import { matchesSearch, PAGE_FETCH, readCursor, toPage } from '../../db/paging';
+import { PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
 import type { Row, Tables } from '../../db/tables';
 import { found, type QueryHandler } from '../../requests/handlers';
+import { matchesInHistory } from '../search';
 import { ecfOf } from './issuing';
 import { ownPaymentOf } from './paying';
 import { figuresOf, labelOf } from './rows';
@@ -24,8 +25,8 @@ type ListedRow = Row<'purchases'> & {
   modified: Pick<Row<'purchases'>, 'id' | 'ncf' | 'number'> | null;
 };
 
-const OPEN = sql<number>`(
-  select open_cents from account_entries e where e.business_id = purchases.business_id and e.id = purchases.id)`;
+const ofEntry = <Value>(value: string): RawBuilder<Value> => sql`(
+  select ${sql.raw(value)} from account_entries e where e.business_id = purchases.business_id and e.id = purchases.id)`;
 const MODIFIED = sql<ListedRow['modified']>`(
   select json_build_object('id', m.id, 'ncf', m.ncf, 'number', m.number) from purchases m
   where m.business_id = purchases.business_id and m.id = purchases.modifies_id)`;
@@ -34,7 +35,7 @@ const selectPurchases = (tx: Tx): SelectQueryBuilder<Tables, 'purchases', Listed
   tx
     .selectFrom('purchases')
     .selectAll()
-    .select([OPEN.as('open_cents'), MODIFIED.as('modified')]);
+    .select([ofEntry<number>('open_cents').as('open_cents'), MODIFIED.as('modified')]);
 
 const toSummary = (row: ListedRow): PurchaseSummary => ({
   id: row.id,
@@ -86,16 +87,18 @@ export const getPurchase: QueryHandler<'getPurchase'> = ({ id }, { tx }) => load
 const UNPAID = sql<boolean>`id = any(array(
   select id from account_entries where party_kind = 'supplier' and open_cents <> 0 and kind = 'purchase'))`;
 
-export const listPurchases: QueryHandler<'listPurchases'> = async (input, { tx, services }) => {
+export const listPurchases: QueryHandler<'listPurchases'> = async (input, context) => {
+  const { tx, services } = context;
   const { search, after, kind, status, supplierId, from, to } = input;
   const conditions: Record<PurchaseStatus, RawBuilder<boolean>> = {
     unpaid: UNPAID,
     overdue: sql`${UNPAID} and coalesce(due_on, day) < ${dayOf(services.now())}`,
-    paid: sql`not voided and kind <> 'credit_note' and ${OPEN} = 0`,
+    // Compared outside the subquery, the planner would expect few to be paid, and read them all to sort them.
+    paid: sql`not voided and kind <> 'credit_note' and ${ofEntry('open_cents = 0')}`,
     void: sql`voided`,
   };
   let query = selectPurchases(tx)
-    .where(matchesSearch(search))
+    .where(await matchesInHistory(context, 'purchases', search))
     .where(status ? conditions[status] : sql<boolean>`not voided`);
   if (kind) query = query.where('kind', '=', kind);
   if (supplierId) query = query.where('supplier_id', '=', supplierId);
@@ -105,6 +108,6 @@ export const listPurchases: QueryHandler<'listPurchases'> = async (input, { tx, 
     const [day, number] = readCursor(after, z.tuple([field.day, z.int()]));
     query = query.where(sql<boolean>`(day, number) < (${day}, ${number})`);
   }
-  const rows = await query.orderBy('day', 'desc').orderBy('number', 'desc').limit(PAGE_FETCH).execute();
+  const rows = await query.orderBy('day', 'desc').orderBy('number', 'desc').limit(PAGE_LIMIT).execute();
   return toPage(rows, (row) => [row.day, row.number], toSummary);
 };

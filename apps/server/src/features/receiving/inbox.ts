@@ -11,9 +11,10 @@ import {
 import { type RawBuilder, sql } from 'kysely';
 import { z } from 'zod';
 import type { Tx } from '../../db/database';
-import { matchesSearch, PAGE_FETCH, readCursor, toPage } from '../../db/paging';
+import { PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
 import type { Row } from '../../db/tables';
 import { found, type QueryHandler } from '../../requests/handlers';
+import { matchesInHistory } from '../search';
 import { toExchange } from './exchanges';
 import { propose } from './matching';
 
@@ -104,14 +105,14 @@ export async function loadItem(tx: Tx, id: string): Promise<InboxItem> {
 
 export const getReceived: QueryHandler<'getReceived'> = ({ id }, { tx }) => loadItem(tx, id);
 
-export const listInbox: QueryHandler<'listInbox'> = async ({ search, after, tray }, { tx }) => {
-  let query = selectInbox(tx)
+export const listInbox: QueryHandler<'listInbox'> = async ({ search, after, tray }, context) => {
+  let query = selectInbox(context.tx)
     .select(sql<Listed['content']>`content - 'lines'`.as('content'))
-    .where(matchesSearch(search))
+    .where(await matchesInHistory(context, 'inbox', search))
     .where(TRAY, '=', tray);
   if (tray !== 'done') query = query.where(sql<boolean>`not filed`);
   if (after) query = query.where('position', '<', readCursor(after, z.int()));
-  const rows = await query.orderBy('position', 'desc').limit(PAGE_FETCH).execute();
+  const rows = await query.orderBy('position', 'desc').limit(PAGE_LIMIT).execute();
   return toPage(rows, ({ position }) => position, toSummary);
 };
 

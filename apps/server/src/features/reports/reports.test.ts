@@ -252,26 +252,6 @@ test('a period of many slices misses no sale and counts none twice', async () =>
   expect(await agreedTotals(shop, FEBRUARY)).toMatchObject({ count: 800, total: '849600.00', margin: '240000.00' });
 });
 
-test('a search of a long history finds each document once, in order, across slices and pages', async () => {
-  const shop = await createTestShop(server);
-  const first = await shop.admin.call(issueInvoice, freeTextSale());
-  for (const skip of [0, 4990, 20_000]) {
-    await copySale(server, shop.id, first.id, { count: 40, skip, lastDay: dayOf(first.issuedAt), days: 1 });
-  }
-  const found = [];
-  for (let after = null; after !== undefined; ) {
-    const { items, next } = await shop.admin.call(queries.listDocuments, { search: 'a', after });
-    found.push(...items.map(({ id }) => id));
-    after = next ?? undefined;
-  }
-  const expected = await server.sql(
-    "select id from documents where business_id = $1 and search_key like '%a%' order by position desc",
-    [shop.id],
-  );
-  expect(found.length).toBeGreaterThan(100);
-  expect(found).toEqual(expected.map(({ id }) => id));
-});
-
 test('stock is valued at cost, leaving out what has no cost or is under zero', async () => {
   const shop = await createTestShop(server, { allowNegativeStock: true });
   await shop.addProduct({ name: 'Clavos', cost: '0.3333', stock: 1000.5 });

@@ -11,11 +11,12 @@ import {
 } from '@pos/core';
 import { z } from 'zod';
 import type { Tx } from '../../db/database';
-import { matchesSearch, PAGE_FETCH, readCursor, toPage } from '../../db/paging';
+import { PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
 import { nextNumber } from '../../db/series';
 import { insertRows } from '../../db/statements';
 import type { Row } from '../../db/tables';
 import { type CommandContext, found, type QueryHandler } from '../../requests/handlers';
+import { matchesInHistory } from '../search';
 
 export type EntryLine = Omit<Row<'stock_entry_lines'>, 'business_id' | 'entry_id' | 'position'>;
 
@@ -91,13 +92,16 @@ export async function insertEntry(
   return toEntry(row);
 }
 
-export const listStockEntries: QueryHandler<'listStockEntries'> = async ({ kind, search, after }, { tx }) => {
+export const listStockEntries: QueryHandler<'listStockEntries'> = async ({ kind, search, after }, context) => {
   // Each is the order of recording, and has an index.
   const key = kind ? 'number' : 'version';
-  let query = tx.selectFrom('stock_entries').selectAll().where(matchesSearch(search));
+  let query = context.tx
+    .selectFrom('stock_entries')
+    .selectAll()
+    .where(await matchesInHistory(context, 'stock_entries', search));
   if (kind) query = query.where('kind', '=', kind);
   if (after) query = query.where(key, '<', readCursor(after, z.int()));
-  return toPage(await query.orderBy(key, 'desc').limit(PAGE_FETCH).execute(), (row) => row[key], toEntry);
+  return toPage(await query.orderBy(key, 'desc').limit(PAGE_LIMIT).execute(), (row) => row[key], toEntry);
 };
 
 export const getStockEntry: QueryHandler<'getStockEntry'> = async ({ id }, { tx }) => {

@@ -1,7 +1,7 @@
 import { formatDocumentNumber, fromHundredths, type StockMove } from '@pos/core';
 import { sql } from 'kysely';
 import { z } from 'zod';
-import { PAGE_FETCH, readCursor, toPage } from '../../db/paging';
+import { PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
 import { found, type QueryContext, type QueryHandler } from '../../requests/handlers';
 import { toEntry } from './entries';
 
@@ -34,9 +34,10 @@ export const listStockMoves: QueryHandler<'listStockMoves'> = async ({ id, wareh
     .select(sql<string | null>`colleague_name(author_id)`.as('author_name'))
     .where('product_id', '=', id);
   if (warehouseId) query = query.where('warehouse_id', '=', warehouseId);
-  if (reason) query = query.where('reason', '=', reason);
+  // Written out, so that a prepared statement can use the partial index.
+  if (reason) query = query.where('reason', '=', sql.lit(reason));
   if (after) query = query.where('id', '<', readCursor(after, z.int()));
-  const rows = await query.orderBy('id', 'desc').limit(PAGE_FETCH).execute();
+  const rows = await query.orderBy('id', 'desc').limit(PAGE_LIMIT).execute();
 
   const ids = rows.flatMap((row) => row.document_id ?? []);
   const sources = await sourcesOf(context, ids);

@@ -1,8 +1,9 @@
 import type { AuditEvent } from '@pos/core';
 import { z } from 'zod';
-import { matchesSearch, PAGE_FETCH, readCursor, toPage } from '../../db/paging';
+import { PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
 import type { Row } from '../../db/tables';
 import type { QueryHandler } from '../../requests/handlers';
+import { matchesInHistory } from '../search';
 
 const toEvent = (row: Row<'audit_events'>): AuditEvent => ({
   id: row.id,
@@ -17,11 +18,13 @@ const toEvent = (row: Row<'audit_events'>): AuditEvent => ({
   via: row.via,
 });
 
-export const listAuditEvents: QueryHandler<'listAuditEvents'> = async ({ topic, authorId, search, after }, { tx }) => {
-  let query = tx.selectFrom('audit_events').selectAll();
-  if (search) query = query.where(matchesSearch(search));
+export const listAuditEvents: QueryHandler<'listAuditEvents'> = async ({ topic, authorId, search, after }, context) => {
+  let query = context.tx
+    .selectFrom('audit_events')
+    .selectAll()
+    .where(await matchesInHistory(context, 'audit_events', search));
   if (topic) query = query.where('topic', '=', topic);
   if (authorId) query = query.where('author_id', '=', authorId);
   if (after) query = query.where('id', '<', readCursor(after, z.int()));
-  return toPage(await query.orderBy('id', 'desc').limit(PAGE_FETCH).execute(), ({ id }) => id, toEvent);
+  return toPage(await query.orderBy('id', 'desc').limit(PAGE_LIMIT).execute(), ({ id }) => id, toEvent);
 };
