@@ -2,9 +2,10 @@
 export type Day = string;
 type Instant = Date | string | number;
 
-const DAY_MS = 86_400_000;
+export const HOUR_MS = 3_600_000;
+export const DAY_MS = 24 * HOUR_MS;
 /** Santo Domingo is UTC-4 all year. */
-const OFFSET_MS = -4 * 3_600_000;
+const OFFSET_MS = -4 * HOUR_MS;
 
 const localIso = (instant: Instant): string => new Date(new Date(instant).getTime() + OFFSET_MS).toISOString();
 
@@ -16,10 +17,15 @@ export const addDays = (day: Day, days: number): Day =>
   new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10);
 export const daysBetween = (from: Day, to: Day): number => (Date.parse(to) - Date.parse(from)) / DAY_MS;
 
-/** The first and last day of a month written "2027-01". */
+/** "2027-01" */
+export const monthOf = (day: Day): string => day.slice(0, 7);
+export const startOfMonth = (day: Day): Day => `${monthOf(day)}-01`;
+export const monthBefore = (month: string): string => monthOf(addDays(`${month}-01`, -1));
+export const monthAfter = (month: string): string => monthOf(addDays(`${month}-01`, 31));
+
+/** A month's first and last day. */
 export function monthRange(month: string): { from: Day; to: Day } {
-  const from = `${month}-01`;
-  return { from, to: addDays(`${addDays(from, 31).slice(0, 7)}-01`, -1) };
+  return { from: `${month}-01`, to: addDays(`${monthAfter(month)}-01`, -1) };
 }
 
 /** "31/01/2027", or with DGII's "-". */

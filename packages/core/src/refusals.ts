@@ -207,3 +207,7 @@ export const fieldRefusal = (field: string, code: FieldError['code']): Refusal =
   code: 'invalid_input',
   errors: [{ field, code }],
 });
+
+export function refuseFields(errors: FieldError[]): void {
+  if (errors.length > 0) throw new Refused({ code: 'invalid_input', errors });
+}

@@ -151,8 +151,7 @@ export function creditObjections(
   const objections: Refusal[] = [];
   const inFavour = creditInFavour(customer);
   if (spent > inFavour) objections.push({ code: 'not_enough_credit', available: fromCents(inFavour) });
-  const limit = customer.creditLimit === null ? null : toCents(customer.creditLimit);
-  const available = availableCredit(limit, toCents(customer.balance) + spent);
+  const available = availableCredit(customer, spent);
   if (available !== null && credit > available) {
     objections.push({ code: 'credit_limit_exceeded', available: fromCents(available) });
   }

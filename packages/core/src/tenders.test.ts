@@ -40,5 +40,9 @@ test('every cent handed over is accounted for, and only cash gives change', () =
 });
 
 test('available credit is unlimited without a limit, and never negative', () => {
-  expect([availableCredit(null, 900), availableCredit(1000, 900), availableCredit(500, 900)]).toEqual([null, 100, 0]);
+  expect([null, '10', '5'].map((creditLimit) => availableCredit({ creditLimit, balance: '9' }))).toEqual([
+    null,
+    100,
+    0,
+  ]);
 });

@@ -37,8 +37,12 @@ export function settleTenders(total: Cents, tenders: readonly Tender[]): Settlem
 }
 
 /** Null when the customer has no limit. */
-export function availableCredit(creditLimit: Cents | null, balance: Cents): Cents | null {
-  return creditLimit === null ? null : Math.max(0, creditLimit - balance);
+export function availableCredit(
+  customer: { creditLimit: string | null; balance: string },
+  alsoOwed: Cents = 0,
+): Cents | null {
+  const { creditLimit, balance } = customer;
+  return creditLimit === null ? null : Math.max(0, toCents(creditLimit) - toCents(balance) - alsoOwed);
 }
 
 /** What a customer can spend on a sale: their credit, less anything that they owe. */

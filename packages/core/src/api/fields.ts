@@ -114,3 +114,6 @@ export const file = z.any().refine((value) => value instanceof Uint8Array, 'requ
 export const nothing = z.strictObject({});
 export const byId = z.strictObject({ id });
 export const search = z.strictObject(pageInput);
+
+/** Of a spreadsheet's headings. */
+export const language = z.enum(['es', 'en']).default('es');

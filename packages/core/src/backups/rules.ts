@@ -1,8 +1,9 @@
+import { DAY_MS } from '../calendar';
 import type { BackupStatus, Restore, RestoredRange } from './schemas';
 
 /** Room for what a silent till signed and DGII never got. */
 export const SAFETY_MARGIN = 100;
-const OVERDUE_MS = 2 * 86_400_000;
+const OVERDUE_MS = 2 * DAY_MS;
 
 /** Right after the highest known number if everyone has answered, and otherwise well clear of it. */
 export function suggestedNext(range: RestoredRange, { devices }: Pick<Restore, 'devices'>): number {

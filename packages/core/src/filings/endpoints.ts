@@ -15,7 +15,6 @@ import {
 } from './months';
 import { CONSUMER_MODES } from './sales';
 
-const language = z.enum(['es', 'en']).default('es');
 const fileInput = byMonth.extend({
   /** An earlier closing of the month, since reopened, whose file is wanted. */
   closingId: field.optional(field.id),
@@ -124,28 +123,28 @@ export const filingsQueries = {
     ...read,
     path: 'exports/itbis',
     summary: 'The ITBIS summary as .xlsx',
-    input: periodFields.extend({ language }).transform(toPeriod),
+    input: periodFields.extend({ language: field.language }).transform(toPeriod),
     output: XLSX,
   },
   export606: {
     ...read,
     path: 'exports/606',
     summary: 'The 606 as .xlsx',
-    input: fileInput.extend({ language }),
+    input: fileInput.extend({ language: field.language }),
     output: XLSX,
   },
   export607: {
     ...read,
     path: 'exports/607',
     summary: 'The 607 as .xlsx',
-    input: salesFileInput.extend({ language }),
+    input: salesFileInput.extend({ language: field.language }),
     output: XLSX,
   },
   export608: {
     ...read,
     path: 'exports/608',
     summary: 'The 608 as .xlsx',
-    input: fileInput.extend({ language }),
+    input: fileInput.extend({ language: field.language }),
     output: XLSX,
   },
 } as const satisfies Record<string, BusinessEndpoint>;

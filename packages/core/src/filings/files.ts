@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import * as field from '../api/fields';
-import { addDays, type Day, monthRange } from '../calendar';
+import { type Day, monthAfter } from '../calendar';
 
 export const FILE_FORMATS = ['606', '607', '608'] as const;
 export type FileFormat = (typeof FILE_FORMATS)[number];
@@ -16,9 +16,6 @@ export const formatOfFile = (file: MonthFile): FileFormat => (file === '607-summ
 
 export const filingFileName = (format: FileFormat, taxId: string, month: string): string =>
   `DGII_F_${format}_${taxId}_${month.replace('-', '')}.TXT`;
-
-export const monthBefore = (month: string): string => addDays(`${month}-01`, -1).slice(0, 7);
-export const monthAfter = (month: string): string => addDays(monthRange(month).to, 1).slice(0, 7);
 
 /** DGII moves a deadline that falls on a weekend or a holiday; these are the nominal days. */
 export const deadlinesOf = (month: string): Record<'files' | 'it1', Day> => ({

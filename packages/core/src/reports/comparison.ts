@@ -1,12 +1,12 @@
 import type { Period } from '../api/period';
-import { addDays, type Day, daysBetween, monthRange } from '../calendar';
+import { addDays, type Day, daysBetween, monthOf, monthRange } from '../calendar';
 import { type Cents, toCents } from '../money';
 
 export const COMPARISONS = ['previous', 'lastYear'] as const;
 export type Comparison = (typeof COMPARISONS)[number];
 
 const monthNumber = (day: Day): number => Number(day.slice(0, 4)) * 12 + Number(day.slice(5, 7)) - 1;
-const endOfMonth = (day: Day): Day => monthRange(day.slice(0, 7)).to;
+const endOfMonth = (day: Day): Day => monthRange(monthOf(day)).to;
 
 /** The same date, or that month's last if it has no such date. */
 function monthsBefore(day: Day, months: number): Day {

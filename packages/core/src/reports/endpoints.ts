@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { type BusinessEndpoint, XLSX } from '../api/endpoint';
+import * as field from '../api/fields';
 import { periodInput, toPeriod } from '../api/period';
 import {
   breakdownFields,
@@ -11,8 +12,6 @@ import {
   salesTrend,
 } from './sales';
 import { stockValue, stockValueInput } from './stock-value';
-
-const language = z.enum(['es', 'en']).default('es');
 
 export const reportsQueries = {
   getSalesReport: {
@@ -68,7 +67,9 @@ export const reportsQueries = {
     path: 'exports/sales',
     permission: 'reports.read',
     summary: 'A sales report as .xlsx',
-    input: comparedFields.extend({ by: z.enum(SALES_VIEWS).default('day'), language }).transform(toPeriod),
+    input: comparedFields
+      .extend({ by: z.enum(SALES_VIEWS).default('day'), language: field.language })
+      .transform(toPeriod),
     output: XLSX,
   },
   exportStockValue: {
@@ -76,7 +77,7 @@ export const reportsQueries = {
     path: 'exports/stock-value',
     permission: 'costs.read',
     summary: "The stock's value as .xlsx",
-    input: stockValueInput.extend({ language }),
+    input: stockValueInput.extend({ language: field.language }),
     output: XLSX,
   },
 } as const satisfies Record<string, BusinessEndpoint>;

@@ -16,7 +16,7 @@ function exportOf<Shape extends z.ZodRawShape>(path: string, permission: Permiss
     path: `exports/${path}`,
     permission,
     summary: `The list of ${path.replace('/:id', '').replace('-', ' ')} as .xlsx`,
-    input: z.strictObject({ ...filters, language: z.enum(['es', 'en']).default('es') }),
+    input: z.strictObject({ ...filters, language: field.language }),
     output: XLSX,
   } as const;
 }

@@ -7,8 +7,7 @@ import { Notice } from '@/ui';
 /** A delivery may be paid on arrival, so the limit only warns. Unwarned, the goods would leave and their invoice be refused. */
 export function CreditWarning({ customer, total }: { customer: SaleCustomer; total: Cents }) {
   const t = useText(editorText);
-  const limit = customer.creditLimit === null ? null : toCents(customer.creditLimit);
-  const available = availableCredit(limit, toCents(customer.balance));
+  const available = availableCredit(customer);
   const { data } = useQuery(
     queries.listDocuments,
     available === null ? null : { type: 'delivery', status: 'confirmed', customerId: customer.id },

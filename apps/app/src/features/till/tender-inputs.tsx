@@ -8,7 +8,6 @@ import {
   methodsFor,
   type PaymentMethod,
   type SaleCustomer,
-  toCents,
 } from '@pos/core';
 import { StyleSheet } from 'react-native';
 import { termsText, useText } from '@/i18n';
@@ -89,10 +88,7 @@ export function CreditCustomer({ customer, onPress }: { customer: SaleCustomer |
   const t = useText(tillText);
   if (!customer)
     return <Button variant="secondary" icon="account-outline" label={t.chooseCustomer} onPress={onPress} />;
-  const left = availableCredit(
-    customer.creditLimit === null ? null : toCents(customer.creditLimit),
-    toCents(customer.balance),
-  );
+  const left = availableCredit(customer);
   return (
     <ListRow
       icon="account-outline"

@@ -1,4 +1,5 @@
 import { hash, verify } from '@node-rs/argon2';
+import { fieldRefusal, Refused } from '@pos/core';
 import { sql } from 'kysely';
 import type { Tx } from '../../db/database';
 import type { Priority } from '../../db/engine';
@@ -78,4 +79,11 @@ export async function attempt(
   return uses < limit.tries
     ? { outcome: 'wrong', triesLeft: limit.tries - uses }
     : { outcome: 'locked', minutes: minutesLeft };
+}
+
+/** For someone already signed in, before a change to their secrets. */
+export async function confirmPassword(...check: Parameters<typeof attempt>): Promise<void> {
+  const { outcome } = await attempt(...check);
+  if (outcome === 'locked') throw new Refused({ code: 'rate_limited' });
+  if (outcome === 'wrong') throw new Refused(fieldRefusal('password', 'wrong_password'));
 }

@@ -1,5 +1,5 @@
 import { createHmac, randomUUID, timingSafeEqual } from 'node:crypto';
-import { CODE_RULES } from '@pos/core';
+import { CODE_RULES, HOUR_MS } from '@pos/core';
 import { sql } from 'kysely';
 import { CHANGES_CHANNEL } from '../../db/business-lock';
 import { MAIL_QUEUED } from '../../db/change-feed';
@@ -31,7 +31,7 @@ export async function issueSignInCode(tx: Tx, userId: string, deviceId: string |
 /** Replaces the business's earlier one. The postman sends it once the transaction has committed. */
 export async function queueInvitationCode(tx: Tx, businessId: string, userId: string, now: Date): Promise<void> {
   await dropInvitationCode(tx, businessId, userId);
-  const expires_at = new Date(now.getTime() + CODE_RULES.invitationHours * 3_600_000);
+  const expires_at = new Date(now.getTime() + CODE_RULES.invitationHours * HOUR_MS);
   await tx
     .insertInto('sign_in_codes')
     .values({

@@ -2,7 +2,7 @@ import { fieldRefusal, PIN_LIMIT, Refused } from '@pos/core';
 import type { Tx } from '../../db/database';
 import type { Actor } from '../../requests/actor';
 import type { CommandHandler, RequestContext } from '../../requests/handlers';
-import { type AttemptLimit, attempt, forgetAttempts, hashSecret } from './attempts';
+import { type AttemptLimit, attempt, confirmPassword, forgetAttempts, hashSecret } from './attempts';
 
 const limitOf = (
   secret: 'pin' | 'password',
@@ -51,9 +51,7 @@ export const setPin: CommandHandler<'setPin', string> = {
     const { pin_hash, password_hash } = await secretsOf(context);
     if (pin_hash) {
       if (!password) throw new Refused(fieldRefusal('password', 'required'));
-      const { outcome } = await attempt(services, limitOf('password', actor), password, password_hash);
-      if (outcome === 'locked') throw new Refused({ code: 'rate_limited' });
-      if (outcome === 'wrong') throw new Refused(fieldRefusal('password', 'wrong_password'));
+      await confirmPassword(services, limitOf('password', actor), password, password_hash);
       await services.db.transaction((tx) => forgetAttempts(tx, limitOf('pin', actor).key));
     }
     return hashSecret(pin);

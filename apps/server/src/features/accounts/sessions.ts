@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { type Device, MAX_DEVICES_LISTED, Refused, type Session, type SignedInDevice } from '@pos/core';
+import { DAY_MS, type Device, MAX_DEVICES_LISTED, Refused, type Session, type SignedInDevice } from '@pos/core';
 import { sql } from 'kysely';
 import { CHANGES_CHANNEL } from '../../db/business-lock';
 import type { Tx } from '../../db/database';
@@ -7,7 +7,7 @@ import type { Row } from '../../db/tables';
 import type { Services } from '../../services';
 
 /** A session ends after this long without a session check, which the app makes each time it starts. */
-const SESSION_LIFE_MS = 90 * 86_400_000;
+const SESSION_LIFE_MS = 90 * DAY_MS;
 /** A person's programs share one device record. */
 export const PROGRAM = { id: '00000000-0000-0000-0000-000000000000', name: 'API', kind: 'program' } as const;
 

@@ -2,7 +2,6 @@ import {
   type codeRequestInput,
   type codeSent,
   type codeSignInInput,
-  fieldRefusal,
   type passwordChangeInput,
   Refused,
   type signInInput,
@@ -10,7 +9,7 @@ import {
 import type { z } from 'zod';
 import type { Row } from '../../db/tables';
 import type { Services } from '../../services';
-import { attempt, countUse, hashSecret, refundUse } from './attempts';
+import { attempt, confirmPassword, countUse, hashSecret, refundUse } from './attempts';
 import { mailSignInCode } from './code-mail';
 import { issueSignInCode, spendCode } from './codes';
 import { answerInvitation } from './memberships';
@@ -136,9 +135,7 @@ export async function changePassword(
     tx.selectFrom('users').select('password_hash').where('id', '=', session.user_id).executeTakeFirstOrThrow(),
   );
   const limit = { key: `password ${session.id}`, ...SIGN_IN_LIMITS.password };
-  const { outcome } = await attempt(services, limit, password, password_hash);
-  if (outcome === 'locked') throw new Refused({ code: 'rate_limited' });
-  if (outcome === 'wrong') throw new Refused(fieldRefusal('password', 'wrong_password'));
+  await confirmPassword(services, limit, password, password_hash);
   const passwordHash = await hashSecret(newPassword);
   await services.db.transaction((tx) => replacePassword(tx, session.user_id, passwordHash, session.id));
 }

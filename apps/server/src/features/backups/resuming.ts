@@ -1,12 +1,12 @@
 import { fieldRefusal, formatEncf, Refused, type Sequence, spansOverlap } from '@pos/core';
 import { sql } from 'kysely';
 import type { Tx } from '../../db/database';
-import { DgiiFailure, isNumberKnown } from '../../dgii';
+import { isNumberKnown } from '../../dgii';
 import { asOwner } from '../../requests/actor';
 import { type CommandHandler, found } from '../../requests/handlers';
 import { isEnrolled } from '../../requests/offline';
 import { loadBusiness } from '../business';
-import { certificateBlock, issuerOf, loadSequences, PRODUCTION } from '../fiscal';
+import { certificateBlock, issuerOf, loadSequences, PRODUCTION, refuseFailedSignIn } from '../fiscal';
 import { lastUnleased } from '../number-blocks';
 import { highestUsed } from './highest-used';
 import { findRestore, noteRange, restoredRanges } from './restore-record';
@@ -114,9 +114,7 @@ export const askDgiiAboutRanges: CommandHandler<'askDgiiAboutRanges', Map<string
         answers.set(range.id, beyond ?? (await highestUsed(range.first_unknown, known - 1, isUsed)));
       }
     } catch (error) {
-      if (!(error instanceof DgiiFailure)) throw error;
-      const code = error.kind === 'sign_in_refused' ? 'dgii_sign_in_refused' : 'dgii_unreachable';
-      throw new Refused({ code, reason: error.message });
+      refuseFailedSignIn(error);
     }
     return answers;
   },

@@ -1,4 +1,4 @@
-import { type Day, dayOf, Refused } from '@pos/core';
+import { type Day, dayOf, monthOf, Refused } from '@pos/core';
 import { sql } from 'kysely';
 import type { CommandContext } from '../../requests/handlers';
 
@@ -6,7 +6,7 @@ import type { CommandContext } from '../../requests/handlers';
 
 /** For any change that is dated on these days. Only a month that has ended can be closed. */
 export async function refuseClosedMonths({ tx, at }: CommandContext, days: readonly Day[]): Promise<void> {
-  const months = days.map((day) => day.slice(0, 7)).filter((month) => month < dayOf(at).slice(0, 7));
+  const months = days.map((day) => monthOf(day)).filter((month) => month < monthOf(dayOf(at)));
   if (months.length === 0) return;
   const { rows } = await sql<{ month: string }>`
     select month from month_closings where month = any(${months}::text[]) and reopened is null order by month`.execute(

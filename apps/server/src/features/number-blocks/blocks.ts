@@ -1,4 +1,4 @@
-import type { EcfType, SigningEnding } from '@pos/core';
+import { DAY_MS, type EcfType, type SigningEnding } from '@pos/core';
 import { type RawBuilder, sql } from 'kysely';
 import type { Tx } from '../../db/database';
 import type { Row } from '../../db/tables';
@@ -6,7 +6,7 @@ import type { Row } from '../../db/tables';
 export type Register = Row<'signing_registers'>;
 export type Block = Row<'number_blocks'>;
 
-const COPY_WINDOW_MS = 24 * 3_600_000;
+const COPY_WINDOW_MS = DAY_MS;
 
 export const numberOf = (encf: string): number => Number(encf.slice(3));
 

@@ -3,6 +3,7 @@ import {
   type DeviceEcf,
   type Document,
   dayOf,
+  HOUR_MS,
   hasRequiredBuyer,
   type InvoiceInput,
   type SignedEcfFault,
@@ -20,7 +21,7 @@ import { findLeased } from './leases';
 
 /** DGII rejects a signature from the future. One made by a fast clock waits for its time, if that comes soon enough. */
 const isTooFarAhead = (signedAt: Date | string, now: Date): boolean =>
-  new Date(signedAt).getTime() - now.getTime() >= DELIVERY_HOURS * 3_600_000;
+  new Date(signedAt).getTime() - now.getTime() >= DELIVERY_HOURS * HOUR_MS;
 
 /** The sale in the words and with the date of the customer's receipt, though names may have changed since. */
 function asSignedOnDevice(document: Document, signed: DeviceEcf, lines: InvoiceInput['lines']): Document {

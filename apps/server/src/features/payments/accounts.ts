@@ -17,6 +17,7 @@ import {
   Refused,
   type Statement,
   searchTerms,
+  startOfMonth,
   sumOf,
   toCents,
 } from '@pos/core';
@@ -76,8 +77,7 @@ export const listAccountMoves: QueryHandler<'listAccountMoves'> = async ({ id, s
   );
 };
 
-const monthStart = (day: Day): Day => `${day.slice(0, 7)}-01`;
-const previousMonthStart = (day: Day): Day => monthStart(addDays(monthStart(day), -1));
+const previousMonthStart = (day: Day): Day => startOfMonth(addDays(startOfMonth(day), -1));
 
 export async function getStatement(input: { id: string; from: Day | null }, context: QueryContext): Promise<Statement> {
   const { tx, services } = context;

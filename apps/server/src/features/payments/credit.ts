@@ -8,6 +8,7 @@ import {
   oldestFirst,
   planPayment,
   Refused,
+  refuseFields,
   sumOf,
   toCents,
 } from '@pos/core';
@@ -36,7 +37,7 @@ export const applyCredit: CommandHandler<'applyCredit'> = {
     if (cents === 0) throw new Refused({ code: 'nothing_to_apply' });
     const day = dayOf(at);
     const { errors } = planPayment({ amount: fromCents(cents), allocations, day, partyKind: party.kind }, charges);
-    if (errors.length > 0) throw new Refused({ code: 'invalid_input', errors });
+    refuseFields(errors);
     demandCredit(credits, cents);
     const parts = allocations.map(({ entryId, amount }) => ({ id: entryId, cents: toCents(amount) }));
     await spendCredit(tx, party.id, parts, day);

@@ -4,7 +4,7 @@ import {
   type PartyPayment,
   type PaymentInput,
   planPayment,
-  Refused,
+  refuseFields,
   toCents,
   withheldOf,
 } from '@pos/core';
@@ -26,7 +26,7 @@ export async function handlePayment(input: PaymentInput, context: CommandContext
   const day = dayOfPayment(input.day, context);
   const { charges } = await openItemsOf(tx, party);
   const { parts, withheld, errors } = planPayment({ ...input, day, partyKind: party.kind }, charges);
-  if (errors.length > 0) throw new Refused({ code: 'invalid_input', errors });
+  refuseFields(errors);
 
   const cents = toCents(input.amount);
   const booking = { ...input, kind: 'payment', effect: 'lowers', party, day, cents, withheld } as const;

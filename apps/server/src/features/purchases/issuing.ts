@@ -15,6 +15,7 @@ import {
   isFiscalAt,
   isVoidedByDgii,
   Refused,
+  refuseFields,
   type Unit,
   withheldByEcf,
 } from '@pos/core';
@@ -26,7 +27,7 @@ import { loadBusiness, mainWarehouseId, toBusiness } from '../business';
 import { fileDocument, findDocument, signOrRefuse, toSummary } from '../documents';
 import { findSupplierRow, saveSupplier } from '../suppliers';
 import { figuresOf, type Stored } from './rows';
-import { type Content, refuseFields } from './store';
+import type { Content } from './store';
 
 /** The same in every business. */
 const MINOR_SUPPLIER_ID = '00000000-0000-4000-8000-000000000e43';

@@ -3,6 +3,7 @@ import {
   type Purchase,
   priceSupplierNote,
   Refused,
+  refuseFields,
   type SupplierNoteInput,
   supplierNoteTermsOf,
 } from '@pos/core';
@@ -11,7 +12,7 @@ import { issuedRefusal } from './issued';
 import { loadPurchase } from './queries';
 import { figureColumns, findStored, isCreditNote, notesOf, type Stored, toCosted } from './rows';
 import { warehouseFor } from './stock';
-import { nextState, refuseFields, refuseFutureDay, store, unchangedSince } from './store';
+import { nextState, refuseFutureDay, store, unchangedSince } from './store';
 
 async function save(input: SupplierNoteInput, old: Stored | undefined, context: CommandContext): Promise<Purchase> {
   const { tx } = context;

@@ -17,6 +17,7 @@ import {
   purchaseLineTermsOf,
   purchaseTermsOf,
   Refused,
+  refuseFields,
   supplierProblem,
   withTaxShares,
 } from '@pos/core';
@@ -32,7 +33,7 @@ import { ownPaymentOf, payAtOnce, refuseAgainstPayments, undoOwnPayment, withhol
 import { loadPurchase } from './queries';
 import { figureColumns, figuresOf, isCreditNote, labelOf, notesOf, type Stored, toCosted } from './rows';
 import { warehouseFor } from './stock';
-import { type Content, nextState, refuseFields, refuseFutureDay, store, unchangedSince } from './store';
+import { type Content, nextState, refuseFutureDay, store, unchangedSince } from './store';
 
 /** A product that the purchase already had stays as it was then, so that a correction moves only what it changes. */
 async function linesOf(tx: Tx, input: PurchaseInput, old: Stored | undefined): Promise<PurchaseLineTerms[]> {

@@ -1,4 +1,4 @@
-import { type Day, dayOf, type FieldError, fieldRefusal, formatTaxId, Refused, searchKey } from '@pos/core';
+import { type Day, dayOf, fieldRefusal, formatTaxId, Refused, searchKey } from '@pos/core';
 import type { Tx } from '../../db/database';
 import { nextNumber } from '../../db/series';
 import { refuseViolations } from '../../db/statements';
@@ -11,10 +11,6 @@ import { followStock } from './stock';
 
 /** What a command decides. The rest is the store's. */
 export type Content = Omit<Stored, 'number' | 'revision' | 'search_key' | 'payment_id'>;
-
-export function refuseFields(errors: FieldError[]): void {
-  if (errors.length > 0) throw new Refused({ code: 'invalid_input', errors });
-}
 
 export function refuseFutureDay(day: Day, { at }: CommandContext): void {
   if (day > dayOf(at)) throw new Refused(fieldRefusal('day', 'after_today'));

@@ -1,4 +1,4 @@
-import { fieldRefusal, type Member, Refused, TEAM_LIMITS } from '@pos/core';
+import { DAY_MS, fieldRefusal, type Member, Refused, TEAM_LIMITS } from '@pos/core';
 import type { Tx } from '../../db/database';
 import { asOwner } from '../../requests/actor';
 import { type CommandContext, type CommandHandler, found, type QueryHandler } from '../../requests/handlers';
@@ -45,8 +45,7 @@ async function checkInvitationsLeft(tx: Tx, { businessId, at }: Change): Promise
     .offset(limit - 1)
     .limit(1)
     .executeTakeFirst();
-  if (oldest && at.getTime() - oldest.at.getTime() < 86_400_000)
-    throw new Refused({ code: 'too_many_invitations', limit });
+  if (oldest && at.getTime() - oldest.at.getTime() < DAY_MS) throw new Refused({ code: 'too_many_invitations', limit });
 }
 
 /** The answer is the same whether or not the address has an account. */
