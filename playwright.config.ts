@@ -1,8 +1,8 @@
 import { defineConfig } from '@playwright/test';
 import { chromiumPath } from './testing/prerequisites';
 
-/** Acceptance checks and the demo run at both widths. The rest run at a phone's, unless tagged or asked for. */
-const ON_A_COMPUTER = process.env.EVERY_WIDTH ? /./ : /@computer|checks? \d|demo/;
+/** Acceptance checks run at both widths. The rest run at a phone's, unless tagged or asked for. */
+const ON_A_COMPUTER = process.env.EVERY_WIDTH ? /./ : /@computer|check \d/;
 
 export default defineConfig({
   testDir: 'e2e',

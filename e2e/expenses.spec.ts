@@ -7,15 +7,13 @@ async function choose(page, label, option) {
   await dialog(page, label).getByRole('radio', { name: option }).click();
 }
 
-test('an E41, an E43 and an E47 are issued from the purchase form and accepted', async ({
+test('an E41, an E43 and an E47 are issued from the purchase form and accepted @computer', async ({
   page,
   server,
   shop,
   signIn,
   shot,
-  isPhone,
 }) => {
-  test.skip(isPhone && !process.env.SCREENSHOT_DIR, 'The phone has the same form');
   await shop.authorize(
     ECF_TYPES.map((ecfType) => ({ ecfType, expiresOn: sequenceExpires(ecfType) ? '2048-12-31' : null })),
   );
