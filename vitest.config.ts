@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+import { join } from 'node:path';
 import { defineConfig } from 'vitest/config';
 
 const serverTests = {
@@ -5,14 +7,15 @@ const serverTests = {
   // Loading the server takes longer than most files' tests, and each file starts its own from it.
   isolate: false,
   globalSetup: 'testing/build-server.ts',
+  alias: [{ find: /^.*\/start-worker$/, replacement: join(import.meta.dirname, 'testing/start-built-worker.ts') }],
   testTimeout: 120_000,
   hookTimeout: 120_000,
 };
 
 export default defineConfig({
   test: {
-    // By default a core is left idle, which on two is half the machine.
-    maxWorkers: '100%',
+    // One more than the cores, since tests also wait for other processes and for timers.
+    maxWorkers: availableParallelism() + 1,
     projects: [
       {
         test: {

@@ -5,7 +5,7 @@ import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { tsImport } from 'tsx/esm/api';
-import { EXPO_ENV, root } from './run.mjs';
+import { root } from './run.mjs';
 
 const scratch = mkdtempSync(join(tmpdir(), 'pos-checks-'));
 process.on('exit', () => rmSync(scratch, { recursive: true, force: true }));
@@ -29,12 +29,7 @@ const CHECKS = {
   },
   phones: () => [tool('jest/bin/jest.js', [], { cwd: app })],
   prebuild: () => [script('scripts/prebuild.mjs')],
-  bundles() {
-    // Hermes's compiler is not built for Arm Linux.
-    const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
-    const args = ['export', '--platform', 'android', '--platform', 'ios', '--output-dir', join(scratch, 'phones')];
-    return [tool('expo/bin/cli', [...args, ...bytecode], { cwd: app, env: EXPO_ENV })];
-  },
+  bundles: () => [script('scripts/bundles.mjs')],
   package: () => [script('scripts/check-package.mjs')],
   browser() {
     if (!chromiumPath) noteSkip('the browser tests: chromium is not on PATH');
@@ -64,10 +59,9 @@ async function runCheck(name, alone) {
   const output = [];
   let status = 0;
   console.log(`== ${name} started`);
-  for (const { args, cwd = root, env } of CHECKS[name]()) {
+  for (const { args, cwd = root } of CHECKS[name]()) {
     const child = spawn(process.execPath, args, {
       cwd,
-      env: { ...process.env, ...env },
       stdio: alone ? 'inherit' : 'pipe',
     });
     for (const stream of [child.stdout, child.stderr]) stream?.on('data', (chunk) => output.push(chunk));
