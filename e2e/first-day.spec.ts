@@ -153,5 +153,5 @@ test('check 7: certificate, a range from 5 and authorisation give E320000000005,
   if (lacks('pdftotext', 'pdftoppm')) return;
   const pdf = readFileSync(await download.path());
   expect(pdfText(pdf)).toContain('531.00');
-  expect(pdfQr(pdf)).toContain('encf=E320000000005');
+  expect(await pdfQr(pdf)).toContain('encf=E320000000005');
 });

@@ -1,5 +1,4 @@
-import jsQR from 'jsqr';
-import { PNG } from 'pngjs';
+import { qrIn } from '../testing/qr';
 import { button, expect, field, main, test } from './testing/fixtures';
 
 test('Settings shows a QR code of the address at which a phone reaches the server', async ({
@@ -15,6 +14,6 @@ test('Settings shows a QR code of the address at which a phone reaches the serve
   await field(page, 'Dirección del servidor').fill('192.168.1.20:3000');
   await expect(main(page)).toContainText('no va cifrada');
   await shot('phone-code');
-  const { data, width, height } = PNG.sync.read(await page.getByRole('img', { name: /Código QR/ }).screenshot());
-  expect(jsQR(new Uint8ClampedArray(data), width, height)?.data).toBe('http://192.168.1.20:3000');
+  const picture = await page.getByRole('img', { name: /Código QR/ }).screenshot();
+  expect(await qrIn(picture)).toBe('http://192.168.1.20:3000');
 });

@@ -120,7 +120,7 @@ test('a signing register restarts with the server stopped, and hands over e-CF t
     const { securityCode, qrUrl } = await shop.admin.call(queries.getDocument, { id });
     const text = pdfText(pdfs[index]).replace(/\s+/g, ' ');
     for (const part of [encf, securityCode, 'e-CF emitido en modalidad de Contingencia']) expect(text).toContain(part);
-    expect(pdfQr(pdfs[index])).toBe(qrUrl);
+    expect(await pdfQr(pdfs[index])).toBe(qrUrl);
     expect(await (await fetch(qrUrl)).text()).toContain('Aceptado');
   }
   expect((await shop.admin.call(queries.listReviewFlags)).items).toEqual([]);

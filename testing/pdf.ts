@@ -1,6 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import jsQR from 'jsqr';
-import { PNG } from 'pngjs';
+import { qrIn } from './qr';
 
 const THERMAL_DPI = '203';
 
@@ -13,9 +12,6 @@ export function pdfText(bytes: Uint8Array): string {
 }
 
 /** What the first page's QR says at a receipt printer's resolution. Guard with `lacks('pdftoppm')`. */
-export function pdfQr(bytes: Uint8Array): string | null {
-  const { data, width, height } = PNG.sync.read(
-    run('pdftoppm', ['-png', '-r', THERMAL_DPI, '-singlefile', '-'], bytes),
-  );
-  return jsQR(new Uint8ClampedArray(data), width, height, { inversionAttempts: 'dontInvert' })?.data ?? null;
+export function pdfQr(bytes: Uint8Array): Promise<string | null> {
+  return qrIn(run('pdftoppm', ['-gray', '-r', THERMAL_DPI, '-singlefile', '-'], bytes));
 }

@@ -28,9 +28,9 @@ describe.skipIf(lacks('pdftotext', 'pdftoppm')).each(PAPERS)('a PDF on %s paper'
   });
 
   test('has a QR that scans, or none on a non-fiscal receipt', async () => {
-    expect(pdfQr(await renderPdf(invoice(), paper))).toBe(FULL_QR);
-    expect(pdfQr(await renderPdf(VARIANTS.consumer, paper))).toBe(SUMMARY_QR);
-    expect(pdfQr(await renderPdf(VARIANTS.nonFiscal, paper))).toBeNull();
+    expect(await pdfQr(await renderPdf(invoice(), paper))).toBe(FULL_QR);
+    expect(await pdfQr(await renderPdf(VARIANTS.consumer, paper))).toBe(SUMMARY_QR);
+    expect(await pdfQr(await renderPdf(VARIANTS.nonFiscal, paper))).toBeNull();
   });
 
   test('holds every line of the longest invoice', async () => {

@@ -37,7 +37,7 @@ async function sellAndCheck(sale, paper) {
 
   const pdf = await shop.admin.call(queries.getDocumentPdf, { id, paper });
   const isSummary = document.ecfType === 'E32' && Number(document.total) < 250_000;
-  const qr = new URL(pdfQr(pdf));
+  const qr = new URL(await pdfQr(pdf));
   expect(qr.pathname).toMatch(isSummary ? /^\/fc-host\/ecf\/consultatimbrefc$/ : /^\/ecf-host\/ecf\/consultatimbre$/);
   expect(Object.fromEntries(qr.searchParams)).toEqual({
     rncemisor: one(xml, 'RNCEmisor'),
