@@ -63,7 +63,7 @@ export const sessionText = defineText({
     tagline: 'Point of sale and e-invoicing for your business.',
     notGovernment: 'Mostrador is a private product. It is not a government body and does not represent DGII.',
     signIn: 'Sign in',
-    enter: 'Enter',
+    enter: 'Sign in',
     slow: 'The server is slow. Trying again…',
     setUpPending: 'This server has no accounts yet. Open the set-up link that it prints when it starts.',
     setUp: 'Create your account and business',

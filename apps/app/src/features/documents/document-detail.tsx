@@ -71,14 +71,6 @@ export function DocumentDetail({ document }: { document: Document }) {
       <RelatedDocuments document={document} />
     </>
   );
-  const handling = (
-    <>
-      {!isDraft && (
-        <Handover key={document.encf} document={document} paper={paper} fresh={isFresh ? 'office' : undefined} />
-      )}
-      <ActionList actions={others} />
-    </>
-  );
   const preview = <PrintPreview document={document} paper={paper} onPaper={setPaper} />;
   return (
     <Screen
@@ -97,8 +89,11 @@ export function DocumentDetail({ document }: { document: Document }) {
         }
       >
         {standing}
+        {!isDraft && (
+          <Handover key={document.encf} document={document} paper={paper} fresh={isFresh ? 'office' : undefined} />
+        )}
         {!isWide && course}
-        {handling}
+        <ActionList actions={others} />
       </FactsAndPaper>
     </Screen>
   );

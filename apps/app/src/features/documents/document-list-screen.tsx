@@ -9,7 +9,7 @@ import { documentListText } from '@/i18n/document-list';
 import { documentTypesText } from '@/i18n/document-types';
 import { documentsText } from '@/i18n/documents';
 import { shellText } from '@/i18n/shell';
-import { Amount, DataList, EmptyState, IconButton, Notice, Row, Screen, SearchField, Text } from '@/ui';
+import { Amount, DataList, EmptyState, Notice, Row, Screen, SearchField, Text, ToolButton } from '@/ui';
 import { useMayTakeReturns } from '../returns';
 import { ExportButton } from '../spreadsheets';
 import { useDeviceSales } from './device-sales';
@@ -25,6 +25,10 @@ function Owed({ document }: { document: DocumentSummary }) {
   const isOwed = isCharge(document) && toCents(balance) > 0;
   return isOwed && <Amount variant="secondary">{owes(formatMoney(balance))}</Amount>;
 }
+
+/** Among sales, a credit note must not pass for one. */
+const signedTotal = ({ type, total }: DocumentSummary): string =>
+  formatMoney(type === 'credit_note' ? -toCents(total) : total);
 
 const isUnsent = ({ number, status }: DocumentSummary): number => Number(number === null && status !== 'draft');
 const unsentThenNewest = (a: DocumentSummary, b: DocumentSummary): number =>
@@ -95,7 +99,7 @@ export function DocumentListScreen() {
             <View style={styles.fill}>
               <SearchField label={t.search} maxLength={100} value={typed} onChange={setTyped} />
             </View>
-            <IconButton outlined icon="filter-variant" label={list.filters} onPress={() => setPanel('filters')} />
+            <ToolButton outlined icon="filter-variant" label={list.filters} onPress={() => setPanel('filters')} />
           </Row>
           <FilterBar filters={filters} hasViews={!shiftId} onChange={setFilters} />
           {isOffline && documents.length > 0 && <Notice tone="info" message={t.fromDevice} />}
@@ -129,7 +133,7 @@ export function DocumentListScreen() {
             numeric: true,
             cell: (document) => (
               <>
-                <Amount>{formatMoney(document.total)}</Amount>
+                <Amount>{signedTotal(document)}</Amount>
                 <Owed document={document} />
               </>
             ),
@@ -138,7 +142,7 @@ export function DocumentListScreen() {
         row={(document) => ({
           title: buyerOf(document),
           subtitle: `${document.encf ?? (document.number === null ? types[document.type] : numberOf(document))}\n${formatDateTime(document.issuedAt)}`,
-          value: formatMoney(document.total),
+          value: signedTotal(document),
           trailing: (
             <>
               <DocumentChip document={document} />

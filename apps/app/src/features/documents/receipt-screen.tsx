@@ -35,7 +35,8 @@ function Receipt({ document, sold }: { document: Document; sold: string | undefi
   const t = useText(documentsText);
   const terms = useText(termsText);
   const hasLink = usePublicLink(document) !== undefined;
-  const [paper, setPaper] = useState(useBusiness().receiptPaper);
+  const { receiptPaper } = useBusiness();
+  const [paper, setPaper] = useState(receiptPaper);
   const newSale = (): void => router.dismissTo('/till');
   useHotkeys(sold ? { Enter: newSale, F2: newSale } : {});
 
@@ -48,7 +49,10 @@ function Receipt({ document, sold }: { document: Document; sold: string | undefi
       back={sold ? newSale : '/'}
       primaryAction={sold ? { label: t.newSale, icon: 'plus', onPress: newSale } : undefined}
     >
-      <FactsAndPaper preview={<PrintPreview document={document} paper={paper} onPaper={setPaper} />}>
+      <FactsAndPaper
+        roll={receiptPaper !== 'letter'}
+        preview={<PrintPreview document={document} paper={paper} onPaper={setPaper} />}
+      >
         {sold === 'earlier' && <Notice tone="warning" message={t.earlier} />}
         <Section gap="xs">
           <Column gap="xs" accessible>

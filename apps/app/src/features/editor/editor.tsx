@@ -24,7 +24,7 @@ import { billOf } from './bill';
 import { ConflictSheet } from './conflict-sheet';
 import { CreditWarning } from './credit-warning';
 import type { DocumentForm } from './form';
-import { HeadingSection } from './heading-section';
+import { DetailsSection, HeadingSection } from './heading-section';
 import { LinesSection } from './lines-section';
 import type { Opening } from './opening';
 import { PaperSection } from './paper-section';
@@ -181,6 +181,7 @@ export function Editor({ opening }: { opening: Opening }) {
       />
       {type === 'delivery' && context.customer && <CreditWarning customer={context.customer} total={bill.total} />}
       <LinesSection form={form} views={views} context={context} onChange={changeLines} />
+      <DetailsSection form={form} types={typesFor(opening)} errors={errors} onChange={change} />
       <TotalsSection form={form} bill={bill} errors={errors} onChange={change} />
       {panel === 'customer' && (
         <CustomerPicker

@@ -7,7 +7,7 @@ import { termsText, useText } from '@/i18n';
 import { customersText } from '@/i18n/customers';
 import { documentTypesText } from '@/i18n/document-types';
 import { editorText } from '@/i18n/editor';
-import { Button, DateInput, FormRow, PickerInput, Row, Section, SelectInput, TextInput } from '@/ui';
+import { Button, DateInput, FormRow, PickerInput, Row, Section, SelectInput, TextInput, useIsRoomy } from '@/ui';
 import { TaxIdField, useReceiptTypeOptions } from '../customers';
 import { useWarehouseOptions } from '../pickers';
 import { takesForeignId } from './bill';
@@ -64,14 +64,57 @@ function BuyerFields({ form, errors, onChange }: Pick<HeadingProps, 'form' | 'er
   );
 }
 
-export function HeadingSection({ form, types, errors, isChoosing, onChange, onChooseCustomer }: HeadingProps) {
-  const [t, names, terms] = [useText(editorText), useText(documentTypesText), useText(termsText)];
+type DetailProps = Pick<HeadingProps, 'form' | 'types' | 'errors' | 'onChange'>;
+
+/** The fields that are usually right as they come. */
+function useDetails({ form, types, errors, onChange }: DetailProps): ReactNode[] {
+  const [names, warehouses] = [useText(documentTypesText), useWarehouseOptions()];
+  const { type } = form;
+  return [
+    warehouses.length > 1 && (
+      <SelectInput
+        key="warehouse"
+        label={names.warehouse}
+        options={warehouses}
+        value={form.warehouseId}
+        onChange={(warehouseId) => onChange({ warehouseId })}
+      />
+    ),
+    (type === 'quote' || type === 'order') && (
+      <DateInput
+        key="dueOn"
+        label={names.dueOn[type]}
+        value={form.dueOn}
+        error={errors.dueOn}
+        onChange={(dueOn) => onChange({ dueOn })}
+      />
+    ),
+    types.length > 1 && (
+      <SelectInput
+        key="type"
+        label={names.type}
+        options={types.map((value) => ({ value, label: names.types[value] }))}
+        value={type}
+        onChange={(next) => onChange({ type: next, dueOn: '' })}
+      />
+    ),
+  ].filter(Boolean);
+}
+
+/** On a phone they come after the lines, which they would push out of sight. */
+export function DetailsSection(props: DetailProps) {
+  const [details, isRoomy] = [useDetails(props), useIsRoomy()];
+  return !isRoomy && details.length > 0 && <Section>{details}</Section>;
+}
+
+export function HeadingSection(props: HeadingProps) {
+  const { form, errors, isChoosing, onChange, onChooseCustomer } = props;
+  const [t, terms] = [useText(editorText), useText(termsText)];
   const { owes } = useText(customersText);
   const customer = useShopState(({ customers }) => customers.get(form.customerId ?? ''));
-  const warehouses = useWarehouseOptions();
+  const [details, isRoomy] = [useDetails(props), useIsRoomy()];
   const [typesBuyer, setTypesBuyer] = useState(Object.values(form.buyer).some(Boolean));
   const receiptTypes = useReceiptTypeOptions();
-  const { type } = form;
   const about = [
     customer?.taxId ? formatTaxId(customer.taxId) : customer?.foreignId,
     customer && toCents(customer.balance) > 0 && owes(formatMoney(customer.balance)),
@@ -79,14 +122,6 @@ export function HeadingSection({ form, types, errors, isChoosing, onChange, onCh
   return (
     <Section>
       <Flow>
-        {types.length > 1 && (
-          <SelectInput
-            label={names.type}
-            options={types.map((value) => ({ value, label: names.types[value] }))}
-            value={type}
-            onChange={(next) => onChange({ type: next, dueOn: '' })}
-          />
-        )}
         <PickerInput
           label={terms.customer}
           helper={about.filter(Boolean).join(' · ')}
@@ -104,22 +139,7 @@ export function HeadingSection({ form, types, errors, isChoosing, onChange, onCh
           value={form.ecfType}
           onChange={(ecfType) => onChange({ ecfType })}
         />
-        {warehouses.length > 1 && (
-          <SelectInput
-            label={names.warehouse}
-            options={warehouses}
-            value={form.warehouseId}
-            onChange={(warehouseId) => onChange({ warehouseId })}
-          />
-        )}
-        {(type === 'quote' || type === 'order') && (
-          <DateInput
-            label={names.dueOn[type]}
-            value={form.dueOn}
-            error={errors.dueOn}
-            onChange={(dueOn) => onChange({ dueOn })}
-          />
-        )}
+        {isRoomy && details}
       </Flow>
       {!form.customerId &&
         (typesBuyer ? (

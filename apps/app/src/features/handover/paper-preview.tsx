@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { termsText, useText } from '@/i18n';
 import { documentsText } from '@/i18n/documents';
-import { Column, Notice, Segmented, spacing, useIsWide } from '@/ui';
+import { Column, Notice, Segmented, spacing, useIsRoomy, useIsWide } from '@/ui';
 import { PagePreview } from './page-preview';
 
 const PREVIEWED_PAGES = 3;
@@ -39,13 +39,21 @@ export function PaperPreview({
   );
 }
 
+interface FactsAndPaperProps {
+  preview: ReactNode;
+  /** A roll is narrow enough to stand beside the facts on a tablet. */
+  roll?: boolean;
+  children: ReactNode;
+}
+
 /** The facts and actions beside the preview when wide, and above it on a phone. */
-export function FactsAndPaper({ preview, children }: { preview: ReactNode; children: ReactNode }) {
-  const isWide = useIsWide();
+export function FactsAndPaper({ preview, roll, children }: FactsAndPaperProps) {
+  const [isRoomy, isWide] = [useIsRoomy(), useIsWide()];
+  const isBeside = roll ? isRoomy : isWide;
   return (
-    <View style={[styles.halves, isWide && styles.sideBySide]}>
-      <Column style={isWide && styles.facts}>{children}</Column>
-      <View style={isWide && styles.fill}>{preview}</View>
+    <View style={[styles.halves, isBeside && styles.sideBySide]}>
+      <Column style={isBeside && styles.facts}>{children}</Column>
+      <View style={isBeside && styles.fill}>{preview}</View>
     </View>
   );
 }

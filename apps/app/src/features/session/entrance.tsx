@@ -3,19 +3,33 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useLanguage, useText } from '@/i18n';
+import { setLanguage, useLanguage, useText } from '@/i18n';
 import { sessionText } from '@/i18n/session';
 import { usePageTitle } from '@/platform/page';
-import { AboveKeyboard, Column, dismissToast, Logo, Row, sizes, spacing, Text, useAppTheme, useIsWide } from '@/ui';
+import {
+  AboveKeyboard,
+  Button,
+  Column,
+  dismissToast,
+  Logo,
+  Row,
+  sizes,
+  spacing,
+  Text,
+  useAppTheme,
+  useIsRoomy,
+  useIsWide,
+} from '@/ui';
 
 /** The frame of the screens that come before the shop. */
 export function Entrance({ title, roomy, children }: { title: string; roomy?: boolean; children: ReactNode }) {
   const t = useText(sessionText);
   const { colors } = useAppTheme();
-  const isWide = useIsWide();
+  const [isRoomy, isWide, language] = [useIsRoomy(), useIsWide(), useLanguage()];
+  const otherLanguage = language === 'es' ? 'en' : 'es';
   const insets = useSafeAreaInsets();
   const isInFront = useIsFocused();
-  usePageTitle(title, useLanguage());
+  usePageTitle(title, language);
   // What the last business or person was told is not for the next.
   useEffect(dismissToast, []);
   // A dark band stays behind the status bar while the form scrolls.
@@ -51,7 +65,7 @@ export function Entrance({ title, roomy, children }: { title: string; roomy?: bo
         contentContainerStyle={[styles.grow, { paddingBottom: insets.bottom }]}
       >
         {!isWide && brand}
-        <View role="main" style={[styles.grow, isWide && styles.centred]}>
+        <View role="main" style={[styles.grow, isRoomy && styles.centred]}>
           <Column style={[styles.form, roomy && { maxWidth: sizes.form }]}>
             <Text variant="title" role="heading">
               {title}
@@ -59,6 +73,14 @@ export function Entrance({ title, roomy, children }: { title: string; roomy?: bo
             {children}
           </Column>
         </View>
+        <Row justify="center">
+          <Button
+            variant="text"
+            icon="translate"
+            label={t.languages[otherLanguage]}
+            onPress={() => setLanguage(otherLanguage)}
+          />
+        </Row>
         <Text variant="secondary" align="center" style={styles.small}>
           {t.notGovernment}
         </Text>
@@ -74,5 +96,5 @@ const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
   centred: { justifyContent: 'center' },
   form: { width: '100%', maxWidth: 440, alignSelf: 'center', padding: spacing.xl },
-  small: { padding: spacing.lg },
+  small: { padding: spacing.lg, paddingTop: spacing.xs },
 });

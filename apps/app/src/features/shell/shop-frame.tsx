@@ -1,4 +1,4 @@
-import { router, Stack, usePathname } from 'expo-router';
+import { router, Stack, useGlobalSearchParams, usePathname } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { useLogo } from '@/data';
 import { useText } from '@/i18n';
@@ -10,12 +10,25 @@ import { usePlaces } from './places';
 
 const STATUS = { badge: <ConnectionBadge />, strip: <ConnectionStrip /> };
 /** Screens that have no place of their own in the rail. */
-const SECTION_OF: Partial<Record<string, string>> = { inbox: 'purchases', returns: 'documents', review: 'settings' };
+const SECTION_OF: Partial<Record<string, string>> = {
+  inbox: 'purchases',
+  returns: 'documents',
+  review: 'settings',
+  'my-sales': '',
+};
+const FROM_TILL = ['documents', 'shifts', 'accounts'];
+
+/** A fresh receipt belongs to the till, as do the lists and reports that a cashier reaches only from it. */
+function useSection(): string {
+  const [, first = ''] = usePathname().split('/');
+  const [{ sold }, places] = [useGlobalSearchParams(), usePlaces()];
+  const section = SECTION_OF[first] ?? first;
+  const isInRail = ['', 'account', ...places.map(({ name }) => name)].includes(section);
+  return sold || (!isInRail && FROM_TILL.includes(section)) ? 'till' : section;
+}
 
 function Rail() {
-  const t = useText(shellText);
-  const [, first = ''] = usePathname().split('/');
-  const section = SECTION_OF[first] ?? first;
+  const [t, section] = [useText(shellText), useSection()];
   const item = (name: string, label: string, icon: IconName): RailItem => ({
     label,
     icon,

@@ -1,6 +1,6 @@
 import { formatMoney, formatTaxId, TILL_ECF_TYPES } from '@pos/core';
 import { useRef } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useBusiness } from '@/data';
 import { refusalText, termsText, useText } from '@/i18n';
 import { tillText } from '@/i18n/till';
@@ -16,7 +16,7 @@ import {
   SummaryRow,
   SwitchInput,
   spacing,
-  useIsWide,
+  useIsRoomy,
 } from '@/ui';
 import type { Bill } from './bill';
 import { CartLines } from './cart-lines';
@@ -25,7 +25,7 @@ import { UsualTypeNotice } from './usual-type';
 
 export type CartAction = 'customer' | 'discount' | 'park' | 'clear' | { line: number };
 
-function Totals({ bill }: { bill: Bill }) {
+export function Totals({ bill }: { bill: Bill }) {
   const t = useText(tillText);
   const terms = useText(termsText);
   const detail = bill.discounts > 0 ? t.discountsIncluded(formatMoney(bill.discounts)) : undefined;
@@ -38,7 +38,9 @@ function Totals({ bill }: { bill: Bill }) {
   );
 }
 
-/** Beside the grid only the lines scroll; in a phone's sheet, which may be short, all of it does. */
+const LEAST_PINNED_HEIGHT = 560;
+
+/** Beside the grid only the lines scroll; on a phone, upright or on its side, all of it does. */
 export function CartContents({ bill, onAction }: { bill: Bill; onAction(action: CartAction): void }) {
   const t = useText(tillText);
   const terms = useText(termsText);
@@ -50,7 +52,8 @@ export function CartContents({ bill, onAction }: { bill: Bill; onAction(action: 
   const { customer, lines } = bill;
   const isEmpty = lines.length === 0;
   const types = [...TILL_ECF_TYPES].reverse().map((value) => ({ value, label: `${terms.ecfTypes[value]} ${value}` }));
-  const isWide = useIsWide();
+  const isBeside = useIsRoomy();
+  const isTall = useWindowDimensions().height >= LEAST_PINNED_HEIGHT;
   const list = isEmpty ? (
     <EmptyState icon="cart-outline" title={t.emptyCart} message={t.emptyCartHelp} />
   ) : (
@@ -60,7 +63,7 @@ export function CartContents({ bill, onAction }: { bill: Bill; onAction(action: 
     if (lines.length > shown.current) scroller.current?.scrollToEnd({ animated: false });
     shown.current = lines.length;
   }
-  return (
+  const contents = (
     <>
       <ListRow
         icon="account-outline"
@@ -80,7 +83,7 @@ export function CartContents({ bill, onAction }: { bill: Bill; onAction(action: 
         <UsualTypeNotice customer={customer} />
       </Column>
       <Divider />
-      {isWide ? (
+      {isBeside && isTall ? (
         <ScrollView
           ref={scroller}
           keyboardShouldPersistTaps="handled"
@@ -129,16 +132,17 @@ export function CartContents({ bill, onAction }: { bill: Bill; onAction(action: 
       </Column>
     </>
   );
+  return isBeside && !isTall ? <ScrollView keyboardShouldPersistTaps="handled">{contents}</ScrollView> : contents;
 }
 
 /** Always in view, above the button that charges. */
-export function CartTotal({ bill: { total, objection } }: { bill: Bill }) {
+export function CartTotal({ bill: { total, objection }, ruled }: { bill: Bill; ruled?: boolean }) {
   const t = useText(tillText);
   const paid = useAlreadyPaid();
   return (
     <>
       {objection && <Notice tone="warning" message={refusalText(objection)} />}
-      <SummaryRow emphasis="total" label={useText(termsText).total} value={formatMoney(total)} />
+      <SummaryRow emphasis="total" ruled={ruled} label={useText(termsText).total} value={formatMoney(total)} />
       {paid > 0 && <SummaryRow label={t.alreadyPaid} value={formatMoney(paid)} />}
     </>
   );

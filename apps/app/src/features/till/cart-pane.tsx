@@ -20,6 +20,7 @@ import {
   Touchable,
   toast,
   useAppTheme,
+  useIsRoomy,
   useIsWide,
 } from '@/ui';
 import { CustomerPicker } from '../customers';
@@ -31,11 +32,11 @@ import { useBill } from './use-bill';
 import { useRemovals } from './use-removals';
 import { useChooseCustomer } from './usual-type';
 
-/** Beside the grid on a computer; on a phone, a bar at the thumb that opens into a sheet. */
+/** Beside the grid on a tablet or computer; on a phone, a bar at the thumb that opens into a sheet. */
 export function CartPane({ onResume }: { onResume(): void }) {
   const t = useText(tillText);
   const { colors } = useAppTheme();
-  const isWide = useIsWide();
+  const [isRoomy, isWide] = [useIsRoomy(), useIsWide()];
   const [shop, store, bill, { abandon }] = [useShop(), useCartStore(), useBill(), useRemovals()];
   const [paid, chooseCustomer] = [useAlreadyPaid(), useChooseCustomer()];
   const [isOpen, setIsOpen] = useState(false);
@@ -94,12 +95,16 @@ export function CartPane({ onResume }: { onResume(): void }) {
   );
   const chargeAction = { label: t.charge, disabled: !lastLine, onPress: charge };
 
-  if (isWide) {
+  if (isRoomy) {
     return (
       <View
         role="complementary"
         aria-label={t.cart}
-        style={[styles.pane, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}
+        style={[
+          styles.pane,
+          isWide && styles.widePane,
+          { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
+        ]}
       >
         {contents}
         <Column gap="md" style={styles.charge}>
@@ -127,11 +132,11 @@ export function CartPane({ onResume }: { onResume(): void }) {
         </View>
         {lines.some(({ shortOf }) => shortOf !== undefined) && <Icon name="alert-outline" color="warning" />}
       </Touchable>
-      {!isOpen && <Button size="large" {...chargeAction} />}
+      {!isOpen && <Button size="large" {...chargeAction} style={styles.thumb} />}
       <Sheet
         visible={isOpen || action !== null}
         title={t.cart}
-        footer={<CartTotal bill={bill} />}
+        footer={<CartTotal bill={bill} ruled={false} />}
         padded={false}
         onClose={() => setIsOpen(false)}
         primaryAction={chargeAction}
@@ -144,7 +149,9 @@ export function CartPane({ onResume }: { onResume(): void }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  pane: { width: 420, borderLeftWidth: sizes.rule },
+  pane: { width: 360, borderLeftWidth: sizes.rule },
+  widePane: { width: 420 },
+  thumb: { minWidth: 116 },
   charge: { marginHorizontal: spacing.lg, marginBottom: spacing.lg },
   summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm, borderRadius: sizes.radius },
 });

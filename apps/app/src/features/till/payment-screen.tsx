@@ -6,22 +6,9 @@ import { completed, useBusiness, useShop, useTask } from '@/data';
 import { commonText, fieldErrorText, refusalText, termsText, useText } from '@/i18n';
 import { tillText } from '@/i18n/till';
 import { ScannerCatcher, useHotkeys, useScanGuard } from '@/platform/keyboard';
-import {
-  Amount,
-  Button,
-  Column,
-  goBack,
-  IconButton,
-  Notice,
-  Row,
-  Screen,
-  Section,
-  SummaryRow,
-  Text,
-  TextInput,
-  useIsWide,
-} from '@/ui';
+import { Amount, Button, Column, goBack, Notice, Row, Screen, Section, Text, TextInput, useIsRoomy } from '@/ui';
 import { CustomerPicker } from '../customers';
+import { AmountDue, Goods } from './amount-due';
 import { ApprovalSheet } from './approval-sheet';
 import type { TillTender } from './cart';
 import { useCart, useCartStore } from './cart-store';
@@ -49,7 +36,7 @@ const DOUBLE_TAP_MS = 350;
 
 /** On a phone "confirm" appears under the finger that tapped "charge", and must not take its second tap. */
 function useIsUnderFinger(): boolean {
-  const [isUnder, setIsUnder] = useState(!useIsWide());
+  const [isUnder, setIsUnder] = useState(!useIsRoomy());
   useEffect(() => {
     const timer = setTimeout(() => setIsUnder(false), DOUBLE_TAP_MS);
     return () => clearTimeout(timer);
@@ -62,7 +49,7 @@ export function PaymentScreen() {
   const [common, terms] = [useText(commonText), useText(termsText)];
   const [shop, store, task, { roundChange }] = [useShop(), useCartStore(), useTask(), useBusiness()];
   const live = { bill: useBill(), added: useCart(({ payments }) => payments) };
-  const [isHeld, isUnderFinger] = [useIsCartHeld(), useIsUnderFinger()];
+  const [isHeld, isUnderFinger, isRoomy] = [useIsCartHeld(), useIsUnderFinger(), useIsRoomy()];
   // While it is being charged, the sale's own stock and debt must not count against it on this screen.
   const [charged, setCharged] = useState<typeof live | null>(null);
   const { bill, added } = charged ?? live;
@@ -135,81 +122,69 @@ export function PaymentScreen() {
   const given = roundChange ? roundToPeso(change) : change;
   const approval =
     objection?.code === 'discount_over_cap' ? { label: t.approve, onPress: () => setSheet('approval') } : undefined;
+  const outcome = (
+    <>
+      {objection ? (
+        <Notice tone="warning" message={refusalText(objection)} action={approval} />
+      ) : (
+        task.error && <Notice tone="error" message={task.error} />
+      )}
+      <Row role="status" justify="space-between">
+        <View>
+          <Text variant="heading">{missing > 0 ? t.missing : terms.change}</Text>
+          {given !== change && <Text variant="secondary">{t.rounded(formatMoney(change))}</Text>}
+        </View>
+        <Amount variant="display" color={missing > 0 ? 'warning' : 'success'}>
+          {formatMoney(missing || given)}
+        </Amount>
+      </Row>
+      <Button
+        size="large"
+        label={missing > 0 ? t.addPayment : common.confirm}
+        disabled={!canGoOn || isUnderFinger}
+        loading={task.isRunning}
+        onPress={goOn}
+      />
+    </>
+  );
   return (
     <Screen
       title={t.charge}
       subtitle={`${bill.customer?.name ?? terms.anonymous} · ${terms.ecfTypes[store.getState().ecfType]}`}
       back={leave}
-      width="form"
-      footer={
-        <>
-          {objection ? (
-            <Notice tone="warning" message={refusalText(objection)} action={approval} />
-          ) : (
-            task.error && <Notice tone="error" message={task.error} />
-          )}
-          <Row role="status" justify="space-between">
-            <View>
-              <Text variant="heading">{missing > 0 ? t.missing : terms.change}</Text>
-              {given !== change && <Text variant="secondary">{t.rounded(formatMoney(change))}</Text>}
-            </View>
-            <Amount variant="display" color={missing > 0 ? 'warning' : 'success'}>
-              {formatMoney(missing || given)}
-            </Amount>
-          </Row>
-          <Button
-            size="large"
-            label={missing > 0 ? t.addPayment : common.confirm}
-            disabled={!canGoOn || isUnderFinger}
-            loading={task.isRunning}
-            onPress={goOn}
-          />
-        </>
-      }
+      footer={!isRoomy && outcome}
     >
       <ScannerCatcher anyLength onCode={onScan} />
-      <Section gap="xs">
-        <Column gap="xs" accessible>
-          <Text variant="tableHead">{t.toPay}</Text>
-          <Amount variant="display" align="left">
-            {formatMoney(bill.total)}
-          </Amount>
+      <Column gap={isRoomy ? 'xl' : 'lg'} style={isRoomy && styles.sideBySide}>
+        <Column style={isRoomy && styles.sale}>
+          <AmountDue
+            bill={bill}
+            added={added}
+            disabled={task.isRunning}
+            onRemove={(tender) => setAdded(added.filter((other) => other !== tender))}
+          />
+          {isRoomy && <Goods bill={bill} />}
         </Column>
-        {added.map((tender, index) => (
-          // biome-ignore lint/suspicious/noArrayIndexKey: two tenders can be alike in everything but their place
-          <Row key={index}>
-            <View style={styles.fill}>
-              <SummaryRow
-                label={terms.methods[tender.method]}
-                detail={tender.reference}
-                value={formatMoney(tender.amount)}
-              />
-            </View>
-            <IconButton
-              icon="close"
-              label={t.removePayment(terms.methods[tender.method])}
-              disabled={task.isRunning}
-              onPress={() => setAdded(added.filter((other) => other !== tender))}
-            />
-          </Row>
-        ))}
-      </Section>
-      <MethodPicker customer={bill.customer} value={method} onChange={(next) => setEntry(entryOf(next))} />
-      <TextInput
-        ref={amountField}
-        kind="amount"
-        size="large"
-        label={method === 'cash' ? t.received : terms.amount}
-        error={problem ? fieldErrorText(problem) : undefined}
-        {...amountInput}
-      />
-      {method === 'cash' && <QuickCash exact={exact} onPick={(typed) => setEntry({ ...entry, typed })} />}
-      {method === 'credit' && <CreditCustomer customer={bill.customer} onPress={() => setSheet('customer')} />}
-      {(method === 'card' || method === 'transfer') && (
-        <TextInput kind="code" maxLength={40} label={t.reference} {...referenceInput} />
-      )}
-      <UsualTypeNotice customer={bill.customer} />
-      {wasScanned && <Notice tone="info" message={t.scanIgnored} />}
+        <Column style={isRoomy && styles.tender}>
+          <MethodPicker customer={bill.customer} value={method} onChange={(next) => setEntry(entryOf(next))} />
+          <TextInput
+            ref={amountField}
+            kind="amount"
+            size="large"
+            label={method === 'cash' ? t.received : terms.amount}
+            error={problem ? fieldErrorText(problem) : undefined}
+            {...amountInput}
+          />
+          {method === 'cash' && <QuickCash exact={exact} onPick={(typed) => setEntry({ ...entry, typed })} />}
+          {method === 'credit' && <CreditCustomer customer={bill.customer} onPress={() => setSheet('customer')} />}
+          {(method === 'card' || method === 'transfer') && (
+            <TextInput kind="code" maxLength={40} label={t.reference} {...referenceInput} />
+          )}
+          <UsualTypeNotice customer={bill.customer} />
+          {wasScanned && <Notice tone="info" message={t.scanIgnored} />}
+          {isRoomy && <Section gap="md">{outcome}</Section>}
+        </Column>
+      </Column>
       {sheet === 'customer' && <CustomerPicker onPick={chooseCustomer} onClose={() => setSheet(null)} />}
       {sheet === 'approval' && objection?.code === 'discount_over_cap' && (
         <ApprovalSheet saleId={store.saleId} discount={objection.discount} onClose={() => setSheet(null)} />
@@ -218,4 +193,4 @@ export function PaymentScreen() {
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({ sideBySide: { flexDirection: 'row' }, sale: { flex: 3 }, tender: { flex: 4 } });

@@ -72,7 +72,7 @@ export function QuickCash({ exact, onPick }: { exact: Cents; onPick(text: string
       key={cents}
       variant="secondary"
       label={label}
-      style={styles.grow}
+      style={styles.note}
       onPress={() => onPick(fromCents(cents))}
     />
   );
@@ -100,7 +100,8 @@ export function CreditCustomer({ customer, onPress }: { customer: SaleCustomer |
 }
 
 const styles = StyleSheet.create({
-  grow: { flexGrow: 1 },
+  // Four to a row, unless the figures are long.
+  note: { flexGrow: 1, minWidth: '23%', paddingHorizontal: spacing.sm },
   method: {
     flexGrow: 1,
     alignItems: 'center',

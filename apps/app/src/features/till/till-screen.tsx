@@ -19,6 +19,7 @@ import {
   Sheet,
   SummaryRow,
   spacing,
+  useIsRoomy,
   useIsWide,
 } from '@/ui';
 import { useMayTakeReturns } from '../returns';
@@ -62,7 +63,7 @@ const Till = memo(function Till({ shiftId, registerId }: { shiftId: string; regi
   const { upgrade } = useText(correctionsText);
   const isFiscal = useShopState(({ business }) => business?.certStatus === 'authorized');
   const payments = useText(paymentsText);
-  const isWide = useIsWide();
+  const [isRoomy, isWide] = [useIsRoomy(), useIsWide()];
   const [lockNow, owner] = [useLockTill(), useOwnerKey()];
   const registerName = useShopState(({ registers }) => registers.get(registerId)?.name ?? '');
   const [panel, setPanel] = useState<Panel | null>(null);
@@ -88,7 +89,7 @@ const Till = memo(function Till({ shiftId, registerId }: { shiftId: string; regi
       scroll={false}
       padded={false}
       width="full"
-      footer={!isWide && cart}
+      footer={!isRoomy && cart}
       actions={
         <>
           {isWide && HAS_HOTKEYS && (
@@ -109,7 +110,7 @@ const Till = memo(function Till({ shiftId, registerId }: { shiftId: string; regi
           <TillNotices />
           <CataloguePane />
         </Column>
-        {isWide && cart}
+        {isRoomy && cart}
       </View>
       <Sheet visible={panel === 'menu'} title={t.menu} padded={false} onClose={close}>
         {option('receipt-text-outline', t.shiftSales, () => router.push(`/documents?shift=${shiftId}`))}
