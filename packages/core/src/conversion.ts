@@ -1,5 +1,6 @@
 import type { Proposal, ProposedLine } from './api/composing';
-import type { Document, InvoiceInput, LineLink, StoredLine } from './api/documents';
+import type { Document, StoredLine } from './api/documents';
+import type { InvoiceInput, LineLink } from './api/invoices';
 import { shareOf } from './decimal';
 import { COMPOSED_TYPES, type ComposedType, DOCUMENT_TYPES, type DocumentType, isBilling } from './document-types';
 import { SALE_ECF_TYPES } from './ecf';

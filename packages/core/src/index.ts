@@ -12,6 +12,7 @@ export * from './api/endpoint';
 export * from './api/field-errors';
 export * as field from './api/fields';
 export * from './api/fiscal';
+export * from './api/invoices';
 export * from './api/period';
 export * from './api/products';
 export * from './api/queries';

@@ -1,4 +1,5 @@
-import type { DocumentLine, InvoiceInput } from './api/documents';
+import type { DocumentLine } from './api/documents';
+import type { InvoiceInput } from './api/invoices';
 import { multiplyDivide } from './decimal';
 import { discountAllowance, spread } from './discounts';
 import { FIXED_TAXES, isSoldByMeasure, type SaleEcfType } from './ecf';

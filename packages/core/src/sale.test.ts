@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { invoiceInput } from './api/documents';
+import { invoiceInput } from './api/invoices';
 import { amountsByTax, unnumberedDocument } from './documents';
 import { assessSale } from './sale';
 

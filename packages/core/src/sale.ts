@@ -1,5 +1,6 @@
 import type { Customer } from './api/customers';
-import type { DocumentLine, InvoiceBody, InvoiceInput, Payment } from './api/documents';
+import type { DocumentLine, InvoiceBody, Payment } from './api/documents';
+import type { InvoiceInput } from './api/invoices';
 import { addDays, dayOf } from './calendar';
 import { amountsByTax, issuerOf } from './documents';
 import { hasRequiredBuyer } from './ecf';

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { COMPOSED_TYPES, DOCUMENT_STATUSES, DOCUMENT_TYPES } from '../document-types';
 import { FISCAL_STATUSES, SALE_ECF_TYPES } from '../ecf';
-import { document, documentLine, invoiceInput } from './documents';
+import { document, documentLine } from './documents';
 import * as field from './fields';
+import { invoiceInput } from './invoices';
 
 export const MAX_SOURCES = 100;
 

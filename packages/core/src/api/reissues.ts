@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { SALE_ECF_TYPES } from '../ecf';
-import { buyerInput } from './documents';
 import * as field from './fields';
+import { buyerInput } from './invoices';
 
 /** `encf` is the number being replaced, so that a repeated request cannot replace its own result. */
 const replaced = { id: field.id, encf: field.text(13) };
