@@ -1,15 +1,9 @@
-import {
-  type DatabaseConnection,
-  type Driver,
-  Kysely,
-  PostgresAdapter,
-  PostgresIntrospector,
-  PostgresQueryCompiler,
-  type QueryResult,
-} from 'kysely';
-import type { Engine, EngineConnection, Priority } from './engine';
+import type { Kysely, QueryResult, RawBuilder } from 'kysely';
+import type { Engine, Priority } from './engine';
+import { kyselyOver } from './kysely';
 import type { Tables } from './tables';
 
+/** Its statements go out at once and run in the order of the calls, so those started together share a round trip. */
 export type Tx = Kysely<Tables>;
 
 export interface Database {
@@ -21,58 +15,65 @@ export interface Database {
   transaction<Result>(work: (tx: Tx) => Promise<Result>, priority?: Priority): Promise<Result>;
   /** A read-only transaction whose statements all see the same moment. */
   snapshot<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result>;
+  /** A transaction of one statement, in one round trip. */
+  statement<Row>(query: RawBuilder<Row>, priority?: Priority): Promise<QueryResult<Row>>;
 }
 
-/** A JavaScript array becomes a PostgreSQL array, so a JSON array must arrive as text. */
-function toText(value: unknown): string | null {
-  if (value === null || value === undefined) return null;
-  if (value instanceof Date) return value.toISOString();
-  if (Array.isArray(value)) return `{${value.map((item) => `"${String(item).replace(/["\\]/g, '\\$&')}"`).join(',')}}`;
-  return typeof value === 'object' ? JSON.stringify(value) : String(value);
-}
+const unawaited = new WeakMap<Tx, Promise<unknown>[]>();
 
-class Connection implements DatabaseConnection {
-  constructor(readonly inner: EngineConnection) {}
-
-  async executeQuery<Row>(query: { sql: string; parameters: readonly unknown[] }): Promise<QueryResult<Row>> {
-    const { rows, count } = await this.inner.run(query.sql, query.parameters.map(toText));
-    return { rows: rows as Row[], numAffectedRows: BigInt(count) };
-  }
-
-  streamQuery(): never {
-    throw new Error('Long reads are paged by key, not streamed');
-  }
-}
-
-function kyselyOver(engine: Engine, priority: Priority): Tx {
-  const statement = (sql: string) => async (connection: DatabaseConnection) => {
-    await (connection as Connection).inner.run(sql, null);
-  };
-  const driver: Driver = {
-    init: async () => {},
-    destroy: async () => {},
-    acquireConnection: async () => new Connection(await engine.acquire(priority)),
-    releaseConnection: async (connection) => (connection as Connection).inner.release(),
-    beginTransaction: (connection, { accessMode }) =>
-      statement(accessMode === 'read only' ? 'begin isolation level repeatable read read only' : 'begin')(connection),
-    commitTransaction: statement('commit'),
-    rollbackTransaction: statement('rollback'),
-  };
-  return new Kysely<Tables>({
-    dialect: {
-      createDriver: () => driver,
-      createAdapter: () => new PostgresAdapter(),
-      createQueryCompiler: () => new PostgresQueryCompiler(),
-      createIntrospector: (db) => new PostgresIntrospector(db),
-    },
-  });
+/**
+ * Goes on without waiting for a write. Later statements see it, the commit is sent only once it has succeeded, and its
+ * error becomes the transaction's.
+ */
+export function beforeCommit(tx: Tx, write: Promise<unknown>): void {
+  write.catch(() => {});
+  const writes = unawaited.get(tx);
+  if (!writes) throw new Error('The transaction has ended');
+  writes.push(write);
 }
 
 export function createDatabase(engine: Engine): Database {
-  const lanes = { foreground: kyselyOver(engine, 'foreground'), background: kyselyOver(engine, 'background') };
+  async function transact<Result>(begin: string, work: (tx: Tx) => Promise<Result>, priority: Priority) {
+    const { run, release } = await engine.acquire(priority);
+    let failure: unknown;
+    const tx: Tx = kyselyOver(async (sql, params) => {
+      // A branch that outlives a failed `Promise.all` must not reach the connection's next user.
+      if (!unawaited.has(tx)) throw new Error('The transaction has ended');
+      return run(sql, params).catch((error: unknown) => {
+        // Of the statements that follow a failed one, PostgreSQL says only that the transaction is aborted.
+        failure ??= error;
+        throw failure;
+      });
+    });
+    const writes: Promise<unknown>[] = [];
+    unawaited.set(tx, writes);
+    try {
+      beforeCommit(tx, run(begin, null));
+      const result = await work(tx);
+      for (const write of writes) await write;
+      // PostgreSQL would answer the commit of an aborted transaction with no error.
+      if (failure) throw failure;
+      unawaited.delete(tx);
+      await run('commit', null);
+      return result;
+    } catch (thrown) {
+      const failedWrite = (await Promise.allSettled(writes)).find((write) => write.status === 'rejected');
+      unawaited.delete(tx);
+      // On a lost connection this fails too, and the first error says more.
+      await run('rollback', null).catch(() => {});
+      throw failedWrite ? failedWrite.reason : thrown;
+    } finally {
+      release();
+    }
+  }
+
   return {
     engine,
-    transaction: (work, priority = 'foreground') => lanes[priority].transaction().execute(work),
-    snapshot: (work) => lanes.foreground.transaction().setAccessMode('read only').execute(work),
+    transaction: (work, priority = 'foreground') => transact('begin', work, priority),
+    snapshot: (work) => transact('begin isolation level repeatable read read only', work, 'foreground'),
+    async statement(query, priority = 'foreground') {
+      const { run, release } = await engine.acquire(priority);
+      return query.execute(kyselyOver(run)).finally(release);
+    },
   };
 }

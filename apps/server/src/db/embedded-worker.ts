@@ -52,8 +52,10 @@ async function run(sql: string, params: (string | null)[] | null): Promise<Rows>
   return { rows: result?.rows ?? [], count: result?.affectedRows ?? 0 };
 }
 
-db.onNotification((channel, payload) => send({ channel, payload }));
-parentPort?.on('message', async (request: WorkerRequest) => {
+let hasCrashed = false;
+
+async function answer(request: WorkerRequest): Promise<void> {
+  if (hasCrashed) return;
   if (request === 'close') {
     await db.close();
     parentPort?.close();
@@ -63,7 +65,14 @@ parentPort?.on('message', async (request: WorkerRequest) => {
     send(await run(request.sql, request.params));
   } catch (error) {
     const { message, code, constraint } = error as SqlFault;
-    send({ fault: { message, code, constraint }, isFatal: isFatal(error) });
+    hasCrashed = isFatal(error);
+    send({ fault: { message, code, constraint }, isFatal: hasCrashed });
   }
+}
+
+db.onNotification((channel, payload) => send({ channel, payload }));
+let turn = Promise.resolve();
+parentPort?.on('message', (request: WorkerRequest) => {
+  turn = turn.then(() => answer(request));
 });
 send({ rows: [], count: 0 });

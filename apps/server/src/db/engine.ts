@@ -7,7 +7,7 @@ export interface Rows {
 }
 
 export interface EngineConnection {
-  /** With `params` null, `sql` may hold several statements. */
+  /** With `params` null, `sql` may hold several statements. Calls may overlap, and run in their order. */
   run(sql: string, params: (string | null)[] | null): Promise<Rows>;
   release(): void;
 }

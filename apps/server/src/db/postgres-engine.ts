@@ -6,13 +6,32 @@ const RELISTEN_DELAY_MS = 1000;
 /** The classes of SQLSTATE for a broken connection, and for a server that is stopping or starting. */
 const CONNECTION_ENDED = /^(08|57P)/;
 const CONNECT_TIMEOUT_MS = 30_000;
+/** Longer than the pause between two customers, since a new connection must prepare every statement again. */
+const IDLE_TIMEOUT_MS = 180_000;
+
+/** Statements that start together leave in one packet: a write to the socket costs more than most of them. */
+function gatherWrites({ connection: { stream } }: pg.Client): void {
+  if (stream.writableCorked) return;
+  stream.cork();
+  process.nextTick(() => stream.uncork());
+}
 
 export function openPostgresEngine(connectionString: string, onError: (error: Error) => void): Engine {
   const types = new pg.TypeOverrides();
   for (const [oid, parse] of Object.entries(TYPE_PARSERS)) types.setTypeParser(Number(oid), parse);
-  const pool = new pg.Pool({ connectionString, types, connectionTimeoutMillis: CONNECT_TIMEOUT_MS });
-  // A dropped connection fails its query; without a listener it would also end the process.
-  pool.on('connect', (client) => client.on('error', () => {}));
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    pipeline: true,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
+  });
+  pool.on('connect', (client) => {
+    // A dropped connection fails its query; without a listener it would also end the process.
+    client.on('error', () => {});
+    // On large tables PostgreSQL would spend a hundred times longer compiling a short statement than running it.
+    client.query('set jit = off').catch(onError);
+  });
   pool.on('error', onError);
   const listeners = new Set<pg.Client>();
   let closed = false;
@@ -39,6 +58,7 @@ export function openPostgresEngine(connectionString: string, onError: (error: Er
       const client = await pool.connect().catch(markLost);
       return {
         async run(text, values) {
+          gatherWrites(client);
           const result = await client
             .query(values ? { text, values, name: statementName(text) } : text)
             .catch((error: Error) =>

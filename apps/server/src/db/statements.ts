@@ -15,6 +15,12 @@ export function insertRows<Table extends keyof Tables>(
   return sql`${sql.raw(head)}${JSON.stringify(rows)})`;
 }
 
+/**
+ * For `id = ${anyId(ids)}`. The subquery hides the list's length: told of a short one, PostgreSQL would plan the
+ * statement anew each time, which costs more than running it.
+ */
+export const anyId = (ids: readonly string[]): RawBuilder<string> => sql`any((select ${ids}::uuid[])::uuid[])`;
+
 /** Several independent writes as one statement, and so one round trip. */
 export function together(...writes: RawBuilder<unknown>[]): RawBuilder<never> {
   const steps = writes.map((write, index) => sql`${sql.raw(`step${index}`)} as (${write})`);

@@ -1,6 +1,6 @@
 import { type DgiiMessage, foldText, saysNumberUsed } from '@pos/core';
+import type { Reply } from './http';
 import { dataOf, failureOf, isSuccess, messagesOf, textOf } from './reply';
-import type { Reply } from './transport';
 
 export interface DgiiAnswer {
   state: 'accepted' | 'conditional' | 'rejected' | 'processing' | 'not_found';

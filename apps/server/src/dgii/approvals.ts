@@ -1,8 +1,8 @@
 import { type DgiiMessage, foldText } from '@pos/core';
 import type { DgiiClient } from './client';
+import type { Reply } from './http';
 import { dataOf, failureOf, isSuccess, messagesOf, textOf } from './reply';
 import type { DgiiIssuer } from './sessions';
-import type { Reply } from './transport';
 
 export interface ApprovalAnswer {
   /** Whether DGII took the ACECF, be that an approval or a refusal. */

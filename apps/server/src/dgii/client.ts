@@ -1,9 +1,10 @@
 import type { DgiiEnvironment } from '@pos/core';
 import { type DgiiHosts, serviceUrl } from '@pos/dgii';
 import { type DgiiAnswer, readReception, readTrackIds, readValidity, readVerdict } from './answer';
+import type { Message, Reply } from './http';
 import { failureOf } from './reply';
 import { type DgiiIssuer, Sessions } from './sessions';
-import { type DgiiRequest, type Reply, Transport } from './transport';
+import { Transport } from './transport';
 
 const DEFAULT_TIMEOUT_MS = 30_000;
 
@@ -16,10 +17,10 @@ interface Call {
   host: keyof DgiiHosts;
   path: string;
   query?: Record<string, string | null>;
-  file?: DgiiRequest['file'];
+  file?: Message['file'];
 }
 
-const fileOf = ({ rnc }: DgiiIssuer, { encf, xml }: SignedDocument): DgiiRequest['file'] => ({
+const fileOf = ({ rnc }: DgiiIssuer, { encf, xml }: SignedDocument): Message['file'] => ({
   name: `${rnc}${encf}.xml`,
   xml,
 });

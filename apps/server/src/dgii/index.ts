@@ -13,6 +13,6 @@ export { failureOf, isSuccess } from './reply';
 export type { DgiiIssuer } from './sessions';
 export type { Signed, XmlTree } from './signature-check';
 export { allAt, readSignedXml, textAt } from './signed-xml';
-export { createSigner } from './signer';
+export { createSigner, type ServerSigner } from './signer';
 export { checkReceived } from './validity';
 export { sendVoiding, type VoidingAnswer } from './voiding';

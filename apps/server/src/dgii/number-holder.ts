@@ -1,8 +1,8 @@
 import { readVerdict } from './answer';
 import type { DgiiClient } from './client';
+import type { Reply } from './http';
 import { dataOf, textOf } from './reply';
 import type { DgiiIssuer } from './sessions';
-import type { Reply } from './transport';
 
 function askAbout(dgii: DgiiClient, issuer: DgiiIssuer, encf: string): Promise<Reply> {
   const query = { rncemisor: issuer.rnc, ncfelectronico: encf };

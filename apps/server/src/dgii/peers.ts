@@ -1,16 +1,14 @@
 import type { LookupAddress } from 'node:dns';
 import { Resolver } from 'node:dns/promises';
 import { setMaxListeners } from 'node:events';
-import http, { type IncomingMessage } from 'node:http';
-import https from 'node:https';
 import type { LookupFunction } from 'node:net';
 import { RECEIVER_PATHS } from '@pos/core';
 import { type Signer, signCanonicalXml } from '@pos/dgii';
 import { mayConnect, peerUrl, type Reach } from './addresses';
 import { shortText } from './failure';
 import { readSeed } from './foreign-xml';
+import { type Message, networkReason, type Reply, sendHttp } from './http';
 import { dataOf, failureOf, textOf } from './reply';
-import { type DgiiRequest, formOf, type Reply } from './transport';
 
 const TIMEOUT_MS = 20_000;
 const MAX_REPLY_BYTES = 64 * 1024;
@@ -38,17 +36,6 @@ async function askDns(hostname: string): Promise<LookupAddress[]> {
 
 const onlyLocalhost: Resolve = async (hostname) =>
   hostname === 'localhost' ? [{ address: '127.0.0.1', family: 4 }] : [];
-
-async function readBody(response: IncomingMessage): Promise<string> {
-  const chunks: Buffer[] = [];
-  let size = 0;
-  for await (const chunk of response) {
-    size += chunk.length;
-    if (size > MAX_REPLY_BYTES) throw new PeerFailure('unreachable', 'The reply is too large');
-    chunks.push(chunk);
-  }
-  return new TextDecoder().decode(Buffer.concat(chunks));
-}
 
 /** HTTP to addresses that strangers chose: bounded in time and size, with no redirects. */
 export class Peers {
@@ -78,35 +65,14 @@ export class Peers {
     return token;
   }
 
-  async send(base: string, path: string, { file, token }: Pick<DgiiRequest, 'file' | 'token'> = {}): Promise<Reply> {
+  async send(base: string, path: string, message: Pick<Message, 'file' | 'token'> = {}): Promise<Reply> {
     const url = peerUrl(this.reach, base, path);
     if (!url) throw new PeerFailure('unsafe', base);
-    const form = file && new Response(formOf(file));
-    const body = form && Buffer.from(await form.arrayBuffer());
-    const headers = {
-      accept: '*/*',
-      ...(token && { authorization: `Bearer ${token}` }),
-      ...(form && { 'content-type': form.headers.get('content-type') ?? '' }),
-    };
-    const options = { method: body ? 'POST' : 'GET', headers, agent: false, lookup: this.lookup };
-    const request = (url.protocol === 'https:' ? https : http).request(url, {
-      ...options,
-      signal: this.closing.signal,
-    });
-    const late = new PeerFailure('unreachable', `No reply in ${this.timeoutMs / 1000} s`);
-    const timer = setTimeout(() => request.destroy(late), this.timeoutMs);
+    const bounds = { signal: this.closing.signal, timeoutMs: this.timeoutMs, maxReplyBytes: MAX_REPLY_BYTES };
     try {
-      const response = await new Promise<IncomingMessage>((resolve, reject) => {
-        request.on('response', resolve).on('error', reject);
-        request.on('close', () => reject(new Error('The connection was closed'))).end(body);
-      });
-      return { status: response.statusCode ?? 0, text: await readBody(response) };
+      return await sendHttp(url, { ...message, accept: '*/*' }, { ...bounds, agent: false, lookup: this.lookup });
     } catch (error) {
-      if (error instanceof PeerFailure) throw error;
-      throw new PeerFailure('unreachable', (error instanceof Error && error.message) || 'No connection');
-    } finally {
-      clearTimeout(timer);
-      request.destroy();
+      throw error instanceof PeerFailure ? error : new PeerFailure('unreachable', networkReason(error));
     }
   }
 

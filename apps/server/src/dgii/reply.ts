@@ -1,7 +1,7 @@
 import type { DgiiMessage } from '@pos/core';
 import { DgiiFailure, shortText } from './failure';
 import { readXml, xmlToData } from './foreign-xml';
-import type { Reply } from './transport';
+import type { Reply } from './http';
 
 const MAX_MESSAGES = 20;
 const MAX_PAGE_LENGTH = 20_000;

@@ -1,20 +1,21 @@
 import type { DgiiEnvironment } from '@pos/core';
 import { type Signer, serviceUrl, signCanonicalXml } from '@pos/dgii';
 import { readSeed } from './foreign-xml';
+import type { Reply } from './http';
 import { dataOf, failureOf, textOf } from './reply';
-import type { Reply, Transport } from './transport';
+import type { Transport } from './transport';
 
 /** A token is renewed this long before it expires. */
 const RENEWAL_MARGIN_MS = 60_000;
 const REFUSALS = [400, 401, 403];
 const PATH = 'autenticacion/api/autenticacion';
 
-export interface DgiiIssuer {
+export interface DgiiIssuer<Key extends Signer = Signer> {
   /** Tells one business's tokens from another's. */
   key: string;
   rnc: string;
   environment: DgiiEnvironment;
-  signer: Signer;
+  signer: Key;
 }
 
 interface Session {

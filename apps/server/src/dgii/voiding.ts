@@ -1,8 +1,8 @@
 import { type DgiiMessage, foldText } from '@pos/core';
 import type { DgiiClient } from './client';
+import type { Reply } from './http';
 import { dataOf, failureOf, isSuccess, messagesOf } from './reply';
 import type { DgiiIssuer } from './sessions';
-import type { Reply } from './transport';
 
 export interface VoidingAnswer {
   state: 'voided' | 'partial' | 'refused';

@@ -10,7 +10,7 @@ const SYNC_RECORD_INTERVAL_MS = 60_000;
 /** Only an installed app can complete a command offline. A program's mark is ignored. */
 export const isEnrolled = (actor: Actor): boolean => actor.device.kind !== 'program';
 
-async function lastSyncOf(tx: Tx, { device }: Actor): Promise<Date> {
+export async function lastSyncOf(tx: Tx, { device }: Actor): Promise<Date> {
   const sync = await tx
     .selectFrom('device_syncs')
     .select('synced_at')
@@ -30,10 +30,8 @@ export async function recordSync(tx: Tx, actor: Actor, now: Date): Promise<void>
 }
 
 /** A device's clock is believed only between its last sync and the command's arrival. */
-export async function clampedTime(tx: Tx, actor: Actor, claimed: Date, now: Date): Promise<Date> {
-  const earliest = await lastSyncOf(tx, actor);
-  return new Date(Math.min(Math.max(claimed.getTime(), earliest.getTime()), now.getTime()));
-}
+export const believedTime = (claimed: Date, lastSync: Date, now: Date): Date =>
+  new Date(Math.min(Math.max(claimed.getTime(), lastSync.getTime()), now.getTime()));
 
 export const clockObjections = (claimed: Date, believed: Date): Refusal[] =>
   Math.abs(claimed.getTime() - believed.getTime()) > CLOCK_TOLERANCE_MS

@@ -8,12 +8,12 @@ import {
   withoutSecrets,
 } from '@pos/core';
 import { lockBusiness } from '../db/business-lock';
-import type { Tx } from '../db/database';
+import { beforeCommit, type Tx } from '../db/database';
 import type { SqlFault } from '../db/engine';
 import type { Services } from '../services';
 import { type Caller, enterBusiness } from './actor';
 import { type CommandHandler, parseInput } from './handlers';
-import { clampedTime, clockObjections, flagForReview, isEnrolled } from './offline';
+import { believedTime, clockObjections, flagForReview, isEnrolled, lastSyncOf } from './offline';
 import { contentHash, findReceipt, type Outcome, saveReceipt } from './receipts';
 import { slicesFor } from './run-query';
 
@@ -65,13 +65,17 @@ export async function runCommand<Name extends CommandName>(
 
   async function write(tx: Tx): Promise<Outcome> {
     const { actor, input, content, id, hash, offline } = await admit(tx);
-    const version = await lockBusiness(tx, actor.businessId, name);
-    const first = id ? await findReceipt(tx, id, hash) : undefined;
+    const claimed = offline && (handler.claimedTime?.(input) ?? completedOfflineAt);
+    // The reads follow the lock in statements of their own, so they see what its last holder committed.
+    const [version, first, lastSync] = await Promise.all([
+      lockBusiness(tx, actor.businessId, name),
+      id ? findReceipt(tx, id, hash) : undefined,
+      claimed && lastSyncOf(tx, actor),
+    ]);
     if (first) return first;
 
     const now = services.now();
-    const claimed = offline && (handler.claimedTime?.(input) ?? completedOfflineAt);
-    const at = claimed ? await clampedTime(tx, actor, claimed, now) : now;
+    const at = claimed && lastSync ? believedTime(claimed, lastSync, now) : now;
     const objections = claimed ? clockObjections(claimed, at) : [];
     const object = (refusal: Refusal): void => {
       if (!offline) throw new Refused(refusal);
@@ -81,7 +85,7 @@ export async function runCommand<Name extends CommandName>(
     if (id && objections.length > 0) {
       await flagForReview(tx, actor, { id, name, content, completedAt: at, objections, parked: false }, now);
     }
-    if (id) await saveReceipt(tx, id, hash, result);
+    if (id) beforeCommit(tx, saveReceipt(tx, id, hash, result));
     return { result, version };
   }
 

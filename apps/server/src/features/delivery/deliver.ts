@@ -2,15 +2,16 @@ import { goesAsSummary, saysNumberUsed, toCents } from '@pos/core';
 import { signSummary } from '@pos/dgii';
 import { sql } from 'kysely';
 import { lockBusiness } from '../../db/business-lock';
-import type { Tx } from '../../db/database';
+import { beforeCommit, type Tx } from '../../db/database';
+import { anyId } from '../../db/statements';
 import type { Row } from '../../db/tables';
-import { type DgiiAnswer, DgiiFailure, type DgiiIssuer } from '../../dgii';
+import { type DgiiAnswer, DgiiFailure, type DgiiIssuer, type ServerSigner } from '../../dgii';
 import type { Services } from '../../services';
 import { loadBusiness } from '../business';
 import { loadDocuments } from '../documents';
 import { certificateBlock, issuerOf, PRODUCTION } from '../fiscal';
 import { exchange, type Parcel } from './exchange';
-import { POLLS_UNTIL_LOST, recordAnswer, recordFailure } from './record';
+import { type Answered, POLLS_UNTIL_LOST, recordAnswers, recordFailure, recordReach } from './record';
 
 const BATCH_SIZE = 20;
 /** A slow DGII ends the batch early, so that the verdicts so far reach the tills. */
@@ -22,7 +23,7 @@ type Entry = Row<'outbox'> &
   };
 
 interface Batch {
-  issuer: DgiiIssuer | DgiiFailure;
+  issuer: DgiiIssuer<ServerSigner> | DgiiFailure;
   items: { entry: Entry; parcel: Parcel }[];
 }
 
@@ -59,13 +60,12 @@ async function prepareBatch(services: Services, businessId: string): Promise<Bat
   const loaded = await db.transaction(async (tx) => {
     const entries = await dueEntries(tx, businessId, services.now());
     if (entries.length === 0) return undefined;
-    const documents = await loadDocuments(
-      tx,
-      services,
-      businessId,
-      entries.map((entry) => entry.document_id),
-    );
-    return { entries, documents, issuer: await issuerOrFailure(tx, services, businessId) };
+    const ids = entries.map((entry) => entry.document_id);
+    const [documents, issuer] = await Promise.all([
+      loadDocuments(tx, services, businessId, ids),
+      issuerOrFailure(tx, services, businessId),
+    ]);
+    return { entries, documents, issuer };
   }, 'background');
   if (!loaded) return undefined;
 
@@ -79,7 +79,7 @@ async function prepareBatch(services: Services, businessId: string): Promise<Bat
     const isSummary = goesAsSummary(document.ecfType, toCents(document.total));
     let xml = entry.summary_xml ?? entry.xml;
     if (isSummary && !entry.summary_xml && !(issuer instanceof DgiiFailure)) {
-      xml = await signSummary(document, identity, issuer.signer);
+      xml = await signSummary(document, identity, issuer.signer.inBackground);
       summaries.push({ document_id: document.id, xml });
     }
     const { trackId, buyer, fiscalStatus, fiscalMessages } = document;
@@ -98,7 +98,7 @@ async function prepareBatch(services: Services, businessId: string): Promise<Bat
   }
   if (summaries.length > 0 || entries.some((entry) => !entry.maybe_sent)) {
     await db.transaction(async (tx) => {
-      await lockBusiness(tx, businessId);
+      beforeCommit(tx, lockBusiness(tx, businessId, '', { quiet: true }));
       await sql`
         with marked as (
           update outbox set maybe_sent = true
@@ -106,7 +106,8 @@ async function prepareBatch(services: Services, businessId: string): Promise<Bat
         )
         update ecfs set summary_xml = given.xml
         from json_to_recordset(${JSON.stringify(summaries)}) as given (document_id uuid, xml text)
-        where business_id = ${businessId} and ecfs.document_id = given.document_id and ending is null`.execute(tx);
+        where business_id = ${businessId} and ecfs.document_id = given.document_id and ending is null
+          and ecfs.document_id = ${anyId(summaries.map((summary) => summary.document_id))}`.execute(tx);
     }, 'background');
   }
   return { issuer, items };
@@ -131,33 +132,32 @@ export async function deliverBatch(services: Services, businessId: string, mayGo
   const batch = await prepareBatch(services, businessId);
   if (!batch) return false;
   const started = performance.now();
-  const outcomes: { entry: Entry; outcome: DgiiAnswer | DgiiFailure }[] = [];
+  const answers: Answered[] = [];
+  const failures: [Entry, DgiiFailure][] = [];
   let outage = false;
   for (const { entry, parcel } of batch.items) {
     if (outage || !mayGoOn()) break;
     const outcome = await outcomeOf(services, batch.issuer, parcel);
-    // A request cut off by our own stop is no failure of DGII's.
-    if (outcome instanceof DgiiFailure && !mayGoOn()) break;
-    outcomes.push({ entry, outcome });
-    outage = outcome instanceof DgiiFailure && outcome.kind !== 'unexpected';
+    if (outcome instanceof DgiiFailure) {
+      // A request cut off by our own stop is no failure of DGII's.
+      if (!mayGoOn()) break;
+      failures.push([entry, outcome]);
+      outage = outcome.kind !== 'unexpected';
+    } else answers.push({ entry, answer: outcome });
     if (performance.now() - started > BATCH_TIME_MS) break;
   }
-  if (outcomes.length === 0) return false;
+  const tried = answers.length + failures.length;
+  if (tried === 0) return false;
 
-  await services.db.transaction(async (tx) => {
-    await lockBusiness(tx, businessId);
+  const freedNotes = await services.db.transaction(async (tx) => {
     const now = services.now();
-    for (const { entry, outcome } of outcomes) {
-      if (outcome instanceof DgiiFailure) await recordFailure(tx, entry, outcome, now);
-      else await recordAnswer(tx, entry, outcome, now);
-    }
-    await sql`
-      with released as (
-        update outbox set held_by_outage = false, due_at = least(due_at, ${now})
-        where business_id = ${businessId} and held_by_outage and not ${outage}
-      )
-      update businesses set dgii_unreachable = ${outage}
-      where id = ${businessId} and dgii_unreachable <> ${outage}`.execute(tx);
+    const [, freed] = await Promise.all([
+      lockBusiness(tx, businessId),
+      recordAnswers(tx, businessId, answers, now),
+      ...failures.map(([entry, failure]) => recordFailure(tx, entry, failure, now)),
+      recordReach(tx, businessId, outage, now),
+    ]);
+    return freed;
   }, 'background');
-  return !outage;
+  return !outage && (freedNotes || tried === BATCH_SIZE || tried < batch.items.length);
 }

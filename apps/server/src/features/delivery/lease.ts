@@ -16,10 +16,10 @@ export async function withLease(
 ): Promise<boolean> {
   const holder = randomUUID();
   const claim = async (): Promise<boolean> => {
-    const { numAffectedRows } = await db.transaction((tx) =>
+    const { numAffectedRows } = await db.statement(
       sql`insert into outbox_leases values (${businessId}, ${holder}, now() + ${LEASE_S} * interval '1 second')
           on conflict (business_id) do update set holder = excluded.holder, expires_at = excluded.expires_at
-          where outbox_leases.holder = excluded.holder or outbox_leases.expires_at < now()`.execute(tx),
+          where outbox_leases.holder = excluded.holder or outbox_leases.expires_at < now()`,
     );
     return numAffectedRows === 1n;
   };
@@ -32,7 +32,7 @@ export async function withLease(
     await work(() => held);
   } finally {
     clearInterval(renewal);
-    await db.transaction((tx) => tx.deleteFrom('outbox_leases').where('holder', '=', holder).execute());
+    await db.statement(sql`delete from outbox_leases where business_id = ${businessId} and holder = ${holder}`);
   }
   return true;
 }

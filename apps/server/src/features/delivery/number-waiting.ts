@@ -39,13 +39,12 @@ export async function numberWaitingSales(
   const { db } = services;
   const blockedTypes: EcfType[] = [];
   while (mayGoOn()) {
-    const { rows } = await db.transaction(
-      (tx) =>
-        sql<Waiting>`
+    const { rows } = await db.statement(
+      sql<Waiting>`
           select o.id, document_id, ecf_type
           from outbox o join documents d on d.business_id = o.business_id and d.id = o.document_id
           where o.business_id = ${businessId} and task = 'number' and ecf_type <> all(${blockedTypes}::text[])
-          order by o.id limit 1`.execute(tx),
+          order by o.id limit 1`,
       'background',
     );
     const [waiting] = rows;

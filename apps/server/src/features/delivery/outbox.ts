@@ -45,7 +45,7 @@ export function createOutbox(services: Services, { soleProcess }: { soleProcess:
         select business_id, task, due_at from outbox
         union all select business_id, 'void', due_at from voidings where due_at is not null
       ) as work ${businessId ? sql`where business_id = ${businessId}` : sql``} group by business_id`;
-    return (await services.db.transaction((tx) => query.execute(tx), 'background')).rows;
+    return (await services.db.statement(query, 'background')).rows;
   }
 
   async function drain(businessId: string): Promise<void> {

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Tx } from '../../db/database';
+import { anyId } from '../../db/statements';
 import type { Row } from '../../db/tables';
 import type { DgiiAnswer, DgiiFailure } from '../../dgii';
 
@@ -16,31 +17,57 @@ export const retryDelayMs = (earlierFailures: number): number =>
 
 type Entry = Pick<Row<'outbox'>, 'business_id' | 'id' | 'document_id' | 'polls'>;
 
-/** The notes that follow a document go once it is valid: behind a rejected one they wait for its reissue. */
-export async function recordAnswer(tx: Tx, entry: Entry, answer: DgiiAnswer, now: Date): Promise<void> {
+export interface Answered {
+  entry: Entry;
+  answer: DgiiAnswer;
+}
+
+function changesAfter({ entry, answer }: Answered, now: Date) {
   const { state } = answer;
   const pending = state === 'processing' || state === 'not_found';
   const lost = state === 'not_found' && entry.polls >= POLLS_UNTIL_LOST;
-  const due = new Date(now.getTime() + Math.min(FIRST_POLL_MS * 2 ** entry.polls, LAST_POLL_MS));
-  const thisEntry = sql`business_id = ${entry.business_id} and id = ${entry.id}`;
-  // The history that a restore lost may have heard this rejection too, and used the freed number for a correction.
-  const predatesRestore = sql`exists (select from ecfs e, installation where e.business_id = ${entry.business_id}
-    and document_id = ${entry.document_id} and ending is null and signed_at < restored_at)`;
-  await sql`
-    with entry as (${
-      pending
-        ? sql`update outbox set polls = polls + 1, failures = 0, held_by_outage = false, due_at = ${due} where ${thisEntry}`
-        : sql`delete from outbox where ${thisEntry}`
-    }), followers as (
-      update outbox set task = 'deliver', follows_id = null
-      where business_id = ${entry.business_id} and follows_id = ${entry.document_id}
-        and ${!pending && state !== 'rejected'}
+  return {
+    entry: entry.id,
+    poll_at: pending ? new Date(now.getTime() + Math.min(FIRST_POLL_MS * 2 ** entry.polls, LAST_POLL_MS)) : null,
+    document: entry.document_id,
+    status: pending ? 'sent' : state,
+    track: lost ? null : answer.trackId,
+    // As text, which is stored as it is, whatever escapes it holds.
+    messages: JSON.stringify(answer.messages),
+    spent: state !== 'rejected' || answer.numberSpent,
+  };
+}
+
+/**
+ * The notes that follow a document go once it is valid: behind a rejected one they wait for its reissue. True if any
+ * may now go. The history that a restore lost may have heard a rejection too, and used the freed number for a
+ * correction, so a number signed before a restore counts as spent.
+ */
+export async function recordAnswers(tx: Tx, businessId: string, answered: Answered[], now: Date): Promise<boolean> {
+  if (answered.length === 0) return false;
+  const { rows } = await sql`
+    with given as (
+      select * from json_to_recordset(${JSON.stringify(answered.map((each) => changesAfter(each, now)))}) as given (
+        entry bigint, poll_at timestamptz, document uuid, status text, track text, messages text, spent boolean)
+    ), polled as (
+      update outbox set polls = polls + 1, failures = 0, held_by_outage = false, due_at = poll_at
+      from given where business_id = ${businessId} and id = entry and poll_at is not null
+    ), ended as (
+      delete from outbox using given where business_id = ${businessId} and id = entry and poll_at is null
+    ), verdicts as (
+      update documents d
+      set fiscal_status = given.status, track_id = track, fiscal_messages = messages::json,
+          contingency = false, undelivered = false,
+          number_spent = spent or (
+            select signed_at < restored_at from ecfs e, installation
+            where e.business_id = d.business_id and document_id = d.id and ending is null) is true
+      from given
+      where business_id = ${businessId} and id = document and id = ${anyId(answered.map(({ entry }) => entry.document_id))}
     )
-    update documents
-    set fiscal_status = ${pending ? 'sent' : state}, track_id = ${lost ? null : answer.trackId},
-        fiscal_messages = ${JSON.stringify(answer.messages)}, contingency = false, undelivered = false,
-        number_spent = ${state !== 'rejected' || answer.numberSpent} or ${predatesRestore}
-    where business_id = ${entry.business_id} and id = ${entry.document_id}`.execute(tx);
+    update outbox set task = 'deliver', follows_id = null
+    from given where business_id = ${businessId} and follows_id = document and status in ('accepted', 'conditional')
+    returning id`.execute(tx);
+  return rows.length > 0;
 }
 
 /**
@@ -66,4 +93,15 @@ export async function recordFailure(tx: Tx, entry: Entry, failure: DgiiFailure, 
         undelivered = fiscal_status <> 'sent' and exhausted,
         fiscal_status = case when fiscal_status <> 'sent' and exhausted then 'rejected' else fiscal_status end
     from failed where business_id = ${entry.business_id} and id = failed.document_id`.execute(tx);
+}
+
+/** Whether DGII is down. Once it is not, the entries that its outage held are due. */
+export async function recordReach(tx: Tx, businessId: string, outage: boolean, now: Date): Promise<void> {
+  await sql`
+    with released as (
+      update outbox set held_by_outage = false, due_at = least(due_at, ${now})
+      where business_id = ${businessId} and held_by_outage and not ${outage}
+    )
+    update businesses set dgii_unreachable = ${outage}
+    where id = ${businessId} and dgii_unreachable <> ${outage}`.execute(tx);
 }

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { type Document, publicPathOf, Refused, type StoredLine } from '@pos/core';
 import { type RawBuilder, sql } from 'kysely';
-import type { Tx } from '../../db/database';
+import { beforeCommit, type Tx } from '../../db/database';
 import { nextNumber } from '../../db/series';
 import { together } from '../../db/statements';
 import { type CommandContext, found } from '../../requests/handlers';
 import { isEnrolled } from '../../requests/offline';
 import { type Filing, insertDocument } from './insert-document';
+import { refuseSamePaper } from './paper';
 import { findDocument } from './records';
 
 /** Counts a document against the lines that it carries on, or with -1 takes it off them. */
@@ -68,14 +69,19 @@ function keepingIds(lines: StoredLine[], earlier: readonly StoredLine[]): Stored
   return lines.map((line) => ({ ...line, id: unused.get(keyOf(line))?.shift() ?? line.id }));
 }
 
-/** Gives a document its number and its link, and stores it, with any further writes. */
+interface FilingTerms {
+  warehouseId: string;
+  replaces?: Heritage | undefined;
+  /** Its number in its series, if that is taken already. */
+  number?: number;
+  /** Made in the same statement. */
+  writes?: RawBuilder<unknown>[];
+}
+
+/** Gives a document its number and its link, and stores it. */
 export async function fileDocument(
   made: Document,
-  {
-    warehouseId,
-    replaces,
-    writes = [],
-  }: { warehouseId: string; replaces?: Heritage | undefined; writes?: RawBuilder<unknown>[] },
+  { warehouseId, replaces, number, writes = [] }: FilingTerms,
   context: CommandContext,
 ): Promise<Document> {
   const { tx, actor } = context;
@@ -85,13 +91,14 @@ export async function fileDocument(
   const document = {
     ...made,
     warehouseId,
-    number: made.status === 'draft' ? null : (replaces?.number ?? (await nextNumber(tx, made.type))),
+    number: made.status === 'draft' ? null : (replaces?.number ?? number ?? (await nextNumber(tx, made.type))),
     revision: (replaces?.revision ?? 0) + 1,
     sellerName,
     lines: replaces ? keepingIds(made.lines, replaces.lines) : made.lines,
     publicPath: publicPathOf(actor.businessId, publicToken),
   };
-  await together(...insertDocument(document, { warehouseId, sellerId, publicToken }), ...writes).execute(tx);
+  const storing = together(...insertDocument(document, { warehouseId, sellerId, publicToken }), ...writes);
+  beforeCommit(tx, storing.execute(tx).catch(refuseSamePaper));
   await carryLines(tx, document, 1);
   return document;
 }

@@ -10,30 +10,28 @@ import {
   unnumberedDocument,
 } from '@pos/core';
 import type { RawBuilder } from 'kysely';
+import { beforeCommit } from '../../db/database';
+import { nextNumber } from '../../db/series';
 import type { Row } from '../../db/tables';
-import { demand } from '../../requests/actor';
+import { type Actor, demand } from '../../requests/actor';
 import type { CommandContext, CommandHandler } from '../../requests/handlers';
 import { isEnrolled } from '../../requests/offline';
 import { loadBusiness, mainWarehouseId, toBusiness } from '../business';
-import { enqueue, numberAndSign } from '../fiscal';
+import { enqueue, loadSequences, numberAndSign } from '../fiscal';
 import { keepDeviceEcf, noteSlip } from '../number-blocks';
-import { addToShift, findSellingShift, type SellingShift } from '../shifts';
+import { addToShift, findSellingShift } from '../shifts';
 import { moveStock } from '../stock';
 import { chargeAccount } from './account-entry';
 import { documentToChange, fileDocument, type Heritage, removeDocument } from './filing';
-import { onPaperDay, refuseSamePaper, replacingPaper } from './paper';
+import { onPaperDay, replacingPaper } from './paper';
 import { withEcf } from './records';
 import { chosenWarehouse, loadSaleSetting, stockLeaving, withSources } from './sale-setting';
 
 /** Till sales need the cashier's own open shift, and cash always goes into one. */
-async function shiftOf(input: InvoiceInput, { tx, actor, object }: CommandContext): Promise<SellingShift | undefined> {
+function needsShift(input: InvoiceInput, actor: Actor): boolean {
   // Cash taken on paper is in no shift unless one is named.
   const takesCash = !input.paper && input.payments.some(({ method }) => method === 'cash');
-  if (!input.shiftId && !takesCash && can(actor.role, 'invoices.compose')) return undefined;
-  const shift = await findSellingShift(tx, input.shiftId);
-  if (!shift) object({ code: 'shift_required' });
-  else if (shift.closed_at) object({ code: 'shift_closed' });
-  return shift;
+  return Boolean(input.shiftId) || takesCash || !can(actor.role, 'invoices.compose');
 }
 
 async function takeDraft({ id, revision }: InvoiceInput, context: CommandContext): Promise<Heritage | undefined> {
@@ -52,15 +50,15 @@ async function fiscalize(
   document: Document,
   input: InvoiceInput,
   objections: Refusal[],
-  business: Row<'businesses'>,
+  { business, ranges }: { business: Row<'businesses'>; ranges: Row<'sequences'>[] },
   context: CommandContext,
 ): Promise<{ document: Document; writes: RawBuilder<unknown>[] }> {
   const { tx, services, actor, object } = context;
   if (document.fiscalStatus === 'not_fiscal') return { document, writes: [] };
-  if (context.offline && !input.signed) await noteSlip(context);
+  if (context.offline && !input.signed) beforeCommit(tx, noteSlip(context));
   const kept = await keepDeviceEcf(document, input, business, context);
   if (!kept && objections.some(concernsBuyer)) return { document, writes: [] };
-  const signed = kept?.ecf ?? (await numberAndSign(tx, services, business, document));
+  const signed = kept?.ecf ?? (await numberAndSign(tx, services, business, document, { ranges }));
   if ('blocked' in signed) {
     // A till goes on selling after a restore, on provisional slips.
     if (signed.blocked.code !== 'numbering_held' || !isEnrolled(actor)) object(signed.blocked);
@@ -76,11 +74,19 @@ export const issueInvoice: CommandHandler<'issueInvoice'> = {
     const { tx, actor, services } = request;
     if (given.warehouseId || given.revision || given.paper) demand(actor, 'invoices.compose');
     if (given.signed && (!request.offline || given.paper)) throw new Refused(fieldRefusal('signed', 'invalid'));
-    const business = await loadBusiness(tx, actor.businessId);
+    const inShift = needsShift(given, actor);
+    // A refusal gives the number back, with the rest of the transaction.
+    const [business, shift, ranges, number] = await Promise.all([
+      loadBusiness(tx, actor.businessId),
+      inShift ? findSellingShift(tx, given.shiftId) : undefined,
+      loadSequences(tx, actor.businessId),
+      nextNumber(tx, 'invoice'),
+    ]);
     const [input, context] = onPaperDay(given, business, request);
     const { at } = context;
     const replaces = await takeDraft(input, context);
-    const shift = await shiftOf(input, context);
+    if (inShift && !shift) context.object({ code: 'shift_required' });
+    if (shift?.closed_at) context.object({ code: 'shift_closed' });
     const warehouseId = input.warehouseId
       ? await chosenWarehouse(tx, input.warehouseId)
       : (shift?.warehouse_id ?? (await mainWarehouseId(tx)));
@@ -93,14 +99,11 @@ export const issueInvoice: CommandHandler<'issueInvoice'> = {
     const body = { ...sale.body, issuedAt: at.toISOString() };
     const unnumbered = unnumberedDocument(body, toBusiness(business, services), randomUUID);
     const made = replacingPaper(unnumbered, input, request.at);
-    const { document: signed, writes } = await fiscalize(made, input, sale.objections, business, context);
-    const document = await fileDocument(
-      withSources(signed, input, setting),
-      { warehouseId, replaces, writes },
-      context,
-    ).catch(refuseSamePaper);
-    await moveStock(tx, stockLeaving(document, setting), { reason: 'sale', documentId: document.id, at });
-    if (shift) await addToShift(tx, shift, document);
+    const { document: signed, writes } = await fiscalize(made, input, sale.objections, { business, ranges }, context);
+    const filing = { warehouseId, replaces, number, writes };
+    const document = await fileDocument(withSources(signed, input, setting), filing, context);
+    beforeCommit(tx, moveStock(tx, stockLeaving(document, setting), { reason: 'sale', documentId: document.id, at }));
+    if (shift) beforeCommit(tx, addToShift(tx, shift, document));
     await chargeAccount(tx, document);
     return document;
   },

@@ -11,6 +11,7 @@ import {
 import { qrUrl } from '@pos/dgii';
 import { sql } from 'kysely';
 import type { Tx } from '../../db/database';
+import { anyId } from '../../db/statements';
 import type { Row } from '../../db/tables';
 import type { QueryContext } from '../../requests/handlers';
 import type { Services } from '../../services';
@@ -142,7 +143,7 @@ export async function loadDocuments(
       (select json_agg(p order by position) from payments p
        where p.business_id = d.business_id and p.document_id = d.id) as payments
     from documents d left join ecfs e on e.business_id = d.business_id and e.document_id = d.id and e.ending is null
-    where d.business_id = ${businessId} and d.id = any(${ids}::uuid[])`.execute(tx);
+    where d.business_id = ${businessId} and d.id = ${anyId(ids)}`.execute(tx);
   return rows.map((row) => toDocument(row, services));
 }
 

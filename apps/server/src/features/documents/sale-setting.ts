@@ -69,15 +69,19 @@ export async function loadSaleSetting(
   const sources = await sourcesOf(input, context);
   checkSources({ ...input, pricesIncludeTax: input.pricesIncludeTax ?? business.prices_include_tax }, sources);
   const productIds = input.lines.flatMap((line) => line.productId ?? []);
-  const products = await productsForSale(tx, productIds, warehouseId);
   const hasCap = business.cashier_discount_cap !== null || business.seller_discount_cap !== null;
+  const [products, approved, customer] = await Promise.all([
+    productsForSale(tx, productIds, warehouseId),
+    hasCap ? approvedDiscount(tx, input.id) : undefined,
+    customerOf(input, context),
+  ]);
   return {
     business: toBusiness(business, services),
     role: actor.role,
     sellerName: actor.name,
     issuedAt: at,
-    approvedDiscount: hasCap ? await approvedDiscount(tx, input.id) : undefined,
-    customer: await customerOf(input, context),
+    approvedDiscount: approved,
+    customer,
     product: (id) => products.get(id)?.product,
     stock: (id) => products.get(id)?.stock ?? 0,
     sourceOf: sourceFinder(sources),

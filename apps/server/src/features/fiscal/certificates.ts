@@ -1,9 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { type Certificate, type DgiiEnvironment, dayOf, fieldRefusal, type Refusal, Refused } from '@pos/core';
-import type { Signer } from '@pos/dgii';
 import type { Tx } from '../../db/database';
 import type { Row } from '../../db/tables';
-import { createSigner, DgiiFailure, type DgiiIssuer, type OpenedCertificate, openP12 } from '../../dgii';
+import {
+  createSigner,
+  DgiiFailure,
+  type DgiiIssuer,
+  type OpenedCertificate,
+  openP12,
+  type ServerSigner,
+} from '../../dgii';
 import type { CommandHandler, QueryHandler } from '../../requests/handlers';
 import type { Services } from '../../services';
 import { loadBusiness, toBusiness } from '../business';
@@ -12,7 +18,7 @@ import { loadBusiness, toBusiness } from '../business';
 export const PRODUCTION: DgiiEnvironment = 'ecf';
 
 /** By certificate, which never changes once stored: opening a key costs more than signing with it. */
-const signers = new Map<string, Signer>();
+const signers = new Map<string, ServerSigner>();
 
 /** Why the business cannot sign now, if it cannot. */
 export function certificateBlock(business: Row<'businesses'>, now: Date): Refusal | undefined {
@@ -27,7 +33,7 @@ export async function issuerOf(
   services: Services,
   business: Row<'businesses'>,
   environment: DgiiEnvironment,
-): Promise<DgiiIssuer> {
+): Promise<DgiiIssuer<ServerSigner>> {
   const id = business.certificate_id;
   if (!id) throw new Refused({ code: 'certificate_missing' });
   let signer = signers.get(id);

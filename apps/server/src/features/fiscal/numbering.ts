@@ -33,6 +33,8 @@ export interface SigningTerms {
   freedEncf?: string | undefined;
   /** The body's issuer is not the one stored with the document. */
   hasNewIssuer?: boolean;
+  /** The business's ranges, if they have been read already under its lock. */
+  ranges?: Row<'sequences'>[];
 }
 
 /** The range, if it is still in force, that issued a number. */
@@ -50,13 +52,13 @@ export async function numberAndSign(
   services: Services,
   business: Row<'businesses'>,
   body: EcfBody,
-  { followsId, freedEncf, hasNewIssuer }: SigningTerms = {},
+  { followsId, freedEncf, hasNewIssuer, ranges }: SigningTerms = {},
 ): Promise<SignedEcf | { blocked: Refusal }> {
   const signedAt = services.now();
   if (business.numbering_held) return { blocked: { code: 'numbering_held' } };
   const blocked = certificateBlock(business, signedAt);
   if (blocked) return { blocked };
-  const sequences = (await loadSequences(tx, business.id)).map(toSequence);
+  const sequences = (ranges ?? (await loadSequences(tx, business.id))).map(toSequence);
   const earlier = freedEncf?.startsWith(body.ecfType) ? rangeHolding(sequences, freedEncf, dayOf(signedAt)) : undefined;
   const picked = earlier ? { range: earlier } : pickSequence(sequences, body.ecfType, dayOf(signedAt));
   if ('blocked' in picked) return picked;

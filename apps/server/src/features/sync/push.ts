@@ -14,7 +14,7 @@ import { lockBusiness } from '../../db/business-lock';
 import { isDatabaseLost, isDiskFull } from '../../db/faults';
 import { type Actor, type Caller, enterBusiness } from '../../requests/actor';
 import { type Handlers, parseInput } from '../../requests/handlers';
-import { clampedTime, flagForReview, isEnrolled } from '../../requests/offline';
+import { believedTime, flagForReview, isEnrolled, lastSyncOf } from '../../requests/offline';
 import { runCommand } from '../../requests/run-command';
 import type { Services } from '../../services';
 import { proofsOf, replayCommand } from '../backups';
@@ -32,7 +32,7 @@ function park(services: Services, caller: Caller, envelope: CommandEnvelope, ref
     const actor = await enterBusiness(tx, caller, 'member', now);
     if (!isEnrolled(actor)) return false;
     await lockBusiness(tx, actor.businessId);
-    const completedAt = await clampedTime(tx, actor, new Date(completedOfflineAt), now);
+    const completedAt = believedTime(new Date(completedOfflineAt), await lastSyncOf(tx, actor), now);
     const content = withoutSecrets(command, input);
     await flagForReview(
       tx,
