@@ -27,7 +27,10 @@ function watchForUpdate(registration: ServiceWorkerRegistration): void {
 export function keepAppOnDevice(): void {
   void navigator.storage?.persist();
   // Where there is no service worker, a receipt made after the connection drops still needs this part of the app.
-  setTimeout(() => import('@pos/receipts/pdf').catch(() => {}), PREFETCH_DELAY_MS);
+  setTimeout(
+    () => navigator.serviceWorker?.controller ?? import('@pos/receipts/pdf').catch(() => {}),
+    PREFETCH_DELAY_MS,
+  );
   if (__DEV__) return;
   // Offline, the check for a newer version fails, and the installed one goes on.
   navigator.serviceWorker

@@ -1,4 +1,3 @@
-export { Divider } from 'react-native-paper';
 export { AboveKeyboard } from './above-keyboard';
 export { AppProviders } from './app-providers';
 export { type Action, Button, IconButton, ToolButton } from './button';
@@ -12,7 +11,7 @@ export { FieldFrame } from './form/field-frame';
 export { DateField, SegmentedField, SelectField, SwitchField, TextField } from './form/fields';
 export { SearchField, TextInput } from './form/text-input';
 export { Icon, type IconName } from './icon';
-export { Column, FormRow, Row } from './layout';
+export { Column, Divider, FormRow, Row } from './layout';
 export { FormSheet, useLeaveGuard } from './leave-guard';
 export { ListRow, type RowContent } from './list-row';
 export { Logo } from './logo';

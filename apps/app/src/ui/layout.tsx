@@ -1,6 +1,10 @@
 import { Children, type ReactNode } from 'react';
 import { type FlexStyle, StyleSheet, View, type ViewProps } from 'react-native';
+import { Divider as PaperDivider } from 'react-native-paper';
 import { spacing, useIsRoomy } from './theme';
+
+/** Paper's Babel plugin does not follow `export … from`, which would bundle every component. */
+export const Divider = PaperDivider;
 
 interface ColumnProps extends ViewProps {
   gap?: keyof typeof spacing;
