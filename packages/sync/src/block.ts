@@ -10,6 +10,9 @@ export interface Layout<Row> {
   searchKeyOf?(row: Row): string;
 }
 
+/** Beyond this many, parsing the whole block is quicker than looking for each row's line. */
+const MOST_PICKED_OUT = 24;
+
 /**
  * A part of a table, in the order of its search keys. It is stored as lines of JSON: those keys, and then each row.
  * A stored row is parsed when it is first asked for, so a large shop starts and searches without reading them all.
@@ -19,6 +22,7 @@ export class Block<Row> {
   isDamaged = false;
   private lines: string[] | undefined;
   private byKey: Map<string, Row> | undefined;
+  private pickedOut: Map<string, Row> | undefined;
   private hasCheckedRow = false;
 
   private constructor(
@@ -58,7 +62,7 @@ export class Block<Row> {
   }
 
   get(key: string): Row | undefined {
-    return this.keyed().get(key);
+    return (this.byKey ? undefined : this.pickOut(key)) ?? this.keyed().get(key);
   }
 
   values(): Row[] {
@@ -84,6 +88,19 @@ export class Block<Row> {
   private keyed(): Map<string, Row> {
     this.byKey ??= new Map(this.values().map((row) => [this.layout.keyOf(row), row]));
     return this.byKey;
+  }
+
+  /** Parses only the lines that hold the id with which the key starts. */
+  private pickOut(key: string): Row | undefined {
+    this.pickedOut ??= new Map();
+    const { pickedOut } = this;
+    if (pickedOut.has(key) || pickedOut.size >= MOST_PICKED_OUT) return pickedOut.get(key);
+    const [id = key] = key.split('/');
+    this.storedLines().forEach((line, index) => {
+      const row = index > 0 && line.includes(id) && this.at(index - 1);
+      if (row) pickedOut.set(this.layout.keyOf(row), row);
+    });
+    return pickedOut.get(key);
   }
 
   private storedLines(): string[] {

@@ -41,12 +41,13 @@ function search<Row extends { active: boolean }>(
   terms: readonly string[],
   { includeInactive = false, limit = Number.POSITIVE_INFINITY, keep = () => true }: SearchOptions<Row>,
 ): Row[] {
+  const longest = terms.reduce((a, b) => (b.length > a.length ? b : a), '');
   const waiting: Match<Row>[] = [];
   function advance(block: Block<Row>, from: number): void {
     const keys = block.searchKeys;
     for (let index = from; index < keys.length; index++) {
       const key = keys[index] ?? '';
-      const row = matchesTerms(key, terms) && block.at(index);
+      const row = key.includes(longest) && matchesTerms(key, terms) && block.at(index);
       if (!row || !(row.active || includeInactive) || !keep(row)) continue;
       insert(waiting, { block, index, key, row });
       return;

@@ -5,7 +5,7 @@ export { useLogo } from './logo';
 export { deviceStore, openShopOnDevice } from './open-shop';
 export { checkPinOffline, knowsPin, rememberPin } from './pins';
 export { useCall, usePagedQuery, useQuery } from './queries';
-export { useFirstRows, useSearch } from './search';
+export { useFirstRows, useSearch, useSettled } from './search';
 export { type AddressProblem, readServerAddress } from './server-address';
 export {
   api,

@@ -2,19 +2,26 @@ import { useCallback, useEffect, useMemo, useState } from 'react';
 
 const TYPING_PAUSE_MS = 250;
 
+/** Follows `value` once it has stayed the same for `pauseMs`, or at once if that is zero. */
+export function useSettled<Value>(value: Value, pauseMs: number): Value {
+  const [settled, setSettled] = useState(value);
+  if (pauseMs === 0 && settled !== value) setSettled(value);
+  useEffect(() => {
+    if (pauseMs === 0) return;
+    const timer = setTimeout(() => setSettled(value), pauseMs);
+    return () => clearTimeout(timer);
+  }, [value, pauseMs]);
+  return settled;
+}
+
 /** For a list that the server searches: `search` follows `typed` once the typing pauses. */
 export function useSearch(): { typed: string; setTyped(text: string): void; search: string } {
   const [typed, setTyped] = useState('');
-  const [search, setSearch] = useState('');
-  useEffect(() => {
-    const timer = setTimeout(() => setSearch(typed), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [typed]);
-  return { typed, setTyped, search };
+  return { typed, setTyped, search: useSettled(typed, TYPING_PAUSE_MS) };
 }
 
 /** More than any screen shows. */
-const FIRST_ROWS = 72;
+const FIRST_ROWS = 100;
 
 /**
  * For a list that is searched in the cache: its first rows, and more as it is scrolled, so that a large shop's opens as
@@ -23,7 +30,7 @@ const FIRST_ROWS = 72;
 export function useFirstRows<Row>(
   find: (limit: number) => Row[],
   view: string,
-): { items: Row[]; onEndReached(): void } {
+): { items: Row[]; hasMore: boolean; onEndReached(): void } {
   const [grown, setGrown] = useState({ view, limit: FIRST_ROWS });
   const limit = grown.view === view ? grown.limit : FIRST_ROWS;
   const items = useMemo(() => find(limit), [find, limit]);
@@ -32,5 +39,5 @@ export function useFirstRows<Row>(
     () => void (hasMore && setGrown({ view, limit: limit * 2 })),
     [hasMore, view, limit],
   );
-  return { items, onEndReached };
+  return { items, hasMore, onEndReached };
 }

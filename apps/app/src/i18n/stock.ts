@@ -6,7 +6,7 @@ export const stockText = defineText({
     warehouse: 'Almacén',
     allWarehouses: 'Todos los almacenes',
     view: 'Ver',
-    lowTab: (count: number) => `Por reponer (${count})`,
+    lowTab: (count: string) => `Por reponer (${count})`,
     allTab: 'Existencias',
     searchAll: 'Buscar en todas las existencias',
     minimum: 'Mínimo',

@@ -62,11 +62,34 @@ function restoreFields({ before }: Burst): void {
   }
 }
 
+/** Keys kept from the field that has the focus. They are typed into it once no more follow at a scanner's pace. */
+function useHeldKeys(): { hold(event: KeyboardEvent): void; release(): void; drop(): void } {
+  const held = useRef<{ text: string; timer?: ReturnType<typeof setTimeout> }>({ text: '' });
+  function drop(): string {
+    const { text, timer } = held.current;
+    clearTimeout(timer);
+    held.current = { text: '' };
+    return text;
+  }
+  function release(): void {
+    const text = drop();
+    // Deprecated, but the only call that types as a key does: at the caret, with an input event and an undo step.
+    if (text) document.execCommand('insertText', false, text);
+  }
+  function hold(event: KeyboardEvent): void {
+    event.preventDefault();
+    held.current = { text: drop() + event.key, timer: setTimeout(release, SCANNER_GAP_MS) };
+  }
+  return { hold, release, drop };
+}
+
 /** Tells a USB or Bluetooth scanner from a typist by its speed, and takes its code back out of the field that it went into. */
-export function ScannerCatcher({ anyLength, onCode }: ScannerCatcherProps): null {
+export function ScannerCatcher({ anyLength, holdsDigits, onCode }: ScannerCatcherProps): null {
   const burst = useRef<Burst | null>(null);
   const silence = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const held = useHeldKeys();
   function finish(scanned: Burst): void {
+    held.drop();
     restoreFields(scanned);
     onCode(scanned.code);
   }
@@ -76,11 +99,14 @@ export function ScannerCatcher({ anyLength, onCode }: ScannerCatcherProps): null
     clearTimeout(silence.current);
     const current = burst.current && event.timeStamp - burst.current.at < SCANNER_GAP_MS ? burst.current : null;
     burst.current = null;
+    if (!current) held.release();
     if (isCharacter(event)) {
       const before =
         current?.before ?? new Map([...document.querySelectorAll('input')].map((field) => [field, field.value]));
       const next = { code: (current?.code ?? '') + event.key, at: event.timeStamp, before };
       burst.current = next;
+      if (holdsDigits && /^\d+$/.test(next.code)) held.hold(event);
+      else held.release();
       // Some scanners send no key after the code.
       if ((anyLength ? /^.{4,}$/ : /^\d{8,}$/).test(next.code))
         silence.current = setTimeout(() => finish(next), SILENCE_MS);
@@ -92,6 +118,8 @@ export function ScannerCatcher({ anyLength, onCode }: ScannerCatcherProps): null
       event.preventDefault();
       event.stopPropagation();
       finish(current);
+    } else {
+      held.release();
     }
   });
   return null;

@@ -37,6 +37,8 @@ export type Hotkeys = Partial<Record<string, () => void>>;
 export interface ScannerCatcherProps {
   /** For screens on which a typist taken for a scanner loses less than a short code taken for typing. */
   anyLength?: boolean;
+  /** In a browser, keeps digits from the field until they prove to be typed, so that a scan draws nothing but its result. */
+  holdsDigits?: boolean;
   onCode(code: string): void;
 }
 

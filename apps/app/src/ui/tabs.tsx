@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { commonText, useText } from '@/i18n';
 import { IconButton } from './button';
@@ -15,8 +15,10 @@ export function Tabs<Value>({ label, options, value, onChange }: ChoiceProps<Val
   const offset = useRef(0);
   const [width, setWidth] = useState(0);
   const [contentWidth, setContentWidth] = useState(0);
-  const [middles, setMiddles] = useState<Record<string, number>>({});
-  const middle = middles[String(value)];
+  // Not state: each tab is measured on a timer of its own, and would draw all the others again.
+  const middles = useRef(new Map<unknown, number>());
+  const [middle, setMiddle] = useState<number>();
+  useEffect(() => setMiddle(middles.current.get(value)), [value]);
   // On a narrow screen the chosen tab may lie past the edge.
   useEffect(() => {
     if (width && middle) strip.current?.scrollTo({ x: Math.max(0, middle - width / 2), animated: false });
@@ -24,6 +26,36 @@ export function Tabs<Value>({ label, options, value, onChange }: ChoiceProps<Val
   // A mouse cannot swipe.
   const hasArrows = useIsWide() && width > 0 && contentWidth > width + 1;
   const slide = (way: 1 | -1) => () => strip.current?.scrollTo({ x: Math.max(0, offset.current + (way * width) / 2) });
+  const tabs = useMemo(
+    () =>
+      options.map((option) => {
+        const isSelected = option.value === value;
+        const ink = isSelected ? 'onPrimaryContainer' : 'onSurfaceVariant';
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="tab"
+            onLayout={({ nativeEvent: { layout } }) => {
+              middles.current.set(option.value, layout.x + layout.width / 2);
+              if (isSelected) setMiddle(middles.current.get(value));
+            }}
+            aria-selected={isSelected}
+            disabled={option.disabled}
+            onPress={() => onChange(option.value)}
+            style={[
+              styles.tab,
+              isSelected && { backgroundColor: colors.primaryContainer, borderColor: colors.primary },
+            ]}
+          >
+            {option.icon && <Icon name={option.icon} size={20} color={ink} />}
+            <Text variant="strong" color={ink}>
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      }),
+    [options, value, onChange, colors],
+  );
   return (
     <View
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
@@ -41,31 +73,7 @@ export function Tabs<Value>({ label, options, value, onChange }: ChoiceProps<Val
           offset.current = nativeEvent.contentOffset.x;
         }}
       >
-        {options.map((option) => {
-          const isSelected = option.value === value;
-          const ink = isSelected ? 'onPrimaryContainer' : 'onSurfaceVariant';
-          return (
-            <Touchable
-              key={String(option.value)}
-              role="tab"
-              onLayout={({ nativeEvent: { layout } }) =>
-                setMiddles((known) => ({ ...known, [String(option.value)]: layout.x + layout.width / 2 }))
-              }
-              aria-selected={isSelected}
-              disabled={option.disabled}
-              onPress={() => onChange(option.value)}
-              style={[
-                styles.tab,
-                isSelected && { backgroundColor: colors.primaryContainer, borderColor: colors.primary },
-              ]}
-            >
-              {option.icon && <Icon name={option.icon} size={20} color={ink} />}
-              <Text variant="strong" color={ink}>
-                {option.label}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {tabs}
       </ScrollView>
       {hasArrows && (
         <>

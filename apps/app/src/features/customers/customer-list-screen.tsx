@@ -1,8 +1,8 @@
 import { type Customer, formatMoney, formatTaxId, toCents } from '@pos/core';
 import { searchCustomers } from '@pos/sync';
 import { router } from 'expo-router';
-import { useMemo, useState } from 'react';
-import { useCan, useShopState } from '@/data';
+import { useCallback, useState } from 'react';
+import { useCan, useFirstRows, useShopState } from '@/data';
 import { commonText, termsText, useText } from '@/i18n';
 import { customersText } from '@/i18n/customers';
 import { shellText } from '@/i18n/shell';
@@ -16,7 +16,10 @@ export function CustomerListScreen() {
   const customers = useShopState((snapshot) => snapshot.customers);
   const mayAdd = useCan('customers.write');
   const [search, setSearch] = useState('');
-  const items = useMemo(() => searchCustomers(customers, search, { includeInactive: true }), [customers, search]);
+  const { items, onEndReached } = useFirstRows(
+    useCallback((limit) => searchCustomers(customers, search, { includeInactive: true, limit }), [customers, search]),
+    search,
+  );
   const nameOf = ({ name, active }: Customer): string => (active ? name : `${name} (${terms.inactive})`);
   return (
     <Screen
@@ -33,6 +36,7 @@ export function CustomerListScreen() {
       <DataList
         label={title}
         items={items}
+        onEndReached={onEndReached}
         keyOf={({ id }) => id}
         onPress={({ id }) => router.push(`/customers/${id}`)}
         columns={[

@@ -1,17 +1,14 @@
 import { type Customer, checkTaxId, formatMoney, formatTaxId, quickCustomerInput, toCents } from '@pos/core';
 import { searchCustomers } from '@pos/sync';
-import { useMemo, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { completed, fieldError, useApiForm, useShop, useShopState } from '@/data';
+import { StyleSheet, View } from 'react-native';
+import { completed, fieldError, useApiForm, useFirstRows, useShop, useShopState } from '@/data';
 import { commonText, termsText, useText } from '@/i18n';
 import { customersText } from '@/i18n/customers';
 import { newId } from '@/platform/ids';
-import { Button, EmptyState, FormSheet, ListRow, Notice, SearchField, Sheet, spacing, useIsWide } from '@/ui';
+import { Button, EmptyState, FormSheet, ListRow, LongList, Notice, SearchField, Sheet, spacing, useIsWide } from '@/ui';
 import { ContactFields } from './contact-fields';
-
-/** More than fit on a screen; a longer search finds the rest. */
-const SHOWN = 50;
 
 export const contactLine = ({ taxId, phone }: Pick<Customer, 'taxId' | 'phone'>): string =>
   [taxId && formatTaxId(taxId), phone].filter(Boolean).join(' · ');
@@ -35,10 +32,9 @@ function QuickCustomerSheet({
     toInput: (values) => ({ id, ...values }),
     async submit(input, values) {
       const { digits } = checkTaxId(values.taxId);
-      const isKnown = shop
-        .getSnapshot()
-        .customers.values()
-        .some(({ taxId }) => taxId === digits);
+      const keep = ({ taxId }: Customer): boolean => taxId === digits;
+      const isKnown =
+        digits && searchCustomers(shop.getSnapshot().customers, digits, { includeInactive: true, keep })[0];
       if (isKnown) throw fieldError('taxId', 'duplicate');
       onAdded(completed(await shop.addCustomer(input)).customer);
     },
@@ -73,7 +69,10 @@ export function CustomerPicker({ anyone, onPick, onClose }: CustomerPickerProps)
   const customers = useShopState((snapshot) => snapshot.customers);
   const [search, setSearch] = useState('');
   const [isAdding, setIsAdding] = useState(false);
-  const found = useMemo(() => searchCustomers(customers, search, { limit: SHOWN }), [customers, search]);
+  const { items: found, onEndReached } = useFirstRows(
+    useCallback((limit) => searchCustomers(customers, search, { limit }), [customers, search]),
+    search,
+  );
   function pick(customer: Customer | null): void {
     onPick(customer);
     onClose();
@@ -105,23 +104,26 @@ export function CustomerPicker({ anyone, onPick, onClose }: CustomerPickerProps)
           onSubmitEditing={pickFirst}
         />
       </View>
-      <ScrollView keyboardShouldPersistTaps="handled">
-        {!search && anyone !== null && (
-          <ListRow icon="account-off-outline" title={anyone ?? terms.anonymous} onPress={() => pick(null)} />
-        )}
-        {found.map((customer) => (
+      <LongList
+        data={found}
+        onEndReached={onEndReached}
+        ListHeaderComponent={
+          search || anyone === null ? null : (
+            <ListRow icon="account-off-outline" title={anyone ?? terms.anonymous} onPress={() => pick(null)} />
+          )
+        }
+        renderItem={({ item: customer }) => (
           <ListRow
-            key={customer.id}
             title={customer.name}
             subtitle={contactLine(customer)}
             trailing={standing(customer)}
             onPress={() => pick(customer)}
           />
-        ))}
-        {search !== '' && found.length === 0 && (
-          <EmptyState icon="magnify" title={common.noMatches} message={terms.searchHelp} />
         )}
-      </ScrollView>
+        ListEmptyComponent={
+          search ? <EmptyState icon="magnify" title={common.noMatches} message={terms.searchHelp} /> : null
+        }
+      />
       {isAdding && <QuickCustomerSheet typed={search} onAdded={pick} onClose={() => setIsAdding(false)} />}
     </Sheet>
   );

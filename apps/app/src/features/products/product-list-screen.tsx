@@ -1,8 +1,8 @@
 import { formatMoney, fromHundredths, groupThousands, type Product, sumOf } from '@pos/core';
 import { searchProducts, stockOf } from '@pos/sync';
 import { router } from 'expo-router';
-import { useMemo, useState } from 'react';
-import { useCan, useShopState } from '@/data';
+import { useCallback, useState } from 'react';
+import { useCan, useFirstRows, useShopState } from '@/data';
 import { commonText, termsText, useText } from '@/i18n';
 import { productsText } from '@/i18n/products';
 import { shellText } from '@/i18n/shell';
@@ -36,13 +36,14 @@ export function ProductListScreen() {
   const categories = useShopState((snapshot) => snapshot.categories);
   const [search, setSearch] = useState('');
   const [tab, setTab] = useState('');
-  const items = useMemo(
-    () =>
+  const find = useCallback(
+    (limit: number) =>
       tab === INACTIVE
-        ? searchProducts(products, search, { includeInactive: true }).filter(({ active }) => !active)
-        : searchProducts(products, search, { categoryId: tab }),
+        ? searchProducts(products, search, { includeInactive: true, keep: ({ active }) => !active, limit })
+        : searchProducts(products, search, { categoryId: tab, limit }),
     [products, search, tab],
   );
+  const { items, onEndReached } = useFirstRows(find, tab + search);
   const tabs = [{ value: '', label: terms.all }, ...useCategoryOptions(), { value: INACTIVE, label: t.inactiveTab }];
   const categoryOf = ({ categoryId }: Product): string => categories.get(categoryId ?? '')?.name ?? '';
   const toCategories = {
@@ -76,6 +77,7 @@ export function ProductListScreen() {
       <DataList
         label={title}
         items={items}
+        onEndReached={onEndReached}
         keyOf={({ id }) => id}
         onPress={({ id }) => router.push(`/products/${id}`)}
         columns={[

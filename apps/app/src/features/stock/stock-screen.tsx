@@ -1,8 +1,8 @@
 import { isLowStock, type Product, queries } from '@pos/core';
 import { searchProducts } from '@pos/sync';
 import { router } from 'expo-router';
-import { useMemo, useState } from 'react';
-import { useCan, useShopState } from '@/data';
+import { useCallback, useState } from 'react';
+import { useCan, useFirstRows, useShopState } from '@/data';
 import { commonText, termsText, useText } from '@/i18n';
 import { productsText } from '@/i18n/products';
 import { stockText } from '@/i18n/stock';
@@ -43,17 +43,24 @@ export function StockScreen() {
   const [warehouseId, setWarehouseId] = useState('');
   const [tab, setTab] = useState<'low' | 'all'>('low');
 
-  const low = useMemo(() => {
-    const keep = (product: Product): boolean => {
-      const qty = product.minStock === null ? undefined : levelOf(product.id, warehouseId);
-      return qty !== undefined && isLowStock(product, qty);
-    };
-    return searchProducts(products, search, { keep });
-  }, [products, search, levelOf, warehouseId]);
-  const all = useMemo(() => {
-    const keep = ({ id, active, tracksStock }: Product): boolean => tracksStock && (active || levelOf(id) !== 0);
-    return tab === 'all' ? searchProducts(products, search, { keep, includeInactive: true }) : [];
-  }, [products, search, levelOf, tab]);
+  const findLow = useCallback(
+    (limit: number) => {
+      const keep = (product: Product): boolean => {
+        const qty = product.minStock === null ? undefined : levelOf(product.id, warehouseId);
+        return qty !== undefined && isLowStock(product, qty);
+      };
+      return searchProducts(products, search, { keep, limit });
+    },
+    [products, search, levelOf, warehouseId],
+  );
+  const findAll = useCallback(
+    (limit: number) => {
+      const keep = ({ id, active, tracksStock }: Product): boolean => tracksStock && (active || levelOf(id) !== 0);
+      return tab === 'all' ? searchProducts(products, search, { keep, includeInactive: true, limit }) : [];
+    },
+    [products, search, levelOf, tab],
+  );
+  const lists = { low: useFirstRows(findLow, warehouseId + search), all: useFirstRows(findAll, search) };
 
   const qtyOf = ({ id }: Product, where = warehouseId): string => formatQty(levelOf(id, where) ?? 0);
   const chip = (product: Product) => <LowChip product={product} qty={levelOf(product.id, warehouseId)} />;
@@ -67,7 +74,7 @@ export function StockScreen() {
   const toEntries = { icon: 'history', label: t.entries, onPress: () => router.push('/stock/entries') } as const;
   const actions = mayWrite && <StockActions withCount warehouseId={warehouseId} />;
   const tabs = [
-    { value: 'low', label: t.lowTab(low.length) },
+    { value: 'low', label: t.lowTab(`${lists.low.items.length}${lists.low.hasMore ? '+' : ''}`) },
     { value: 'all', label: t.allTab },
   ] as const;
   return (
@@ -109,7 +116,8 @@ export function StockScreen() {
     >
       <DataList
         label={t.title}
-        items={tab === 'low' ? low : all}
+        items={lists[tab].items}
+        onEndReached={lists[tab].onEndReached}
         keyOf={({ id }) => id}
         onPress={({ id }) => router.push(`/stock/moves/${id}`)}
         columns={[

@@ -1,5 +1,5 @@
 import { formatMoney, formatTaxId, TILL_ECF_TYPES } from '@pos/core';
-import { useRef } from 'react';
+import { useCallback, useRef } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useBusiness } from '@/data';
 import { refusalText, termsText, useText } from '@/i18n';
@@ -54,10 +54,11 @@ export function CartContents({ bill, onAction }: { bill: Bill; onAction(action: 
   const types = [...TILL_ECF_TYPES].reverse().map((value) => ({ value, label: `${terms.ecfTypes[value]} ${value}` }));
   const isBeside = useIsRoomy();
   const isTall = useWindowDimensions().height >= LEAST_PINNED_HEIGHT;
+  const editLine = useCallback((line: number) => onAction({ line }), [onAction]);
   const list = isEmpty ? (
     <EmptyState icon="cart-outline" title={t.emptyCart} message={t.emptyCartHelp} />
   ) : (
-    <CartLines lines={lines} onEdit={(line) => onAction({ line })} />
+    <CartLines lines={lines} onEdit={editLine} />
   );
   function followNewLine(): void {
     if (lines.length > shown.current) scroller.current?.scrollToEnd({ animated: false });

@@ -1,4 +1,5 @@
 import { formatMoney, fromHundredths } from '@pos/core';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBusiness } from '@/data';
 import { termsText, useText } from '@/i18n';
@@ -9,7 +10,8 @@ import { byQuantity } from './cart';
 import { useKeepsLastLine } from './cart-store';
 import { useRemovals } from './use-removals';
 
-function Line({ billed, onEdit }: { billed: BillLine; onEdit(): void }) {
+/** Its figures are props of their own, so that a tap draws only the line that it changed. */
+const Line = memo(function Line({ onEdit, ...billed }: BillLine & { onEdit(key: number): void }) {
   const t = useText(tillText);
   const { units } = useText(termsText);
   const { colors } = useAppTheme();
@@ -20,7 +22,7 @@ function Line({ billed, onEdit }: { billed: BillLine; onEdit(): void }) {
   const mustStay = useKeepsLastLine();
   return (
     <Row role="listitem" gap="xs" style={[styles.line, { borderColor: colors.outlineVariant }]}>
-      <Touchable aria-label={t.editLine(product.name)} onPress={onEdit} style={styles.words}>
+      <Touchable aria-label={t.editLine(product.name)} onPress={() => onEdit(billed.line.key)} style={styles.words}>
         <Row style={styles.top}>
           <Text variant="strong" numberOfLines={2} style={styles.name}>
             {product.name}
@@ -55,13 +57,13 @@ function Line({ billed, onEdit }: { billed: BillLine; onEdit(): void }) {
       <IconButton icon="plus" label={t.more(product.name)} onPress={() => setQuantity(qty + 100)} />
     </Row>
   );
-}
+});
 
 export function CartLines({ lines, onEdit }: { lines: BillLine[]; onEdit(key: number): void }) {
   return (
     <View role="list" aria-label={useText(tillText).cart}>
       {lines.map((billed) => (
-        <Line key={billed.line.key} billed={billed} onEdit={() => onEdit(billed.line.key)} />
+        <Line key={billed.line.key} {...billed} onEdit={onEdit} />
       ))}
     </View>
   );

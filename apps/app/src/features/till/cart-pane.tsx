@@ -1,6 +1,6 @@
 import { formatMoney, sumOf } from '@pos/core';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useShop } from '@/data';
 import { errorText, useText } from '@/i18n';
@@ -51,14 +51,15 @@ export function CartPane({ onResume }: { onResume(): void }) {
     setIsOpen(isBlocked);
     if (!isBlocked) router.push('/till/pay');
   }
-  function park(): void {
+  const park = useCallback(() => {
     try {
       store.park(shop.now());
       setIsOpen(false);
     } catch (error) {
       toast(errorText(error), { tone: 'error' });
     }
-  }
+  }, [store, shop]);
+  const onAction = useCallback((next: CartAction) => (next === 'park' ? park() : setAction(next)), [park]);
   function clear(): void {
     abandon(store.getState());
     store.clear();
@@ -78,7 +79,7 @@ export function CartPane({ onResume }: { onResume(): void }) {
   const edited = typeof action === 'object' ? lines.find(({ line }) => line.key === action?.line) : undefined;
   const contents = (
     <>
-      <CartContents bill={bill} onAction={(next) => (next === 'park' ? park() : setAction(next))} />
+      <CartContents bill={bill} onAction={onAction} />
       {edited && <LineSheet billed={edited} onClose={close} />}
       {action === 'discount' && <TicketDiscountSheet worth={sumOf(lines, ({ value }) => value)} onClose={close} />}
       {action === 'customer' && <CustomerPicker onPick={chooseCustomer} onClose={close} />}

@@ -3,7 +3,7 @@ import { searchProducts } from '@pos/sync';
 import { router } from 'expo-router';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { type TextInput as NativeInput, StyleSheet } from 'react-native';
-import { useCan, useShopState } from '@/data';
+import { useCan, useFirstRows, useSettled, useShopState } from '@/data';
 import { commonText, termsText, useText } from '@/i18n';
 import { scannerText } from '@/i18n/scanner';
 import { tillText } from '@/i18n/till';
@@ -17,8 +17,8 @@ import { ProductGrid } from './product-grid';
 import { readTyped } from './typed';
 import { useCodeReader } from './use-code-reader';
 
-/** More than any screen shows; scrolling brings the rest. */
-const FIRST_TILES = 120;
+/** On a phone a scanner's digits reach the field, and a search for each would hold up the next. */
+const DIGITS_PAUSE_MS = HAS_HOTKEYS ? 0 : 60;
 
 /** "3*cemento" is three of what "cemento" finds. */
 function splitSearch(typed: string): { qty: number; query: string } {
@@ -39,24 +39,42 @@ export function CataloguePane() {
   const [typed, setTyped] = useState('');
   const [chosenCategory, setCategory] = useState('');
   const [highlighted, setHighlighted] = useState(0);
-  const [limit, setLimit] = useState(FIRST_TILES);
   const [isScanning, setIsScanning] = useState(false);
 
   const { qty, query } = splitSearch(typed);
+  const sought = useSettled(query, /^\d+$/.test(query) ? DIGITS_PAUSE_MS : 0);
   // A search looks in every category.
-  const categoryId = query || !tabs.some(({ value }) => value === chosenCategory) ? '' : chosenCategory;
-  const found = useMemo(
-    () => searchProducts(products, query, { categoryId, limit }),
-    [products, query, categoryId, limit],
+  const categoryId = sought || !tabs.some(({ value }) => value === chosenCategory) ? '' : chosenCategory;
+  const { items: found, onEndReached } = useFirstRows(
+    useCallback((limit) => searchProducts(products, sought, { categoryId, limit }), [products, sought, categoryId]),
+    categoryId + sought,
   );
-  const showMore = useCallback(() => setLimit((shown) => (found.length < shown ? shown : shown * 2)), [found.length]);
 
-  function search(text: string): void {
-    setTyped(text);
-    setHighlighted(0);
-    setLimit(FIRST_TILES);
-    reader.forget();
-  }
+  const { forget } = reader;
+  const search = useCallback(
+    (text: string) => {
+      setTyped(text);
+      setHighlighted(0);
+      forget();
+    },
+    [forget],
+  );
+  // A shop may have scores of categories, which a keystroke need not draw again.
+  const categoryTabs = useMemo(
+    () =>
+      tabs.length > 0 && (
+        <Tabs
+          label={t.categories}
+          options={[{ value: '', label: terms.all }, ...tabs]}
+          value={categoryId}
+          onChange={(id) => {
+            search('');
+            setCategory(id);
+          }}
+        />
+      ),
+    [tabs, categoryId, search, t, terms],
+  );
   const pick = useCallback(
     (product: Product) => {
       store.change((cart) => addProduct(cart, product.id, byQuantity(qty)));
@@ -66,11 +84,12 @@ export function CataloguePane() {
   );
   function addTyped(): void {
     if (!query) return;
-    const match = found[highlighted];
+    const matches = searchProducts(products, query, { limit: highlighted + 2 });
+    const match = matches[highlighted];
     search('');
     if (reader.tryCode(query, byQuantity(qty))) return;
     // Part of a long number is more likely a mistyped barcode than a name.
-    if (match && (highlighted > 0 || found.length === 1 || !/^\d{6,}$/.test(query))) pick(match);
+    if (match && (highlighted > 0 || matches.length === 1 || !/^\d{6,}$/.test(query))) pick(match);
     else reader.readCode(query);
   }
   const move = (step: number) => () => setHighlighted(Math.max(0, Math.min(found.length - 1, highlighted + step)));
@@ -99,7 +118,7 @@ export function CataloguePane() {
 
   return (
     <Column gap="md" style={styles.fill}>
-      <ScannerCatcher onCode={reader.readCode} />
+      <ScannerCatcher holdsDigits onCode={reader.readCode} />
       <SearchField
         ref={field}
         label={t.search}
@@ -110,25 +129,15 @@ export function CataloguePane() {
         trailing={<IconButton icon="barcode-scan" color="primary" label={scan} onPress={() => setIsScanning(true)} />}
       />
       {!isScanning && miss}
-      {tabs.length > 0 && (
-        <Tabs
-          label={t.categories}
-          options={[{ value: '', label: terms.all }, ...tabs]}
-          value={categoryId}
-          onChange={(id) => {
-            search('');
-            setCategory(id);
-          }}
-        />
-      )}
+      {categoryTabs}
       {found.length > 0 ? (
         <ProductGrid
           products={found}
-          highlighted={HAS_HOTKEYS && query ? highlighted : null}
+          highlighted={HAS_HOTKEYS && sought ? highlighted : null}
           onPick={pick}
-          onEndReached={showMore}
+          onEndReached={onEndReached}
         />
-      ) : query ? (
+      ) : sought ? (
         <EmptyState icon="magnify" title={common.noMatches} message={terms.searchHelp} />
       ) : (
         <EmptyState

@@ -100,7 +100,6 @@ export const ProductGrid = memo(function ProductGrid({
         ref={list}
         data={products}
         numColumns={columns}
-        keyExtractor={(product) => product.id}
         extraData={highlighted}
         onEndReached={onEndReached}
         onEndReachedThreshold={2}

@@ -1,6 +1,6 @@
 import { type Product, readScaleLabel } from '@pos/core';
 import { findByCode } from '@pos/sync';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useBusiness, useShop } from '@/data';
 import { addProduct, type CartLine } from './cart';
 import { useCartStore } from './cart-store';
@@ -37,6 +37,6 @@ export function useCodeReader(): CodeReader {
     tryCode,
     readCode: (code) => void (tryCode(code) || setLast({ code, product: undefined })),
     last,
-    forget: () => setLast(null),
+    forget: useCallback(() => setLast(null), []),
   };
 }
