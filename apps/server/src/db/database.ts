@@ -3,7 +3,7 @@ import type { Engine, Priority } from './engine';
 import { kyselyOver } from './kysely';
 import type { Tables } from './tables';
 
-/** Its statements go out at once and run in the order of the calls, so those started together share a round trip. */
+/** Its statements run in the order of the calls, and those started together share a round trip. */
 export type Tx = Kysely<Tables>;
 
 export interface Database {
@@ -31,6 +31,9 @@ export function beforeCommit(tx: Tx, write: Promise<unknown>): void {
   if (!writes) throw new Error('The transaction has ended');
   writes.push(write);
 }
+
+/** Statements leave once the caller waits. This lets them go, for the database to work on during a long computation. */
+export const letStatementsLeave = (): Promise<void> => new Promise((resolve) => process.nextTick(resolve));
 
 export function createDatabase(engine: Engine): Database {
   async function transact<Result>(begin: string, work: (tx: Tx) => Promise<Result>, priority: Priority) {

@@ -10,7 +10,7 @@ import {
   unnumberedDocument,
 } from '@pos/core';
 import type { RawBuilder } from 'kysely';
-import { beforeCommit } from '../../db/database';
+import { beforeCommit, letStatementsLeave } from '../../db/database';
 import { nextNumber } from '../../db/series';
 import type { Row } from '../../db/tables';
 import { type Actor, demand } from '../../requests/actor';
@@ -98,12 +98,13 @@ export const issueInvoice: CommandHandler<'issueInvoice'> = {
 
     const body = { ...sale.body, issuedAt: at.toISOString() };
     const unnumbered = unnumberedDocument(body, toBusiness(business, services), randomUUID);
-    const made = replacingPaper(unnumbered, input, request.at);
+    const made = withSources(replacingPaper(unnumbered, input, request.at), input, setting);
+    // These need no e-CF, so the database makes them while it is signed.
+    beforeCommit(tx, moveStock(tx, stockLeaving(made, setting), { reason: 'sale', documentId: made.id, at }));
+    if (shift) beforeCommit(tx, addToShift(tx, shift, made));
+    await letStatementsLeave();
     const { document: signed, writes } = await fiscalize(made, input, sale.objections, { business, ranges }, context);
-    const filing = { warehouseId, replaces, number, writes };
-    const document = await fileDocument(withSources(signed, input, setting), filing, context);
-    beforeCommit(tx, moveStock(tx, stockLeaving(document, setting), { reason: 'sale', documentId: document.id, at }));
-    if (shift) beforeCommit(tx, addToShift(tx, shift, document));
+    const document = await fileDocument(signed, { warehouseId, replaces, number, writes }, context);
     await chargeAccount(tx, document);
     return document;
   },
