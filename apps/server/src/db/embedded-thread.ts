@@ -1,7 +1,9 @@
 import { dirname } from 'node:path';
 import { startWorker } from '../start-worker';
-import type { WorkerMessage, WorkerRequest } from './embedded-worker';
-import type { Rows, Run } from './engine';
+import { type RowReader, rowReader } from './column-types';
+import type { Statement, TextRows } from './embedded-protocol';
+import type { Answer, WorkerMessage, WorkerRequest } from './embedded-worker';
+import { type Run, statementName } from './engine';
 import { demandRoom, lost } from './faults';
 
 /** Recovering from a crash writes a checkpoint, and may start a new file of the log. */
@@ -21,9 +23,13 @@ export async function startEmbeddedThread(
 ): Promise<EmbeddedThread> {
   demandRoom(dirname(dir), ROOM_TO_OPEN_BYTES);
   const worker = startWorker('embedded-worker', import.meta.url, { workerData: dir });
-  const replies: { resolve(rows: Rows): void; reject(error: Error): void }[] = [];
-  const nextReply = (): Promise<Rows> => new Promise((resolve, reject) => replies.push({ resolve, reject }));
+  const replies: { resolve(rows: TextRows): void; reject(error: Error): void }[] = [];
+  const nextReply = (): Promise<TextRows> => new Promise((resolve, reject) => replies.push({ resolve, reject }));
   const post = (request: WorkerRequest): void => worker.postMessage(request);
+  const readers = new Map<string | undefined, RowReader>();
+  /** Statements that start together go in one message, since each wakes the other thread. */
+  const gathered: Statement[] = [];
+  const postGathered = (): void => post(gathered.splice(0));
   const exited = new Promise<void>((resolve) =>
     worker.once('exit', () => {
       thread.crash ??= lost(new Error('The embedded database has stopped'));
@@ -33,25 +39,35 @@ export async function startEmbeddedThread(
   );
   const thread: EmbeddedThread = {
     crash: undefined,
-    run(sql, params) {
-      if (thread.crash) return Promise.reject(thread.crash);
-      post({ sql, params });
-      return nextReply();
+    async run(sql, params) {
+      if (thread.crash) throw thread.crash;
+      const name = params ? statementName(sql) : undefined;
+      const known = readers.get(name);
+      if (gathered.push({ sql, params, name, describe: !known }) === 1) process.nextTick(postGathered);
+      const { columns = [], rows, count } = await nextReply();
+      const read = known ?? rowReader(columns);
+      if (name) readers.set(name, read);
+      return { rows: rows.map(read), count };
     },
     close() {
       if (!thread.crash) post('close');
       return exited;
     },
   };
-  worker.on('message', (message: WorkerMessage) => {
-    if ('channel' in message) return onNotify(message.channel, message.payload);
-    if (!('fault' in message)) return replies.shift()?.resolve(message);
-    const error = Object.assign(new Error(), message.fault);
-    if (message.isFatal) {
+  function errorOf({ fault, isFatal }: Exclude<Answer, TextRows>): Error {
+    const error = Object.assign(new Error(), fault);
+    if (isFatal) {
       thread.crash = lost(error);
       void worker.terminate();
     }
-    replies.shift()?.reject(error);
+    return error;
+  }
+  worker.on('message', (message: WorkerMessage) => {
+    if (!Array.isArray(message)) return onNotify(message.channel, message.payload);
+    for (const answer of message) {
+      if ('fault' in answer) replies.shift()?.reject(errorOf(answer));
+      else replies.shift()?.resolve(answer);
+    }
   });
   worker.on('error', (error: Error) => {
     thread.crash = lost(error);

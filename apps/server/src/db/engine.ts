@@ -46,12 +46,6 @@ export async function inTransaction<Result>(engine: Engine, work: (run: Run) => 
   }
 }
 
-const INT8 = 20;
-const DATE = 1082;
-
-/** The two drivers disagree on these types unless told. */
-export const TYPE_PARSERS: Record<number, (text: string) => unknown> = { [INT8]: Number, [DATE]: String };
-
 /** Starts a statement that is not worth preparing. */
 export const ONCE = '/* once */';
 

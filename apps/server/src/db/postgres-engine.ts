@@ -1,5 +1,6 @@
 import pg from 'pg';
-import { type Engine, statementName, TYPE_PARSERS } from './engine';
+import { types } from './column-types';
+import { type Engine, statementName } from './engine';
 import { markLost } from './faults';
 
 const RELISTEN_DELAY_MS = 1000;
@@ -17,8 +18,6 @@ function gatherWrites({ connection: { stream } }: pg.Client): void {
 }
 
 export function openPostgresEngine(connectionString: string, onError: (error: Error) => void): Engine {
-  const types = new pg.TypeOverrides();
-  for (const [oid, parse] of Object.entries(TYPE_PARSERS)) types.setTypeParser(Number(oid), parse);
   const pool = new pg.Pool({
     connectionString,
     types,
