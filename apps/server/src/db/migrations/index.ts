@@ -22,6 +22,7 @@ import { backups } from './021-backups';
 import { signing } from './022-signing';
 import { longHistory } from './023-long-history';
 import { selling } from './024-selling';
+import { margins } from './025-margins';
 
 /** In order. A released migration is never edited, and its SQL must suit PostgreSQL 15. */
 export const MIGRATIONS: Record<string, string> = {
@@ -49,4 +50,5 @@ export const MIGRATIONS: Record<string, string> = {
   '022-signing': signing,
   '023-long-history': longHistory,
   '024-selling': selling,
+  '025-margins': margins,
 };

@@ -1,5 +1,5 @@
-import { formatEncf, type Restore, type RestoredRange } from '@pos/core';
-import { sql } from 'kysely';
+import { type EcfType, formatEncf, type Restore, type RestoredRange } from '@pos/core';
+import { type RawBuilder, sql } from 'kysely';
 import type { Tx } from '../../db/database';
 import type { Row } from '../../db/tables';
 import type { QueryHandler } from '../../requests/handlers';
@@ -35,22 +35,36 @@ export async function noteRange(
     .execute();
 }
 
+type Span = RestoredRange['unrecovered'][number];
+
+const recovered = (type: EcfType, { from, to }: Span): RawBuilder<unknown> => sql`
+  select substr(encf, 4)::bigint as number from ecfs
+  where environment = ${PRODUCTION} and ending is distinct from 'freed'
+    and encf between ${formatEncf(type, from)} and ${formatEncf(type, to)}`;
+
+async function gapsIn(tx: Tx, type: EcfType, span: Span): Promise<Span[]> {
+  const { rows } = await sql<Span>`
+    select * from (
+      select lag(number, 1, ${span.from - 1}::bigint) over (order by number) + 1 as "from", number - 1 as "to"
+      from (${recovered(type, span)} union select ${span.to + 1}::bigint) as kept
+    ) as gap where "from" <= "to" order by 1 limit ${sql.lit(MAX_SPANS_SHOWN)}`.execute(tx);
+  return rows;
+}
+
 async function describeRange(tx: Tx, range: RangeRow): Promise<RestoredRange> {
   const { ecf_type: type, first_unknown: first, end_number: end, resumed_at: resumedAt } = range;
-  const recovered = (last: number) => sql`
-    select substr(encf, 4)::bigint as number from ecfs
-    where environment = ${PRODUCTION} and ending is distinct from 'freed'
-      and encf between ${formatEncf(type, Math.min(first, end))} and ${formatEncf(type, Math.min(last, end))}`;
-  const { rows } = await sql<{ highest: number | null }>`
-    select max(number) as highest from (${recovered(resumedAt ? resumedAt - 1 : end)}) as kept`.execute(tx);
+  const kept = recovered(type, { from: Math.min(first, end), to: Math.min((resumedAt ?? Infinity) - 1, end) });
+  const { rows } = await sql<{ highest: number | null }>`select max(number) as highest from (${kept}) as kept`.execute(
+    tx,
+  );
   const tillsHighest = Math.max(range.tills_highest ?? 0, rows[0]?.highest ?? 0);
   const lowestNext = Math.min(Math.max(range.next_number, tillsHighest + 1, (range.dgii_highest ?? 0) + 1), end + 1);
-  const until = resumedAt ?? lowestNext;
-  const gaps = await sql<{ from: number; to: number }>`
-    select * from (
-      select lag(number, 1, ${first - 1}::bigint) over (order by number) + 1 as "from", number - 1 as "to"
-      from (${recovered(until - 1)} union select ${until}::bigint) as kept
-    ) as gap where "from" <= "to" order by 1 limit ${sql.lit(MAX_SPANS_SHOWN)}`.execute(tx);
+  const margins = await sql<Span>`
+    select greatest(start_number, ${end + 1}) as "from", end_number as "to" from number_margins
+    where sequence_id = ${range.id} and end_number > ${end} order by 1`.execute(tx);
+  const unrecovered: Span[] = [];
+  for (const span of [{ from: first, to: Math.min((resumedAt ?? lowestNext) - 1, end) }, ...margins.rows])
+    if (span.from <= span.to) unrecovered.push(...(await gapsIn(tx, type, span)));
   return {
     ...toSequence(range),
     backupHighest: first > range.start_number ? first - 1 : null,
@@ -58,7 +72,7 @@ async function describeRange(tx: Tx, range: RangeRow): Promise<RestoredRange> {
     dgiiHighest: range.dgii_highest,
     dgiiAsked: range.dgii_asked,
     lowestNext,
-    unrecovered: gaps.rows,
+    unrecovered,
   };
 }
 

@@ -33,6 +33,13 @@ async function hasIssued(tx: Tx, ecfType: EcfType, from: number, to: number): Pr
   return rows.length > 0;
 }
 
+async function touchesMargin(tx: Tx, ecfType: EcfType, from: number, to: number): Promise<boolean> {
+  const { rows } = await sql`
+    select from number_margins
+    where ecf_type = ${ecfType} and greatest(start_number, ${from}) <= least(end_number, ${to})`.execute(tx);
+  return rows.length > 0;
+}
+
 /** A range keeps every number that it has issued, and ranges never overlap, so no number can come round again. */
 export const saveSequence: CommandHandler<'saveSequence'> = {
   async handle(input, { tx, actor, at }) {
@@ -62,6 +69,8 @@ export const saveSequence: CommandHandler<'saveSequence'> = {
     }
     // A restore may have lost the range of sales that the tills brought back.
     if (next <= input.end && (await hasIssued(tx, input.ecfType, next, input.end))) refuse('next', 'number_used');
+    const firstAdded = current?.ecf_type === input.ecfType && next >= current.next_number ? current.end_number + 1 : 0;
+    if (await touchesMargin(tx, input.ecfType, Math.max(next, firstAdded), input.end)) refuse('end', 'number_leased');
 
     const values = {
       ecf_type: input.ecfType,

@@ -18,8 +18,12 @@ async function cutMargin(tx: Tx, { reserve }: Register): Promise<void> {
   for (const ecfType of TILL_ECF_TYPES) {
     const margin = Math.max(LEAST_MARGIN, MARGIN_IN_RESERVES * reserve[ecfType]);
     await sql`
-      update sequences set end_number = end_number - least(${margin}, (end_number - next_number + 2) / 2)
-      where environment = ${PRODUCTION} and ecf_type = ${ecfType} and next_number <= end_number`.execute(tx);
+      with cut as (
+        select id, end_number + 1 - least(${margin}, (end_number - next_number + 2) / 2) as first, end_number as last
+        from sequences where environment = ${PRODUCTION} and ecf_type = ${ecfType} and next_number <= end_number
+      ), shortened as (update sequences s set end_number = first - 1 from cut where s.id = cut.id)
+      insert into number_margins (sequence_id, ecf_type, start_number, end_number)
+      select id, ${ecfType}, first, last from cut on conflict do nothing`.execute(tx);
   }
 }
 

@@ -464,6 +464,10 @@ test('a restore leases no block twice, whether its register reports, is lost, or
 
   await lost.shop.admin.call(commands.revokeSigningRegister, { id: (await lost.listed()).id });
   expect(await leaseAnother(lost)).toMatchObject({ start: 881, end: 890 });
+  const { ranges } = (await lost.shop.admin.call(queries.getRestore)).restore;
+  expect(ranges.find(({ ecfType }) => ecfType === 'E32').unrecovered.at(-1)).toEqual({ from: 891, to: 990 });
+  const overMargin = { id: randomUUID(), ecfType: 'E32', next: 900, end: 950 };
+  expect(JSON.stringify(await lost.shop.admin.refusal(commands.saveSequence, overMargin))).toContain('number_leased');
 
   expect(await leaseAnother(unknown)).toMatchObject({ start: 981, end: 990 });
   unknown.line.isDown = false;
