@@ -48,6 +48,10 @@ test('after a restore the till gives back its sale, and the administrator resume
   await signIn(shop.admin, '/', deviceId);
   await expect(main(page)).toContainText('Se restauró una copia de seguridad');
   await shot('restored-home');
+  await page.goto('/settings/business');
+  await button(page, 'Guardar').click();
+  await expect(page).toHaveURL(/settings$/);
+  await page.goto('/');
   await button(page, 'Revisar').click();
   const next = field(page, 'Próximo número de E32');
   await expect(next).toHaveValue('102');

@@ -62,7 +62,7 @@ test('an accountant checks, exports and closes a month, and a late sale flags it
   await shot('taxes-607');
 
   await tab(page, '608').click();
-  await expect(page.getByText('Presente una declaración en cero')).toBeVisible();
+  await expect(page.getByText('declárelo en cero')).toBeVisible();
   await button(page, 'Registrar NCF anulado').click();
   await page.getByRole('textbox', { name: 'NCF', exact: true }).fill('b0100000006');
   await page.getByRole('combobox', { name: /Motivo/ }).click();
@@ -109,6 +109,7 @@ test('an accountant checks, exports and closes a month, and a late sale flags it
   await shot('taxes-businesses');
   await button(page, /Colmado La Esquina/).click();
   await expect(page.getByText(/El mes no tiene compras ni ventas/)).toBeVisible();
+  await expect(main(page)).toContainText('Lo que vendió o compró antes falta en estas cifras');
 
   await page.context().clearCookies();
   await page.evaluate(() => localStorage.clear());

@@ -63,6 +63,8 @@ export const business = issuer.extend({
   certStatus: z.enum(CERT_STATUSES),
   certificateExpiresAt: z.string().nullable(),
   authorizedAt: z.string().nullable(),
+  /** When it was set up here. Absent from a row that a device cached before it was sent. */
+  createdAt: z.string().optional(),
   /** The server was restored, and no eNCF is given until an administrator says where each range resumes. */
   numberingHeld: z.boolean().optional(),
   /** The server talks to the simulator in DGII's place, so its receipts have no fiscal value. */

@@ -76,8 +76,8 @@ export function ClosingsSection({ standing, onChanged }: ClosingProps) {
   const [shownId, setShownId] = useState<string | null>(null);
   const files = [
     ['606', t.names[606]],
-    ['607', t.whole607],
     ['607-summary', t.norm607],
+    ['607', t.whole607],
     ['608', t.names[608]],
   ] as const;
   return (

@@ -45,6 +45,7 @@ export function CreditsSheet({ standing: { month, itbis, previousCreditFrom }, o
         name="previousCredit"
         kind="amount"
         label={t.previousCredit}
+        placeholder={previousCreditFrom === 'closing' ? itbis.previousCredit : undefined}
         helper={t.previousHelp}
       />
     </FormSheet>

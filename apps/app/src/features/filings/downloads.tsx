@@ -51,11 +51,11 @@ interface FileProps {
 export function FileButtons({ standing: { month, taxId, records }, file, title, closingId }: FileProps) {
   const t = useText(filingsText);
   const call = useLongCall();
-  const format = formatOfFile(file);
+  const [format, isCopy] = [formatOfFile(file), file === '607'];
   const input = { month, closingId, ...(file === '607-summary' && { consumers: 'summary' as const }) };
   const text = async (): Promise<SharedFile> => ({
     // Under one name, the copy could be uploaded by mistake, and the second download would be renamed.
-    name: (file === '607' ? 'COPIA_' : '') + filingFileName(format, taxId, month),
+    name: (isCopy ? 'COPIA_' : '') + filingFileName(format, taxId, month),
     mimeType: 'text/plain',
     bytes: await call(queries[`get${format}`], input),
   });
@@ -67,7 +67,15 @@ export function FileButtons({ standing: { month, taxId, records }, file, title, 
   const fits = closingId !== undefined || records[file] <= FILE_LIMITS[format];
   return (
     <Row wrap>
-      {fits && <Download label={t.text} of={title} icon="tray-arrow-down" variant="primary" fetchFile={text} />}
+      {fits && (
+        <Download
+          label={t.text}
+          of={title}
+          icon="tray-arrow-down"
+          variant={isCopy ? 'secondary' : 'primary'}
+          fetchFile={text}
+        />
+      )}
       <Download label={t.sheet} of={title} icon="table" fetchFile={sheet} />
     </Row>
   );

@@ -1,4 +1,13 @@
-import { type FilingEntry, field, formatDay, formatMoney, type Period, queries, type Selection } from '@pos/core';
+import {
+  type FilingEntry,
+  field,
+  formatDay,
+  formatMoney,
+  groupThousands,
+  type Period,
+  queries,
+  type Selection,
+} from '@pos/core';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { Pending, usePagedQuery } from '@/data';
@@ -52,7 +61,7 @@ function Entries({ of, from, to, label }: EntryListProps) {
           title: nameOf(entry),
           subtitle: `${entry.label} · ${formatDay(entry.day)}`,
           value: isBare(entry) ? undefined : formatMoney(entry.amount),
-          trailing: entry.tax !== '0.00' ? formatMoney(entry.tax) : isBare(entry) && repeated,
+          trailing: entry.tax !== '0.00' ? `${t.columns.tax} ${groupThousands(entry.tax)}` : isBare(entry) && repeated,
         })}
         empty={
           list.isLoading || list.error || isShort ? (

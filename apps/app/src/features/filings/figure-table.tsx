@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useText } from '@/i18n';
 import { filingsText } from '@/i18n/filings';
-import { Amount, Icon, Section, sizes, spacing, Text, Touchable, useAppTheme, useIsWide } from '@/ui';
+import { Amount, Icon, Section, sizes, spacing, Text, Touchable, useAppTheme, useIsRoomy } from '@/ui';
 import { showEntries } from './entry-list';
 
 export interface FigureRow {
@@ -28,7 +28,7 @@ function Line({
   period,
 }: FigureRow & { period: Period }) {
   const t = useText(filingsText);
-  const [{ colors }, isWide] = [useAppTheme(), useIsWide()];
+  const [{ colors }, isRoomy] = [useAppTheme(), useIsRoomy()];
   const variant = isTotal ? 'strong' : 'body';
   const detail = [count ? t.documents(count) : '', count && base ? formatMoney(base) : ''].filter(Boolean).join(' · ');
   const style = [
@@ -45,15 +45,15 @@ function Line({
       )}
       <View style={styles.fill}>
         <Text variant={variant}>{label}</Text>
-        {!isWide && detail ? <Text variant="secondary">{detail}</Text> : null}
+        {!isRoomy && detail ? <Text variant="secondary">{detail}</Text> : null}
       </View>
-      {isWide && count !== null && <Amount variant={variant}>{groupThousands(String(count))}</Amount>}
-      {isWide && base !== null && (
+      {isRoomy && count !== null && <Amount variant={variant}>{groupThousands(String(count))}</Amount>}
+      {isRoomy && base !== null && (
         <Amount variant={variant} style={styles.money}>
           {formatMoney(base)}
         </Amount>
       )}
-      <Amount variant={variant} style={isWide && styles.money}>
+      <Amount variant={variant} style={isRoomy && styles.money}>
         {value}
       </Amount>
       <View style={styles.arrow}>{figure && <Icon name="chevron-right" size={20} />}</View>
@@ -80,11 +80,11 @@ interface FigureTableProps {
 /** Figures that each open the documents behind them. */
 export function FigureTable({ title, description, period, rows, children }: FigureTableProps) {
   const { columns } = useText(filingsText);
-  const [{ colors }, isWide] = [useAppTheme(), useIsWide()];
+  const [{ colors }, isRoomy] = [useAppTheme(), useIsRoomy()];
   return (
     <Section title={title} description={description} padded={false}>
       {children && <View style={styles.above}>{children}</View>}
-      {isWide && rows.some(({ base }) => base) && (
+      {isRoomy && rows.some(({ base }) => base) && (
         <View style={[styles.line, styles.head, { backgroundColor: colors.surfaceVariant }]}>
           <Amount variant="tableHead" style={styles.fill}>
             {columns.count}
@@ -122,6 +122,6 @@ const styles = StyleSheet.create({
   },
   head: { minHeight: 0, borderBottomWidth: 0 },
   box: { width: 18, marginRight: spacing.xs },
-  money: { width: 180 },
+  money: { width: 160 },
   arrow: { width: 20 },
 });

@@ -82,14 +82,15 @@ export function SalesTab({ standing }: TabProps) {
   }
   return (
     <>
-      <Text>{t.about607}</Text>
       {excuse}
       <FormRow>
-        <FileSection standing={standing} file="607" title={t.whole607}>
-          <Totals standing={standing} of="lines607" />
-        </FileSection>
         <FileSection standing={standing} file="607-summary" title={t.norm607}>
+          <Text>{t.about607}</Text>
           <Totals standing={standing} of="lines607Summary" />
+        </FileSection>
+        <FileSection standing={standing} file="607" title={t.whole607}>
+          <Text>{t.aboutWhole607}</Text>
+          <Totals standing={standing} of="lines607" />
         </FileSection>
       </FormRow>
       <ConsumerSummary standing={standing} />

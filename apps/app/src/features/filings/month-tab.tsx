@@ -5,6 +5,7 @@ import { filingsText } from '@/i18n/filings';
 import { Column, FormRow, ListRow, Notice, Section } from '@/ui';
 import { CheckSection } from './check-section';
 import { ClosingsSection } from './closing';
+import { useFirstDay } from './months';
 
 /** As the IT-1 has it. */
 export function outcomeOf({ itbis: { form } }: MonthStanding): { value: string; trailing: string } {
@@ -36,11 +37,12 @@ interface MonthTabProps {
 export function MonthTab({ standing, isChecking, onChanged }: MonthTabProps) {
   const t = useText(filingsText);
   const { records, closings, month, status } = standing;
-  const deadlines = deadlinesOf(month);
+  const [deadlines, firstDay] = [deadlinesOf(month), useFirstDay()];
   const show = (tab: string) => (): void => router.setParams({ tab });
   return (
     <>
       <StatusNotice standing={standing} />
+      {firstDay && firstDay > `${month}-01` && <Notice tone="warning" message={t.startedOn(formatDay(firstDay))} />}
       {status !== 'running' && isNilMonth(standing) && (
         <Notice tone="warning" title={t.nilTitle} message={t.nilMonth} />
       )}

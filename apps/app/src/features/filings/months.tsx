@@ -1,7 +1,7 @@
-import { byMonth, dayOf, deadlinesOf, type MonthStanding, monthAfter, monthBefore, sumOf } from '@pos/core';
+import { byMonth, type Day, dayOf, deadlinesOf, type MonthStanding, monthAfter, monthBefore, sumOf } from '@pos/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import { StyleSheet } from 'react-native';
-import { useShop } from '@/data';
+import { useBusiness, useShop } from '@/data';
 import { textOf, useText } from '@/i18n';
 import { calendarText } from '@/i18n/calendar';
 import { filingsText } from '@/i18n/filings';
@@ -10,12 +10,19 @@ import { IconButton, type IconName, Row, StatusChip, Text, type Tone } from '@/u
 export const monthName = (month: string): string =>
   textOf(calendarText).month(Number(month.slice(5)), month.slice(0, 4));
 
-/** The month in the address; by default the last one, for as long as its returns are not yet due. */
+/** The day on which the business was set up here. */
+export function useFirstDay(): Day | undefined {
+  const { createdAt } = useBusiness();
+  return createdAt && dayOf(createdAt);
+}
+
+/** The month in the address; by default the last one, if it was worked here and its returns are not yet due. */
 export function useMonth(): string {
   const today = dayOf(useShop().now());
   const { month } = useLocalSearchParams<{ month?: string }>();
   const last = monthBefore(today.slice(0, 7));
-  return byMonth.safeParse({ month }).data?.month ?? (today <= deadlinesOf(last).it1 ? last : today.slice(0, 7));
+  const isLastPending = (useFirstDay() ?? '').slice(0, 7) <= last && today <= deadlinesOf(last).it1;
+  return byMonth.safeParse({ month }).data?.month ?? (isLastPending ? last : today.slice(0, 7));
 }
 
 export function MonthStepper({ month }: { month: string }) {

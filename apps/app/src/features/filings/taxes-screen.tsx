@@ -5,7 +5,7 @@ import { Pending, useWorkplace } from '@/data';
 import { useText } from '@/i18n';
 import { filingsText } from '@/i18n/filings';
 import { shellText } from '@/i18n/shell';
-import { Button, IconButton, LoadingState, Notice, Row, Screen, Tabs, useIsWide } from '@/ui';
+import { LoadingState, Notice, Row, Screen, Tabs, ToolButton, useIsRoomy, useIsWide } from '@/ui';
 import { useAccountedBusinesses } from './businesses-screen';
 import { CloseSheet } from './closing';
 import { PurchasesTab, SalesTab } from './file-tabs';
@@ -19,15 +19,14 @@ import { VoidedTab } from './voided-tab';
 const TABS = ['month', '606', '607', '608', 'itbis'] as const;
 
 function BusinessesButton({ month }: { month: string }) {
-  const [t, isWide] = [useText(filingsText), useIsWide()];
+  const t = useText(filingsText);
   const onPress = (): void => router.push({ pathname: '/taxes/businesses', params: { month } });
-  const action = { label: t.businesses, icon: 'domain', onPress } as const;
-  return isWide ? <Button variant="secondary" {...action} /> : <IconButton {...action} />;
+  return <ToolButton icon="domain" label={t.businesses} onPress={onPress} />;
 }
 
 export function TaxesScreen() {
   const [t, { places }, isWide] = [useText(filingsText), useText(shellText), useIsWide()];
-  const month = useMonth();
+  const [month, isRoomy] = [useMonth(), useIsRoomy()];
   const { membership } = useWorkplace();
   const hasSeveral = useAccountedBusinesses().length > 1;
   const linked = useLocalSearchParams<{ tab?: string }>().tab;
@@ -42,7 +41,7 @@ export function TaxesScreen() {
   return (
     <Screen
       title={places.taxes}
-      subtitle={[standing && !isWide && t.statuses[standing.status], hasSeveral && membership.name]
+      subtitle={[standing && !isRoomy && t.statuses[standing.status], hasSeveral && membership.name]
         .filter(Boolean)
         .join(' · ')}
       back="/"
@@ -52,7 +51,7 @@ export function TaxesScreen() {
         <>
           <Row gap="lg">
             <MonthStepper month={month} />
-            {standing && isWide && <MonthChip status={standing.status} />}
+            {standing && isRoomy && <MonthChip status={standing.status} />}
           </Row>
           <Tabs
             label={places.taxes}

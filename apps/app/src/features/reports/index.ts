@@ -1,4 +1,4 @@
 export { OwnSalesScreen } from './own-sales-screen';
-export { useToday } from './period';
+export { PeriodDates, useToday } from './period';
 export { ReportsScreen } from './reports-screen';
 export { useReport } from './use-report';

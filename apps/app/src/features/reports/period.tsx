@@ -78,10 +78,12 @@ export function PeriodTabs({ preset, choose }: PeriodChoice) {
   return <Tabs label={t.period} options={options} value={preset} onChange={choose} />;
 }
 
-export function CustomDates({ preset, custom, setCustom }: PeriodChoice) {
+export const CustomDates = ({ preset, custom, setCustom }: PeriodChoice) =>
+  preset === 'custom' && <PeriodDates period={custom} onChange={setCustom} />;
+
+export function PeriodDates({ period, onChange }: { period: Period; onChange(period: Period): void }) {
   const t = useText(reportsText);
-  if (preset !== 'custom') return null;
-  const { error } = periodInput.safeParse(custom);
+  const { error } = periodInput.safeParse(period);
   return (
     <FormRow>
       {(['from', 'to'] as const).map((name) => {
@@ -90,9 +92,9 @@ export function CustomDates({ preset, custom, setCustom }: PeriodChoice) {
           <DateInput
             key={name}
             label={t[name]}
-            value={custom[name]}
+            value={period[name]}
             error={problem && fieldErrorText(problem.code)}
-            onChange={(day) => setCustom({ ...custom, [name]: day })}
+            onChange={(day) => onChange({ ...period, [name]: day })}
           />
         );
       })}

@@ -1,4 +1,12 @@
-import { businessInput, commands, normalizeTypedNumber, PAPERS, SCALE_DECIMALS, SHOP_TAXES } from '@pos/core';
+import {
+  type Business,
+  businessInput,
+  commands,
+  normalizeTypedNumber,
+  PAPERS,
+  SCALE_DECIMALS,
+  SHOP_TAXES,
+} from '@pos/core';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useApiForm, useBusiness, useCall, useIsOnline, useSaveNotice, useShopState } from '@/data';
 import { commonText, termsText, useText } from '@/i18n';
@@ -18,13 +26,18 @@ import {
 import { BusinessFields } from './business-fields';
 import { LogoSection } from './business-logo';
 
+type Profile = Pick<Business, keyof typeof businessInput.shape>;
+
+/** Only what can be saved: the command refuses any other field. */
+const profileOf = (business: Business): Profile =>
+  Object.fromEntries(Object.entries(business).filter(([name]) => name in businessInput.shape)) as Profile;
+
 export function BusinessScreen() {
   const t = useText(settingsText);
   const [common, terms] = [useText(commonText), useText(termsText)];
   const [business, call, isOnline] = [useBusiness(), useCall(), useIsOnline()];
   const hasProducts = useShopState(({ products }) => products.size > 0);
-  const { id, certStatus, certificateExpiresAt, authorizedAt, simulated, publicUrl, ...settings } = business;
-  const { logoId, rncConfirmation, ...profile } = settings;
+  const profile = profileOf(business);
   const { form, control, submit, saving, error } = useApiForm({
     schema: businessInput,
     defaultValues: {
@@ -59,7 +72,10 @@ export function BusinessScreen() {
       footer={useSaveNotice(error)}
       primaryAction={{ label: common.save, loading: saving, disabled: !isOnline, onPress: submit }}
     >
-      <Section title={t.identity} description={t.identityHelp}>
+      <Section
+        title={t.identity}
+        description={business.authorizedAt ? `${t.identityHelp} ${t.rncIsFixed}` : t.identityHelp}
+      >
         <FormProvider {...form}>
           <BusinessFields saved={business} />
         </FormProvider>

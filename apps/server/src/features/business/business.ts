@@ -56,6 +56,7 @@ export function toBusiness(row: Row<'businesses'>, { simulated, publicUrl }: Ser
     certStatus: row.authorized_at ? 'authorized' : row.certificate_id ? 'pending' : 'none',
     certificateExpiresAt: row.certificate_expires_at?.toISOString() ?? null,
     authorizedAt: row.authorized_at?.toISOString() ?? null,
+    createdAt: row.created_at.toISOString(),
     ...(row.numbering_held && { numberingHeld: true }),
     simulated,
     publicUrl,
