@@ -57,11 +57,12 @@ export function CertificationScreen() {
   const { data, error, mutate } = useQuery(queries.getCertification, {});
   const isDone = (step: Step): boolean =>
     step === 'authorization' ? authorizedAt !== null : Boolean(data?.done.includes(step));
-  const subtitle = data && t.progress(STEPS.filter(isDone).length, STEPS.length);
+  const subtitle = authorizedAt ? undefined : data && t.progress(STEPS.filter(isDone).length, STEPS.length);
   return (
     <Screen title={t.title} subtitle={subtitle} back="/settings" width="form">
       {data ? (
         <>
+          {authorizedAt && <Notice tone="success" message={t.alreadyAuthorized} />}
           <Notice tone="info" icon="flask-outline" message={simulated ? t.simulated : t.harmless} />
           <Checklist certification={data} isDone={isDone} />
         </>

@@ -1,7 +1,7 @@
-import { ECF_TYPE_NAMES, type EcfType, groupThousands, queries, type TestDocument, type TestSet } from '@pos/core';
+import { type EcfType, groupThousands, queries, type TestDocument, type TestSet } from '@pos/core';
 import { View } from 'react-native';
 import { useBusiness, useCall } from '@/data';
-import { errorText, useText } from '@/i18n';
+import { errorText, termsText, textOf, useText } from '@/i18n';
 import { certificationText } from '@/i18n/certification';
 import { testSetsText } from '@/i18n/test-sets';
 import { shareFile } from '@/platform/files';
@@ -19,7 +19,7 @@ const TONES: Record<TestDocument['status'], Tone> = {
   rejected: 'error',
 };
 
-const typeOf = ({ encf }: TestDocument): string => ECF_TYPE_NAMES[encf.slice(0, 3) as EcfType] ?? '';
+const typeOf = ({ encf }: TestDocument): string => textOf(termsText).ecfTypes[encf.slice(0, 3) as EcfType] ?? '';
 
 function totalOf({ total }: TestDocument): string {
   const [whole, cents = ''] = total.split('.');

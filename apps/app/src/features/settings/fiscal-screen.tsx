@@ -4,6 +4,7 @@ import { useText } from '@/i18n';
 import { settingsText } from '@/i18n/settings';
 import { Button, confirm, Notice, Screen, Section } from '@/ui';
 import { CertificateSection } from './certificate-section';
+import { CertificationRow } from './certification-row';
 import { useMissingRanges } from './missing-ranges';
 import { RangesSection } from './ranges-section';
 import { SigningRow } from './signing-row';
@@ -44,6 +45,11 @@ export function FiscalScreen() {
     <Screen title={t.fiscal} subtitle={t.certStatuses[certStatus]} back="/settings" width="form">
       {simulated && <Notice tone="info" icon="flask-outline" message={t.simulated} />}
       <CertificateSection />
+      {certStatus !== 'authorized' && (
+        <Section padded={false}>
+          <CertificationRow />
+        </Section>
+      )}
       <RangesSection />
       <AuthorizationSection />
       {certStatus === 'authorized' && (

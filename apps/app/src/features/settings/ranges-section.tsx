@@ -1,7 +1,6 @@
 import {
   commands,
   dayOf,
-  ECF_TYPE_NAMES,
   ECF_TYPES,
   type EcfType,
   formatDay,
@@ -24,6 +23,7 @@ import { settingsText } from '@/i18n/settings';
 import { signingText } from '@/i18n/signing';
 import { newId } from '@/platform/ids';
 import {
+  Amount,
   Button,
   DataList,
   DateField,
@@ -44,7 +44,7 @@ export function readSequenceNumber(typed: string, type: EcfType): number {
 
 function RangeSheet({ range, onClose }: { range: Sequence | undefined; onClose(): void }) {
   const t = useText(settingsText);
-  const { leased } = useText(signingText);
+  const [{ leased }, { ecfTypes }] = [useText(signingText), useText(termsText)];
   const call = useCall();
   const [id] = useState(() => range?.id ?? newId());
   const [shownNext] = useState(String(range?.next ?? 1));
@@ -78,7 +78,7 @@ function RangeSheet({ range, onClose }: { range: Sequence | undefined; onClose()
         control={control}
         name="ecfType"
         label={t.type}
-        options={ECF_TYPES.map((value) => ({ value, label: `${value} · ${ECF_TYPE_NAMES[value]}` }))}
+        options={ECF_TYPES.map((value) => ({ value, label: `${value} · ${ecfTypes[value]}` }))}
       />
       <FormRow>
         <TextField control={control} name="next" kind="code" label={t.next} helper={t.numberHelp} />
@@ -114,15 +114,21 @@ export function RangesSection() {
         keyOf={({ id }) => id}
         onPress={setEdited}
         columns={[
-          { title: t.next, flex: 1.4, cell: next },
+          { title: t.type, flex: 1.5, cell: ({ ecfType }) => terms.ecfTypes[ecfType] },
+          { title: t.next, flex: 1.3, cell: next },
           { title: t.left, numeric: true, cell: left },
-          { title: t.expires, cell: expiry },
+          { title: t.expires, numeric: true, cell: expiry },
           { title: terms.status, cell: chip },
         ]}
         row={(range) => ({
-          title: next(range),
-          subtitle: [t.leftCount(left(range)), expiry(range)].filter(Boolean).join(' · '),
-          trailing: chip(range),
+          title: terms.ecfTypes[range.ecfType],
+          subtitle: `${next(range)}\n${t.leftCount(left(range))}`,
+          trailing: (
+            <>
+              {chip(range)}
+              {range.expiresOn && <Amount variant="secondary">{expiry(range)}</Amount>}
+            </>
+          ),
         })}
         empty={<EmptyState icon="counter" title={t.noRanges} message={t.noRangesHelp} />}
       />

@@ -1,18 +1,18 @@
-import { ECF_TYPE_NAMES, formatEncf, groupThousands, type RestoredRange } from '@pos/core';
+import { formatEncf, groupThousands, type RestoredRange } from '@pos/core';
 import type { ReactNode } from 'react';
-import { useText } from '@/i18n';
+import { termsText, useText } from '@/i18n';
 import { backupsText } from '@/i18n/backups';
 import { Notice, Section, SummaryRow } from '@/ui';
 
 /** What the backup, the tills and DGII each know of a range. */
 export function RestoredRangeSection({ range, children }: { range: RestoredRange; children?: ReactNode }) {
-  const t = useText(backupsText);
+  const [t, { ecfTypes }] = [useText(backupsText), useText(termsText)];
   const { ecfType, unrecovered } = range;
   const encf = (number: number | null, otherwise = ''): string => (number ? formatEncf(ecfType, number) : otherwise);
   const spans = unrecovered.map(({ from, to }) => (from === to ? encf(from) : `${encf(from)} – ${encf(to)}`));
   return (
     <Section
-      title={`${ecfType} · ${ECF_TYPE_NAMES[ecfType]}`}
+      title={`${ecfType} · ${ecfTypes[ecfType]}`}
       description={t.rangeOf(groupThousands(String(range.start)), groupThousands(String(range.end)))}
       gap="md"
     >

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { useBusiness } from '@/data';
 import { useText } from '@/i18n';
 import { auditText } from '@/i18n/audit';
-import { certificationText } from '@/i18n/certification';
 import { reviewText } from '@/i18n/review';
 import { settingsText } from '@/i18n/settings';
 import { shellText } from '@/i18n/shell';
@@ -10,18 +9,18 @@ import { teamText } from '@/i18n/team';
 import { warehousesText } from '@/i18n/warehouses';
 import { ListRow, Screen, Section } from '@/ui';
 import { BackupsRow } from './backups-screen';
+import { CertificationRow } from './certification-row';
 import { PhoneRow } from './phone-screen';
 import { SigningRow } from './signing-row';
 
 export function SettingsScreen() {
   const t = useText(settingsText);
   const places = useText(warehousesText);
-  const certification = useText(certificationText);
   const review = useText(reviewText);
   const [team, audit] = [useText(teamText), useText(auditText)];
   return (
     <Screen title={useText(shellText).places.settings} back="/" width="form">
-      <Section padded={false}>
+      <Section title={t.groups.shop} padded={false}>
         <ListRow
           icon="storefront-outline"
           title={t.business}
@@ -29,26 +28,29 @@ export function SettingsScreen() {
           onPress={() => router.push('/settings/business')}
         />
         <ListRow
-          icon="file-certificate-outline"
-          title={t.fiscal}
-          subtitle={t.certStatuses[useBusiness().certStatus]}
-          onPress={() => router.push('/settings/fiscal')}
-        />
-        <SigningRow />
-        <ListRow
-          icon="clipboard-check-outline"
-          title={certification.title}
-          subtitle={certification.about}
-          onPress={() => router.push('/settings/certification')}
-        />
-        <ListRow
           icon="warehouse"
           title={places.title}
           subtitle={places.about}
           onPress={() => router.push('/settings/warehouses')}
         />
+        <ListRow
+          icon="store-plus-outline"
+          title={team.newBusiness}
+          subtitle={team.newBusinessAbout}
+          onPress={() => router.push('/settings/new-business')}
+        />
       </Section>
-      <Section padded={false}>
+      <Section title={t.groups.dgii} padded={false}>
+        <ListRow
+          icon="file-certificate-outline"
+          title={t.fiscal}
+          subtitle={t.certStatuses[useBusiness().certStatus]}
+          onPress={() => router.push('/settings/fiscal')}
+        />
+        <CertificationRow />
+        <SigningRow />
+      </Section>
+      <Section title={t.groups.people} padded={false}>
         <ListRow
           icon="account-group-outline"
           title={team.title}
@@ -61,28 +63,22 @@ export function SettingsScreen() {
           subtitle={team.devicesAbout}
           onPress={() => router.push('/settings/devices')}
         />
-        <ListRow
-          icon="history"
-          title={audit.title}
-          subtitle={audit.about}
-          onPress={() => router.push('/settings/audit')}
-        />
+        <PhoneRow />
+      </Section>
+      <Section title={t.groups.control} padded={false}>
         <ListRow
           icon="flag-outline"
           title={review.title}
           subtitle={review.about}
           onPress={() => router.push('/review')}
         />
-        <BackupsRow />
-        <PhoneRow />
-      </Section>
-      <Section padded={false}>
         <ListRow
-          icon="store-plus-outline"
-          title={team.newBusiness}
-          subtitle={team.newBusinessAbout}
-          onPress={() => router.push('/settings/new-business')}
+          icon="history"
+          title={audit.title}
+          subtitle={audit.about}
+          onPress={() => router.push('/settings/audit')}
         />
+        <BackupsRow />
       </Section>
     </Screen>
   );
