@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { queries } from '@pos/core';
+import { commands, queries } from '@pos/core';
 import { createTestStore, runProgram } from '../apps/server/src/testing';
 import { pdfQr, pdfText } from '../testing/pdf';
 import { lacks } from '../testing/prerequisites';
@@ -11,6 +11,7 @@ import {
   dialog,
   expect,
   field,
+  freeTextSale,
   main,
   PASSWORD,
   row,
@@ -18,7 +19,9 @@ import {
   testCertificate,
 } from './testing/fixtures';
 
-test('checks 1, 3, 6: from the printed link of the built program to a first, non-fiscal sale', async ({
+const stepsToEcf = (page) => page.getByRole('group', { name: 'Para emitir e-CF' });
+
+test('from the printed link of the built program, the checklist leads to a first, non-fiscal sale', async ({
   page,
   server,
   till,
@@ -49,21 +52,30 @@ test('checks 1, 3, 6: from the printed link of the built program to a first, non
 
     await expect(page.getByText('La facturación electrónica no está activa')).toBeVisible();
     await shot('home-empty');
-    await button(page, /Agregue su primer producto/).click();
+    const steps = page.getByRole('group', { name: 'Primeros pasos' });
+    await expect(steps).toContainText('1 de 4');
+    await button(steps, /Agregue su primer producto/).click();
     await field(page, 'Nombre').fill('Cemento 42.5kg');
     await field(page, 'Precio sin ITBIS').fill('450');
     await expect(page.getByRole('radio', { name: '18 %' })).toBeChecked();
     await field(page, 'Existencia en Almacén principal').fill('10');
+    await field(page, 'Costo').fill('324');
+    await expect(main(page)).toContainText('Gana RD$126.00, el 28 %');
     await shot('product-form');
     await button(page, 'Guardar').click();
 
-    await button(main(page), /Punto de venta/).click();
+    await expect(button(steps, 'Agregue su primer producto: listo')).toBeVisible();
+    await button(steps, /Abra la caja/).click();
     await page.getByLabel('PIN nuevo').fill('4821');
     await page.getByLabel('Repita el PIN').fill('4821');
     await shot('choose-pin');
     await button(page, 'Guardar').click();
     await expect(dialog(page, 'Elija su PIN')).toBeHidden();
     await till.openShift('1,000', '4821');
+    await till.tile('Cemento 42.5kg').waitFor();
+    await button(page, 'Volver').click();
+    await expect(steps).toContainText('3 de 4');
+    await button(steps, /Haga su primera venta/).click();
     await expect(till.tile('Cemento 42.5kg')).toContainText(/RD\$450\.00.*Hay 10/);
 
     await till.add('Cemento 42.5kg');
@@ -80,13 +92,21 @@ test('checks 1, 3, 6: from the printed link of the built program to a first, non
     await till.next();
     await expect(till.tile('Cemento 42.5kg')).toContainText('Hay 8');
     await expect(isPhone ? button(page, /^Ver carrito/) : till.cart).toContainText('RD$0.00');
+
+    await till.closeShift('2,062');
+    await page.goto(url);
+    await expect(stepsToEcf(page)).toContainText('0 de 4');
+    await expect(steps).toBeHidden();
+    await shot('home-to-ecf');
+    await button(page, 'Ocultar').click();
+    await expect(stepsToEcf(page)).toBeHidden();
   } finally {
     await page.close();
     await program.stop().then(store.remove);
   }
 });
 
-test('check 7: certificate, a range from 5 and authorisation give E320000000005, accepted live and shared as PDF', async ({
+test('the steps to e-CF: certificate, a range from 5 and authorisation give E320000000005, accepted live and shared as PDF', async ({
   page,
   server,
   shop,
@@ -96,8 +116,9 @@ test('check 7: certificate, a range from 5 and authorisation give E320000000005,
 }) => {
   await shop.addProduct();
   await shop.openShift(shop.admin);
+  await shop.seller.call(commands.issueInvoice, freeTextSale());
   await signIn(shop.admin);
-  await button(page, 'Configurar').click();
+  await button(stepsToEcf(page), /Suba su certificado/).click();
   await expect(button(page, 'Registrar autorización')).toBeDisabled();
   await shot('fiscal-empty');
   await button(page, 'Subir certificado').click();
@@ -130,12 +151,19 @@ test('check 7: certificate, a range from 5 and authorisation give E320000000005,
   await shot('range-overlap');
   await button(dialog(page, 'Agregar secuencia'), 'Cerrar').click();
   await button(page, 'Descartar').click();
+  await button(page, 'Volver').click();
+  // A range shows that the business is certified, and E31's is still missing.
+  await expect(stepsToEcf(page)).toContainText(/2 de 4.*Pida las de E31/);
+  await button(stepsToEcf(page), /Registre la autorización/).click();
   await button(page, 'Registrar autorización').click();
   await button(dialog(page, 'Registrar autorización'), 'Registrar autorización').click();
   await expect(page.getByText('Emite e-CF desde')).toBeVisible();
   await shot('fiscal');
 
-  await page.goto('/till');
+  await button(page, 'Volver').click();
+  await button(main(page), /Punto de venta/).waitFor();
+  await expect(stepsToEcf(page)).toBeHidden();
+  await button(main(page), /Punto de venta/).click();
   server.simulator.setFaults({ down: '503', rnc: shop.profile.rnc, services: ['summary'] });
   await till.sell('Cemento');
   await expect(row(main(page), 'e-NCF · Consumo')).toContainText('E320000000005');

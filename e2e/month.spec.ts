@@ -108,7 +108,7 @@ test('a hardware shop moves in from spreadsheets and lives a month @computer', a
   await expect(button(main(page), /Sucursal/)).toBeVisible();
   await go('Inventario');
   await press('Transferir');
-  await page.getByRole('searchbox', { name: 'Escanee o busque un producto' }).fill('cemento');
+  await page.getByRole('searchbox', { name: 'Buscar o escanear' }).fill('cemento');
   await press(/^Cemento gris/);
   await field(page, 'Cantidad de Cemento gris').fill('50');
   await press('Transferir');

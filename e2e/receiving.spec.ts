@@ -28,10 +28,10 @@ test("a supplier's e-CF arrives, becomes a purchase, and the supplier sees it ap
     await chooser.setFiles({ name: 'factura.xml', mimeType: 'text/xml', buffer: Buffer.from(content) });
   }
 
-  await signIn(shop.accountant, '/purchases');
+  await signIn(shop.accountant);
   await expect(main(page)).toContainText('1 e-CF recibido por revisar', { timeout: 20_000 });
   await shot('inbox-link');
-  await button(page, 'Revisar').click();
+  await button(page, /por revisar/).click();
   await upload(String(xml).replace('1770.00', '1870.00'));
   await expect(page.getByRole('alert')).toContainText('cambió después de firmado');
   await shot('inbox');

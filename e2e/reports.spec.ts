@@ -36,12 +36,12 @@ test('the owner follows the day from Home into the reports and prints a closing;
   await signIn(admin);
   await expect(button(page, /^Vendido hoy/)).toContainText(/RD\$1,062\.00.*1 venta.*Ganancia RD\$300\.00/s);
   await expect(button(page, /^Deudas vencidas/)).toContainText('RD$1,062.00');
-  await expect(button(page, /^Por agotarse/)).toContainText('Nada está bajo su mínimo');
+  await expect(button(page, /^Por reponer/)).toContainText('Nada está bajo su mínimo');
   const shift = await shop.openShift();
   await sell(cashier, '4', 'cash', '2200');
   await expect(button(page, /^Vendido hoy/)).toContainText('RD$3,186.00');
   await expect(button(page, /^Cajas abiertas/)).toContainText('Caja uno: RD$2,124.00');
-  await expect(button(page, /^Por agotarse/)).toContainText('Cemento');
+  await expect(button(page, /^Por reponer/)).toContainText('Cemento');
   await shot('home-today');
 
   await button(page, /^Vendido hoy/).click();

@@ -3,7 +3,7 @@ import { commands, queries } from '@pos/core';
 import { button, dialog, expect, field, main, row, test } from './testing/fixtures';
 
 const heading = (page, name) => page.getByRole('heading', { name, exact: true });
-const finder = (page) => page.getByRole('searchbox', { name: 'Escanee o busque un producto' });
+const finder = (page) => page.getByRole('searchbox', { name: 'Buscar o escanear' });
 const item = (page, text) => main(page).getByRole('listitem').filter({ hasText: text });
 
 async function choose(page, label, option) {
@@ -40,7 +40,7 @@ test('a second branch gets a register and stock, and a product tells its history
   await expect(dialog(page, 'Nueva caja')).toBeHidden();
   await shot('warehouses');
 
-  await page.goto('/stock');
+  await page.goto('/stock?show=low');
   await expect(main(page)).toContainText('No hay nada por reponer');
   await button(page, 'Transferir').click();
   await finder(page).fill('varilla');

@@ -36,7 +36,7 @@ const routesThat = (needSession) => routes.filter((one) => one.needsSession === 
 const BEFORE = {
   async '/stock/count/review'() {
     await open('/stock/count');
-    const search = screen.getByLabelText('Escanee o busque un producto');
+    const search = screen.getByLabelText('Buscar o escanear');
     await act(async () => fireEvent.changeText(search, shop.product.barcode));
     await act(async () => fireEvent(search, 'submitEditing'));
   },

@@ -67,7 +67,7 @@ export const auditText = defineText({
     anyone: 'Anyone',
     operator: "Server's operator",
     change: 'Change',
-    subject: 'Of',
+    subject: 'Subject',
     values: 'Before and after',
     actions: {
       invited: 'Invitation',
@@ -84,8 +84,8 @@ export const auditText = defineText({
       agreed_price: 'Agreed price',
       price_mode: 'How prices are kept',
       stock: 'Stock',
-      range: 'Range',
-      range_expiry: "Range's expiry",
+      range: 'Sequence',
+      range_expiry: 'Sequence expiry',
       certificate: 'Digital certificate',
       authorization: "DGII's authorisation",
       signing_certificate: "A signing register's certificate",
@@ -109,6 +109,6 @@ export const auditText = defineText({
     none: 'None',
     empty: 'No changes yet',
     emptyHelp:
-      'Each change of a price, stock, role, range or certificate will appear here. Nobody can delete or edit it.',
+      'Each change of a price, stock, role, sequence or certificate will appear here. Nobody can delete or edit it.',
   },
 });

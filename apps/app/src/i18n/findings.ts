@@ -58,7 +58,7 @@ export const findingsText: Catalogue<Record<FindingName, { title: string; help: 
       help: 'No van en los archivos hasta que se corrijan y reemitan. El ITBIS cobrado se debe igual. Si reemplazaban a un E32 o a un NCF de papel, en el 607 va ese.',
     },
     ecfUnnumbered: {
-      title: 'Ventas que esperan su eNCF',
+      title: 'Ventas que esperan su e-NCF',
       help: 'No van en el 607 hasta tener número. Falta una secuencia, el certificado o el comprador.',
     },
     ecfUnsent: {
@@ -165,7 +165,7 @@ export const findingsText: Catalogue<Record<FindingName, { title: string; help: 
       help: 'They are in no file until corrected and reissued. The ITBIS collected is still owed. If one replaced an E32 or a paper NCF, the 607 has that.',
     },
     ecfUnnumbered: {
-      title: 'Sales waiting for their eNCF',
+      title: 'Sales waiting for their e-NCF',
       help: 'They are not in the 607 until numbered. A range, the certificate or the buyer is missing.',
     },
     ecfUnsent: {

@@ -114,7 +114,7 @@ export const fiscalText = defineText({
     download: 'Descargar',
   },
   en: {
-    tabs: { documents: 'Sending', voidings: 'Voidings', archive: 'Archive' },
+    tabs: { documents: 'Submissions', voidings: 'Voiding', archive: 'Archive' },
     standings: {
       rejected: 'Rejected',
       undelivered: 'Undelivered',
@@ -138,7 +138,7 @@ export const fiscalText = defineText({
     waitsFor: { number: 'Waits for a number', invoice: 'Waits for its invoice to be accepted' },
     waitsForHelp: {
       number:
-        'The sale is saved, but has no e-NCF yet. It gets one by itself once a range and a certificate are in force. If they are, an administrator must correct it in the review list.',
+        'The sale is saved, but has no e-NCF yet. It gets one by itself once a sequence and a certificate are in force. If they are, an administrator must correct it in the review list.',
       invoice:
         'The note goes by itself once DGII accepts its invoice. If the invoice was rejected, reissue that first.',
     },
@@ -158,7 +158,7 @@ export const fiscalText = defineText({
     trackId: (id) => `TrackId ${id}`,
     openDocument: 'Open document',
     openInvoice: 'Open its invoice',
-    openSettings: 'Certificate and ranges',
+    openSettings: 'Certificate and sequences',
     earlier: 'Earlier e-CF',
     resend: 'Send now',
     resendAgain: 'Try again',
@@ -180,7 +180,7 @@ export const fiscalText = defineText({
     voidings: 'Voided numbers',
     noVoidings: 'No number has been voided. An administrator can void those that the business will not use.',
     unused: 'Unused numbers',
-    unusedHelp: 'Tap a range to void all of it, or from a number on.',
+    unusedHelp: 'Tap a sequence to void all of it, or from a number on.',
     noUnused: 'No unused numbers are left',
     freed: (count) => (count === 1 ? '1 number freed by a rejection' : `${count} numbers freed by rejections`),
     voidRange: (type) => `Void ${type} numbers`,

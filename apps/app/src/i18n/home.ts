@@ -15,7 +15,7 @@ export const homeText = defineText({
     owedToUs: 'De clientes',
     nothingOverdue: 'Ningún cliente está atrasado',
     owedByUs: (total: string) => `Usted debe ${total}`,
-    lowStock: 'Por agotarse',
+    lowStock: 'Por reponer',
     nothingLow: 'Nada está bajo su mínimo',
     ownToday: 'Mis ventas de hoy',
     ownMonth: 'Mis ventas del mes',

@@ -34,7 +34,7 @@ export const phonesText = defineText({
     connectHelp: 'On the computer, open Settings → Connect a phone and scan the code. Or type the address.',
     scan: 'Scan the QR code',
     aim: 'Point the camera at the QR code.',
-    address: "Server's address",
+    address: 'Server address',
     addressHelp: 'Like shop.example.com or 192.168.1.20:3000',
     connect: 'Connect',
     server: 'Server',

@@ -2,7 +2,7 @@ import { defineText } from './text';
 
 export const productsText = defineText({
   es: {
-    search: 'Buscar por nombre, código o SKU',
+    search: 'Nombre, código o SKU',
     product: 'Producto',
     add: 'Agregar producto',
     newProduct: 'Nuevo producto',
@@ -23,6 +23,8 @@ export const productsText = defineText({
     withTaxIs: (amount: string) => `El cliente paga ${amount}`,
     withoutTaxIs: (amount: string) => `Sin ITBIS: ${amount}`,
     cost: 'Costo',
+    earns: (amount: string, percent: number) => `Gana ${amount}, el ${percent} % del precio sin ITBIS`,
+    loses: (amount: string) => `Pierde ${amount} en cada venta`,
     stock: 'Existencia',
     inStock: (qty: string) => `Hay ${qty}`,
     tracksStock: 'Llevar inventario',
@@ -44,7 +46,7 @@ export const productsText = defineText({
     removeCategoryHelp: 'Sus productos se conservan, sin categoría.',
   },
   en: {
-    search: 'Search by name, barcode or SKU',
+    search: 'Name, barcode or SKU',
     product: 'Product',
     add: 'Add product',
     newProduct: 'New product',
@@ -56,7 +58,7 @@ export const productsText = defineText({
     barcode: 'Barcode',
     category: 'Category',
     noCategory: 'No category',
-    kind: 'Kind',
+    kind: 'Type',
     kinds: { goods: 'Goods', service: 'Service' },
     unit: 'Unit',
     price: 'Price',
@@ -65,6 +67,8 @@ export const productsText = defineText({
     withTaxIs: (amount) => `The customer pays ${amount}`,
     withoutTaxIs: (amount) => `Before ITBIS: ${amount}`,
     cost: 'Cost',
+    earns: (amount, percent) => `You make ${amount}, ${percent} % of the price before ITBIS`,
+    loses: (amount) => `You lose ${amount} on each sale`,
     stock: 'Stock',
     inStock: (qty) => `${qty} left`,
     tracksStock: 'Track stock',
@@ -73,7 +77,7 @@ export const productsText = defineText({
     stockHelp: 'If you change it, the difference is recorded as an adjustment',
     minStock: 'Minimum stock',
     minStockHelp: 'On reaching it, the product shows in Stock as running low',
-    active: 'On sale',
+    active: 'For sale',
     activeHelp: 'When off, it no longer appears at the till',
     saveAndAdd: 'Save and add another',
     saved: (name) => `${name} saved`,

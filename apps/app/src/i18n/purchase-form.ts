@@ -103,7 +103,7 @@ export const purchaseFormText = defineText({
       none: 'It stays out of the 606 and claims no ITBIS.',
     },
     modifiedNcf: 'NCF that it modifies',
-    detail: 'Detail',
+    detail: 'Details',
     modes: { lines: 'By items', amount: 'By amount' },
     addProduct: 'Add product',
     addFreeLine: 'Freight or other item',

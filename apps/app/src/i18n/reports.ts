@@ -137,7 +137,7 @@ export const reportsText = defineText({
     comparedWith: (period) => `Compared with ${period}`,
     compareWith: { previous: 'Compare with the period before', lastYear: 'Compare with last year' },
     order: 'Order',
-    orders: { total: 'Most sold', margin: 'Most margin' },
+    orders: { total: 'Top sales', margin: 'Top margin' },
     showMore: 'Show more',
     rest: (rows, total) => `The rest (${rows}) come to ${total}. Export the report to see it whole.`,
     empty: 'There were no sales in this period',

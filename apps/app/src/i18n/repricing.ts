@@ -10,6 +10,7 @@ export const repricingText = defineText({
     steps: { '0.01': 'Centavo', '1.00': 'RD$1', '5.00': 'RD$5', '10.00': 'RD$10' },
     rounding: 'Hacia',
     roundings: { nearest: 'El cercano', up: 'Arriba', down: 'Abajo' },
+    needsCategory: 'Los precios se cambian por categoría. Cree una y póngale sus productos.',
     preview: 'Vista previa',
     previewHelp: 'Elija la categoría y escriba el porcentaje para ver los precios nuevos.',
     changing: (changed: string, total: string) =>
@@ -32,12 +33,13 @@ export const repricingText = defineText({
   en: {
     title: 'Change prices',
     direction: 'Change',
-    directions: { up: 'Raise', down: 'Cut' },
+    directions: { up: 'Raise', down: 'Lower' },
     percent: 'Percentage',
     step: 'Round to',
     steps: { '0.01': 'Cent', '1.00': 'RD$1', '5.00': 'RD$5', '10.00': 'RD$10' },
-    rounding: 'Towards',
+    rounding: 'Rounding',
     roundings: { nearest: 'Nearest', up: 'Up', down: 'Down' },
+    needsCategory: 'Prices change by category. Create one and put its products in it.',
     preview: 'Preview',
     previewHelp: 'Choose the category and type the percentage to see the new prices.',
     changing: (changed, total) => `${changed} of ${total} change. Prices agreed with customers do not.`,

@@ -10,7 +10,7 @@ export const reviewText = defineText({
         : `Hay ${count} operaciones hechas sin conexión por revisar.`,
     open: 'Revisar',
     filters: { open: 'Pendientes', resolved: 'Revisadas' },
-    none: 'No hay nada aquí',
+    none: { open: 'No hay nada por revisar', resolved: 'Aún no se ha revisado nada' },
     noneHelp:
       'Si una caja vende sin conexión algo que el servidor habría rechazado, la venta se guarda y aparece en esta lista.',
     operation: 'Operación',
@@ -66,7 +66,7 @@ export const reviewText = defineText({
       count === 1 ? '1 operation done offline needs review.' : `${count} operations done offline need review.`,
     open: 'Review',
     filters: { open: 'Pending', resolved: 'Reviewed' },
-    none: 'There is nothing here',
+    none: { open: 'There is nothing to review', resolved: 'Nothing has been reviewed yet' },
     noneHelp:
       'If a till sells offline something that the server would have refused, the sale is kept and appears in this list.',
     operation: 'Operation',
@@ -92,7 +92,7 @@ export const reviewText = defineText({
     viewSale: 'View the recorded sale',
     recordSale: 'Record the sale as charged',
     record: 'Record the sale',
-    discard: 'File without recording',
+    discard: 'Archive without recording',
     resolve: 'Mark as reviewed',
     resolvedBy: (name, time) => `Reviewed by ${name}, ${time}`,
     flags: {

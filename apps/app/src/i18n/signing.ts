@@ -99,7 +99,7 @@ export const signingText = defineText({
     register: 'Register',
     reserveOf: (type: string) => `${type} reserve`,
     reserveHelp:
-      'The numbers that the device keeps for selling offline: allow three days of sales. They are topped up by themselves, and never exceed a quarter of what the range has left.',
+      'The numbers that the device keeps for selling offline: allow three days of sales. They are topped up by themselves, and never exceed a quarter of what the sequence has left.',
     holder: 'Signer',
     expires: 'Certificate expires',
     numbersOf: (type: string) => `${type} numbers on the device`,
@@ -140,6 +140,6 @@ export const signingText = defineText({
       `This device has had unsent receipts for ${waited}. DGII allows 72 hours: connect it, even through a phone's data.`,
     parked: (encf: string) => `The customer already has receipt ${encf}. DGII gets it only if you record the sale.`,
     see: 'Check',
-    leased: 'The end of a range moves down when numbers are leased to a signing register.',
+    leased: 'The end of a sequence moves down when numbers are leased to a signing register.',
   },
 });

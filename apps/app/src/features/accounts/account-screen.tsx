@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Pending, useCan, useQuery, useSearch } from '@/data';
 import { useText } from '@/i18n';
 import { accountsText } from '@/i18n/accounts';
-import { Button, Divider, IconButton, Row, Screen, SearchField, Tabs, Text, useIsWide } from '@/ui';
+import { Button, Divider, Row, Screen, SearchField, Tabs, Text, ToolButton } from '@/ui';
 import { ExportButton } from '../spreadsheets';
 import { HistoryList, OpenList } from './account-lists';
 import { AgeingSummary } from './ageing-summary';
@@ -45,7 +45,7 @@ function CreditActions({ account }: { account: PartyAccount }) {
 function Account({ account }: { account: PartyAccount }) {
   const t = useText(accountsText);
   const { party, ageing } = account;
-  const [manages, collects, isWide] = [useCan('accounts.manage'), useCan('debts.collect'), useIsWide()];
+  const [manages, collects] = [useCan('accounts.manage'), useCan('debts.collect')];
   const [tab, setTab] = useState<(typeof TABS)[number]>('open');
   const { typed, setTyped, search } = useSearch();
   const statement = {
@@ -59,7 +59,7 @@ function Account({ account }: { account: PartyAccount }) {
       title={party.name}
       subtitle={[t.party[party.kind], party.taxId && formatTaxId(party.taxId), party.phone].filter(Boolean).join(' · ')}
       back={manages ? `/accounts?tab=${party.kind}` : '/'}
-      actions={isWide ? <Button variant="secondary" {...statement} /> : <IconButton {...statement} />}
+      actions={<ToolButton {...statement} />}
       primaryAction={collects ? { label: t.pay[party.kind], icon: 'cash-plus', onPress: pay } : undefined}
     >
       <AgeingSummary ageing={ageing} kind={party.kind}>

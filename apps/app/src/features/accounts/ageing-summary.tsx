@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useText } from '@/i18n';
 import { accountsText } from '@/i18n/accounts';
-import { Amount, type ColorName, Column, Row, Section, StatusChip, spacing, Text, useIsWide } from '@/ui';
+import { Amount, type ColorName, Column, Row, Section, StatusChip, spacing, Text, useIsRoomy, useIsWide } from '@/ui';
 
 const INKS: Record<Age, ColorName> = {
   current: 'onSurface',
@@ -42,20 +42,20 @@ export function Balance({ ageing, kind }: { ageing: Ageing; kind: PartyKind }) {
   );
 }
 
-/** The balance and its ages. A phone shows only the ages that hold something. */
+/** The balance and its ages. Only a computer also shows the ages that hold nothing. */
 export function AgeingSummary({ ageing, kind, children }: { ageing: Ageing; kind: PartyKind; children?: ReactNode }) {
   const t = useText(accountsText);
-  const isWide = useIsWide();
+  const [isRoomy, isWide] = [useIsRoomy(), useIsWide()];
   const names = { ...t.ages, credit: t.credit };
   const ages = [...AGES, 'credit' as const].filter((age) => isWide || toCents(ageing[age]) !== 0);
   return (
     <Section gap="md">
-      <Column gap="sm" style={isWide && styles.sideBySide}>
+      <Column gap="sm" style={isRoomy && styles.sideBySide}>
         <Balance ageing={ageing} kind={kind} />
         {ages.length > 0 && (
-          <Row wrap gap={isWide ? 'xl' : 'lg'} style={styles.ages}>
+          <Row wrap gap={isRoomy ? 'xl' : 'lg'} style={styles.ages}>
             {ages.map((age) => (
-              <View key={age} accessible style={{ alignItems: isWide ? 'flex-end' : 'flex-start' }}>
+              <View key={age} accessible style={{ alignItems: isRoomy ? 'flex-end' : 'flex-start' }}>
                 <Text variant="tableHead">{names[age]}</Text>
                 <AgeAmount ageing={ageing} age={age} />
               </View>

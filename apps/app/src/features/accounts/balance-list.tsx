@@ -15,13 +15,13 @@ import { useState } from 'react';
 import { Pending, usePagedQuery, useQuery, useSearch } from '@/data';
 import { commonText, termsText, useText } from '@/i18n';
 import { accountsText } from '@/i18n/accounts';
-import { Amount, DataList, EmptyState, FormRow, Row, SearchField, Segmented, useIsWide } from '@/ui';
+import { Amount, DataList, EmptyState, Row, SearchField, Segmented, useIsRoomy } from '@/ui';
 import { ExportButton } from '../spreadsheets';
 import { AgeAmount, AgeingSummary, Balance, OverdueChip } from './ageing-summary';
 
 export function BalanceList({ kind }: { kind: PartyKind }) {
   const t = useText(accountsText);
-  const [common, terms, isWide] = [useText(commonText), useText(termsText), useIsWide()];
+  const [common, terms, isRoomy] = [useText(commonText), useText(termsText), useIsRoomy()];
   const { typed, setTyped, search } = useSearch();
   const [only, setOnly] = useState<BalanceFilter>(useLocalSearchParams().only === 'overdue' ? 'overdue' : 'open');
   const totals = useQuery(queries.getBalanceTotals, {}).data?.[kind];
@@ -44,28 +44,28 @@ export function BalanceList({ kind }: { kind: PartyKind }) {
   }
   return (
     <>
-      {totals && isWide && <AgeingSummary ageing={totals} kind={kind} />}
-      {totals && !isWide && (
+      {totals && isRoomy && <AgeingSummary ageing={totals} kind={kind} />}
+      {totals && !isRoomy && (
         <Row wrap justify="space-between">
           <Balance ageing={totals} kind={kind} />
           <OverdueChip ageing={totals} />
         </Row>
       )}
-      <FormRow>
-        <ExportButton
-          endpoint={queries.exportBalances}
-          title={t.tabs[kind]}
-          filters={{ partyKind: kind, only, search }}
-        >
-          <SearchField label={t.searchParty[kind]} maxLength={100} value={typed} onChange={setTyped} />
-        </ExportButton>
-        <Segmented
-          label={t.show}
-          options={BALANCE_FILTERS.map((value) => ({ value, label: t.filters[value] }))}
-          value={only}
-          onChange={setOnly}
-        />
-      </FormRow>
+      <ExportButton
+        endpoint={queries.exportBalances}
+        title={t.tabs[kind]}
+        filters={{ partyKind: kind, only, search }}
+        filter={
+          <Segmented
+            label={t.show}
+            options={BALANCE_FILTERS.map((value) => ({ value, label: t.filters[value] }))}
+            value={only}
+            onChange={setOnly}
+          />
+        }
+      >
+        <SearchField label={t.searchParty[kind]} maxLength={100} value={typed} onChange={setTyped} />
+      </ExportButton>
       <DataList<PartyBalance>
         label={t.tabs[kind]}
         items={list.error && (search || only !== 'open') ? [] : list.items}

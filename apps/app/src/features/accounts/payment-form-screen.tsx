@@ -61,6 +61,7 @@ function PaymentForm({ account, atTill, entryId }: { account: PartyAccount; atTi
     <Button
       variant="secondary"
       label={label}
+      style={styles.shortcut}
       onPress={() => form.setValue('amount', amount, { shouldDirty: true, shouldValidate: true })}
     />
   );
@@ -169,6 +170,7 @@ export function PaymentFormScreen() {
 }
 
 const styles = StyleSheet.create({
+  shortcut: { flexGrow: 1 },
   documents: { flex: 3 },
   sideBySide: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xl },
   money: { flex: 2, minWidth: 340 },

@@ -13,7 +13,7 @@ import {
   Text,
   Touchable,
   useAppTheme,
-  useIsWide,
+  useIsRoomy,
 } from '@/ui';
 import { useOldestWait } from './dgii-notices';
 
@@ -30,7 +30,7 @@ interface CountsProps {
 export function StandingCounts({ counts, chosen, onChoose }: CountsProps) {
   const t = useText(fiscalText);
   const { colors } = useAppTheme();
-  const isWide = useIsWide();
+  const isRoomy = useIsRoomy();
   return (
     <View style={styles.grid}>
       {STANDINGS.map((standing) => {
@@ -41,17 +41,17 @@ export function StandingCounts({ counts, chosen, onChoose }: CountsProps) {
           borderColor: isChosen ? colors.primary : colors.outlineVariant,
         };
         return (
-          <View key={standing} style={[styles.cell, { width: isWide ? '16.666%' : '33.333%' }]}>
+          <View key={standing} style={[styles.cell, { width: isRoomy ? '16.666%' : '33.333%' }]}>
             <Touchable
               role="checkbox"
               aria-checked={isChosen}
               aria-label={`${t.standings[standing]}: ${count}`}
               onPress={() => onChoose(isChosen ? null : standing)}
-              style={[styles.tile, look, isWide && styles.roomy]}
+              style={[styles.tile, look, isRoomy && styles.roomy]}
             >
               <Row>
                 <Amount
-                  variant={isWide ? 'title' : 'heading'}
+                  variant={isRoomy ? 'title' : 'heading'}
                   color={counts[standing] > 0 ? ALARMS[standing] : 'onSurfaceVariant'}
                 >
                   {count}

@@ -4,10 +4,24 @@ import { StyleSheet, View } from 'react-native';
 import { useCan, useIsOnline } from '@/data';
 import { errorText, useText } from '@/i18n';
 import { homeText } from '@/i18n/home';
-import { Amount, type ColorName, Icon, Row, sizes, spacing, Text, Touchable, useAppTheme, useIsWide } from '@/ui';
+import {
+  Amount,
+  type ColorName,
+  Icon,
+  Row,
+  sizes,
+  spacing,
+  Text,
+  Touchable,
+  useAppTheme,
+  useIsRoomy,
+  useIsWide,
+} from '@/ui';
 import { useReport, useToday } from '../reports';
 
 const NAMES_SHOWN = 3;
+
+const keptWithAmount = (detail: string): string => detail.replace(' RD$', () => '\u00a0RD$');
 
 interface GlanceProps {
   label: string;
@@ -20,27 +34,27 @@ interface GlanceProps {
 /** One figure, which opens what is behind it. */
 function Glance({ label, href, shown, error }: GlanceProps) {
   const t = useText(homeText);
-  const [{ colors }, isWide, isOnline] = [useAppTheme(), useIsWide(), useIsOnline()];
+  const [{ colors }, isRoomy, isOnline] = [useAppTheme(), useIsRoomy(), useIsOnline()];
   const details = isOnline ? (error ? [errorText(error)] : shown?.details) : [shown ? t.stale : t.offline];
   const figure = (
-    <Amount variant={isWide ? 'title' : 'heading'} align="left" color={shown?.color}>
+    <Amount variant={useIsWide() ? 'title' : 'heading'} align="left" color={shown?.color}>
       {shown?.value ?? '—'}
     </Amount>
   );
   return (
     <Touchable
       onPress={() => router.push(href)}
-      style={[styles.glance, isWide && styles.column, { backgroundColor: colors.surface }]}
+      style={[styles.glance, isRoomy && styles.column, { backgroundColor: colors.surface }]}
     >
       <Row>
-        <Text variant={isWide ? 'tableHead' : 'strong'} style={styles.fill}>
+        <Text variant={isRoomy ? 'tableHead' : 'strong'} style={styles.fill}>
           {label}
         </Text>
-        {isWide ? <Icon name="chevron-right" size={20} /> : figure}
+        {isRoomy ? <Icon name="chevron-right" size={20} /> : figure}
       </Row>
-      {isWide && figure}
-      <Text variant="secondary" numberOfLines={isWide ? NAMES_SHOWN : 2}>
-        {details?.join(isWide ? '\n' : ' · ') || ' '}
+      {isRoomy && figure}
+      <Text variant="secondary" numberOfLines={isRoomy ? NAMES_SHOWN : 2}>
+        {details?.map(keptWithAmount).join(isRoomy ? '\n' : ' · ') || ' '}
       </Text>
     </Touchable>
   );
@@ -109,7 +123,7 @@ function LowStock() {
     color: names.length > 0 ? 'warning' : undefined,
     details: names.length > 0 ? names : [t.nothingLow],
   };
-  return <Glance label={t.lowStock} href="/stock" shown={shown} error={error} />;
+  return <Glance label={t.lowStock} href="/stock?show=low" shown={shown} error={error} />;
 }
 
 function OwnSales() {
@@ -133,12 +147,12 @@ function OwnSales() {
 /** How the shop stands, live, for those who read reports. A seller gets only their own sales. */
 export function Today() {
   const t = useText(homeText);
-  const [{ colors }, isWide] = [useAppTheme(), useIsWide()];
+  const [{ colors }, isRoomy] = [useAppTheme(), useIsRoomy()];
   const [readsReports, sells] = [useCan('reports.read'), useCan('invoices.compose')];
   if (!readsReports && !sells) return null;
   const rules = { backgroundColor: colors.outlineVariant, borderColor: colors.outlineVariant };
   return (
-    <View role="group" aria-label={t.today} style={[styles.panel, rules, isWide && styles.sideBySide]}>
+    <View role="group" aria-label={t.today} style={[styles.panel, rules, isRoomy && styles.sideBySide]}>
       {readsReports ? (
         <>
           <Sales />

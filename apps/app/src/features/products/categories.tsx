@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 import { useApiForm, useCall, useSaveNotice, useShopState, useTask } from '@/data';
 import { commonText, termsText, useText } from '@/i18n';
 import { productsText } from '@/i18n/products';
+import { shellText } from '@/i18n/shell';
 import { newId } from '@/platform/ids';
 import {
   Button,
@@ -108,7 +109,7 @@ export function CategoriesScreen() {
         onPress={({ value, label }) => setEdited({ id: value, name: label })}
         columns={[
           { title: terms.name, cell: ({ label }) => label },
-          { title: t.product, numeric: true, cell: countOf },
+          { title: useText(shellText).places.products, numeric: true, cell: countOf },
         ]}
         row={(option) => ({ title: option.label, subtitle: countOf(option) })}
         empty={

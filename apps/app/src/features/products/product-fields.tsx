@@ -1,13 +1,4 @@
-import {
-  field,
-  formatMoney,
-  ITEM_KINDS,
-  lineAmounts,
-  normalizeTypedNumber,
-  SHOP_TAXES,
-  toCents,
-  UNIT_KEYS,
-} from '@pos/core';
+import { ITEM_KINDS, SHOP_TAXES, UNIT_KEYS } from '@pos/core';
 import { useState } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -18,6 +9,7 @@ import { scannerText } from '@/i18n/scanner';
 import { FormRow, IconButton, Row, Section, SegmentedField, SelectField, SwitchField, TextField } from '@/ui';
 import { ScannerSheet } from '../scanner';
 import { CategorySheet, useCategoryOptions } from './categories';
+import { priceHints } from './price-hints';
 import type { ProductValues } from './product-values';
 
 interface ProductFieldsProps {
@@ -35,18 +27,12 @@ export function ProductFields({ form, disabled, asksStock }: ProductFieldsProps)
   const categories = [{ value: '', label: t.noCategory }, ...useCategoryOptions()];
   const [sheet, setSheet] = useState<'category' | 'scanner' | null>(null);
   const bound = { control: form.control, disabled };
-  const [kind, unit, price, tax, tracksStock, stock] = useWatch({
+  const [kind, unit, price, cost, tax, tracksStock, stock] = useWatch({
     control: form.control,
-    name: ['kind', 'unit', 'price', 'tax', 'tracksStock', 'countedStock'],
+    name: ['kind', 'unit', 'price', 'cost', 'tax', 'tracksStock', 'countedStock'],
   });
 
-  const validPrice = field.amount.safeParse(normalizeTypedNumber(price)).data;
-  const one =
-    validPrice && tax !== 'exempt'
-      ? lineAmounts({ qty: 100, unitPrice: toCents(validPrice), discount: 0, tax }, pricesIncludeTax)
-      : undefined;
-  const otherPrice =
-    one && (pricesIncludeTax ? t.withoutTaxIs(formatMoney(one.subtotal)) : t.withTaxIs(formatMoney(one.total)));
+  const hints = priceHints({ price, cost, tax }, pricesIncludeTax);
   function fill(name: 'barcode' | 'categoryId', value: string): void {
     form.setValue(name, value, { shouldDirty: true });
     setSheet(null);
@@ -61,7 +47,7 @@ export function ProductFields({ form, disabled, asksStock }: ProductFieldsProps)
             name="price"
             kind="amount"
             label={pricesIncludeTax ? t.priceWithTax : t.priceWithoutTax}
-            helper={otherPrice}
+            helper={hints.price}
           />
           <SegmentedField
             {...bound}
@@ -115,7 +101,7 @@ export function ProductFields({ form, disabled, asksStock }: ProductFieldsProps)
               />
             )}
           </Row>
-          {seesCosts && <TextField {...bound} name="cost" kind="amount" label={t.cost} />}
+          {seesCosts && <TextField {...bound} name="cost" kind="amount" label={t.cost} helper={hints.cost} />}
         </FormRow>
         <SwitchField {...bound} name="active" label={t.active} helper={t.activeHelp} />
       </Section>

@@ -6,8 +6,8 @@ import { useCan, useFirstRows, useShopState } from '@/data';
 import { commonText, termsText, useText } from '@/i18n';
 import { productsText } from '@/i18n/products';
 import { shellText } from '@/i18n/shell';
-import { Amount, Button, DataList, EmptyState, IconButton, Screen, SearchField, Tabs, useIsWide } from '@/ui';
-import { ImportExportButtons } from '../spreadsheets';
+import { Amount, DataList, EmptyState, Screen, SearchField, Tabs, ToolButton } from '@/ui';
+import { ImportExportButtons, useImportAction } from '../spreadsheets';
 import { useCategoryOptions } from './categories';
 import { RepriceButton } from './reprice-button';
 
@@ -31,7 +31,11 @@ function Stock({ product, worded }: { product: Product; worded?: boolean }) {
 export function ProductListScreen() {
   const t = useText(productsText);
   const [common, terms, title] = [useText(commonText), useText(termsText), useText(shellText).places.products];
-  const [mayWrite, seesCosts, isWide] = [useCan('products.write'), useCan('costs.read'), useIsWide()];
+  const [mayWrite, seesCosts, importing] = [
+    useCan('products.write'),
+    useCan('costs.read'),
+    useImportAction('products'),
+  ];
   const products = useShopState((snapshot) => snapshot.products);
   const categories = useShopState((snapshot) => snapshot.categories);
   const [search, setSearch] = useState('');
@@ -60,7 +64,7 @@ export function ProductListScreen() {
         mayWrite && (
           <>
             <RepriceButton categoryId={categories.get(tab)?.id} />
-            {isWide ? <Button variant="secondary" {...toCategories} /> : <IconButton {...toCategories} />}
+            <ToolButton {...toCategories} />
           </>
         )
       }
@@ -105,6 +109,7 @@ export function ProductListScreen() {
               icon="package-variant-closed"
               title={t.none}
               message={mayWrite && tab !== INACTIVE ? t.noneHelp : undefined}
+              action={products.size === 0 ? importing : undefined}
             />
           )
         }

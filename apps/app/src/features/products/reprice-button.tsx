@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useText } from '@/i18n';
 import { repricingText } from '@/i18n/repricing';
-import { Button, IconButton, useIsWide } from '@/ui';
+import { ToolButton } from '@/ui';
 
 export function RepriceButton({ categoryId }: { categoryId?: string | undefined }) {
   const action = {
@@ -9,5 +9,5 @@ export function RepriceButton({ categoryId }: { categoryId?: string | undefined 
     label: useText(repricingText).title,
     onPress: () => router.push({ pathname: '/products/reprice', params: categoryId ? { categoryId } : {} }),
   } as const;
-  return useIsWide() ? <Button variant="secondary" {...action} /> : <IconButton {...action} />;
+  return <ToolButton {...action} />;
 }

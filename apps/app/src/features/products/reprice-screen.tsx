@@ -14,7 +14,7 @@ import {
   toCents,
 } from '@pos/core';
 import { searchProducts } from '@pos/sync';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useApiForm, useCall, useIsOnline, useQuery, useSaveNotice, useShopState, useTask } from '@/data';
 import { useText } from '@/i18n';
@@ -43,6 +43,7 @@ export function RepriceScreen() {
   const [t, words, call, isOnline] = [useText(repricingText), useText(productsText), useCall(), useIsOnline()];
   const products = useShopState((snapshot) => snapshot.products);
   const categories = useShopState((snapshot) => snapshot.categories);
+  const categoryOptions = useCategoryOptions();
   const { categoryId = '' } = useLocalSearchParams<{ categoryId?: string }>();
   const history = useQuery(queries.listRepricings, {}, { live: false });
   const resuming = useTask();
@@ -121,8 +122,15 @@ export function RepriceScreen() {
           action={{ label: t.finish, onPress: () => resuming.run(() => runToEnd(run)) }}
         />
       ))}
+      {categoryOptions.length === 0 && (
+        <Notice
+          tone="warning"
+          message={t.needsCategory}
+          action={{ label: words.categories, onPress: () => router.push('/products/categories') }}
+        />
+      )}
       <Section>
-        <SelectField {...bound} name="categoryId" label={words.category} options={useCategoryOptions()} />
+        <SelectField {...bound} name="categoryId" label={words.category} options={categoryOptions} />
         <FormRow>
           <SegmentedField
             {...bound}

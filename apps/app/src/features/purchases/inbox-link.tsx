@@ -3,18 +3,22 @@ import { router } from 'expo-router';
 import { useQuery } from '@/data';
 import { useText } from '@/i18n';
 import { inboxText } from '@/i18n/inbox';
-import { IconButton, Notice } from '@/ui';
+import { ListRow, Section, ToolButton } from '@/ui';
 
 const ICON = 'inbox-arrow-down-outline';
 const open = (): void => router.push('/inbox');
 
 export function InboxLink() {
-  return <IconButton icon={ICON} label={useText(inboxText).title} onPress={open} />;
+  return <ToolButton icon={ICON} label={useText(inboxText).title} onPress={open} />;
 }
 
 export function InboxWaiting() {
   const t = useText(inboxText);
   const waiting = useQuery(queries.countInbox, {}).data?.waiting;
   if (!waiting) return null;
-  return <Notice tone="warning" icon={ICON} message={t.waiting(waiting)} action={{ label: t.review, onPress: open }} />;
+  return (
+    <Section padded={false}>
+      <ListRow icon={ICON} title={t.waiting(waiting)} onPress={open} />
+    </Section>
+  );
 }

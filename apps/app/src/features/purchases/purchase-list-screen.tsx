@@ -1,7 +1,7 @@
 import { addDays, dayOf, formatDay, formatMoney, monthRange, type PurchaseSummary, queries, toCents } from '@pos/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Pending, usePagedQuery, useQuery, useSearch } from '@/data';
 import { termsText, useText } from '@/i18n';
 import { calendarText } from '@/i18n/calendar';
@@ -72,7 +72,6 @@ export function PurchaseListScreen() {
       actions={
         <>
           <InboxLink />
-          <ExportButton endpoint={queries.exportPurchases} title={t.title} filters={filters} />
           {isWide && <Button variant="secondary" icon="plus" {...addExpense} />}
         </>
       }
@@ -88,11 +87,11 @@ export function PurchaseListScreen() {
       toolbar={
         <>
           <InboxWaiting />
-          <Row>
-            <View style={styles.search}>
-              <SearchField label={t.search} maxLength={100} value={typed} onChange={setTyped} />
-            </View>
-            <View style={{ width: isWide ? 220 : 128 }}>
+          <ExportButton
+            endpoint={queries.exportPurchases}
+            title={t.title}
+            filters={filters}
+            filter={
               <SelectInput
                 hideLabel
                 label={t.month}
@@ -100,8 +99,10 @@ export function PurchaseListScreen() {
                 value={month}
                 onChange={setMonth}
               />
-            </View>
-          </Row>
+            }
+          >
+            <SearchField label={t.search} maxLength={100} value={typed} onChange={setTyped} />
+          </ExportButton>
           <Tabs<Filter>
             label={terms.status}
             options={(Object.keys(FILTERS) as Filter[]).map((value) => ({ value, label: t.filters[value] }))}
@@ -140,4 +141,4 @@ export function PurchaseListScreen() {
   );
 }
 
-const styles = StyleSheet.create({ search: { flex: 1 }, grow: { flexGrow: 1, flexShrink: 1 } });
+const styles = StyleSheet.create({ grow: { flexGrow: 1, flexShrink: 1 } });

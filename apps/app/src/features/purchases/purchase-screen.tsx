@@ -35,7 +35,14 @@ function Detail({ purchase }: { purchase: Purchase }) {
       {!isNote && !ecf && (
         <Button variant="secondary" icon="undo-variant" label={t.addNote} onPress={go('note')} style={styles.action} />
       )}
-      <Button variant="text" icon="cancel" label={t.void} onPress={() => setIsVoiding(true)} style={styles.action} />
+      <Button
+        variant="text"
+        color="error"
+        icon="cancel"
+        label={t.void}
+        onPress={() => setIsVoiding(true)}
+        style={styles.action}
+      />
     </Row>
   );
   const [facts, lines] = [<Facts key="facts" purchase={purchase} />, <Lines key="lines" purchase={purchase} />];

@@ -10,7 +10,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useText } from '@/i18n';
 import { reportsText } from '@/i18n/reports';
-import { Amount, Column, type DataColumn, Icon, Row, Text } from '@/ui';
+import { Amount, Column, type DataColumn, Icon, Row, Text, useIsWide } from '@/ui';
 
 export const NONE = '—';
 export const percentText = (percent: number | null): string =>
@@ -76,8 +76,9 @@ export function Figure({
   large?: boolean;
   children?: ReactNode;
 }) {
+  const lead = useIsWide() ? styles.lead : styles.ownLine;
   return (
-    <Column gap="xs" accessible style={large ? styles.lead : styles.figure}>
+    <Column gap="xs" accessible style={large ? lead : styles.figure}>
       <Text variant="tableHead">{label}</Text>
       <Amount variant={large ? 'display' : 'heading'} align="left">
         {value}
@@ -98,5 +99,6 @@ export function Figures({ children }: { children: ReactNode }) {
 const styles = StyleSheet.create({
   figures: { alignItems: 'flex-start' },
   lead: { flexGrow: 2, flexShrink: 1, flexBasis: 300 },
+  ownLine: { width: '100%' },
   figure: { flexGrow: 1, flexBasis: 136 },
 });

@@ -1,6 +1,7 @@
 import { type Comparison, queries, SALES_VIEWS } from '@pos/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useText } from '@/i18n';
 import { reportsText } from '@/i18n/reports';
 import { Screen, Segmented } from '@/ui';
@@ -42,12 +43,14 @@ export function ReportsScreen() {
       back="/"
       actions={exports[report]}
     >
-      <Segmented
-        label={t.report}
-        options={REPORTS.map((value) => ({ value, label: t.reports[value] }))}
-        value={report}
-        onChange={(report) => router.setParams({ report })}
-      />
+      <View style={styles.choice}>
+        <Segmented
+          label={t.report}
+          options={REPORTS.map((value) => ({ value, label: t.reports[value] }))}
+          value={report}
+          onChange={(report) => router.setParams({ report })}
+        />
+      </View>
       {hasPeriod && <PeriodTabs {...choice} />}
       {hasPeriod && <CustomDates {...choice} />}
       {report === 'sales' && compared && (
@@ -63,3 +66,5 @@ export function ReportsScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ choice: { maxWidth: 440 } });

@@ -52,9 +52,12 @@ export function SalesSummary({ trend, against, onCompare }: SalesSummaryProps) {
         {toCents(totals.tip) !== 0 && <Figure label={terms.tip} value={formatMoney(totals.tip)} />}
       </Figures>
       {toCents(totals.uncosted) > 0 && <Text variant="secondary">{t.uncosted(formatMoney(totals.uncosted))}</Text>}
-      {hasChart && <SalesChart report={trend} previous={previous} />}
-      <Row wrap justify="flex-end" style={styles.comparison}>
-        {!hasChart && <Text variant="secondary">{t.comparedWith(periodText(previous))}</Text>}
+      {hasChart ? (
+        <SalesChart report={trend} previous={previous} />
+      ) : (
+        <Text variant="secondary">{t.comparedWith(periodText(previous))}</Text>
+      )}
+      <Row justify="flex-end" style={styles.comparison}>
         <Button
           variant="text"
           icon="compare-horizontal"
@@ -66,4 +69,4 @@ export function SalesSummary({ trend, against, onCompare }: SalesSummaryProps) {
   );
 }
 
-const styles = StyleSheet.create({ comparison: { rowGap: 0, marginVertical: -spacing.md } });
+const styles = StyleSheet.create({ comparison: { marginVertical: -spacing.md } });

@@ -31,7 +31,6 @@ export function ReviewScreen() {
   return (
     <Screen
       title={t.title}
-      subtitle={t.about}
       back="/"
       scroll={false}
       toolbar={<Tabs label={terms.status} options={filters} value={status} onChange={setStatus} />}
@@ -61,7 +60,7 @@ export function ReviewScreen() {
           isLoading || error ? (
             <Pending error={error} onRetry={retry} />
           ) : (
-            <EmptyState icon="flag-outline" tone="success" title={t.none} message={t.noneHelp} />
+            <EmptyState icon="flag-outline" tone="success" title={t.none[status]} message={t.noneHelp} />
           )
         }
       />

@@ -1,3 +1,3 @@
 export { SigningNotices, useSlipReason } from './notices';
 export { SigningScreen } from './signing-screen';
-export { SigningSuggestion } from './suggestion';
+export { RegisterNotices, SigningSuggestion } from './suggestion';

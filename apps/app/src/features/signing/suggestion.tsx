@@ -34,24 +34,27 @@ function Suggestion({ overview, authorizedAt }: { overview: SigningOverview; aut
   );
 }
 
-/** For the administrator's Home. */
+function useOverview({ live }: { live: boolean }): SigningOverview | undefined {
+  const [manages, { authorizedAt }] = [useCan('fiscal.manage'), useBusiness()];
+  return useQuery(queries.listSigningRegisters, manages && authorizedAt ? {} : null, { live }).data;
+}
+
+/** For the foot of the administrator's Home, where `RegisterNotices` keeps the overview fresh. */
 export function SigningSuggestion() {
-  const [t, { authorizedAt }, shop, nameOf] = [useText(signingText), useBusiness(), useShop(), useRegisterName()];
-  const { data } = useQuery(queries.listSigningRegisters, useCan('fiscal.manage') && authorizedAt ? {} : null);
-  if (!data || !authorizedAt) return null;
+  const [overview, { authorizedAt }] = [useOverview({ live: false }), useBusiness()];
+  return overview && authorizedAt ? <Suggestion overview={overview} authorizedAt={authorizedAt} /> : null;
+}
+
+/** The signing registers that need the administrator. */
+export function RegisterNotices() {
+  const [t, shop, nameOf, overview] = [useText(signingText), useShop(), useRegisterName(), useOverview({ live: true })];
   const action = { label: t.see, onPress: open };
-  return (
-    <>
-      {data.items.map((register) => {
-        const { id, ending, awaited, certificate } = register;
-        const expiresOn = dayOf(certificate.expiresAt);
-        if (awaited)
-          return <Notice key={id} tone="warning" title={nameOf(register)} message={t.awaited} action={action} />;
-        if (ending || !isExpiringSoon(expiresOn, dayOf(shop.now()))) return null;
-        const message = t.certificateExpiring(nameOf(register), formatDay(expiresOn));
-        return <Notice key={id} tone="warning" message={message} action={action} />;
-      })}
-      <Suggestion overview={data} authorizedAt={authorizedAt} />
-    </>
-  );
+  return overview?.items.map((register) => {
+    const { id, ending, awaited, certificate } = register;
+    const expiresOn = dayOf(certificate.expiresAt);
+    if (awaited) return <Notice key={id} tone="warning" title={nameOf(register)} message={t.awaited} action={action} />;
+    if (ending || !isExpiringSoon(expiresOn, dayOf(shop.now()))) return null;
+    const message = t.certificateExpiring(nameOf(register), formatDay(expiresOn));
+    return <Notice key={id} tone="warning" message={message} action={action} />;
+  });
 }

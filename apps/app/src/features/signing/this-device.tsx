@@ -73,7 +73,14 @@ export function ThisDevice({ registers }: { registers: SigningRegister[] }) {
             />
           ))}
           <Button variant="secondary" icon="pencil-outline" label={t.change} onPress={() => setIsEnrolling(true)} />
-          <Button variant="text" icon="cancel" label={t.retire} loading={task.isRunning} onPress={askToRetire} />
+          <Button
+            variant="text"
+            color="error"
+            icon="cancel"
+            label={t.retire}
+            loading={task.isRunning}
+            onPress={askToRetire}
+          />
         </>
       ) : (
         <>

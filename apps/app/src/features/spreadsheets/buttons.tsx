@@ -6,7 +6,19 @@ import { useCan } from '@/data';
 import { currentLanguage, errorText, useText } from '@/i18n';
 import { spreadsheetsText } from '@/i18n/spreadsheets';
 import { shareFile } from '@/platform/files';
-import { type Action, Button, IconButton, type IconName, ListRow, Row, Sheet, toast, useIsWide } from '@/ui';
+import {
+  type Action,
+  Button,
+  Column,
+  IconButton,
+  type IconName,
+  ListRow,
+  Row,
+  Sheet,
+  ToolButton,
+  toast,
+  useIsRoomy,
+} from '@/ui';
 import { LISTS, useLongCall } from './calls';
 
 type ExportEndpoint = Extract<(typeof queries)[QueryName], { method: 'GET'; output: typeof XLSX }>;
@@ -42,62 +54,78 @@ export function useExport<E extends ExportEndpoint>({
   return { label: t.export, icon: 'tray-arrow-down', loading, onPress: () => void run() };
 }
 
-/** A crowded header has no room for more buttons, so they can share a row with the list's search field. */
-function Beside({ field, children }: { field: ReactNode; children: ReactNode }) {
+/** A list's tools: its search, its filter and its buttons in a row. On a phone the filter has a row of its own. */
+function Beside({ field, filter, children }: { field: ReactNode; filter?: ReactNode; children: ReactNode }) {
+  const isRoomy = useIsRoomy();
   if (!field) return children;
   return (
-    <Row>
-      <View style={styles.fill}>{field}</View>
-      {children}
-    </Row>
+    <Column gap="md">
+      <Row>
+        <View style={styles.fill}>{field}</View>
+        {isRoomy && filter && <View style={styles.filter}>{filter}</View>}
+        {children}
+      </Row>
+      {!isRoomy && filter}
+    </Column>
   );
 }
 
-export function ExportButton<E extends ExportEndpoint>({ children, ...list }: PropsWithChildren<ExportProps<E>>) {
-  const [action, mayExport, isWide] = [useExport(list), useCan(list.endpoint.permission), useIsWide()];
-  const button = isWide ? (
-    <Button variant="secondary" {...action} />
-  ) : (
-    <IconButton {...action} outlined={Boolean(children)} disabled={action.loading} />
+/** It stands at the end of the row of the search field that it is given, and of that list's `filter`. */
+export function ExportButton<E extends ExportEndpoint>({
+  children,
+  filter,
+  ...list
+}: PropsWithChildren<ExportProps<E> & { filter?: ReactNode }>) {
+  const [action, mayExport] = [useExport(list), useCan(list.endpoint.permission)];
+  return (
+    <Beside field={children} filter={filter}>
+      {mayExport && <ToolButton {...action} outlined={Boolean(children)} />}
+    </Beside>
   );
-  return <Beside field={children}>{mayExport && button}</Beside>;
+}
+
+/** Undefined for those who may not import. */
+export function useImportAction(kind: ImportKind): Action | undefined {
+  const [{ importLong }, mayImport] = [useText(spreadsheetsText), useCan('imports.run')];
+  return mayImport
+    ? { label: importLong, icon: 'tray-arrow-up', onPress: () => router.push(`/import?kind=${kind}`) }
+    : undefined;
 }
 
 /** A phone has room for one button, which offers both. */
 export function ImportExportButtons({ kind, children }: PropsWithChildren<{ kind: ImportKind }>) {
   const t = useText(spreadsheetsText);
-  const [mayImport, isWide] = [useCan('imports.run'), useIsWide()];
+  const [importing, isRoomy] = [useImportAction(kind), useIsRoomy()];
   const [isOpen, setIsOpen] = useState(false);
   const list = { endpoint: LISTS[kind].exporting, title: t.kinds[kind], filters: {} };
   const exporting = useExport(list);
-  const toImport = (): void => router.push(`/import?kind=${kind}`);
   const closing = (then: () => void) => () => {
     setIsOpen(false);
     then();
   };
-  if (!mayImport) return <ExportButton {...list}>{children}</ExportButton>;
+  if (!importing) return <ExportButton {...list}>{children}</ExportButton>;
   return (
     <Beside field={children}>
-      {isWide ? (
+      {isRoomy ? (
         <>
-          <Button variant="secondary" icon="tray-arrow-up" label={t.import} onPress={toImport} />
+          <Button variant="secondary" {...importing} label={t.import} />
           <Button variant="secondary" {...exporting} />
         </>
       ) : (
         <IconButton
           outlined
-          icon="swap-vertical"
+          icon="file-excel-outline"
           label={t.both}
           disabled={exporting.loading}
           onPress={() => setIsOpen(true)}
         />
       )}
       <Sheet visible={isOpen} title={t.both} onClose={() => setIsOpen(false)} padded={false}>
-        <ListRow icon="tray-arrow-up" title={t.importLong} onPress={closing(toImport)} />
+        <ListRow icon="tray-arrow-up" title={importing.label} onPress={closing(importing.onPress)} />
         <ListRow icon="tray-arrow-down" title={t.exportLong} onPress={closing(exporting.onPress)} />
       </Sheet>
     </Beside>
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({ fill: { flex: 1 }, filter: { width: 290 } });

@@ -1,3 +1,3 @@
-export { ExportButton, ImportExportButtons } from './buttons';
+export { ExportButton, ImportExportButtons, useImportAction } from './buttons';
 export { useLongCall } from './calls';
 export { ImportScreen } from './import-screen';

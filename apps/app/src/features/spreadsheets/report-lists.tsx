@@ -3,18 +3,18 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useText } from '@/i18n';
 import { spreadsheetsText } from '@/i18n/spreadsheets';
-import { Amount, Column, Divider, EmptyState, Row, Section, StatusChip, spacing, Text, useIsWide } from '@/ui';
+import { Amount, Column, Divider, EmptyState, Row, Section, StatusChip, spacing, Text, useIsRoomy } from '@/ui';
 import { useWording } from './wording';
 
 const COUNTS = ['created', 'updated', 'unchanged', 'skipped'] as const;
 
 export function Counts({ report }: { report: ImportReport }) {
   const t = useText(spreadsheetsText);
-  const isWide = useIsWide();
+  const isRoomy = useIsRoomy();
   return (
     <Row wrap gap="md">
       {COUNTS.map((name) => (
-        <View accessible key={name} style={isWide ? styles.fill : styles.half}>
+        <View accessible key={name} style={isRoomy ? styles.fill : styles.half}>
           <Amount variant="title" align="left" color={name === 'skipped' && report.skipped > 0 ? 'error' : undefined}>
             {groupThousands(String(report[name]))}
           </Amount>

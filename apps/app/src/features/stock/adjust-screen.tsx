@@ -42,9 +42,11 @@ export function AdjustScreen() {
             options={REASONS_BY_DIRECTION[direction].map((value) => ({ value, label: t.reasons[value] }))}
           />
         </FormRow>
-        <TextField control={control} name="note" label={terms.note} maxLength={200} />
       </Section>
       <MovementLines form={form} />
+      <Section>
+        <TextField control={control} name="note" label={terms.note} maxLength={200} />
+      </Section>
     </Screen>
   );
 }

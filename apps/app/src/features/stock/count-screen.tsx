@@ -7,7 +7,19 @@ import { commonText, termsText, useText } from '@/i18n';
 import { countsText } from '@/i18n/counts';
 import { productsText } from '@/i18n/products';
 import { stockText } from '@/i18n/stock';
-import { Amount, confirm, DataList, EmptyState, IconButton, Notice, Screen, SelectInput, Tabs, toast } from '@/ui';
+import {
+  Amount,
+  confirm,
+  DataList,
+  EmptyState,
+  FormRow,
+  Notice,
+  Screen,
+  SelectInput,
+  Tabs,
+  ToolButton,
+  toast,
+} from '@/ui';
 import { useWarehouseOptions } from '../pickers';
 import { CountLineSheet } from './count-line-sheet';
 import { useCount } from './count-store';
@@ -76,21 +88,23 @@ export function CountScreen() {
       subtitle={startedAt && t.since(formatDateTime(startedAt))}
       back="/stock"
       scroll={false}
-      actions={startedAt && <IconButton icon="trash-can-outline" label={t.discard} onPress={discard} />}
+      actions={startedAt && <ToolButton icon="trash-can-outline" label={t.discard} onPress={discard} />}
       footer={!isKept && <Notice tone="error" message={t.notKept} />}
       primaryAction={{ label: t.review, disabled: !startedAt, onPress: () => router.push('/stock/count/review') }}
       toolbar={
         <>
-          {!(warehouses.length === 1 && warehouses[0]?.value === count.warehouseId) && (
-            <SelectInput
-              hideLabel
-              label={stock.warehouse}
-              options={warehouses}
-              value={count.warehouseId}
-              onChange={moveTo}
-            />
-          )}
-          <ScanField search={search} onSearch={setSearch} onScan={addOne} onPick={setEdited} />
+          <FormRow>
+            {!(warehouses.length === 1 && warehouses[0]?.value === count.warehouseId) && (
+              <SelectInput
+                hideLabel
+                label={stock.warehouse}
+                options={warehouses}
+                value={count.warehouseId}
+                onChange={moveTo}
+              />
+            )}
+            <ScanField search={search} onSearch={setSearch} onScan={addOne} onPick={setEdited} />
+          </FormRow>
           {!search && <Tabs label={stock.view} options={tabs} value={tab} onChange={setTab} />}
         </>
       }

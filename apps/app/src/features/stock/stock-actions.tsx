@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useText } from '@/i18n';
 import { stockText } from '@/i18n/stock';
-import { Button, Row, useIsWide } from '@/ui';
+import { Button, Row, useIsRoomy, useIsWide } from '@/ui';
 
 interface StockActionsProps {
   productId?: string;
@@ -19,7 +19,7 @@ export function StockActions({ productId, warehouseId, withCount }: StockActions
     { label: t.count, icon: 'barcode-scan', variant: 'primary', to: '/stock/count' },
   ] as const;
   // Three buttons fit across a small phone only without their icons.
-  const hasIcons = isWide || !withCount;
+  const hasIcons = useIsRoomy() || !withCount;
   return (
     <Row>
       {actions.slice(0, withCount ? 3 : 2).map(({ to, icon, ...button }) => (

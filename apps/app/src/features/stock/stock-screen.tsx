@@ -1,22 +1,20 @@
 import { isLowStock, type Product, queries } from '@pos/core';
 import { searchProducts } from '@pos/sync';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { useCan, useFirstRows, useShopState } from '@/data';
 import { commonText, termsText, useText } from '@/i18n';
 import { productsText } from '@/i18n/products';
 import { stockText } from '@/i18n/stock';
 import {
-  Button,
   type DataColumn,
   DataList,
   EmptyState,
-  FormRow,
-  IconButton,
   Screen,
   SearchField,
   SelectInput,
   Tabs,
+  ToolButton,
   useIsWide,
 } from '@/ui';
 import { useWarehouseOptions } from '../pickers';
@@ -41,7 +39,7 @@ export function StockScreen() {
   const isCounting = useCount().count.lines.length > 0;
   const [search, setSearch] = useState('');
   const [warehouseId, setWarehouseId] = useState('');
-  const [tab, setTab] = useState<'low' | 'all'>('low');
+  const [tab, setTab] = useState<'low' | 'all'>(useLocalSearchParams().show === 'low' ? 'low' : 'all');
 
   const findLow = useCallback(
     (limit: number) => {
@@ -74,8 +72,8 @@ export function StockScreen() {
   const toEntries = { icon: 'history', label: t.entries, onPress: () => router.push('/stock/entries') } as const;
   const actions = mayWrite && <StockActions withCount warehouseId={warehouseId} />;
   const tabs = [
-    { value: 'low', label: t.lowTab(`${lists.low.items.length}${lists.low.hasMore ? '+' : ''}`) },
     { value: 'all', label: t.allTab },
+    { value: 'low', label: t.lowTab(`${lists.low.items.length}${lists.low.hasMore ? '+' : ''}`) },
   ] as const;
   return (
     <Screen
@@ -84,32 +82,32 @@ export function StockScreen() {
       back="/"
       scroll={false}
       actions={
-        isWide ? (
-          <>
-            <Button variant="text" {...toEntries} />
-            {actions}
-          </>
-        ) : (
-          <IconButton {...toEntries} />
-        )
+        <>
+          <ToolButton {...toEntries} />
+          {isWide && actions}
+        </>
       }
       footer={!isWide && actions}
       toolbar={
         <>
-          <FormRow>
-            <ExportButton endpoint={queries.exportStock} title={t.title} filters={{ search, warehouseId, show: tab }}>
-              <SearchField label={words.search} value={search} onChange={setSearch} />
-            </ExportButton>
-            {warehouses.length > 1 && (
-              <SelectInput
-                hideLabel
-                label={t.warehouse}
-                options={[{ value: '', label: t.allWarehouses }, ...warehouses]}
-                value={warehouseId}
-                onChange={setWarehouseId}
-              />
-            )}
-          </FormRow>
+          <ExportButton
+            endpoint={queries.exportStock}
+            title={t.title}
+            filters={{ search, warehouseId, show: tab }}
+            filter={
+              warehouses.length > 1 && (
+                <SelectInput
+                  hideLabel
+                  label={t.warehouse}
+                  options={[{ value: '', label: t.allWarehouses }, ...warehouses]}
+                  value={warehouseId}
+                  onChange={setWarehouseId}
+                />
+              )
+            }
+          >
+            <SearchField label={words.search} value={search} onChange={setSearch} />
+          </ExportButton>
           <Tabs label={t.view} options={tabs} value={tab} onChange={setTab} />
         </>
       }

@@ -6,18 +6,19 @@ import { commonText, termsText, useText } from '@/i18n';
 import { customersText } from '@/i18n/customers';
 import { suppliersText } from '@/i18n/suppliers';
 import { DataList, EmptyState, Screen, SearchField } from '@/ui';
-import { ImportExportButtons } from '../spreadsheets';
+import { ImportExportButtons, useImportAction } from '../spreadsheets';
 
 export function SupplierListScreen() {
   const [t, parties] = [useText(suppliersText), useText(customersText)];
   const [common, terms] = [useText(commonText), useText(termsText)];
   const { typed, setTyped, search } = useSearch();
   const list = usePagedQuery(queries.listSuppliers, { search });
+  const importing = useImportAction('suppliers');
   const nameOf = ({ name, active }: SupplierSummary): string => (active ? name : `${name} (${terms.inactive})`);
   const nothing = search ? (
     <EmptyState icon="magnify" title={common.noMatches} message={terms.searchHelp} />
   ) : (
-    <EmptyState icon="truck-outline" title={t.none} message={t.noneHelp} />
+    <EmptyState icon="truck-outline" title={t.none} message={t.noneHelp} action={importing} />
   );
   return (
     <Screen
@@ -49,6 +50,7 @@ export function SupplierListScreen() {
           title: nameOf(supplier),
           subtitle: contactLine(supplier),
           value: toCents(supplier.balance) === 0 ? undefined : formatMoney(supplier.balance),
+          trailing: toCents(supplier.balance) > 0 && t.balance,
         })}
         empty={list.isLoading || list.error ? <Pending error={list.error} onRetry={list.retry} /> : nothing}
       />

@@ -1,7 +1,7 @@
 import { AUDIT_TOPICS, type AuditEvent, type AuditTopic, formatDateTime, queries } from '@pos/core';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Pending, usePagedQuery, useQuery } from '@/data';
+import { Pending, usePagedQuery, useQuery, useSearch } from '@/data';
 import { commonText, termsText, useText } from '@/i18n';
 import { auditText } from '@/i18n/audit';
 import {
@@ -49,7 +49,7 @@ function EventSheet({ event, onClose }: { event: AuditEvent; onClose(): void }) 
 
 export function AuditScreen() {
   const [t, terms, common] = [useText(auditText), useText(termsText), useText(commonText)];
-  const [search, setSearch] = useState('');
+  const { typed, setTyped, search } = useSearch();
   const [topic, setTopic] = useState<AuditTopic | ''>('');
   const [authorId, setAuthorId] = useState('');
   const [open, setOpen] = useState<AuditEvent>();
@@ -65,7 +65,7 @@ export function AuditScreen() {
       scroll={false}
       toolbar={
         <FormRow>
-          <SearchField label={t.search} maxLength={100} value={search} onChange={setSearch} />
+          <SearchField label={t.search} maxLength={100} value={typed} onChange={setTyped} />
           <Row>
             <Column style={styles.half}>
               <SelectInput
@@ -104,7 +104,7 @@ export function AuditScreen() {
           { title: terms.date, width: 170, cell: ({ at }) => formatDateTime(at) },
         ]}
         row={(event) => ({
-          title: event.subject,
+          title: [event.subject, event.detail].filter(Boolean).join(' · '),
           subtitle: `${[t.actions[event.action], wordValues(event)].filter(Boolean).join(': ')}\n${formatDateTime(event.at)} · ${authorOf(event)}`,
         })}
         empty={

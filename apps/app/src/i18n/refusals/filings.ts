@@ -29,14 +29,14 @@ export const filingsRefusalText: Catalogue<RefusalWording<FilingsRefusals>> = {
 
 export const filingsFieldText: Catalogue<Record<keyof typeof filingsFieldErrors, string>> = {
   es: {
-    voided_ncf_format: 'Escriba un NCF de papel: B y diez dígitos. Los eNCF sin usar se anulan en DGII.',
+    voided_ncf_format: 'Escriba un NCF de papel: B y diez dígitos. Los e-NCF sin usar se anulan en DGII.',
     voided_run: 'Debe ser del mismo tipo que el primero, y no anterior a él.',
     voided_run_too_long: 'Un 608 admite hasta 4,999 números.',
     voided_already: 'Ese número, o uno del rango, ya está anulado.',
     voided_in_use: 'Ese número, o uno del rango, está en una venta o una compra registrada.',
   },
   en: {
-    voided_ncf_format: 'Enter a paper NCF: B and ten digits. Unused eNCF are voided under DGII.',
+    voided_ncf_format: 'Enter a paper NCF: B and ten digits. Unused e-NCF are voided under DGII.',
     voided_run: 'It must be of the same type as the first, and not before it.',
     voided_run_too_long: 'A 608 holds up to 4,999 numbers.',
     voided_already: 'That number, or one in the run, is already voided.',
