@@ -34,7 +34,7 @@ test('the owner follows the day from Home into the reports and prints a closing;
   });
 
   await signIn(admin);
-  await expect(button(page, /^Vendido hoy/)).toContainText(/RD\$1,062\.00.*1 venta.*Ganancia RD\$300\.00/s);
+  await expect(button(page, /^Vendido hoy/)).toContainText(/RD\$1,062\.00.*1 venta.*Ganancia\sRD\$300\.00/s);
   await expect(button(page, /^Deudas vencidas/)).toContainText('RD$1,062.00');
   await expect(button(page, /^Por reponer/)).toContainText('Nada está bajo su mínimo');
   const shift = await shop.openShift();

@@ -76,7 +76,7 @@ test('a second branch gets a register and stock, and a product tells its history
   await page.goto('/stock/entries');
   await expect(main(page).getByRole('listitem')).toHaveText([/AJ-000001/, /TR-000001/]);
   await shot('stock-entries');
-  await page.goto('/stock');
+  await page.goto('/stock?show=low');
   await expect(main(page).getByRole('listitem')).toHaveText([/Cemento.*53/]);
   await shot('low-stock');
   await item(page, 'Cemento').click();

@@ -5,4 +5,5 @@ export { PaymentFormScreen } from './payment-form-screen';
 export { PaymentScreen } from './payment-screen';
 export { SettlementsSection } from './settlements-section';
 export { StatementScreen } from './statement-screen';
+export { blankIfZero } from './typed-parts';
 export { WithholdingSheet } from './withholding-sheet';

@@ -41,3 +41,6 @@ export function withWithholding(
   const paidOff = money + withheldOf(part) === open;
   return { ...part, ...withholding, amount: fromCents(paidOff ? room : Math.min(money, room)) };
 }
+
+/** A stored amount as a field starts with it. */
+export const blankIfZero = (amount = '0'): string => (toCents(amount) === 0 ? '' : amount);

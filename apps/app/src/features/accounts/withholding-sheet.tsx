@@ -21,7 +21,7 @@ import { useText } from '@/i18n';
 import { paymentsText } from '@/i18n/payments';
 import { FormSheet, Notice, SelectField, SelectInput, TextField } from '@/ui';
 import { shortName } from './entries';
-import { amountInput, typedCents } from './typed-parts';
+import { amountInput, blankIfZero, typedCents } from './typed-parts';
 
 interface WithholdingSheetProps {
   charge: OpenItem;
@@ -31,8 +31,6 @@ interface WithholdingSheetProps {
   onDone(withheld: Allocation): void;
   onClose(): void;
 }
-
-const blankIfZero = (amount: string): string => (toCents(amount) === 0 ? '' : amount);
 
 export function WithholdingSheet({ charge, part, day, partyKind, onDone, onClose }: WithholdingSheetProps) {
   const t = useText(paymentsText);

@@ -3,6 +3,7 @@ import { useApiForm, useCall, useSaveNotice } from '@/data';
 import { commonText, useText } from '@/i18n';
 import { filingsText } from '@/i18n/filings';
 import { FormSheet, TextField } from '@/ui';
+import { blankIfZero } from '../accounts';
 
 interface CreditsSheetProps {
   standing: MonthStanding;
@@ -16,7 +17,7 @@ export function CreditsSheet({ standing: { month, itbis, previousCreditFrom }, o
   const { form, control, submit, saving, error } = useApiForm({
     schema: monthCreditsInput,
     defaultValues: {
-      cardWithheld: itbis.cardWithheld === '0.00' ? '' : itbis.cardWithheld,
+      cardWithheld: blankIfZero(itbis.cardWithheld),
       previousCredit: previousCreditFrom === 'typed' ? itbis.previousCredit : '',
     },
     toInput: ({ cardWithheld, previousCredit }) => ({

@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
   cell: { padding: spacing.xs },
   tile: { flexGrow: 1, padding: spacing.sm, borderWidth: sizes.rule, borderRadius: sizes.radius },
-  roomy: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  roomy: { paddingLeft: spacing.md, paddingRight: 0, paddingVertical: spacing.md },
   track: { height: spacing.sm, borderRadius: sizes.radius },
   elapsed: { minWidth: spacing.sm },
 });

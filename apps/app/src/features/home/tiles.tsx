@@ -37,6 +37,8 @@ export function TillTile({ place }: { place: Place }) {
 /** A phone shows only the name, so that all of a role's places fit one screen. */
 function Tile({ place: { name, icon } }: { place: Place }) {
   const [t, { colors }, isRoomy] = [useText(shellText), useAppTheme(), useIsRoomy()];
+  // A browser breaks no line after a slash by itself.
+  const title = t.places[name].replace('/', '/\u200b');
   const look = { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
   return (
     <Touchable
@@ -46,12 +48,12 @@ function Tile({ place: { name, icon } }: { place: Place }) {
       <Icon name={icon} size={28} color="primary" />
       {isRoomy ? (
         <View style={styles.fill}>
-          <Text variant="heading">{t.places[name]}</Text>
+          <Text variant="heading">{title}</Text>
           <Text variant="secondary">{t.about[name]}</Text>
         </View>
       ) : (
         <Text variant="label" align="center">
-          {t.places[name]}
+          {title}
         </Text>
       )}
     </Touchable>

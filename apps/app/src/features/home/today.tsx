@@ -53,8 +53,8 @@ function Glance({ label, href, shown, error }: GlanceProps) {
         {isRoomy ? <Icon name="chevron-right" size={20} /> : figure}
       </Row>
       {isRoomy && figure}
-      <Text variant="secondary" numberOfLines={isRoomy ? NAMES_SHOWN : 2}>
-        {details?.map(keptWithAmount).join(isRoomy ? '\n' : ' · ') || ' '}
+      <Text variant="secondary" numberOfLines={isRoomy ? 2 * NAMES_SHOWN : 2}>
+        {(isRoomy ? details?.join('\n') : details?.map(keptWithAmount).join(' · ')) || ' '}
       </Text>
     </Touchable>
   );

@@ -12,16 +12,9 @@ import { IsrSection, WithheldRows } from './ecf-fields';
 import { FormFrame, showSaved } from './form-frame';
 import { UnstatedFields } from './issued-sections';
 import { PaymentSection } from './payment-section';
-import {
-  type Mode,
-  newValues,
-  priceValues,
-  redoesPayment,
-  toPurchaseInput,
-  valuesOf,
-  withheldByValues,
-} from './purchase-values';
+import { type Mode, priceValues, redoesPayment, toPurchaseInput, withheldByValues } from './purchase-values';
 import { ReceiptSection } from './receipt-section';
+import { newValues, valuesOf } from './starting-values';
 import { Totals } from './totals';
 
 interface PurchaseFormProps {

@@ -1,11 +1,13 @@
 import { EXPENSE_CODES, ncfTypeOf, type Supplier } from '@pos/core';
+import { Children, type ReactNode } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import { SupplierInput } from '@/features/suppliers';
 import { fieldErrorText, termsText, useText } from '@/i18n';
 import { expensesText } from '@/i18n/expenses';
 import { purchaseFormText } from '@/i18n/purchase-form';
 import { purchasesText } from '@/i18n/purchases';
-import { Column, DateField, FormRow, Section, SelectField, SwitchField, TextField } from '@/ui';
+import { Column, DateField, Row, Section, SelectField, SwitchField, TextField } from '@/ui';
 import { ReceiptTypeField } from './ecf-fields';
 import { isDebitNote, type PurchaseValues } from './purchase-values';
 import { expenseName } from './wording';
@@ -42,6 +44,15 @@ export function ExpenseCodeField() {
   );
 }
 
+/** As many fields to a row as fit with their choices on one line. */
+function FieldGrid({ children }: { children: ReactNode }) {
+  return (
+    <Row wrap gap="lg" style={styles.grid}>
+      {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
+    </Row>
+  );
+}
+
 interface ReceiptSectionProps {
   values: PurchaseValues;
   supplier: Supplier | undefined;
@@ -52,18 +63,16 @@ export function ReceiptSection({ values, supplier, mayIssue }: ReceiptSectionPro
   const [t, names, terms] = [useText(purchaseFormText), useText(purchasesText), useText(termsText)];
   const expenses = useText(expensesText);
   const { control } = useFormContext<PurchaseValues>();
-  const { field, fieldState } = useController({ control, name: 'supplierId' });
+  const { field, fieldState, formState } = useController({ control, name: 'supplierId' });
   const issued = values.ecf.type;
+  // The schema asks for the supplier only once every other field is valid.
+  const problem = fieldState.error?.message ?? (formState.isSubmitted && !field.value ? 'required' : undefined);
   return (
     <Section title={names.receipt}>
-      <FormRow>
+      <FieldGrid>
         {mayIssue && <ReceiptTypeField type={issued} />}
         {(issued !== 'E43' || values.supplierId !== '') && (
-          <SupplierInput
-            supplier={supplier}
-            error={fieldState.error && fieldErrorText(fieldState.error.message ?? '')}
-            onChange={field.onChange}
-          />
+          <SupplierInput supplier={supplier} error={problem && fieldErrorText(problem)} onChange={field.onChange} />
         )}
         {!issued && <NcfFields values={values} />}
         {isDebitNote(values) && <TextField {...NCF_INPUT} control={control} name="modifiedNcf" label={t.modifiedNcf} />}
@@ -78,12 +87,15 @@ export function ReceiptSection({ values, supplier, mayIssue }: ReceiptSectionPro
             helper={expenses.foreignIdHelp}
           />
         )}
-      </FormRow>
-      <FormRow>
         {!issued && <DateField control={control} name="day" label={terms.date} />}
         <ExpenseCodeField />
         <TextField control={control} name="description" label={names.description} maxLength={200} />
-      </FormRow>
+      </FieldGrid>
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  grid: { alignItems: 'flex-start' },
+  cell: { flexGrow: 1, flexShrink: 1, flexBasis: 300 },
+});

@@ -16,13 +16,13 @@ import {
 } from '@pos/core';
 import { useState } from 'react';
 import { useFormContext } from 'react-hook-form';
-import { WithholdingSheet } from '@/features/accounts';
+import { blankIfZero, WithholdingSheet } from '@/features/accounts';
 import { fieldErrorText, useText } from '@/i18n';
 import { paymentsText } from '@/i18n/payments';
 import { purchaseFormText } from '@/i18n/purchase-form';
 import { newId } from '@/platform/ids';
 import { Button, Column, Notice, Row, SummaryRow } from '@/ui';
-import { blankIfZero, type PurchaseValues, typeOf } from './purchase-values';
+import { type PurchaseValues, typeOf } from './purchase-values';
 
 type Withheld = Pick<Allocation, 'itbisWithheld' | 'isrWithheld' | 'isrType'>;
 
