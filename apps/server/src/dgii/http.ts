@@ -79,5 +79,9 @@ export async function sendHttp(
       socket.destroy();
       reject(new Error('The connection was closed'));
     });
-  }).finally(() => clearTimeout(timer));
+  }).finally(() => {
+    clearTimeout(timer);
+    // A host may answer, and then never read the rest.
+    if (!request.writableFinished) request.destroy();
+  });
 }

@@ -31,6 +31,11 @@ test('a reply that never ends times out', async () => {
   await expect(attempt).rejects.toMatchObject({ kind: 'unreachable', message: 'No reply in 0.1 s' });
 });
 
+test('a dropped connection is named by its code, by which the screens know an outage', async () => {
+  const attempt = signInAgainst(({ socket }) => socket.destroy());
+  await expect(attempt).rejects.toMatchObject({ kind: 'unreachable', message: 'socket hang up (ECONNRESET)' });
+});
+
 test.each(['<ECF><a>1</a></ECF>', '<!DOCTYPE SemillaModel [<!ENTITY a "b">]><SemillaModel>&a;</SemillaModel>', ''])(
   'the key does not sign %j in place of a seed',
   async (body) => {
