@@ -1,7 +1,8 @@
 import { can, type Permission, permissionsOf, Refused, ROLES, type Role } from '@pos/core';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import type { Tx } from '../db/database';
 import type { DeviceKind } from '../db/tables';
+import type { Services } from '../services';
 
 /** Who is asking, of which business. Nothing here has been checked yet. */
 export interface Caller {
@@ -37,8 +38,8 @@ export function demand(actor: Actor, permission: Permission): void {
 }
 
 /** An author need not still be active: what they sold before being deactivated was sold. */
-async function assume(tx: Tx, { sessionId, businessId, authorId }: Caller, now: Date): Promise<Actor> {
-  const { rows } = await sql<Entry>`
+const entering = ({ sessionId, businessId, authorId }: Caller, now: Date): RawBuilder<Entry> =>
+  sql`
     select u.id as user_id, u.name, m.role, s.device_id, d.kind, d.enrolled_at,
       set_config('app.user', u.id::text, true) as set_user,
       set_config('app.name', u.name, true) as set_name,
@@ -52,13 +53,28 @@ async function assume(tx: Tx, { sessionId, businessId, authorId }: Caller, now: 
     left join memberships m
       on m.business_id = ${businessId} and m.user_id = u.id and m.business_id <> all(s.barred_from)
         and m.status ${authorId ? sql`<> 'invited'` : sql`= 'active'`}
-    where s.id = ${sessionId} and s.expires_at > ${now}`.execute(tx);
-  const [entry] = rows;
+    where s.id = ${sessionId} and s.expires_at > ${now}`;
+
+function actorOf(entry: Entry | undefined, { businessId, authorId }: Caller): Actor {
   if (authorId && (!entry?.role || entry.kind === 'program')) throw new Refused({ code: 'author_not_on_device' });
   if (!entry) throw new Refused({ code: 'unauthenticated' });
   if (!entry.role) throw new Refused({ code: 'forbidden', permission: 'member' });
   const device = { id: entry.device_id, kind: entry.kind, enrolledAt: entry.enrolled_at };
   return { businessId, userId: entry.user_id, name: entry.name, role: entry.role, device };
+}
+
+const assume = async (tx: Tx, caller: Caller, now: Date): Promise<Actor> =>
+  actorOf((await entering(caller, now).execute(tx)).rows[0], caller);
+
+/** Checks the session and the membership in one round trip, for a caller that needs only the business's version. */
+export async function identify(
+  { db, now }: Services,
+  { sessionId, businessId }: Caller,
+): Promise<{ actor: Actor; version: number }> {
+  const caller = { sessionId, businessId };
+  const { rows } = await db.statement(sql<Entry & { version: number }>`
+    select *, (select version from business_counters where business_id = ${businessId}) from (${entering(caller, now())}) as entry`);
+  return { actor: actorOf(rows[0], caller), version: Number(rows[0]?.version) };
 }
 
 /**

@@ -12,7 +12,7 @@ import {
 } from '@pos/core';
 import { lockBusiness } from '../../db/business-lock';
 import { isDatabaseLost, isDiskFull } from '../../db/faults';
-import { type Actor, type Caller, enterBusiness } from '../../requests/actor';
+import { type Caller, demand, enterBusiness, identify } from '../../requests/actor';
 import { type Handlers, parseInput } from '../../requests/handlers';
 import { believedTime, flagForReview, isEnrolled, lastSyncOf } from '../../requests/offline';
 import { runCommand } from '../../requests/run-command';
@@ -80,15 +80,16 @@ export async function pushCommands(
   sender: Caller,
   raw: unknown,
 ): Promise<{ results: PushResult[] }> {
-  const enter = (who: Caller): Promise<Actor> =>
-    services.db.transaction((tx) => enterBusiness(tx, who, push.permission, services.now()));
-  const actor = await enter(sender);
+  const { actor } = await identify(services, sender);
+  demand(actor, push.permission);
   const { commands: envelopes, authorId, restoreId } = parseInput(push, raw);
   if (services.restoreId && restoreId !== undefined && restoreId !== services.restoreId) {
     throw new Refused({ code: 'server_restored', restoreId: services.restoreId });
   }
   const caller = { ...sender, authorId };
-  const author = authorId ? await enter(caller) : actor;
+  const author = authorId
+    ? await services.db.transaction((tx) => enterBusiness(tx, caller, push.permission, services.now()))
+    : actor;
   const results: PushResult[] = [];
   const hasFailed = (id: string): boolean => results.some((result) => result.id === id && result.outcome === 'failed');
   for (const envelope of envelopes) {

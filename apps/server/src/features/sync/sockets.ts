@@ -1,7 +1,7 @@
 import { Refused, SOCKET_ACCESS_ENDED } from '@pos/core';
 import type { WebSocket } from 'ws';
 import type { ChangeFeed } from '../../db/change-feed';
-import { type Caller, enterBusiness } from '../../requests/actor';
+import { type Caller, identify } from '../../requests/actor';
 import type { Services } from '../../services';
 
 /** Also keeps proxies from closing a quiet socket. */
@@ -22,12 +22,6 @@ export function createSocketHub(services: Services, feed: ChangeFeed): (socket: 
   feed.on('change', (businessId) => pokeAll(pokers.get(businessId)));
   feed.on('gap', () => pokers.forEach(pokeAll));
 
-  const latestVersion = (caller: Caller): Promise<{ version: number }> =>
-    services.db.transaction(async (tx) => {
-      await enterBusiness(tx, caller, 'member', services.now());
-      return tx.selectFrom('business_counters').select('version').executeTakeFirstOrThrow();
-    });
-
   return (socket, caller) => {
     const { sessionId } = caller;
     const others = socketCounts.get(sessionId) ?? 0;
@@ -45,7 +39,8 @@ export function createSocketHub(services: Services, feed: ChangeFeed): (socket: 
       try {
         while (stale && socket.readyState === socket.OPEN) {
           stale = false;
-          socket.send(JSON.stringify(await latestVersion(caller)));
+          const { version } = await identify(services, caller);
+          socket.send(JSON.stringify({ version }));
           await new Promise((resolve) => setTimeout(resolve, QUIET_MS));
         }
       } catch (error) {
