@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { describeImportProblem, type ImportKind, type ImportOptions, type ImportReport, Refused } from '@pos/core';
 import type { Change } from '@pos/sheets';
 import { sql } from 'kysely';
@@ -14,6 +15,8 @@ import { upsertRows } from './upsert';
 
 const PROBLEMS_WORDED = 10;
 const ANALYZE_AT_PAGES = [3, 15];
+/** A sale waits for the slice in progress, so once anyone else has written, slices are short for a while, with pauses. */
+const WHILE_SELLING = { rows: 8, pauseMs: 4, lastsMs: 60_000 };
 /** The class of SQL errors for a broken constraint. */
 const VIOLATION = '23';
 
@@ -64,11 +67,14 @@ async function savePages(run: Run, pages: string[], total: number): Promise<void
   const { kind, slice, actor, services } = run;
   let done = 0;
   const interrupted = (): Refused => new Refused({ code: 'import_interrupted', done, total });
-  for (const [index, page] of pages.entries()) {
-    const changes = JSON.parse(page) as Change[];
-    if (ANALYZE_AT_PAGES.includes(index) && changes.some(({ id }) => id === null)) await refreshStatistics(run);
+  let lastVersion = Number.POSITIVE_INFINITY;
+  let sellingUntil = 0;
+
+  async function save(changes: Change[]): Promise<void> {
     await slice(async (tx) => {
-      await lockBusiness(tx, actor.businessId, 'import');
+      const version = await lockBusiness(tx, actor.businessId, 'import');
+      if (version > lastVersion + 1) sellingUntil = performance.now() + WHILE_SELLING.lastsMs;
+      lastVersion = version;
       if (!(await advance(tx, run, { done: done + changes.length, total }))) throw interrupted();
       if (kind === 'products') await saveProducts(tx, changes, services.now());
       else await saveParties(tx, PARTY_OF[kind], changes, actor, services.now());
@@ -76,6 +82,16 @@ async function savePages(run: Run, pages: string[], total: number): Promise<void
       throw error.code?.startsWith(VIOLATION) ? interrupted() : error;
     });
     done += changes.length;
+  }
+
+  for (const [index, page] of pages.entries()) {
+    const changes = JSON.parse(page) as Change[];
+    if (ANALYZE_AT_PAGES.includes(index) && changes.some(({ id }) => id === null)) await refreshStatistics(run);
+    while (changes.length > 0 && performance.now() < sellingUntil) {
+      await save(changes.splice(0, WHILE_SELLING.rows));
+      await sleep(WHILE_SELLING.pauseMs);
+    }
+    if (changes.length > 0) await save(changes);
   }
 }
 
