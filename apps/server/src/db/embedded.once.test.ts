@@ -40,7 +40,7 @@ test('a sale goes before background work that was waiting, which is not starved'
   await engine.close();
 });
 
-test('maintenance gives the planner the size of a table that has grown', async () => {
+test('maintenance gives the planner the size of a table that has grown, and of a large one when the shop is quiet', async () => {
   const engine = await openEmbeddedEngine(await newFolder());
   await migrate(engine);
   const { run, release } = await engine.acquire('foreground');
@@ -50,5 +50,16 @@ test('maintenance gives the planner the size of a table that has grown', async (
   expect((await run("select reltuples from pg_class where relname = 'grown'", [])).rows).toEqual([
     { reltuples: 20_000 },
   ]);
+
+  const addPages = (count) => run(`insert into large select repeat('x', 500) from generate_series(1, ${count})`, null);
+  const knownSize = async (spell) => {
+    await maintainEmbedded(createDatabase(engine), spell);
+    return (await run("select reltuples from pg_class where relname = 'large'", [])).rows[0].reltuples;
+  };
+  await run('create table large (filler text) with (fillfactor = 10)', null);
+  await addPages(2100);
+  expect(await knownSize({ isQuiet: false })).toBe(2100);
+  await addPages(400);
+  expect([await knownSize({ isQuiet: false }), await knownSize({ isQuiet: true })]).toEqual([2100, 2500]);
   await engine.close();
 });
