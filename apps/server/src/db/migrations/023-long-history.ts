@@ -6,14 +6,20 @@ const searchIndex = (table: string): string => `
   alter index ${table}_search alter 1 set statistics 0;`;
 
 export const longHistory = `
--- Every three letters in a row, mixed with the business so that no business pays for another's matches. The extension
+-- Every three bytes in a row of a word, mixed with the business so that none pays for another's matches. The extension
 -- pg_trgm cannot do that, and not every host installs it. The cost keeps the planner from running this on each row.
-create function trigrams(business uuid, words text) returns integer[] language plpgsql immutable strict cost 10000 as $$
+create function trigrams(business uuid, words text) returns integer[] language plpgsql immutable strict cost 1000 as $$
+declare
+  bytes bytea := convert_to(words, 'UTF8');
+  salt integer := uuid_hash(business);
+  run integer := 0;
+  runs integer[] := '{}';
 begin
-  return array(
-    select hashtext(letters) # uuid_hash(business)
-    from (select substr(words collate "C", generate_series(1, length(words) - 2), 3) as letters) as runs
-    where strpos(letters, ' ') = 0);
+  for place in 0..length(bytes) - 1 loop
+    run := case get_byte(bytes, place) when 32 then 0 else run % 65536 * 256 + get_byte(bytes, place) end;
+    if run >= 65536 then runs := array_append(runs, run # salt); end if;
+  end loop;
+  return runs;
 end $$;
 ${SEARCHED.map(searchIndex).join('')}
 

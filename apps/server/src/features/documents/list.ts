@@ -2,7 +2,7 @@ import { can, field, type ParsedInputOf, parseDocumentNumber, type queries, sear
 import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import { z } from 'zod';
 import type { Tx } from '../../db/database';
-import { matchesSearch, PAGE_FETCH, PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
+import { matchesSearch, PAGE_FETCH, PAGE_LIMIT, planByValues, readCursor, toPage } from '../../db/paging';
 import type { Row, Tables } from '../../db/tables';
 import { type Actor, demand } from '../../requests/actor';
 import type { QueryHandler, Slice } from '../../requests/handlers';
@@ -24,7 +24,7 @@ const isDated = ({ from, to }: Filters): boolean => Boolean(from || to);
 
 const compared = (input: Filters, operator: '<' | '>=', { day, position }: Place): RawBuilder<boolean> =>
   isDated(input)
-    ? sql`(day, position) ${sql.raw(operator)} (${day}, ${position}) and day ${sql.raw(operator === '<' ? '<=' : '>=')} ${day}`
+    ? sql`(day, position) ${sql.raw(operator)} (${day}, ${position})`
     : sql`position ${sql.raw(operator)} ${position}`;
 
 const isBefore = (input: Filters, end: Place | undefined): RawBuilder<boolean> =>
@@ -100,6 +100,7 @@ export const listDocuments: QueryHandler<'listDocuments'> = async (input, contex
   const { tx, actor } = context;
   const { search, after, shiftId, customerId, sourceId } = input;
   if (!shiftId) demand(actor, 'documents.browse');
+  if (!shiftId && !can(actor.role, 'documents.readAll')) await planByValues(tx);
   const start = after ? readCursor(after, place) : undefined;
   const terms = searchTerms(search ?? '');
   const isNarrow = terms.length === 0 || shiftId || customerId || sourceId;

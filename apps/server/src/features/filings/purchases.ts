@@ -1,15 +1,16 @@
-import {
-  type Day,
-  formatPaymentNumber,
-  type Period,
-  type PurchaseRecord,
-  type Settled,
-  type Withheld,
-} from '@pos/core';
-import { type RawBuilder, sql } from 'kysely';
+import { formatPaymentNumber, type Period, type PurchaseRecord, type Settled, type Withheld } from '@pos/core';
+import { sql } from 'kysely';
 import type { Row } from '../../db/tables';
-import { settledBy, withheldOf, withheldOnIn } from './settling';
-import { firstDayOf, isVoided, keyValues, RECORDS_PER_SLICE, type Source } from './source';
+import { settledBy, withheldOf } from './settling';
+import {
+  isVoided,
+  keyValues,
+  RECORDS_PER_SLICE,
+  restOfPeriod,
+  type Source,
+  type Unread,
+  withheldLater,
+} from './source';
 
 type Amount =
   'goods' | 'services' | 'tax' | 'tax_to_cost' | 'tax_prorated' | 'excise' | 'other_taxes' | 'tip' | 'total';
@@ -71,7 +72,7 @@ const SHARED_COLUMNS = sql`p.id, p.number, p.reported, p.expense_code, p.supplie
 
 /** A voided purchase was never there, unless DGII holds its e-CF: then it stays, and the E34 that annuls it follows. */
 const purchasesWhere =
-  (conditionOf: (...terms: [Period, Day]) => RawBuilder<unknown>): Source =>
+  (unread: Unread): Source =>
   async (tx, period, after) => {
     const { rows } = await sql<PurchaseRow>`
       select ${SHARED_COLUMNS}, p.kind, p.day, p.ncf, invoice.ncf as modified_ncf,
@@ -82,7 +83,7 @@ const purchasesWhere =
         ${settledBy(ID, period.to)} as settled, ${withheldOf(ID, period)} as withheld
       from (
         select * from purchases
-        where ${conditionOf(period, firstDayOf(period, after))} and (day, number, id) > ${keyValues(after)}
+        where ${unread(sql`(day, number, id)`, period, after)}
           and (not voided or annulment_id is not null)
         order by day, number, id limit ${sql.lit(RECORDS_PER_SLICE)}
       ) as p
@@ -92,11 +93,9 @@ const purchasesWhere =
     return rows.map((row) => ({ key: [row.day, row.number, row.id], item: toRecord(row, period) }));
   };
 
-export const purchasesOfPeriod = purchasesWhere(({ to }, firstDay) => sql`day between ${firstDay} and ${to}`);
+export const purchasesOfPeriod = purchasesWhere(restOfPeriod);
 
-export const purchasesWithheldLater = purchasesWhere(
-  (period) => sql`id = any(${withheldOnIn(period)}) and day < ${period.from}`,
-);
+export const purchasesWithheldLater = purchasesWhere(withheldLater);
 
 /** The E34 with which the business annulled an E41, E43 or E47 of its own. */
 export const annulmentsOfPeriod: Source = async (tx, period, after) => {

@@ -1,9 +1,9 @@
 import { type Day, formatDocumentNumber, type Period, type SaleRecord, type Settled, type Withheld } from '@pos/core';
-import { type RawBuilder, sql } from 'kysely';
+import { sql } from 'kysely';
 import type { Row } from '../../db/tables';
 import { PRODUCTION } from '../fiscal';
-import { settledBy, withheldOf, withheldOnIn } from './settling';
-import { firstDayOf, isVoided, keyValues, RECORDS_PER_SLICE, type Source } from './source';
+import { settledBy, withheldOf } from './settling';
+import { isVoided, RECORDS_PER_SLICE, restOfPeriod, type Source, type Unread, withheldLater } from './source';
 
 type SaleRow = Pick<
   Row<'documents'>,
@@ -103,7 +103,7 @@ const FORMER_BUYER = sql`case when d.reference ->> 'kind' = 'consumer' then (
   from ecfs where document_id = d.id and ending = 'replaced' limit 1) end`;
 
 const salesWhere =
-  (conditionOf: (...terms: [Period, Day]) => RawBuilder<unknown>): Source =>
+  (unread: Unread): Source =>
   async (tx, period, after) => {
     const { rows } = await sql<SaleRow>`
       select d.id, d.position, d.type, d.number, d.day, d.encf, d.ecf_type, d.fiscal_status, d.reference, d.ecf_issued_on,
@@ -114,7 +114,7 @@ const salesWhere =
         case when paid.is_charged then ${withheldOf(ID, period)} end as withheld
       from (
         select * from documents d
-        where ${conditionOf(period, firstDayOf(period, after))} and (day, position, id) > ${keyValues(after)}
+        where ${unread(sql`(day, position, id)`, period, after)}
           and type in ('invoice', 'credit_note', 'debit_note') and status = 'confirmed' and environment = ${PRODUCTION}
         order by day, position, id limit ${sql.lit(RECORDS_PER_SLICE)}
       ) as d,
@@ -132,8 +132,6 @@ const salesWhere =
     return rows.map((row) => ({ key: [row.day, row.position, row.id], item: toRecord(row, period) }));
   };
 
-export const salesOfPeriod = salesWhere(({ to }, firstDay) => sql`day between ${firstDay} and ${to}`);
+export const salesOfPeriod = salesWhere(restOfPeriod);
 
-export const salesWithheldLater = salesWhere(
-  (period) => sql`id = any(${withheldOnIn(period)}) and day < ${period.from}`,
-);
+export const salesWithheldLater = salesWhere(withheldLater);

@@ -32,8 +32,10 @@ export const settledBy = (id: RawBuilder<unknown>, day: Day): RawBuilder<Settled
   ) as net
   join account_entries credit on credit.id = net.credit_id
   join account_entries charge on charge.id = ${id} and charge.party_id is not distinct from credit.party_id
-  left join party_payments pay on pay.id = coalesce(
-    (select whole.id from party_payments whole where whole.withholding_id = credit.id), credit.id)
+  -- Row-level security bars an index for an expression, so the id is worked out apart.
+  cross join lateral (select coalesce(
+    (select whole.id from party_payments whole where whole.withholding_id = credit.id), credit.id) as id offset 0) as paid_by
+  left join party_payments pay on pay.id = paid_by.id
   where credit.amount_cents < 0 and not exists (
     select from party_payments reversal where reversal.reverses_id = pay.id and (
       pay.withheld_cents > 0

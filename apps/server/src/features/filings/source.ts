@@ -1,6 +1,7 @@
 import type { Day, FilingRecord, Period } from '@pos/core';
 import { type RawBuilder, sql } from 'kysely';
 import type { Tx } from '../../db/database';
+import { withheldOnIn } from './settling';
 
 /** Small enough that a sale which arrives meanwhile hardly waits. */
 export const RECORDS_PER_SLICE = 50;
@@ -19,8 +20,14 @@ export type Source = (tx: Tx, period: Period, after: Key) => Promise<Keyed<Filin
 export const keyValues = ([day, position, id]: Key): RawBuilder<unknown> =>
   sql`(${day}::date, ${position}::bigint, ${id}::uuid)`;
 
-/** Where a source starts, so that an index on the day skips what has been read. */
-export const firstDayOf = ({ from }: Period, [day]: Key): Day => (day > from ? day : from);
+/** Which of a table's rows a source has yet to read, given the columns of its key. */
+export type Unread = (columns: RawBuilder<unknown>, period: Period, after: Key) => RawBuilder<boolean>;
+
+export const restOfPeriod: Unread = (columns, { from, to }, after) =>
+  sql`${columns} > ${keyValues(after[0] < from ? [from, FIRST_KEY[1], FIRST_KEY[2]] : after)} and day <= ${to}`;
+
+export const withheldLater: Unread = (columns, period, after) =>
+  sql`id = any(${withheldOnIn(period)}) and day < ${period.from} and ${columns} > ${keyValues(after)}`;
 
 /** DGII's own verdict: an e-CF that could not be delivered is still valid. */
 export const isVoided = (alias: string): RawBuilder<boolean> =>

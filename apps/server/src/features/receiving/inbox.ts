@@ -27,8 +27,9 @@ const PURCHASE = sql<string | null>`case when standing = 'valid' then ${purchase
 const IS_REPLACED = sql<boolean>`inbox.encf like 'E32%' and exists (select from inbox later
   where later.issuer_tax_id = inbox.issuer_tax_id and later.encf like 'E31%' and later.standing = 'valid'
     and later.decision is distinct from 'refused' and later.content -> 'reference' ->> 'ncf' = inbox.encf)`;
+const IS_DONE = sql<boolean>`(filed or ${PURCHASE} is not null)`;
 const TRAY = sql<InboxTray>`case
-  when filed or ${PURCHASE} is not null then 'done'
+  when ${IS_DONE} then 'done'
   when standing in ('pending', 'valid') then 'waiting' else 'unconfirmed' end`;
 
 const selectInbox = (tx: Tx) =>
@@ -109,8 +110,7 @@ export const listInbox: QueryHandler<'listInbox'> = async ({ search, after, tray
   let query = selectInbox(context.tx)
     .select(sql<Listed['content']>`content - 'lines'`.as('content'))
     .where(await matchesInHistory(context, 'inbox', search))
-    .where(TRAY, '=', tray);
-  if (tray !== 'done') query = query.where(sql<boolean>`not filed`);
+    .where(tray === 'done' ? IS_DONE : sql<boolean>`not filed and ${TRAY} = ${tray}`);
   if (after) query = query.where('position', '<', readCursor(after, z.int()));
   const rows = await query.orderBy('position', 'desc').limit(PAGE_LIMIT).execute();
   return toPage(rows, ({ position }) => position, toSummary);

@@ -1,6 +1,6 @@
 import type { AuditEvent } from '@pos/core';
 import { z } from 'zod';
-import { PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
+import { PAGE_LIMIT, planByValues, readCursor, toPage } from '../../db/paging';
 import type { Row } from '../../db/tables';
 import type { QueryHandler } from '../../requests/handlers';
 import { matchesInHistory } from '../search';
@@ -23,6 +23,7 @@ export const listAuditEvents: QueryHandler<'listAuditEvents'> = async ({ topic, 
     .selectFrom('audit_events')
     .selectAll()
     .where(await matchesInHistory(context, 'audit_events', search));
+  if (topic || authorId) await planByValues(context.tx);
   if (topic) query = query.where('topic', '=', topic);
   if (authorId) query = query.where('author_id', '=', authorId);
   if (after) query = query.where('id', '<', readCursor(after, z.int()));
