@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { commands, queries } from '@pos/core';
+import { renderPdf } from '@pos/receipts/pdf';
 import PostalMime from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
 import { afterAll, expect, test } from 'vitest';
@@ -71,6 +72,18 @@ test("the PDF goes once, to one address, with the shop's name as text in its hea
   expect(await shop.cashier.refusal(commands.emailDocument, { ...request, id: randomUUID() })).toMatchObject({
     code: 'not_found',
   });
+});
+
+test('a receipt that is mailed a second time is a copy', async () => {
+  const { shop, document, request, status } = await mailReceipt('cliente@example.com');
+  const id = randomUUID();
+  await shop.seller.call(commands.emailDocument, { ...request, id });
+  await expect.poll(status, { timeout: 60_000 }).toBe('sent');
+  const mail = await PostalMime.parse(inbox.find(({ raw }) => raw.includes(id)).raw);
+  const link = `https://tienda.example.com${document.publicPath}`;
+  expect(new Uint8Array(mail.attachments[0].content)).toEqual(
+    await renderPdf(document, 'letter', { link, copy: true }),
+  );
 });
 
 test('a refused address is marked invalid until it is changed', async () => {

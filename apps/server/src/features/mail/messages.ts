@@ -3,6 +3,7 @@ import {
   formatDay,
   formatMoney,
   type Issuer,
+  isBilling,
   type Logo,
   type PartyPayment,
   type Statement,
@@ -36,7 +37,30 @@ interface Letter {
   pdf: Uint8Array;
 }
 
-async function documentLetter(document: Document, services: Services, logo: Logo | null): Promise<Letter> {
+/** Only what bills has an original, and a reissued e-CF has a new one. */
+async function isCopy(document: Document, email: Row<'emails'>, { db }: Services): Promise<boolean> {
+  if (!isBilling(document.type)) return false;
+  const earlier = await db.transaction(
+    (tx) =>
+      tx
+        .selectFrom('emails')
+        .select('id')
+        .where('business_id', '=', email.business_id)
+        .where('document_id', '=', document.id)
+        .where('status', '=', 'sent')
+        .where('requested_at', '>=', new Date(document.signedAt ?? document.issuedAt))
+        .executeTakeFirst(),
+    'background',
+  );
+  return earlier !== undefined;
+}
+
+async function documentLetter(
+  document: Document,
+  services: Services,
+  logo: Logo | null,
+  copy: boolean,
+): Promise<Letter> {
   const { type, status, encf, dueOn, issuer } = document;
   const about = [documentName(document).toLowerCase(), encf ?? ownNumberOf(document)].filter(Boolean).join(' ');
   const link = publicLinkOf(document, services);
@@ -52,7 +76,7 @@ async function documentLetter(document: Document, services: Services, logo: Logo
     ],
     ...(type === 'invoice' && status !== 'draft' && { farewell: 'Gracias por su compra.' }),
     filename: pdfFileName(document),
-    pdf: await renderPdf(document, 'letter', { link, logo }),
+    pdf: await renderPdf(document, 'letter', { link, logo, copy }),
   };
 }
 
@@ -83,14 +107,15 @@ async function statementLetter(statement: Statement, logo: Logo | null): Promise
   };
 }
 
-async function letterOf(services: Services, { business_id, document_id, enclosure }: Row<'emails'>): Promise<Letter> {
+async function letterOf(services: Services, email: Row<'emails'>): Promise<Letter> {
+  const { business_id, document_id, enclosure } = email;
   const logo = await services.db.transaction((tx) => loadLogo(tx, business_id), 'background');
   if (enclosure)
     return 'payment' in enclosure ? paymentLetter(enclosure.payment, logo) : statementLetter(enclosure.statement, logo);
   const ids = document_id ? [document_id] : [];
   const [document] = await services.db.transaction((tx) => loadDocuments(tx, services, business_id, ids), 'background');
   if (!document) throw new Error(`Document ${document_id} is missing`);
-  return documentLetter(document, services, logo);
+  return documentLetter(document, services, logo, await isCopy(document, email, services));
 }
 
 export async function composeMessage(services: Services, email: Row<'emails'>): Promise<Message> {
