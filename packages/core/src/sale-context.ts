@@ -16,6 +16,8 @@ export type SaleCustomer = Omit<Customer, 'phone' | 'email' | 'emailInvalid' | '
 export interface SaleContext {
   business: Omit<Business, 'simulated' | 'publicUrl'>;
   role: Role;
+  /** Whose prices and discounts are judged, when an administrator records another person's sale. */
+  sellerRole?: Role | undefined;
   sellerName: string;
   issuedAt: Date;
   customer: SaleCustomer | undefined;

@@ -65,7 +65,8 @@ function resolveLine(
   if (given.productId && !product) objections.push({ code: 'unknown_product', line: index });
   if (product && !product.active && source?.documentType !== 'delivery')
     objections.push({ code: 'product_inactive', ...about });
-  if (listPrice && !composes && (unitPrice !== listPrice || tax !== product?.tax)) {
+  const setsPrices = can(context.sellerRole ?? context.role, 'invoices.compose');
+  if (listPrice && !setsPrices && (unitPrice !== listPrice || tax !== product?.tax)) {
     objections.push({ code: 'price_changed', ...about, unitPrice: listPrice });
   }
 
@@ -95,7 +96,8 @@ function withTicketDiscount(lines: ResolvedLine[], discount: Cents): ResolvedLin
 }
 
 /** A price below the list counts as a discount, or the cap would not hold for those who may set prices. */
-function capObjections(lines: ResolvedLine[], { business, role, approvedDiscount = 0 }: SaleContext): Refusal[] {
+function capObjections(lines: ResolvedLine[], context: SaleContext): Refusal[] {
+  const { business, sellerRole: role = context.role, approvedDiscount = 0 } = context;
   const cap = role === 'cashier' ? business.cashierDiscountCap : role === 'seller' ? business.sellerDiscountCap : null;
   if (cap === null) return [];
   const atList = (line: ResolvedLine): ResolvedLine => ({ ...line, unitPrice: line.listPrice });

@@ -9,6 +9,7 @@ import {
   type queries,
   type Refusal,
   Refused,
+  type Role,
 } from '@pos/core';
 import type { Tx } from '../db/database';
 import type { Services } from '../services';
@@ -25,6 +26,8 @@ export interface CommandContext extends RequestContext {
   /** When it happened: now, or when the till completed it offline. */
   at: Date;
   offline: boolean;
+  /** Set when an administrator records another person's sale. */
+  sellerRole?: Role | undefined;
   /** Refuses the command; or, if it is already a fact, flags it for review and lets it go on. */
   object(refusal: Refusal): void;
 }

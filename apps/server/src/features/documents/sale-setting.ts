@@ -78,6 +78,7 @@ export async function loadSaleSetting(
   return {
     business: toBusiness(business, services),
     role: actor.role,
+    sellerRole: context.sellerRole,
     sellerName: actor.name,
     issuedAt: at,
     approvedDiscount: approved,

@@ -9,7 +9,7 @@ import { findLanded, isParkedSale } from './landed';
 
 const name = 'issueInvoice';
 
-/** As its seller, so that the sale and its receipt are theirs, but with the administrator's permissions. */
+/** As its seller, whose sale, receipt and discount cap it is, but with the administrator's permissions. */
 async function issueAsCharged(context: CommandContext, flag: Row<'review_flags'>, id: string): Promise<void> {
   const { tx } = context;
   const actAs = (userId: string): Promise<unknown> => sql`select set_config('app.user', ${userId}, true)`.execute(tx);
@@ -20,9 +20,15 @@ async function issueAsCharged(context: CommandContext, flag: Row<'review_flags'>
   const object = (refusal: Refusal): void => void objections.push(refusal);
 
   await actAs(actor.userId);
+  const seller = await tx
+    .selectFrom('memberships')
+    .select('role')
+    .where('business_id', '=', actor.businessId)
+    .where('user_id', '=', actor.userId)
+    .executeTakeFirst();
   const document = await issueInvoice.handle(
     input,
-    { ...context, actor, at: completedAt, offline: true, object },
+    { ...context, actor, sellerRole: seller?.role, at: completedAt, offline: true, object },
     undefined,
   );
   await saveReceipt(tx, id, contentHash(name, input), document);

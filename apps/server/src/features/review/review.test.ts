@@ -97,10 +97,10 @@ test('a parked sale whose retry has landed is shown as landed, and is not record
 });
 
 test("a recorded parked sale is its seller's, and is flagged with what would have been refused", async () => {
-  const shop = await createTestShop(server, { allowNegativeStock: false });
-  const product = await shop.addProduct({ price: '100', tax: 'exempt', stock: 1 });
+  const shop = await createTestShop(server, { allowNegativeStock: false, cashierDiscountCap: '10' });
+  const product = await shop.addProduct({ price: '150', tax: 'exempt', stock: 1 });
   const shift = await shop.openShift();
-  const lines = [...freeTextSale().lines, { productId: product.id, qty: '2' }];
+  const lines = [...freeTextSale().lines, { productId: product.id, qty: '2', unitPrice: '100' }];
   const sale = freeTextSale({ lines, payments: [{ method: 'cash', amount: '1262' }] });
   const phone = await shop.cashier.onPhone();
   await phone.call(push, { commands: [offline(sale)] });
@@ -110,7 +110,15 @@ test("a recorded parked sale is its seller's, and is flagged with what would hav
   expect(await phone.call(queries.getDocument, { id: sale.id })).toMatchObject(recorded);
   expect((await phone.call(push, { commands: [offline(sale)] })).results).toMatchObject([{ result: recorded }]);
   expect((await flagsOf(shop)).items).toMatchObject([
-    { parked: false, authorName: shop.cashier.name, problems: [{ code: 'insufficient_stock' }] },
+    {
+      parked: false,
+      authorName: shop.cashier.name,
+      problems: [
+        { code: 'price_changed' },
+        { code: 'discount_over_cap', discount: '100.00' },
+        { code: 'insufficient_stock' },
+      ],
+    },
   ]);
   expect((await flagsOf(shop, 'resolved')).items).toMatchObject([{ resolution: { byName: shop.admin.name } }]);
 });
