@@ -38,14 +38,14 @@ export function layOutLetter(content: Content): Page[] {
   return sheets.map(({ rows, start, closing }, index) => {
     const ending = closing.length > 0 ? closing : [pageTotals(content.pageTotals(start, start + rows.length))];
     const body = stack([header, ...(rows.length > 0 ? [table.head] : []), ...rows, ...ending]);
-    const number = oneLine(pageLabel(index + 1, sheets.length), FIGURES, { ...SMALL, anchor: 'end' });
-    const { shapes } = beside([
-      body,
-      padded(stamp, footerTop, 0),
-      padded(number, LETTER.height - LETTER.bottom - number.height, 0),
-    ]);
-    return { width: LETTER.width, height: LETTER.height, shapes };
+    return numberedPage([body, padded(stamp, footerTop, 0)], index, sheets.length);
   });
+}
+
+export function numberedPage(layers: Block[], index: number, count: number): Page {
+  const number = oneLine(pageLabel(index + 1, count), FIGURES, { ...SMALL, anchor: 'end' });
+  const { shapes } = beside([...layers, padded(number, LETTER.height - LETTER.bottom - number.height, 0)]);
+  return { width: LETTER.width, height: LETTER.height, shapes };
 }
 
 function stampBlock({ stamp }: Content): Block {

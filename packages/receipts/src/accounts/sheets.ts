@@ -1,7 +1,7 @@
 import { sumOf } from '@pos/core';
-import { type Block, beside, bold, gap, inset, oneLine, padded, rule, stack } from '../blocks';
-import { type Heading, pageLabel } from '../content';
-import { FIGURES } from '../letter';
+import { type Block, bold, gap, inset, oneLine, padded, rule, stack } from '../blocks';
+import type { Heading } from '../content';
+import { numberedPage } from '../letter';
 import { letterHeader } from '../letter-header';
 import { BODY, INK, LETTER, QUIET, SMALL } from '../letter-style';
 import { CELL, CELL_PADDING, GUTTER, HEAD, headRow, ruledRow } from '../letter-table';
@@ -68,9 +68,5 @@ export function layOutSheets(heading: Heading, runs: readonly Run[]): Page[] {
       left -= placed.height;
     }
   }
-  return sheets.map((blocks, index) => {
-    const number = oneLine(pageLabel(index + 1, sheets.length), FIGURES, { ...SMALL, anchor: 'end' });
-    const footer = padded(number, LETTER.height - LETTER.bottom - number.height, 0);
-    return { width: LETTER.width, height: LETTER.height, shapes: beside([stack([header, ...blocks]), footer]).shapes };
-  });
+  return sheets.map((blocks, index) => numberedPage([stack([header, ...blocks])], index, sheets.length));
 }
