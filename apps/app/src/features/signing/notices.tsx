@@ -40,22 +40,22 @@ function UnsentNotice() {
   return <Notice tone={tone} icon="clock-alert-outline" message={t.unsent(duration(wait.minutes))} />;
 }
 
-/** What a signing register's cashier must know before the next sale. */
-export function SigningNotices() {
+/** What a signing register's cashier must know before a sale of this type. A shop may issue no E31 at all. */
+export function SigningNotices({ ecfType = 'E32' }: { ecfType?: TillEcfType }) {
   const [t, status, isOnline] = [useText(signingText), useSigningStatus(), useIsOnline()];
-  // Online, the server signs whatever the register cannot, and a shop may issue no E31 at all.
-  const reason = useSlipReason(isOnline ? ['E32'] : TILL_ECF_TYPES);
+  // Online, the server signs whatever the register cannot.
+  const reason = useSlipReason([isOnline ? 'E32' : ecfType]);
   const action = useCan('fiscal.manage')
     ? { label: t.see, onPress: () => router.push('/settings/signing') }
     : undefined;
   if (!status) return null;
-  const { left } = status.numbers.E32;
+  const { left } = status.numbers[ecfType];
   return (
     <>
       <UnsentNotice />
       {reason && <Notice tone="warning" message={`${reason} ${t.givesSlips}`} action={action} />}
       {!reason && !isOnline && left > 0 && left <= FEW_NUMBERS && (
-        <Notice tone="warning" message={t.fewNumbers(left, 'E32')} />
+        <Notice tone="warning" message={t.fewNumbers(left, ecfType)} />
       )}
     </>
   );

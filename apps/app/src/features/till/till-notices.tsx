@@ -6,6 +6,7 @@ import { Notice } from '@/ui';
 import { FiscalBanner } from '../settings';
 import { DeviceNotices } from '../shell';
 import { SigningNotices } from '../signing';
+import { useCart } from './cart-store';
 import { InterruptedSales } from './interrupted-sales';
 
 /** What the cashier must know before the next sale. */
@@ -18,7 +19,7 @@ export function TillNotices() {
     <>
       <FiscalBanner blockingOnly />
       <DeviceNotices />
-      <SigningNotices />
+      <SigningNotices ecfType={useCart(({ ecfType }) => ecfType)} />
       <InterruptedSales />
       {troubled && (
         <Notice
