@@ -99,7 +99,7 @@ test('a cashier collects a debt into the shift, and offline can spend credit in 
   const shift = await shop.openShift();
   await signIn(shop.cashier, '/till');
   await till.choose('Cobrar una deuda');
-  await button(dialog(page, 'Cliente'), /Constructora.*Debe RD\$300.00/).click();
+  await button(dialog(page, 'Cobrar una deuda'), /Constructora.*Debe RD\$300.00/).click();
   await button(page, 'Todo: RD$300.00').click();
   await field(page, 'Monto recibido').fill('700');
   await field(page, 'Efectivo entregado').fill('1000');

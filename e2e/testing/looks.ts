@@ -64,7 +64,7 @@ export function inspectorOf(page) {
   const isDrawn = () =>
     page.evaluate(async () => {
       for (let frame = 0; frame < 2; frame++) await new Promise(requestAnimationFrame);
-      const spinners = document.querySelectorAll('[role=progressbar]:not([aria-valuenow])');
+      const spinners = document.querySelectorAll('[role=status] [role=progressbar]');
       return ![...spinners].some((spinner) => spinner.checkVisibility());
     });
   const settled = () =>

@@ -2,7 +2,7 @@ import { defineText } from './text';
 
 export const customersText = defineText({
   es: {
-    search: 'Buscar por nombre, RNC o teléfono',
+    search: 'Nombre, RNC o teléfono',
     add: 'Agregar cliente',
     newCustomer: 'Nuevo cliente',
     none: 'Aún no hay clientes',
@@ -50,7 +50,7 @@ export const customersText = defineText({
     },
   },
   en: {
-    search: 'Search by name, RNC or phone',
+    search: 'Name, RNC or phone',
     add: 'Add customer',
     newCustomer: 'New customer',
     none: 'There are no customers yet',

@@ -2,7 +2,7 @@ import { defineText } from './text';
 
 export const documentsText = defineText({
   es: {
-    search: 'Buscar por número, e-NCF o cliente',
+    search: 'Número, e-NCF o cliente',
     shiftSales: 'Ventas del turno',
     none: 'No hay ventas aquí',
     noneHelp: 'Cada venta aparece en esta lista con su estado en la DGII.',
@@ -65,7 +65,7 @@ export const documentsText = defineText({
       'Este servidor no tiene correo configurado: el mensaje quedó en su carpeta de salida y no le llegó al cliente.',
   },
   en: {
-    search: 'Search by number, e-NCF or customer',
+    search: 'Number, e-NCF or customer',
     shiftSales: "The shift's sales",
     none: 'There are no sales here',
     noneHelp: 'Every sale appears in this list with its status at DGII.',

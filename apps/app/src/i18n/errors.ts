@@ -112,7 +112,8 @@ const wording: Catalogue<Wording> = {
       `La línea ${line + 1} viene de un documento que se cambió, se anuló o se borró. Quítela, o empiece de nuevo desde ese documento.`,
     sources_differ: 'Los pedidos y conduces deben ser del mismo cliente que este documento.',
     nothing_left: 'No queda nada pendiente en ese documento.',
-    more_than_left: ({ description, available }) => `De ${description} solo quedan ${available}. Baje la cantidad.`,
+    more_than_left: ({ description, available }) =>
+      `De ${description} solo ${available === '1' ? 'queda' : 'quedan'} ${available}. Baje la cantidad.`,
     invoice_rejected: 'La DGII rechazó esta factura, así que no admite notas de crédito.',
     invoice_unnumbered: 'Esta factura aún espera su e-NCF. Haga la nota cuando lo tenga.',
     invoice_not_found: 'No hay una factura con ese número. Escríbalo como aparece en el recibo.',

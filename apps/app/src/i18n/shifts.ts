@@ -16,8 +16,7 @@ export const shiftsText = defineText({
     pinSaved: 'PIN guardado',
     close: 'Cerrar turno',
     closeHelp: 'Cuente lo que hay de cada forma de pago. Una diferencia no impide cerrar.',
-    closeQuestion: (difference: string) =>
-      `La diferencia es de ${difference}. Después de cerrar no se puede cambiar el conteo.`,
+    closeQuestion: (verdict: string) => `${verdict}. Después de cerrar no se puede cambiar el conteo.`,
     counted: 'Contado',
     expected: 'Esperado',
     expectedIs: (amount: string) => `Esperado: ${amount}`,
@@ -87,7 +86,7 @@ export const shiftsText = defineText({
     pinSaved: 'PIN saved',
     close: 'Close shift',
     closeHelp: 'Count what there is of each payment method. A difference does not stop you from closing.',
-    closeQuestion: (difference) => `The difference is ${difference}. The count cannot be changed after closing.`,
+    closeQuestion: (verdict) => `${verdict}. The count cannot be changed after closing.`,
     counted: 'Counted',
     expected: 'Expected',
     expectedIs: (amount) => `Expected: ${amount}`,

@@ -21,7 +21,7 @@ export interface ChoiceProps<Value> {
   disabled?: boolean;
 }
 
-/** Two to four short options, all in view. */
+/** Two to four short options, all in view. The chosen one is underlined, so colour is not its only mark. */
 export function Segmented<Value>({ label, options, value, onChange, disabled }: ChoiceProps<Value>) {
   const { colors } = useAppTheme();
   return (
@@ -34,8 +34,6 @@ export function Segmented<Value>({ label, options, value, onChange, disabled }: 
         const isSelected = option.value === value;
         const isDisabled = disabled || option.disabled;
         const ink = isSelected ? 'onPrimaryContainer' : 'onSurfaceVariant';
-        const isTicked = isSelected && !option.icon && options.length < 4;
-        const icon = isTicked ? 'check' : option.icon;
         return (
           <Touchable
             key={String(option.value)}
@@ -45,13 +43,12 @@ export function Segmented<Value>({ label, options, value, onChange, disabled }: 
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
-              isTicked && styles.ticked,
               index > 0 && { borderLeftWidth: sizes.rule, borderColor: colors.outline },
               isSelected && { backgroundColor: colors.primaryContainer, boxShadow: `inset 0 -2px ${colors.primary}` },
               isDisabled && styles.disabled,
             ]}
           >
-            {icon && <Icon name={icon} size={18} color={ink} />}
+            {option.icon && <Icon name={option.icon} size={18} color={ink} />}
             <Text variant="strong" color={ink} align="center" style={styles.shrink}>
               {option.label}
             </Text>
@@ -72,10 +69,8 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     gap: spacing.xs,
     minHeight: sizes.target,
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.sm,
   },
-  // The tick takes its room from the padding, so that the segments keep their widths.
-  ticked: { paddingHorizontal: 3 },
   shrink: { flexShrink: 1 },
   disabled: { opacity: 0.55 },
 });

@@ -81,7 +81,7 @@ export function NavigationRail({ items, footerItems = [], footer }: NavigationRa
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, padding: spacing.sm },
+  content: { flexGrow: 1, paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
   logo: { alignItems: 'center', paddingBottom: spacing.sm },
   item: { alignItems: 'center', paddingVertical: spacing.xs, borderRadius: sizes.radius },
   spacer: { flex: 1 },

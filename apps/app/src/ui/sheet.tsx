@@ -66,7 +66,7 @@ export function Sheet({
           <View
             style={[
               styles.panel,
-              isRoomy && styles.dialog,
+              isRoomy && [styles.dialog, rule],
               !scroll && styles.tall,
               !isRoomy && { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
               { backgroundColor: colors.surface },
@@ -114,7 +114,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     boxShadow: '0 8px 32px rgba(18, 12, 10, 0.35)',
   },
-  dialog: { width: 520, borderRadius: sizes.radius },
+  dialog: { width: 520, borderWidth: sizes.rule, borderRadius: sizes.radius },
   tall: { height: 720 },
   head: { paddingLeft: spacing.lg, padding: spacing.xs, borderBottomWidth: sizes.rule },
   body: { padding: spacing.lg, gap: spacing.lg },

@@ -72,7 +72,7 @@ export function Notice({ tone, message, title, icon, action }: NoticeProps) {
 
 const styles = StyleSheet.create({
   chip: { flexShrink: 1, paddingHorizontal: spacing.sm, paddingVertical: 3, borderRadius: sizes.radius },
-  notice: { rowGap: 0, paddingLeft: spacing.lg, paddingRight: spacing.sm, borderRadius: sizes.radius },
+  notice: { rowGap: 0, paddingLeft: spacing.lg, paddingRight: spacing.md, borderRadius: sizes.radius },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 240, alignItems: 'flex-start', paddingVertical: spacing.md },
   shrink: { flexShrink: 1 },
 });

@@ -2,7 +2,16 @@ import { useWindowDimensions } from 'react-native';
 import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme, useTheme } from 'react-native-paper';
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
-export const sizes = { radius: 4, rule: 1, target: 48, form: 720, page: 1200, roomy: 700, wide: 900 } as const;
+export const sizes = {
+  radius: 4,
+  rule: 1,
+  target: 48,
+  form: 720,
+  page: 1200,
+  short: 560,
+  roomy: 700,
+  wide: 900,
+} as const;
 export const fontFamilies = {
   regular: 'SourceSans3_400Regular',
   semibold: 'SourceSans3_600SemiBold',
@@ -116,6 +125,11 @@ export function useAppTheme(): AppTheme {
 /** From an upright tablet on: two things fit side by side. */
 export function useIsRoomy(): boolean {
   return useWindowDimensions().width >= sizes.roomy;
+}
+
+/** A phone on its side, or a window that the keyboard has shrunk. */
+export function useIsShort(): boolean {
+  return useWindowDimensions().height < sizes.short;
 }
 
 /** From a small computer on: there is room for the rail and for tables. */

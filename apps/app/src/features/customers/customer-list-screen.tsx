@@ -1,4 +1,4 @@
-import { type Customer, formatMoney, formatTaxId, toCents } from '@pos/core';
+import { type Customer, formatMoney, formatTaxId } from '@pos/core';
 import { searchCustomers } from '@pos/sync';
 import { router } from 'expo-router';
 import { useCallback, useState } from 'react';
@@ -7,14 +7,16 @@ import { commonText, termsText, useText } from '@/i18n';
 import { customersText } from '@/i18n/customers';
 import { shellText } from '@/i18n/shell';
 import { DataList, EmptyState, Screen, SearchField } from '@/ui';
-import { ImportExportButtons } from '../spreadsheets';
+import { ImportExportButtons, useImportAction } from '../spreadsheets';
 import { contactLine } from './customer-picker';
+import { standingOf } from './standing';
 
 export function CustomerListScreen() {
   const t = useText(customersText);
   const [common, terms, title] = [useText(commonText), useText(termsText), useText(shellText).places.customers];
   const customers = useShopState((snapshot) => snapshot.customers);
   const mayAdd = useCan('customers.write');
+  const importing = useImportAction('customers');
   const [search, setSearch] = useState('');
   const { items, onEndReached } = useFirstRows(
     useCallback((limit) => searchCustomers(customers, search, { includeInactive: true, limit }), [customers, search]),
@@ -53,13 +55,13 @@ export function CustomerListScreen() {
         row={(customer) => ({
           title: nameOf(customer),
           subtitle: contactLine(customer),
-          trailing: toCents(customer.balance) > 0 ? t.owes(formatMoney(customer.balance)) : undefined,
+          trailing: standingOf(customer),
         })}
         empty={
           search ? (
             <EmptyState icon="magnify" title={common.noMatches} message={terms.searchHelp} />
           ) : (
-            <EmptyState icon="account-multiple-outline" title={t.none} message={t.noneHelp} />
+            <EmptyState icon="account-multiple-outline" title={t.none} message={t.noneHelp} action={importing} />
           )
         }
       />

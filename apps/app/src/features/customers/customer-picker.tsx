@@ -1,4 +1,4 @@
-import { type Customer, checkTaxId, formatMoney, formatTaxId, quickCustomerInput, toCents } from '@pos/core';
+import { type Customer, checkTaxId, formatTaxId, quickCustomerInput } from '@pos/core';
 import { searchCustomers } from '@pos/sync';
 import { useCallback, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
@@ -9,6 +9,7 @@ import { customersText } from '@/i18n/customers';
 import { newId } from '@/platform/ids';
 import { Button, EmptyState, FormSheet, ListRow, LongList, Notice, SearchField, Sheet, spacing, useIsWide } from '@/ui';
 import { ContactFields } from './contact-fields';
+import { standingOf } from './standing';
 
 export const contactLine = ({ taxId, phone }: Pick<Customer, 'taxId' | 'phone'>): string =>
   [taxId && formatTaxId(taxId), phone].filter(Boolean).join(' · ');
@@ -56,6 +57,7 @@ function QuickCustomerSheet({
 }
 
 interface CustomerPickerProps {
+  title?: string;
   /** What to call the choice of no customer, where that does not mean a walk-in one. Null offers no such choice. */
   anyone?: string | null;
   onPick(customer: Customer | null): void;
@@ -63,7 +65,7 @@ interface CustomerPickerProps {
 }
 
 /** For the till: it works offline, and adds a customer in place. Null is the walk-in customer. */
-export function CustomerPicker({ anyone, onPick, onClose }: CustomerPickerProps) {
+export function CustomerPicker({ title, anyone, onPick, onClose }: CustomerPickerProps) {
   const t = useText(customersText);
   const [common, terms] = [useText(commonText), useText(termsText)];
   const customers = useShopState((snapshot) => snapshot.customers);
@@ -82,14 +84,10 @@ export function CustomerPicker({ anyone, onPick, onClose }: CustomerPickerProps)
     else if (search) setIsAdding(true);
     else if (anyone !== null) pick(null);
   }
-  function standing({ balance }: Customer): string | undefined {
-    const cents = toCents(balance);
-    return cents === 0 ? undefined : (cents > 0 ? t.owes : t.inFavour)(formatMoney(Math.abs(cents)));
-  }
   return (
     <Sheet
       visible
-      title={terms.customer}
+      title={title ?? terms.customer}
       scroll={false}
       padded={false}
       onClose={onClose}
@@ -116,7 +114,7 @@ export function CustomerPicker({ anyone, onPick, onClose }: CustomerPickerProps)
           <ListRow
             title={customer.name}
             subtitle={contactLine(customer)}
-            trailing={standing(customer)}
+            trailing={standingOf(customer)}
             onPress={() => pick(customer)}
           />
         )}

@@ -4,4 +4,5 @@ export { CustomerPicker, contactLine } from './customer-picker';
 export { CustomerScreen } from './customer-screen';
 export { PartyForm } from './party-form';
 export { useReceiptTypeOptions } from './receipt-types';
+export { standingOf } from './standing';
 export { TaxIdField } from './tax-id-field';

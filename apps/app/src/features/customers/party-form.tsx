@@ -10,6 +10,7 @@ import { FormRow, goBack, Screen, Section, SelectField, SwitchField, TextField, 
 import { AgreedPrices } from './agreed-prices';
 import { ContactFields } from './contact-fields';
 import { useReceiptTypeOptions } from './receipt-types';
+import { standingOf } from './standing';
 
 interface PartyFormProps {
   kind: PartyKind;
@@ -74,6 +75,7 @@ export function PartyForm({ kind, party, children }: PartyFormProps) {
   return (
     <Screen
       title={party?.name ?? (isCustomer ? t.newCustomer : suppliers.newSupplier)}
+      subtitle={party && isCustomer ? standingOf(party) : undefined}
       back={list}
       width="form"
       footer={useSaveNotice(error)}

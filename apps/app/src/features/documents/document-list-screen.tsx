@@ -1,9 +1,9 @@
 import { type DocumentSummary, formatDateTime, formatMoney, queries, toCents } from '@pos/core';
 import { Unreachable } from '@pos/sync';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Pending, useCan, usePagedQuery, useShopState } from '@/data';
+import { Pending, useCan, usePagedQuery, useSearch, useShopState } from '@/data';
 import { commonText, termsText, useText } from '@/i18n';
 import { documentListText } from '@/i18n/document-list';
 import { documentTypesText } from '@/i18n/document-types';
@@ -16,8 +16,6 @@ import { useDeviceSales } from './device-sales';
 import { DocumentChip, isCharge, numberOf } from './document-status';
 import { FilterBar, FilterSheet, NO_FILTERS, toListInput, viewOf } from './list-filters';
 import { NewDocumentSheet } from './new-document-sheet';
-
-const TYPING_PAUSE_MS = 250;
 
 function Owed({ document }: { document: DocumentSummary }) {
   const { balance } = document;
@@ -39,15 +37,10 @@ export function DocumentListScreen() {
   const [common, terms, { places }] = [useText(commonText), useText(termsText), useText(shellText)];
   const { shift: shiftId, customer = '' } = useLocalSearchParams<{ shift?: string; customer?: string }>();
   const [composes, takesReturns] = [useCan('invoices.compose'), useMayTakeReturns()];
-  const [typed, setTyped] = useState('');
-  const [search, setSearch] = useState('');
+  const { typed, setTyped, search } = useSearch();
   const [filters, setFilters] = useState({ ...NO_FILTERS, customerId: customer });
   const [panel, setPanel] = useState<'filters' | 'new' | null>(null);
   const close = (): void => setPanel(null);
-  useEffect(() => {
-    const timer = setTimeout(() => setSearch(typed), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [typed]);
   const listed = {
     search,
     shiftId,

@@ -49,6 +49,7 @@ export function DocumentSummarySection({ document, today }: { document: Document
   const { type, status, buyer, dueOn, balance, change } = document;
   const isSale = isCharge(document);
   const isOwed = isSale && toCents(balance) > 0;
+  const methods = [...new Set(document.payments.map(({ method }) => terms.methods[method]))];
   const isPending = isBilling(type) ? isOwed : status === 'confirmed';
   return (
     <Section gap="xs">
@@ -78,6 +79,7 @@ export function DocumentSummarySection({ document, today }: { document: Document
           {document.encf && (
             <SummaryRow label={`${encf} · ${terms.ecfTypes[document.ecfType]}`} value={document.encf} />
           )}
+          {isSale && methods.length > 0 && <SummaryRow label={t.paidBy} value={methods.join(', ')} />}
           <Referred document={document} />
           {dueOn && type !== 'delivery' && (
             <SummaryRow

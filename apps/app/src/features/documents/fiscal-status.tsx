@@ -14,10 +14,12 @@ export function FiscalNotice({ document, hasLink }: { document: Document; hasLin
   if (status === 'queued' && document.contingency)
     meaning = document.number === null ? about.signedHere : about.contingency;
   if (status === 'queued' && !document.encf) meaning = document.number === null ? slip : about.unnumbered;
+  // Before a verdict they only say why a submission failed, which is no help at a counter.
+  const remarks = status === 'queued' || status === 'sent' ? [] : document.fiscalMessages;
   const lines = [
     ...(document.number === null ? [about.onDevice] : []),
     meaning,
-    ...document.fiscalMessages.map(({ text }) => `«${text}»`),
+    ...remarks.map(({ text }) => `«${text}»`),
   ];
   return <Notice {...STATUS_LOOKS[status]} title={statuses[status]} message={lines.join('\n')} />;
 }

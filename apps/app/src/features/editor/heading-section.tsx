@@ -1,4 +1,4 @@
-import { type ComposedType, formatMoney, formatTaxId, toCents } from '@pos/core';
+import { type ComposedType, formatTaxId } from '@pos/core';
 import { Children, type ReactNode, useEffect, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -8,7 +8,7 @@ import { customersText } from '@/i18n/customers';
 import { documentTypesText } from '@/i18n/document-types';
 import { editorText } from '@/i18n/editor';
 import { Button, DateInput, FormRow, PickerInput, Row, Section, SelectInput, TextInput, useIsRoomy } from '@/ui';
-import { TaxIdField, useReceiptTypeOptions } from '../customers';
+import { standingOf, TaxIdField, useReceiptTypeOptions } from '../customers';
 import { useWarehouseOptions } from '../pickers';
 import { takesForeignId } from './bill';
 import type { Buyer, DocumentForm } from './form';
@@ -110,15 +110,11 @@ export function DetailsSection(props: DetailProps) {
 export function HeadingSection(props: HeadingProps) {
   const { form, errors, isChoosing, onChange, onChooseCustomer } = props;
   const [t, terms] = [useText(editorText), useText(termsText)];
-  const { owes } = useText(customersText);
   const customer = useShopState(({ customers }) => customers.get(form.customerId ?? ''));
   const [details, isRoomy] = [useDetails(props), useIsRoomy()];
   const [typesBuyer, setTypesBuyer] = useState(Object.values(form.buyer).some(Boolean));
   const receiptTypes = useReceiptTypeOptions();
-  const about = [
-    customer?.taxId ? formatTaxId(customer.taxId) : customer?.foreignId,
-    customer && toCents(customer.balance) > 0 && owes(formatMoney(customer.balance)),
-  ];
+  const about = [customer?.taxId ? formatTaxId(customer.taxId) : customer?.foreignId, customer && standingOf(customer)];
   return (
     <Section>
       <Flow>

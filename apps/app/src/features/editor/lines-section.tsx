@@ -1,4 +1,12 @@
-import { FIXED_TAXES, formatMoney, fromHundredths, type Product, priceOnReceipt, type SaleContext } from '@pos/core';
+import {
+  FIXED_TAXES,
+  formatMoney,
+  fromHundredths,
+  groupThousands,
+  type Product,
+  priceOnReceipt,
+  type SaleContext,
+} from '@pos/core';
 import { findByCode } from '@pos/sync';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -50,10 +58,13 @@ export function LinesSection({ form, views, context, onChange }: LinesProps) {
     if (panel === 'camera') setScanned({ tone: product ? 'success' : 'warning', message });
     else toast(message, { tone: product ? 'success' : 'error' });
   }
-  function figureOf(product: Product): string {
-    const price = formatMoney(priceOnReceipt(product, context.customer, form.ecfType, context.business));
-    return product.tracksStock ? `${t.inStock(fromHundredths(context.stock(product.id)))} · ${price}` : price;
-  }
+  const offer = {
+    figureOf: (product: Product) =>
+      formatMoney(priceOnReceipt(product, context.customer, form.ecfType, context.business)),
+    remarkOf: ({ id, tracksStock }: Product) =>
+      tracksStock ? t.inStock(groupThousands(fromHundredths(context.stock(id)))) : undefined,
+    onPick: addProduct,
+  };
   useHotkeys({ F3: actions.search, F7: addFreeText, typing: actions.search });
 
   const LineRow = isWide ? TableRow : PhoneRow;
@@ -67,7 +78,7 @@ export function LinesSection({ form, views, context, onChange }: LinesProps) {
       onPress={() => setPanel('camera')}
     />
   );
-  const freeText = <Button variant="secondary" label={t.addFreeText} onPress={addFreeText} />;
+  const freeText = <Button variant="secondary" label={t.addFreeText} onPress={addFreeText} style={styles.snug} />;
   const isCarried = form.type !== 'order' && form.lines.some(({ source }) => source);
   return (
     <Section
@@ -91,7 +102,7 @@ export function LinesSection({ form, views, context, onChange }: LinesProps) {
         {isWide ? (
           <Row style={styles.top}>
             <View style={styles.fill}>
-              <ProductSearch ref={searchField} trailing={camera} figureOf={figureOf} onPick={addProduct} />
+              <ProductSearch ref={searchField} trailing={camera} {...offer} />
             </View>
             {freeText}
           </Row>
@@ -101,7 +112,7 @@ export function LinesSection({ form, views, context, onChange }: LinesProps) {
               variant="secondary"
               icon="plus"
               label={t.addProduct}
-              style={styles.grow}
+              style={[styles.grow, styles.snug]}
               onPress={() => setPanel('products')}
             />
             {freeText}
@@ -113,9 +124,7 @@ export function LinesSection({ form, views, context, onChange }: LinesProps) {
       {/* On a phone its unseen field would pull the page back here; a scanner types into the picker instead. */}
       {HAS_HOTKEYS && <ScannerCatcher onCode={readCode} />}
       {opened && <LineSheet {...opened} actions={actions} onClose={close} />}
-      {panel === 'products' && (
-        <ProductPicker title={t.addProduct} figureOf={figureOf} onPick={addProduct} onClose={() => setPanel(null)} />
-      )}
+      {panel === 'products' && <ProductPicker title={t.addProduct} {...offer} onClose={() => setPanel(null)} />}
       {panel === 'camera' && (
         <ScannerSheet onCode={readCode} onClose={() => setPanel(null)}>
           {scanned && <Notice {...scanned} />}
@@ -128,6 +137,8 @@ export function LinesSection({ form, views, context, onChange }: LinesProps) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
+  // So that the three fit the narrowest phone's row.
+  snug: { paddingHorizontal: spacing.md },
   top: { alignItems: 'flex-start' },
   adding: { padding: spacing.lg },
 });

@@ -1,4 +1,4 @@
-import { formatMoney, fromCents, methodsFor, type SaleContext, toCents } from '@pos/core';
+import { ecfTypeFor, formatMoney, fromCents, methodsFor, type SaleContext, toCents } from '@pos/core';
 import { useCallback } from 'react';
 import { fieldErrorText, refusalText, termsText, useText } from '@/i18n';
 import { documentTypesText } from '@/i18n/document-types';
@@ -33,6 +33,7 @@ export function PaymentSheet({ terms, bill, context, form, saving, onChange, onI
   const { total, paper } = bill;
   const { methods, problems, payment, change, objection } = readPayment(form, terms, bill, context);
   const chooseDrawer = useCallback((shiftId: string) => onChange({ shiftId }), [onChange]);
+  const buyer = context.customer?.name ?? terms.buyer?.name ?? words.anonymous;
   const isSplit = form.method === null;
   const takesCash = methods.includes('cash');
   const lacksDrawer = takesCash && !paper && !form.shiftId;
@@ -64,6 +65,7 @@ export function PaymentSheet({ terms, bill, context, form, saving, onChange, onI
         <Amount variant="display" align="left">
           {formatMoney(total)}
         </Amount>
+        <Text color="onSurfaceVariant">{`${buyer} · ${words.ecfTypes[ecfTypeFor(terms.ecfType, context.customer)]}`}</Text>
       </Column>
       {form.method && (
         <MethodPicker customer={context.customer} value={form.method} onChange={(method) => onChange({ method })} />

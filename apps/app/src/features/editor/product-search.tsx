@@ -14,11 +14,12 @@ interface ProductSearchProps {
   ref: Ref<NativeTextInput>;
   trailing: ReactNode;
   figureOf(product: Product): string;
+  remarkOf(product: Product): string | undefined;
   onPick(product: Product): void;
 }
 
 /** For a keyboard: the arrows choose, and Enter adds. A whole SKU or barcode comes first. */
-export function ProductSearch({ ref, trailing, figureOf, onPick }: ProductSearchProps) {
+export function ProductSearch({ ref, trailing, figureOf, remarkOf, onPick }: ProductSearchProps) {
   const [t, common] = [useText(editorText), useText(commonText)];
   const products = useShopState((snapshot) => snapshot.products);
   const [{ text, chosen }, setSearch] = useState({ text: '', chosen: 0 });
@@ -58,6 +59,7 @@ export function ProductSearch({ ref, trailing, figureOf, onPick }: ProductSearch
               title={product.name}
               subtitle={product.sku ?? undefined}
               value={figureOf(product)}
+              trailing={remarkOf(product)}
               checked={index === chosen}
               onPress={() => pick(product)}
             />

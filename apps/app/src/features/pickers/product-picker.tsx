@@ -14,12 +14,13 @@ interface ProductPickerProps {
   offers?(product: Product): boolean;
   /** The figure beside each; by default its price. */
   figureOf?(product: Product): string;
+  remarkOf?(product: Product): string | undefined;
   onPick(product: Product): void;
   onClose(): void;
 }
 
 /** Enter picks the product with the typed barcode, or the only match, so a keyboard scanner works here. */
-export function ProductPicker({ title, offers, figureOf, onPick, onClose }: ProductPickerProps) {
+export function ProductPicker({ title, offers, figureOf, remarkOf, onPick, onClose }: ProductPickerProps) {
   const [common, terms, t] = [useText(commonText), useText(termsText), useText(productsText)];
   const products = useShopState((snapshot) => snapshot.products);
   const [search, setSearch] = useState('');
@@ -45,6 +46,7 @@ export function ProductPicker({ title, offers, figureOf, onPick, onClose }: Prod
             title={product.name}
             subtitle={product.sku ?? undefined}
             value={figureOf?.(product) ?? formatMoney(product.price)}
+            trailing={remarkOf?.(product)}
             onPress={() => pick(product)}
           />
         ))}

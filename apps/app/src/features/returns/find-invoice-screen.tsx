@@ -13,19 +13,20 @@ import { useText } from '@/i18n';
 import { correctionsText } from '@/i18n/corrections';
 import { returnsText } from '@/i18n/returns';
 import { Notice, Screen, Section, Text, TextField } from '@/ui';
+import { LatestSales, type LatestSalesProps } from './latest-sales';
 import { ReturnsNotAllowed, useMayTakeReturns } from './returns-allowed';
 
-interface LookupProps {
+interface LookupProps extends Pick<LatestSalesProps, 'offers'> {
   title: string;
   remark?: string | undefined;
   obstacleOf(invoice: Document): Refusal | null;
   onFound(id: string): void;
 }
 
-function InvoiceLookup({ title, remark, obstacleOf, onFound }: LookupProps) {
+function InvoiceLookup({ title, remark, offers, obstacleOf, onFound }: LookupProps) {
   const t = useText(returnsText);
   const call = useCall();
-  const { control, submit, saving, error } = useApiForm({
+  const { form, control, submit, saving, error } = useApiForm({
     schema: invoiceLookupInput,
     defaultValues: { number: '' },
     toInput: (values) => values,
@@ -59,6 +60,13 @@ function InvoiceLookup({ title, remark, obstacleOf, onFound }: LookupProps) {
         {remark && <Text variant="secondary">{remark}</Text>}
         {error && <Notice tone="error" message={error} />}
       </Section>
+      <LatestSales
+        offers={offers}
+        onPick={(number) => {
+          form.setValue('number', number);
+          submit();
+        }}
+      />
     </Screen>
   );
 }
@@ -76,6 +84,7 @@ export function FindUpgradableScreen() {
     <InvoiceLookup
       title={t.upgrade}
       remark={readsAll || takesReturns ? undefined : t.ownSalesOnly}
+      offers={({ ecfType }) => ecfType === 'E32'}
       // One already changed opens as it is now, to be printed again.
       obstacleOf={(invoice) => (invoice.reference?.kind === 'consumer' ? null : upgradeObstacle(invoice))}
       onFound={(id) => router.replace(`/documents/upgrade/${id}`)}

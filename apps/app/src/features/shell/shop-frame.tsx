@@ -52,11 +52,7 @@ export function ShopFrame() {
   return (
     <LockContext value={() => setLocked(true)}>
       <ScreenStatus value={STATUS}>
-        {isLocked && (
-          <View role="dialog" aria-modal style={styles.frame}>
-            <LockScreen onUnlock={() => setLocked(false)} />
-          </View>
-        )}
+        {isLocked && <LockScreen onUnlock={() => setLocked(false)} />}
         {/* Hidden and not removed, so that unlocking returns to the same screen. */}
         <View style={[styles.frame, isLocked && styles.hidden]}>
           {isWide && <Rail />}

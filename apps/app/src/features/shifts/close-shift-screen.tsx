@@ -18,7 +18,7 @@ import { termsText, useText } from '@/i18n';
 import { shiftsText } from '@/i18n/shifts';
 import { confirm, Notice, Screen, Section, SummaryRow, TextField, useLeaveGuard } from '@/ui';
 import { DenominationCount } from './denomination-count';
-import { differenceColor } from './verdict';
+import { differenceColor, differenceText } from './verdict';
 import { WithShift } from './with-shift';
 
 type Count = Record<CountedMethod, string>;
@@ -48,7 +48,7 @@ function CloseShift({ shift, notices, beforeClosing }: CloseShiftProps & { shift
     defaultValues: { counted: { cash: '', card: '', transfer: '' }, note: '' },
     toInput: ({ counted, note }) => ({ id: shift.id, counted: toCount(counted), note }),
     async submit(input) {
-      const message = t.closeQuestion(formatMoney(reconcileShift(shift, input.counted).difference));
+      const message = t.closeQuestion(differenceText(reconcileShift(shift, input.counted).difference));
       if (!(await confirm({ title: t.close, message, confirmLabel: t.close }))) return;
       await beforeClosing?.();
       if (shift.cashierId === session.user.id) completed(await shop.closeShift(input));

@@ -1,6 +1,6 @@
 import { formatMoney, formatTaxId, TILL_ECF_TYPES } from '@pos/core';
 import { useCallback, useRef } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useBusiness } from '@/data';
 import { refusalText, termsText, useText } from '@/i18n';
 import { tillText } from '@/i18n/till';
@@ -17,6 +17,7 @@ import {
   SwitchInput,
   spacing,
   useIsRoomy,
+  useIsShort,
 } from '@/ui';
 import type { Bill } from './bill';
 import { CartLines } from './cart-lines';
@@ -38,8 +39,6 @@ export function Totals({ bill }: { bill: Bill }) {
   );
 }
 
-const LEAST_PINNED_HEIGHT = 560;
-
 /** Beside the grid only the lines scroll; on a phone, upright or on its side, all of it does. */
 export function CartContents({ bill, onAction }: { bill: Bill; onAction(action: CartAction): void }) {
   const t = useText(tillText);
@@ -52,8 +51,7 @@ export function CartContents({ bill, onAction }: { bill: Bill; onAction(action: 
   const { customer, lines } = bill;
   const isEmpty = lines.length === 0;
   const types = [...TILL_ECF_TYPES].reverse().map((value) => ({ value, label: `${terms.ecfTypes[value]} ${value}` }));
-  const isBeside = useIsRoomy();
-  const isTall = useWindowDimensions().height >= LEAST_PINNED_HEIGHT;
+  const [isBeside, isShort] = [useIsRoomy(), useIsShort()];
   const editLine = useCallback((line: number) => onAction({ line }), [onAction]);
   const list = isEmpty ? (
     <EmptyState icon="cart-outline" title={t.emptyCart} message={t.emptyCartHelp} />
@@ -84,7 +82,7 @@ export function CartContents({ bill, onAction }: { bill: Bill; onAction(action: 
         <UsualTypeNotice customer={customer} />
       </Column>
       <Divider />
-      {isBeside && isTall ? (
+      {isBeside && !isShort ? (
         <ScrollView
           ref={scroller}
           keyboardShouldPersistTaps="handled"
@@ -133,7 +131,7 @@ export function CartContents({ bill, onAction }: { bill: Bill; onAction(action: 
       </Column>
     </>
   );
-  return isBeside && !isTall ? <ScrollView keyboardShouldPersistTaps="handled">{contents}</ScrollView> : contents;
+  return isBeside && isShort ? <ScrollView keyboardShouldPersistTaps="handled">{contents}</ScrollView> : contents;
 }
 
 /** Always in view, above the button that charges. */

@@ -11,6 +11,7 @@ export function CollectSheet({ onClose }: { onClose(): void }) {
   if (useIsOnline()) {
     return (
       <CustomerPicker
+        title={t.collect}
         anyone={null}
         onPick={(customer) => customer && router.push(`/accounts/${customer.id}/pay?till=1`)}
         onClose={onClose}

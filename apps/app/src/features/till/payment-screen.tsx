@@ -6,7 +6,20 @@ import { completed, useBusiness, useShop, useTask } from '@/data';
 import { commonText, fieldErrorText, refusalText, termsText, useText } from '@/i18n';
 import { tillText } from '@/i18n/till';
 import { ScannerCatcher, useHotkeys, useScanGuard } from '@/platform/keyboard';
-import { Amount, Button, Column, goBack, Notice, Row, Screen, Section, Text, TextInput, useIsRoomy } from '@/ui';
+import {
+  Amount,
+  Button,
+  Column,
+  goBack,
+  Notice,
+  Row,
+  Screen,
+  Section,
+  Text,
+  TextInput,
+  useIsRoomy,
+  useIsShort,
+} from '@/ui';
 import { CustomerPicker } from '../customers';
 import { AmountDue, Goods } from './amount-due';
 import { ApprovalSheet } from './approval-sheet';
@@ -35,8 +48,8 @@ const NOTHING_YET: Entry = { ...entryOf('cash'), typed: '' };
 const DOUBLE_TAP_MS = 350;
 
 /** On a phone "confirm" appears under the finger that tapped "charge", and must not take its second tap. */
-function useIsUnderFinger(): boolean {
-  const [isUnder, setIsUnder] = useState(!useIsRoomy());
+function useIsUnderFinger(isPinned: boolean): boolean {
+  const [isUnder, setIsUnder] = useState(isPinned);
   useEffect(() => {
     const timer = setTimeout(() => setIsUnder(false), DOUBLE_TAP_MS);
     return () => clearTimeout(timer);
@@ -49,7 +62,9 @@ export function PaymentScreen() {
   const [common, terms] = [useText(commonText), useText(termsText)];
   const [shop, store, task, { roundChange }] = [useShop(), useCartStore(), useTask(), useBusiness()];
   const live = { bill: useBill(), added: useCart(({ payments }) => payments) };
-  const [isHeld, isUnderFinger, isRoomy] = [useIsCartHeld(), useIsUnderFinger(), useIsRoomy()];
+  const [isHeld, isRoomy] = [useIsCartHeld(), useIsRoomy()];
+  const isPinned = useIsShort() || !isRoomy;
+  const isUnderFinger = useIsUnderFinger(isPinned);
   // While it is being charged, the sale's own stock and debt must not count against it on this screen.
   const [charged, setCharged] = useState<typeof live | null>(null);
   const { bill, added } = charged ?? live;
@@ -152,7 +167,7 @@ export function PaymentScreen() {
       title={t.charge}
       subtitle={`${bill.customer?.name ?? terms.anonymous} · ${terms.ecfTypes[store.getState().ecfType]}`}
       back={leave}
-      footer={!isRoomy && outcome}
+      footer={isPinned && outcome}
     >
       <ScannerCatcher anyLength onCode={onScan} />
       <Column gap={isRoomy ? 'xl' : 'lg'} style={isRoomy && styles.sideBySide}>
@@ -182,7 +197,7 @@ export function PaymentScreen() {
           )}
           <UsualTypeNotice customer={bill.customer} />
           {wasScanned && <Notice tone="info" message={t.scanIgnored} />}
-          {isRoomy && <Section gap="md">{outcome}</Section>}
+          {!isPinned && <Section gap="md">{outcome}</Section>}
         </Column>
       </Column>
       {sheet === 'customer' && <CustomerPicker onPick={chooseCustomer} onClose={() => setSheet(null)} />}

@@ -12,7 +12,20 @@ import {
 import { StyleSheet } from 'react-native';
 import { termsText, useText } from '@/i18n';
 import { tillText } from '@/i18n/till';
-import { Button, Column, Icon, type IconName, ListRow, Row, sizes, spacing, Text, Touchable, useAppTheme } from '@/ui';
+import {
+  Button,
+  Column,
+  Icon,
+  type IconName,
+  ListRow,
+  Row,
+  Section,
+  sizes,
+  spacing,
+  Text,
+  Touchable,
+  useAppTheme,
+} from '@/ui';
 import { quickCash } from './tendering';
 
 const ICONS: Record<PaymentMethod, IconName> = {
@@ -90,12 +103,14 @@ export function CreditCustomer({ customer, onPress }: { customer: SaleCustomer |
     return <Button variant="secondary" icon="account-outline" label={t.chooseCustomer} onPress={onPress} />;
   const left = availableCredit(customer);
   return (
-    <ListRow
-      icon="account-outline"
-      title={customer.name}
-      subtitle={left === null ? t.creditUnlimited : t.creditLeft(formatMoney(left))}
-      onPress={onPress}
-    />
+    <Section padded={false}>
+      <ListRow
+        icon="account-outline"
+        title={customer.name}
+        subtitle={left === null ? t.creditUnlimited : t.creditLeft(formatMoney(left))}
+        onPress={onPress}
+      />
+    </Section>
   );
 }
 
