@@ -50,11 +50,11 @@ export async function proofsOf(
         from ecfs e where e.business_id = r.business_id and document_id = r.id and ending is null
           and left(e.encf, 3) = result ->> 'ecfType')
     )::text as text
-    from unnest(${ids}::uuid[]) as asked (id),
+    from unnest((select ${ids}::uuid[])) as asked (id),
       lateral (select * from command_receipts where business_id = ${businessId} and id = asked.id limit 1) as r
       left join documents d on d.business_id = r.business_id and d.id = r.id
     where author_id = ${userId}`;
-  const { rows } = await services.db.transaction((tx) => query.execute(tx));
+  const { rows } = await services.db.statement(query);
   return Object.fromEntries(
     rows.map(({ id, version, text, awaits_number }) => [
       id,

@@ -16,7 +16,7 @@ import {
 import { sql } from 'kysely';
 import type { Tx } from '../../db/database';
 import { afterName, matchesSearch, nameKeyOf, PAGE_FETCH, toPage } from '../../db/paging';
-import { refuseViolations } from '../../db/statements';
+import { anyId, refuseViolations } from '../../db/statements';
 import type { Row } from '../../db/tables';
 import type { CommandHandler, QueryHandler } from '../../requests/handlers';
 import { countStock } from '../stock';
@@ -130,6 +130,6 @@ export async function productsForSale(
   const { rows } = await sql<ProductRow & { stock: number | null }>`
     select products.*, (select qty_hundredths from stock_levels s
                         where s.product_id = products.id and s.warehouse_id = ${warehouseId}) as stock
-    from products where id = any(${ids}::uuid[])`.execute(tx);
+    from products where id = ${anyId(ids)}`.execute(tx);
   return new Map(rows.map((row) => [row.id, { product: toProduct(row), stock: row.stock ?? 0 }]));
 }

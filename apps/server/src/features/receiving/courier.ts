@@ -101,7 +101,7 @@ export function createCourier(services: Services): Courier {
     const due = sql<{ lane: string }>`
       select ${LANE} as lane from exchanges where status = 'queued' and due_at <= ${services.now()}
       group by 1 order by min(due_at) limit ${MAX_LANES}`;
-    for (const { lane } of (await inBackground((tx) => due.execute(tx))).rows) {
+    for (const { lane } of (await services.db.statement(due, 'background')).rows) {
       if (running.has(lane) || running.size >= MAX_LANES) continue;
       const run = drain(lane)
         .catch((error: unknown) => services.logError(error, 'exchanging an e-CF'))
