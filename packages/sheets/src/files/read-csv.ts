@@ -1,15 +1,8 @@
 import { MAX_IMPORT_ROWS } from '@pos/core';
-import iconv from 'iconv-lite';
-import jschardet from 'jschardet';
 import Papa from 'papaparse';
 import { fileRefused, MAX_ROW_NUMBER, type Sheet, type SheetRow, toSheetRow } from './sheet';
+import { DELIMITERS, decodeText } from './text';
 
-const DELIMITERS = [',', ';', '\t', '|'];
-/** Left to choose among all that it knows, the detector takes much Spanish for Cyrillic. */
-const SPREADSHEET_ENCODINGS = {
-  detectEncodings: ['UTF-8', 'windows-1252', 'UTF-16LE', 'UTF-16BE'],
-  minimumThreshold: 0,
-};
 const OPENING_CHARACTERS = 64 * 1024;
 const LINE_FEED = 10;
 const CARRIAGE_RETURN = 13;
@@ -59,8 +52,7 @@ function split(content: string, delimiter: string): { rows: SheetRow[]; badQuote
 /** The headings choose the separator: counting separators is misled by a title, or by decimal commas. */
 export function readCsv(bytes: Uint8Array, likeness: Likeness): Sheet {
   refuseTooManyLines(bytes);
-  const buffer = Buffer.from(bytes);
-  const decoded = iconv.decode(buffer, jschardet.detect(buffer, SPREADSHEET_ENCODINGS).encoding ?? 'ascii');
+  const decoded = decodeText(bytes);
   if (decoded.includes('\0')) throw fileRefused('unreadable');
   const content = decoded.replace(/\r\n?/g, '\n');
   const scores = DELIMITERS.map((delimiter) => likeness(split(content.slice(0, OPENING_CHARACTERS), delimiter).rows));

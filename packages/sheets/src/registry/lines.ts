@@ -1,8 +1,8 @@
-import { isUtf8 } from 'node:buffer';
 import { createReadStream } from 'node:fs';
 import { open } from 'node:fs/promises';
 import type { Readable } from 'node:stream';
 import yauzl from 'yauzl';
+import { decodeText } from '../files/text';
 
 /** Why a file cannot be the registry, in words for the operator. */
 export class RegistryFileError extends Error {}
@@ -10,15 +10,10 @@ export class RegistryFileError extends Error {}
 const ZIP_SIGNATURE = 'PK';
 /** Many times the longest row, so that a file with no line breaks is not held in memory. */
 const MAX_LINE_BYTES = 64 * 1024;
-const windows1252 = new TextDecoder('windows-1252');
 
-/** DGII writes Windows-1252, and an editor that saves the file again writes UTF-8. */
-function decode(latin1: string): string {
-  if (!/[\x80-\xff]/.test(latin1)) return latin1;
-  const bytes = Buffer.from(latin1, 'latin1');
-  // Without `stream`, Node 20 decodes Windows-1252 as Latin-1 and loses its curly quotes.
-  return isUtf8(bytes) ? bytes.toString().replace(/^\ufeff/, '') : windows1252.decode(bytes, { stream: true });
-}
+/** Most lines are ASCII, and need no second reading. */
+const decode = (latin1: string): string =>
+  /[\x80-\xff]/.test(latin1) ? decodeText(Buffer.from(latin1, 'latin1')) : latin1;
 
 async function openText(path: string): Promise<{ stream: Readable; size: number; close(): void }> {
   const file = await open(path);

@@ -1,5 +1,6 @@
 import { checkTaxId, cleanText, foldText } from '@pos/core';
 import Papa from 'papaparse';
+import { DELIMITERS } from '../files/text';
 import { RegistryFileError, readLines } from './lines';
 
 export interface RegistryRow {
@@ -32,7 +33,6 @@ const PIPES: Layout = {
   fields: 11,
   at: { taxId: 0, legalName: 1, tradeName: 2, status: 9 },
 };
-const DELIMITERS = [',', ';', '\t', '|'];
 const OPENING_LINES = 50;
 const NAMED_LINES = 5;
 const MAX_NAME = 150;
