@@ -146,13 +146,17 @@ test('the steps to e-CF: certificate, a range from 5 and authorisation give E320
   await button(page, 'Agregar secuencia').click();
   await addRange('E320000000005');
   await button(page, 'Agregar secuencia').click();
+  const type = page.getByRole('combobox', { name: 'Tipo' });
+  await expect(type).toContainText('E31');
+  await type.click();
+  await page.getByRole('radio', { name: 'E32' }).click();
   await addRange('900');
   await expect(field(page, 'Próximo número')).toHaveAttribute('aria-invalid', 'true');
   await shot('range-overlap');
   await button(dialog(page, 'Agregar secuencia'), 'Cerrar').click();
   await button(page, 'Descartar').click();
   await button(page, 'Volver').click();
-  // A range shows that the business is certified, and E31's is still missing.
+  // A range shows that the business is certified, and two types still have none.
   await expect(stepsToEcf(page)).toContainText(/2 de 4.*Pida las de E31/);
   await button(stepsToEcf(page), /Registre la autorización/).click();
   await button(page, 'Registrar autorización').click();

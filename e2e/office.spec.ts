@@ -32,6 +32,11 @@ test('signing in names what is wrong, offers each business, and leaves nothing o
   await page.goto('/account');
   await expect(page.getByRole('heading', { name: 'Cuenta' })).toBeVisible();
   await shot('account');
+  await button(page, new RegExp(shop.admin.email)).click();
+  await field(page, 'Su nombre').fill('Rosa Peña');
+  await shot('own-name');
+  await button(page, 'Guardar').click();
+  await expect(button(page, new RegExp(shop.admin.email))).toContainText('Rosa Peña');
   await button(page, /Cambiar de negocio/).click();
   await button(page, /Colmado La Luna/).click();
   await expect(button(main(page), /Ajustes/)).toBeHidden();

@@ -53,7 +53,7 @@ test('an accountant collects with withholding, reverses it, uses an advance and 
   await button(page, 'Devolver').click();
   await field(page, 'Monto').fill('100');
   await shot('refund');
-  await button(page, 'Registrar devolución').click();
+  await button(page, 'Registrar reembolso').click();
   await expect(page.getByRole('heading', { name: 'Reembolso RE-000001' })).toBeVisible();
   await button(page, 'Ver la cuenta').click();
   await button(page, 'Aplicar a documentos').click();

@@ -22,6 +22,7 @@ test('goods are bought from a new supplier, the cost is corrected, and some go b
   await button(page, 'Registrar compra').click();
   await button(page, 'Guardar').click();
   await expect(page.getByText('Revise los campos marcados.')).toBeVisible();
+  await expect(page.getByText('Complete este campo.')).toHaveCount(2);
   await shot('purchase-empty');
 
   await page.getByRole('combobox', { name: 'Suplidor' }).click();

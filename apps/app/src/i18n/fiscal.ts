@@ -2,7 +2,9 @@ import { DELIVERY_HOURS } from '@pos/core';
 import { defineText } from './text';
 
 const duration = (minutes: number): string =>
-  minutes < 60 ? `${Math.max(minutes, 1)} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
+  minutes < 60
+    ? `${Math.max(minutes, 1)} min`
+    : `${Math.floor(minutes / 60)} h${minutes % 60 ? ` ${minutes % 60} min` : ''}`;
 
 export const fiscalText = defineText({
   es: {

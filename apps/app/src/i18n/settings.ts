@@ -65,8 +65,7 @@ export const settingsText = defineText({
     authorize: 'Registrar autorización',
     authorizeQuestion:
       'Desde ahora cada venta será un e-CF enviado a la DGII. No se puede deshacer, y el RNC ya no podrá cambiarse.',
-    rangesMissing: (types: string) =>
-      `Falta la secuencia de ${types}: no podrá emitir ese comprobante hasta registrarla.`,
+    rangesMissing: (types: string) => `Mientras no registre su secuencia, no podrá emitir: ${types}.`,
     authorizedSince: (day: string) => `Emite e-CF desde el ${day}.`,
     notEnabled: 'La facturación electrónica no está activa',
     notEnabledHelp: 'Las ventas salen como recibos no fiscales.',
@@ -138,7 +137,7 @@ export const settingsText = defineText({
     authorize: 'Record authorisation',
     authorizeQuestion:
       'From now on every sale will be an e-CF sent to DGII. It cannot be undone, and the RNC can no longer change.',
-    rangesMissing: (types) => `There is no sequence for ${types}: you cannot issue it until you enter one.`,
+    rangesMissing: (types) => `Until you enter a sequence for each, you cannot issue: ${types}.`,
     authorizedSince: (day) => `Issuing e-CF since ${day}.`,
     notEnabled: 'Fiscal issuing not enabled',
     notEnabledHelp: 'Sales get non-fiscal receipts.',

@@ -1,1 +1,2 @@
 export { CertificationScreen } from './certification-screen';
+export { StepNumber } from './step-number';

@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useText } from '@/i18n';
 import { certificationText } from '@/i18n/certification';
 import { useKeptInView } from '@/platform/page';
-import { Amount, Column, Icon, StatusChip, sizes, spacing, Text, Touchable, useAppTheme } from '@/ui';
+import { Column, Icon, StatusChip, sizes, spacing, Text, Touchable, useAppTheme } from '@/ui';
+import { StepNumber } from './step-number';
 
 interface StepRowProps {
   number: number;
@@ -23,11 +24,7 @@ export function StepRow({ number, title, done, opened, onPress, children }: Step
   return (
     <View ref={view} style={[number > 1 && styles.ruled, { borderColor: colors.outlineVariant }]}>
       <Touchable aria-expanded={opened} onPress={() => onPress()} style={styles.head}>
-        <View style={[styles.number, { backgroundColor: opened ? colors.primary : colors.surfaceVariant }]}>
-          <Amount variant="strong" color={opened ? 'onPrimary' : 'onSurfaceVariant'}>
-            {number}
-          </Amount>
-        </View>
+        <StepNumber number={number} isCurrent={opened} />
         <Text variant={opened ? 'heading' : 'strong'} style={styles.title}>
           {title}
         </Text>
@@ -47,13 +44,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
-  },
-  number: {
-    minWidth: spacing.xxl,
-    minHeight: spacing.xxl,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: sizes.radius,
   },
   title: { flex: 1 },
   body: { padding: spacing.lg, paddingTop: spacing.xs },

@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useText } from '@/i18n';
 import { firstStepsText } from '@/i18n/first-steps';
-import { Amount, Icon, Section, sizes, spacing, Text, Touchable, useAppTheme } from '@/ui';
+import { Icon, Section, sizes, spacing, Text, Touchable, useAppTheme } from '@/ui';
+import { StepNumber } from '../certification';
 
 export interface Step {
   title: string;
@@ -14,22 +15,13 @@ export interface Step {
 
 function StepRow({ step, number, isNext }: { step: Step; number: number; isNext: boolean }) {
   const [t, { colors }] = [useText(firstStepsText), useAppTheme()];
-  const fill = step.isDone ? colors.successContainer : isNext ? colors.primary : colors.surfaceVariant;
   return (
     <Touchable
       aria-label={step.isDone ? t.done(step.title) : undefined}
       onPress={() => router.push(step.href)}
       style={[styles.step, number > 1 && styles.ruled, { borderColor: colors.outlineVariant }]}
     >
-      <View style={[styles.mark, { backgroundColor: fill }]}>
-        {step.isDone ? (
-          <Icon name="check" size={20} color="success" />
-        ) : (
-          <Amount variant="strong" color={isNext ? 'onPrimary' : 'onSurfaceVariant'}>
-            {number}
-          </Amount>
-        )}
-      </View>
+      <StepNumber number={number} isCurrent={isNext} isTicked={step.isDone} />
       <View style={styles.fill}>
         <Text variant={isNext ? 'strong' : 'body'} color={step.isDone ? 'onSurfaceVariant' : 'onSurface'}>
           {step.title}
@@ -66,12 +58,5 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
-  },
-  mark: {
-    minWidth: spacing.xxl,
-    minHeight: spacing.xxl,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: sizes.radius,
   },
 });

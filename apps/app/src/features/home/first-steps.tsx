@@ -9,16 +9,18 @@ import { Button } from '@/ui';
 import { useMissingRanges } from '../settings';
 import { Checklist } from './checklist';
 
-/** What a new business's administrator has yet to reach. Undefined for others, and until the server has answered. */
+/** What a new business's administrator has yet to reach. Undefined for others, and while that is unknown. */
 export function useNextGoal(): 'sale' | 'ecf' | undefined {
   const [manages, { authorizedAt }] = [useCan('business.manage'), useBusiness()];
   // A sale is never undone, so the question is dropped once it is answered.
   const [hasSold, setHasSold] = useState(false);
   const { data } = useQuery(queries.listDocuments, manages && !hasSold ? { type: 'invoice' } : null);
   const soldInShift = useShopState(({ openShift }) => Boolean(openShift?.totals.salesCount));
+  const isEmpty = useShopState(({ products }) => products.size === 0);
   if (!hasSold && (soldInShift || data?.items.some(({ status }) => status !== 'draft'))) setHasSold(true);
-  if (!hasSold) return data && 'sale';
-  return manages && !authorizedAt ? 'ecf' : undefined;
+  if (!manages) return undefined;
+  if (hasSold) return authorizedAt ? undefined : 'ecf';
+  return data || isEmpty ? 'sale' : undefined;
 }
 
 export function StepsToFirstSale() {

@@ -1,6 +1,6 @@
 import { commands, dayOf, formatDay } from '@pos/core';
 import { useBusiness, useCall, useTask } from '@/data';
-import { useText } from '@/i18n';
+import { termsText, useText } from '@/i18n';
 import { settingsText } from '@/i18n/settings';
 import { Button, confirm, Notice, Screen, Section } from '@/ui';
 import { CertificateSection } from './certificate-section';
@@ -12,7 +12,8 @@ import { SigningRow } from './signing-row';
 function AuthorizationSection() {
   const t = useText(settingsText);
   const [{ certStatus, authorizedAt }, call, task] = [useBusiness(), useCall(), useTask()];
-  const missing = useMissingRanges();
+  const { ecfTypes } = useText(termsText);
+  const missing = useMissingRanges().map((type) => `${ecfTypes[type]} (${type})`);
   async function authorize(): Promise<void> {
     if (await confirm({ title: t.authorize, message: t.authorizeQuestion, confirmLabel: t.authorize })) {
       await task.run(() => call(commands.recordAuthorization, {}));

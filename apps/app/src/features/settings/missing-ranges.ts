@@ -1,8 +1,11 @@
-import { dayOf, type EcfType, pickSequence, TILL_ECF_TYPES } from '@pos/core';
+import { dayOf, type EcfType, pickSequence } from '@pos/core';
 import { useShop, useShopState } from '@/data';
 
-/** The till's types that have no range to take a number from today. */
+/** What any shop issues: its sales, and the credit note for a return. */
+const BASIC_TYPES: EcfType[] = ['E32', 'E31', 'E34'];
+
+/** The basic types that have no range to take a number from today. */
 export function useMissingRanges(): EcfType[] {
   const [sequences, today] = [useShopState((snapshot) => snapshot.sequences).values(), dayOf(useShop().now())];
-  return TILL_ECF_TYPES.filter((type) => 'blocked' in pickSequence(sequences, type, today));
+  return BASIC_TYPES.filter((type) => 'blocked' in pickSequence(sequences, type, today));
 }

@@ -17,7 +17,7 @@ import {
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useApiForm, useCall, useSaveNotice, useShop, useShopState } from '@/data';
+import { useApiForm, useBusiness, useCall, useSaveNotice, useShop, useShopState } from '@/data';
 import { commonText, termsText, useText } from '@/i18n';
 import { settingsText } from '@/i18n/settings';
 import { signingText } from '@/i18n/signing';
@@ -35,6 +35,7 @@ import {
   StatusChip,
   TextField,
 } from '@/ui';
+import { useMissingRanges } from './missing-ranges';
 
 /** "5", "1,000", or a whole eNCF of this type as DGII's grant prints it. */
 export function readSequenceNumber(typed: string, type: EcfType): number {
@@ -47,11 +48,13 @@ function RangeSheet({ range, onClose }: { range: Sequence | undefined; onClose()
   const [{ leased }, { ecfTypes }] = [useText(signingText), useText(termsText)];
   const call = useCall();
   const [id] = useState(() => range?.id ?? newId());
+  const [[missing], { authorizedAt }] = [useMissingRanges(), useBusiness()];
+  const suggested = (!authorizedAt && missing) || 'E32';
   const [shownNext] = useState(String(range?.next ?? 1));
   const { form, control, submit, saving, error } = useApiForm({
     schema: sequenceInput,
     defaultValues: {
-      ecfType: range?.ecfType ?? 'E32',
+      ecfType: range?.ecfType ?? suggested,
       next: shownNext,
       end: String(range?.end ?? ''),
       expiresOn: range?.expiresOn ?? '',
