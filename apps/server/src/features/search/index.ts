@@ -18,7 +18,9 @@ type History = keyof typeof NEWEST_FIRST;
 /** With this many matches among the latest rows, reading back in order fills a page sooner than the index would. */
 const COMMON = { matches: 4, amongRows: 500 };
 const MAX_RARE_MATCHES = 2000;
-const TRIGRAM = 3;
+
+/** Enough runs of three to cover a word. Each costs a walk through the index, and the others would rule out little more. */
+const runsOf = (word: string): string[] => [...(word.match(/.{3}/gu) ?? []), ...(word.match(/.{3}$/gu) ?? [])];
 
 /**
  * A condition that names the few rows that hold the search, or null if they are many or its words too short to look up.
@@ -29,14 +31,14 @@ export async function rareMatches(
   history: History,
   search: string | null,
 ): Promise<RawBuilder<boolean> | null> {
-  const terms = searchTerms(search ?? '');
-  if (!terms.some((term) => [...term].length >= TRIGRAM)) return null;
+  const runs = searchTerms(search ?? '').flatMap(runsOf);
+  if (runs.length === 0) return null;
   const [table, ours] = [sql.table(history), sql`business_id = ${actor.businessId}`];
   const { rows } = await asOwner(tx, () =>
     sql<{ ids: string[] }>`
       with indexed as materialized (
         select business_id, id, search_key from ${table}
-        where trigrams(business_id, search_key) @> (select trigrams(${actor.businessId}, ${terms.join(' ')}))
+        where trigrams(business_id, search_key) @> (select trigrams(${actor.businessId}, ${runs.join(' ')}))
       ), latest as (
         select search_key from ${table} where ${ours}
         order by ${sql.raw(NEWEST_FIRST[history])} limit ${sql.lit(COMMON.amongRows)}
