@@ -191,6 +191,9 @@ test('a sale needs only a keyboard and a scanner, which also reads scale labels 
   await till.scan('7460000000017');
   await expect(page.getByText('Código no encontrado')).toBeVisible();
   await expect(button(page, 'Crear producto')).toBeHidden();
+  await page.keyboard.type('123');
+  await expect(till.tile(/RD\$/)).toHaveText([/Queso/]);
+  await page.keyboard.press('Escape');
   await page.keyboard.type('3*cla');
   await page.keyboard.press('ArrowDown');
   await page.keyboard.press('Enter');
@@ -252,18 +255,26 @@ test('a price or stock change elsewhere shows at the till, which pulls only that
 });
 
 test('scrolling the grid reaches the last of a long catalogue @phone', async ({ page, server, shop, signIn, till }) => {
-  const rows = Array.from({ length: 300 }, (_, n) => `Tubo ${100 + n},50`);
+  const rows = Array.from({ length: 300 }, (_, n) => `Tubo ${100 + n},50,Lote ${10 + (n % 20)}`);
   const imported = await fetch(`${server.url}/api/businesses/${shop.id}/imports/products?tax=18`, {
     method: 'POST',
     headers: { authorization: `Bearer ${shop.admin.token}` },
-    body: ['nombre,precio', ...rows].join('\n'),
+    body: ['nombre,precio,categoría', ...rows].join('\n'),
   });
   expect(imported.status).toBe(200);
   await shop.openShift();
   await signIn(shop.cashier, '/till');
+  await till.add('Tubo 100');
+  await till.charge();
+  await till.confirm();
+  // Behind the payment its tiles have no height, and it must not take that for room to draw them all.
+  expect(await page.locator('[aria-label="Productos"] [role="button"]').count()).toBeLessThan(50);
+  await till.next();
   await till.tile('Tubo 100').hover();
   await expect(async () => {
     await page.mouse.wheel(0, 20_000);
     await expect(till.tile('Tubo 399')).toBeVisible({ timeout: 500 });
   }).toPass();
+  for (const name of ['Lote 20', 'Lote 29']) await page.getByRole('tab', { name }).click();
+  await expect(till.tile('Tubo 119')).toBeInViewport();
 });

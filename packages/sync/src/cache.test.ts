@@ -1,8 +1,8 @@
 import { SOCKET_ACCESS_ENDED } from '@pos/core';
 import { expect, test, vi } from 'vitest';
-import { findByBarcode, findByCode, searchCustomers, searchProducts } from './index';
+import { findByBarcode, findByCode, readReplica, searchCustomers, searchProducts } from './index';
 import { settle } from './testing/fake-clock';
-import { aProduct, CEMENT, cart, MARIA, newId, WAREHOUSE } from './testing/records';
+import { ANA, aProduct, BUSINESS, CEMENT, cart, MARIA, newId, WAREHOUSE } from './testing/records';
 import { bagsLeft, down, openTill, World, working } from './testing/world';
 
 test('a new price arrives by the socket, with one pull, and leaves the rest untouched', async () => {
@@ -87,6 +87,19 @@ test('a reset empties the cache in every tab, and leaves the queue', async () =>
     expect(tab.getSnapshot()).toMatchObject({ role: 'admin', customers: { size: 0 }, status: { unsentCount: 1 } });
   }
   expect([...world.store.records.values()].join()).not.toContain(MARIA.name);
+});
+
+test('a cache read ahead is brought up to date from the store, and is never shown to another person', async () => {
+  const { world, shop, server } = await openTill();
+  const alreadyRead = await readReplica(world.store, { businessId: BUSINESS.id, userId: ANA.id });
+  server.save('products', { ...CEMENT, price: '120.00' });
+  await shop.pull();
+  world.network = down;
+  const { products, customers } = (await world.openTab({ alreadyRead })).getSnapshot();
+  expect(products.get(CEMENT.id).price).toBe('120.00');
+  expect(customers).toBe(alreadyRead.cache.tables.customers);
+  const other = await world.openTab({ alreadyRead, user: { id: newId(), name: 'Luis' } });
+  expect(other.getSnapshot().status.ready).toBe(false);
 });
 
 test('a damaged cache is pulled afresh', async () => {

@@ -30,6 +30,8 @@ export interface EngineOptions extends SigningOptions {
   /** Without it, changes arrive with the heartbeat. */
   openSocket?: OpenSocket;
   tabs?: TabNotifier;
+  /** From `readReplica`, at any earlier time. Another person's is ignored. */
+  alreadyRead?: Replica;
   /** Told of unexpected errors in background work, which is then retried. */
   onError?: (error: unknown) => void;
 }
@@ -83,7 +85,9 @@ export class Engine {
     const { businessId, openSocket, tabs, clock, random } = this.options;
     this.link.report(parseJson(contact, (await this.store.read([keys.contact])).get(keys.contact)) ?? {});
     await this.replayer.load();
+    if (this.options.alreadyRead) replica.adopt(this.options.alreadyRead);
     await replica.refresh();
+    this.publish();
     await this.catchUp.markAbandoned().catch((error) => this.absorb(error));
     await this.signing.file.read();
     this.leaveTabs = tabs?.subscribe(() =>

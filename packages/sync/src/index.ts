@@ -14,6 +14,7 @@ export {
   systemClock,
   type TabNotifier,
 } from './ports';
+export { type Replica, readReplica } from './replica';
 export { findByBarcode, findByCode, type SearchOptions, searchCustomers, searchProducts } from './search';
 export { type Outcome, openShop, type SaleInput, type Shop, type ShopOptions } from './shop';
 export type { Enrolment } from './signing/enrolment';

@@ -3,7 +3,7 @@ import { applyPages, type Cache, cacheHead, EMPTY_CACHE, isDamaged, loadBlocks, 
 import { type Entry, entry, inOrder } from './entry';
 import { findRetired, retire } from './history';
 import { parseJson } from './json';
-import type { Keys } from './keys';
+import { type Keys, keysOf, type Owner } from './keys';
 import type { Store } from './ports';
 
 /** Beyond this many, one range read of all blocks is quicker than a read of each. */
@@ -37,6 +37,13 @@ export class Replica {
 
   async find(id: string): Promise<Entry | undefined> {
     return this.queued(id) ?? findRetired(this.store, this.keys, id);
+  }
+
+  /** Starts from another's reading of the same person's cache, so that a refresh reads only what has changed since. */
+  adopt(other: Replica): void {
+    if (other.keys.head !== this.keys.head) return;
+    this.cache = other.cache;
+    this.headText = other.headText;
   }
 
   /** Takes in what other tabs wrote. */
@@ -112,7 +119,7 @@ export class Replica {
   }
 
   /** The head, its blocks and the queue come from one read, or a sale could be in both or in neither. */
-  private async load(blockPrefixes: string[] = []): Promise<void> {
+  private async load(blockPrefixes = this.headText ? [] : [this.keys.blocks]): Promise<void> {
     const { keys } = this;
     const stored = await this.store.read([keys.head, keys.queue, ...blockPrefixes]);
     const headText = stored.get(keys.head);
@@ -148,4 +155,11 @@ export class Replica {
     this.turn = result.catch(() => undefined);
     return result;
   }
+}
+
+/** What the store has of a person whose shop is not open. */
+export async function readReplica(store: Store, owner: Owner): Promise<Replica> {
+  const replica = new Replica(store, keysOf(owner), () => {});
+  await replica.refresh();
+  return replica;
 }

@@ -33,7 +33,7 @@ import { type Claim, claimKey, recentlyRetired } from './history';
 import { discardInterrupted, interruptedOfOthers, keepInterrupted } from './interrupted';
 import { keysOf } from './keys';
 import { systemClock } from './ports';
-import { Replica } from './replica';
+import { readReplica } from './replica';
 import { type Channel, sendQueue } from './send';
 import type { Signing } from './signing/register';
 import type { InterruptedSale, ShopSnapshot } from './snapshot';
@@ -140,8 +140,7 @@ export async function openShop(options: ShopOptions): Promise<Shop> {
     present(commands.openShift.output.safeParse(result).data ?? engine.snapshot.shifts.get(id));
   async function channelOf(authorId: string | undefined): Promise<Channel> {
     if (!authorId) return engine;
-    const theirs = new Replica(store, keysOf({ businessId, userId: authorId }), () => {});
-    await theirs.refresh();
+    const theirs = await readReplica(store, { businessId, userId: authorId });
     return { link, replica: theirs, replayer: engine.replayer, authorId };
   }
   await engine.start();

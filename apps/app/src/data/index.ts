@@ -2,7 +2,7 @@ export { chooseServer, useServerUrl } from './choose-server';
 export { type ApiForm, completed, fieldError, type Task, useApiForm, useTask } from './forms';
 export { backOffice, guarded, NotFound, Pending, useSaveNotice } from './guards';
 export { useLogo } from './logo';
-export { deviceStore, openShopOnDevice } from './open-shop';
+export { deviceStore, openShopOnDevice, readShopAhead } from './open-shop';
 export { checkPinOffline, knowsPin, rememberPin } from './pins';
 export { useCall, usePagedQuery, useQuery } from './queries';
 export { useFirstRows, useSearch, useSettled } from './search';

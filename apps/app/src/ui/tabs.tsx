@@ -8,6 +8,9 @@ import { Text } from './text';
 import { sizes, spacing, useAppTheme, useIsWide } from './theme';
 import { Touchable } from './touchable';
 
+/** A shop may have scores of categories. The rest are drawn once the strip is moved, or has room for them. */
+const FIRST_TABS = 12;
+
 export function Tabs<Value>({ label, options, value, onChange }: ChoiceProps<Value>) {
   const t = useText(commonText);
   const { colors } = useAppTheme();
@@ -15,30 +18,30 @@ export function Tabs<Value>({ label, options, value, onChange }: ChoiceProps<Val
   const offset = useRef(0);
   const [width, setWidth] = useState(0);
   const [contentWidth, setContentWidth] = useState(0);
-  // Not state: each tab is measured on a timer of its own, and would draw all the others again.
-  const middles = useRef(new Map<unknown, number>());
-  const [middle, setMiddle] = useState<number>();
-  useEffect(() => setMiddle(middles.current.get(value)), [value]);
-  // On a narrow screen the chosen tab may lie past the edge.
+  const [isWhole, setIsWhole] = useState(false);
+  const hasRoom = contentWidth > 0 && contentWidth <= width + 1;
+  if (!isWhole && (hasRoom || options.findIndex((option) => option.value === value) >= FIRST_TABS)) setIsWhole(true);
+  const chosen = useRef<View>(null);
+  // biome-ignore lint/correctness/useExhaustiveDependencies: a newly chosen tab may lie past the edge
   useEffect(() => {
-    if (width && middle) strip.current?.scrollTo({ x: Math.max(0, middle - width / 2), animated: false });
-  }, [width, middle]);
+    if (!width) return;
+    chosen.current?.measure((x, _y, tabWidth) =>
+      strip.current?.scrollTo({ x: Math.max(0, x + (tabWidth - width) / 2) || 0, animated: false }),
+    );
+  }, [width, value]);
   // A mouse cannot swipe.
   const hasArrows = useIsWide() && width > 0 && contentWidth > width + 1;
   const slide = (way: 1 | -1) => () => strip.current?.scrollTo({ x: Math.max(0, offset.current + (way * width) / 2) });
   const tabs = useMemo(
     () =>
-      options.map((option) => {
+      (isWhole ? options : options.slice(0, FIRST_TABS)).map((option) => {
         const isSelected = option.value === value;
         const ink = isSelected ? 'onPrimaryContainer' : 'onSurfaceVariant';
         return (
           <Touchable
             key={String(option.value)}
             role="tab"
-            onLayout={({ nativeEvent: { layout } }) => {
-              middles.current.set(option.value, layout.x + layout.width / 2);
-              if (isSelected) setMiddle(middles.current.get(value));
-            }}
+            ref={isSelected ? chosen : undefined}
             aria-selected={isSelected}
             disabled={option.disabled}
             onPress={() => onChange(option.value)}
@@ -54,7 +57,7 @@ export function Tabs<Value>({ label, options, value, onChange }: ChoiceProps<Val
           </Touchable>
         );
       }),
-    [options, value, onChange, colors],
+    [options, isWhole, value, onChange, colors],
   );
   return (
     <View
@@ -71,6 +74,7 @@ export function Tabs<Value>({ label, options, value, onChange }: ChoiceProps<Val
         onContentSizeChange={(drawn) => setContentWidth(drawn)}
         onScroll={({ nativeEvent }) => {
           offset.current = nativeEvent.contentOffset.x;
+          setIsWhole(true);
         }}
       >
         {tabs}

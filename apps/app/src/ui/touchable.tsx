@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import {
   Pressable,
   type PressableProps,
@@ -15,6 +15,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
   style?: StyleProp<ViewStyle>;
   /** The colour of the content, which tints the hovered and pressed states. */
   ink?: ColorName;
+  ref?: Ref<View>;
 }
 
 /** Anything that can be pressed: a button by default, with Material's state layer over its own fill. */

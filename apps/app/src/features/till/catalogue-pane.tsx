@@ -45,9 +45,10 @@ export function CataloguePane() {
   const sought = useSettled(query, /^\d+$/.test(query) ? DIGITS_PAUSE_MS : 0);
   // A search looks in every category.
   const categoryId = sought || !tabs.some(({ value }) => value === chosenCategory) ? '' : chosenCategory;
+  const view = categoryId + sought;
   const { items: found, onEndReached } = useFirstRows(
     useCallback((limit) => searchProducts(products, sought, { categoryId, limit }), [products, sought, categoryId]),
-    categoryId + sought,
+    view,
   );
 
   const { forget } = reader;
@@ -133,6 +134,7 @@ export function CataloguePane() {
       {found.length > 0 ? (
         <ProductGrid
           products={found}
+          view={view}
           highlighted={HAS_HOTKEYS && sought ? highlighted : null}
           onPick={pick}
           onEndReached={onEndReached}

@@ -67,6 +67,8 @@ const Tile = memo(function Tile({ product, isHighlighted, onPick }: TileProps) {
 
 interface ProductGridProps {
   products: Product[];
+  /** Names the search or the category. Another is shown from its top. */
+  view: string;
   /** The index that Enter would add. */
   highlighted: number | null;
   onPick(product: Product): void;
@@ -75,6 +77,7 @@ interface ProductGridProps {
 
 export const ProductGrid = memo(function ProductGrid({
   products,
+  view,
   highlighted,
   onPick,
   onEndReached,
@@ -82,6 +85,8 @@ export const ProductGrid = memo(function ProductGrid({
   const t = useText(tillText);
   const list = useRef<FlashListRef<Product>>(null);
   const [columns, setColumns] = useState(2);
+  // biome-ignore lint/correctness/useExhaustiveDependencies: it runs for each new view
+  useEffect(() => void list.current?.scrollToOffset({ offset: 0, animated: false }), [view]);
   useEffect(() => {
     if (highlighted !== null)
       void list.current?.scrollToIndex({ index: highlighted, viewPosition: 0.5, animated: false });
