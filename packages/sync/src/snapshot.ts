@@ -69,11 +69,15 @@ function memo<T>(): (inputs: readonly unknown[], compute: () => T) => T {
 
 type Overlay<Row> = (table: Table<Row>, effects: readonly Effect[]) => Table<Row>;
 
+/** A new sale is laid over the last result, so that it costs the same after a day offline. */
 function memoOverlay<Row>(affects: (effect: Effect) => boolean, lay: Overlay<Row>): Overlay<Row> {
-  const remembered = memo<Table<Row>>();
-  return (table, effects) => {
-    const relevant = effects.filter(affects);
-    return remembered([table, ...relevant], () => lay(table, relevant));
+  let last: { table: Table<Row>; effects: readonly Effect[]; laid: Table<Row> } | undefined;
+  return (table, pending) => {
+    const effects = pending.filter(affects);
+    const isContinued = last?.table === table && last.effects.every((effect, index) => effect === effects[index]);
+    const laid = last && isContinued ? lay(last.laid, effects.slice(last.effects.length)) : lay(table, effects);
+    last = { table, effects, laid };
+    return laid;
   };
 }
 
