@@ -17,7 +17,13 @@
         outline-offset: -2px;
         box-shadow: inset 0 0 0 4px #fffdf9;
       }
+      [data-state-layer] { cursor: pointer; touch-action: manipulation; --ink: 38 26 21; }
+      @media (hover: hover) {
+        [data-state-layer]:hover { background-image: linear-gradient(rgb(var(--ink) / 0.06) 0 0); }
+      }
+      [data-state-layer]:active { background-image: linear-gradient(rgb(var(--ink) / 0.16) 0 0); }
       @media (prefers-color-scheme: dark) {
+        [data-state-layer] { --ink: 241 231 223; }
         body { background: #1a1412; }
       }
     </style>

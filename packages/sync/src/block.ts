@@ -21,6 +21,7 @@ export class Block<Row> {
   /** A stored line turned out to be unreadable. The block goes on without it. */
   isDamaged = false;
   private lines: string[] | undefined;
+  private joinedKeys: string | undefined;
   private byKey: Map<string, Row> | undefined;
   private pickedOut: Map<string, Row> | undefined;
   private hasCheckedRow = false;
@@ -53,6 +54,12 @@ export class Block<Row> {
   get searchKeys(): readonly string[] {
     this.keys ??= this.read(0, (keys) => (keys.length === this.size ? (keys as string[]) : undefined)) ?? [];
     return this.keys;
+  }
+
+  /** Whether any search key has this text, in one pass: a barcode is in one block, and the others are skipped. */
+  mentions(text: string): boolean {
+    this.joinedKeys ??= this.searchKeys.join('\n');
+    return this.joinedKeys.includes(text);
   }
 
   at(index: number): Row | undefined {

@@ -17,6 +17,9 @@ export const productSearchKey = ({ name, sku, barcode }: Product): string => key
 export const customerSearchKey = ({ name, taxId, phone }: Customer): string =>
   keyOfParts(name, taxId, phone, phone?.replace(/\D/g, ''));
 
+/** A term this long is missing from most blocks. */
+const RARE_TERM_LENGTH = 7;
+
 interface Match<Row> {
   block: Block<Row>;
   index: number;
@@ -53,7 +56,7 @@ function search<Row extends { active: boolean }>(
       return;
     }
   }
-  for (const block of table.blocks) advance(block, 0);
+  for (const block of table.blocks) if (longest.length < RARE_TERM_LENGTH || block.mentions(longest)) advance(block, 0);
   const found: Row[] = [];
   for (let next = waiting.pop(); next && found.length < limit; next = waiting.pop()) {
     found.push(next.row);

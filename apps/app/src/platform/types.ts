@@ -1,3 +1,5 @@
+import type { ComponentType } from 'react';
+import type { ViewProps } from 'react-native';
 /** What each pair of phone and web twins has in common. */
 
 export interface Preferences {
@@ -55,3 +57,5 @@ export interface ServerFile {
   name: string;
   mimeType: string;
 }
+
+export type PlainButtonType = ComponentType<Pick<ViewProps, 'style' | 'children'> & { onPress(): void }> | null;

@@ -1,4 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { type ColorName, useAppTheme } from './theme';
 
@@ -11,11 +12,11 @@ interface IconProps {
 }
 
 /** Decorative: its glyph stays out of the accessible name of the control around it. */
-export function Icon({ name, size = 24, color = 'onSurfaceVariant' }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 24, color = 'onSurfaceVariant' }: IconProps) {
   const { colors } = useAppTheme();
   return (
     <View aria-hidden style={{ width: size, height: size }}>
       <MaterialCommunityIcons name={name} size={size} color={colors[color]} style={{ lineHeight: size }} />
     </View>
   );
-}
+});

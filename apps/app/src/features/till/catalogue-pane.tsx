@@ -34,12 +34,12 @@ export function CataloguePane() {
   const products = useShopState((snapshot) => snapshot.products);
   const tabs = useCategoryOptions();
   const mayCreate = useCan('products.write');
-  const reader = useCodeReader();
   const field = useRef<NativeInput>(null);
   const [typed, setTyped] = useState('');
   const [chosenCategory, setCategory] = useState('');
   const [highlighted, setHighlighted] = useState(0);
   const [isScanning, setIsScanning] = useState(false);
+  const reader = useCodeReader({ showsHits: isScanning });
 
   const { qty, query } = splitSearch(typed);
   const sought = useSettled(query, /^\d+$/.test(query) ? DIGITS_PAUSE_MS : 0);

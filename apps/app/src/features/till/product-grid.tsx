@@ -6,10 +6,32 @@ import { StyleSheet, View } from 'react-native';
 import { useShopState } from '@/data';
 import { useText } from '@/i18n';
 import { tillText } from '@/i18n/till';
+import { PlainButton } from '@/platform/plain-button';
 import { Amount, LongList, Row, sizes, spacing, Text, Touchable, useAppTheme } from '@/ui';
 import { useCart } from './cart-store';
 
 const LEAST_TILE_WIDTH = 160;
+
+const TileButton = PlainButton ?? Touchable;
+
+const PriceAndStock = memo(function PriceAndStock({ product }: { product: Product }) {
+  const t = useText(tillText);
+  const customerId = useCart((cart) => cart.customerId);
+  const price = useShopState(({ customers }) => priceFor(product, customerId ? customers.get(customerId) : undefined));
+  const stock = useShopState((snapshot) => (product.tracksStock ? stockOf(snapshot, product.id) : null));
+  return (
+    <Row wrap gap="xs" justify="space-between" style={styles.foot}>
+      <Amount variant="strong" color="primary">
+        {formatMoney(price)}
+      </Amount>
+      {stock !== null && (
+        <Amount variant="secondary" color={stock > 0 ? 'onSurfaceVariant' : 'error'}>
+          {stock > 0 ? t.inStock(groupThousands(fromHundredths(stock))) : t.soldOut}
+        </Amount>
+      )}
+    </Row>
+  );
+});
 
 interface TileProps {
   product: Product;
@@ -21,9 +43,6 @@ interface TileProps {
 const Tile = memo(function Tile({ product, isHighlighted, onPick }: TileProps) {
   const t = useText(tillText);
   const { colors } = useAppTheme();
-  const customerId = useCart((cart) => cart.customerId);
-  const price = useShopState(({ customers }) => priceFor(product, customerId ? customers.get(customerId) : undefined));
-  const stock = useShopState((snapshot) => (product.tracksStock ? stockOf(snapshot, product.id) : null));
   // A weighed or priced portion counts as one.
   const inCart = useCart(({ lines }) =>
     sumOf(lines, ({ productId, measure }) =>
@@ -35,7 +54,7 @@ const Tile = memo(function Tile({ product, isHighlighted, onPick }: TileProps) {
     borderColor: inCart || isHighlighted ? colors.primary : colors.outlineVariant,
   };
   return (
-    <Touchable
+    <TileButton
       onPress={() => onPick(product)}
       style={[styles.tile, look, isHighlighted && { boxShadow: `0 0 0 2px ${colors.primary}` }]}
     >
@@ -51,17 +70,8 @@ const Tile = memo(function Tile({ product, isHighlighted, onPick }: TileProps) {
           </View>
         )}
       </Row>
-      <Row wrap gap="xs" justify="space-between" style={styles.foot}>
-        <Amount variant="strong" color="primary">
-          {formatMoney(price)}
-        </Amount>
-        {stock !== null && (
-          <Amount variant="secondary" color={stock > 0 ? 'onSurfaceVariant' : 'error'}>
-            {stock > 0 ? t.inStock(groupThousands(fromHundredths(stock))) : t.soldOut}
-          </Amount>
-        )}
-      </Row>
-    </Touchable>
+      <PriceAndStock product={product} />
+    </TileButton>
   );
 });
 

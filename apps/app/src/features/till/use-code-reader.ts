@@ -14,7 +14,8 @@ export interface CodeReader {
   forget(): void;
 }
 
-export function useCodeReader(): CodeReader {
+/** A hit is in `last` only with `showsHits`, since keeping it draws the screen again. */
+export function useCodeReader({ showsHits = false } = {}): CodeReader {
   const shop = useShop();
   const store = useCartStore();
   const { scaleDecimals } = useBusiness();
@@ -29,7 +30,7 @@ export function useCodeReader(): CodeReader {
       : exact;
     if (!product) return false;
     store.change((cart) => addProduct(cart, product.id, label ? { by: 'weight', value: label.thousandths } : measure));
-    setLast({ code, product });
+    setLast(showsHits ? { code, product } : null);
     return true;
   }
 
