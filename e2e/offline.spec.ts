@@ -184,7 +184,7 @@ test('an expired session keeps the queue; an administrator sends it, and reviews
   await button(page, /Se cobró con otro precio/).click();
   await shot('review-flag');
   await button(dialog(page, 'Venta'), 'Marcar como revisada').click();
-  await expect(main(page)).toContainText('No hay nada aquí');
+  await expect(main(page)).toContainText('No hay nada por revisar');
   expect(await documentsOf(shop)).toMatchObject([{ sellerName: 'Caja uno', total: '531.00' }]);
 });
 

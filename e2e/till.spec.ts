@@ -191,8 +191,9 @@ test('a sale needs only a keyboard and a scanner, which also reads scale labels 
   await till.scan('7460000000017');
   await expect(page.getByText('Código no encontrado')).toBeVisible();
   await expect(button(page, 'Crear producto')).toBeHidden();
-  await page.keyboard.type('123');
-  await expect(till.tile(/RD\$/)).toHaveText([/Queso/]);
+  await page.keyboard.type('5678');
+  await expect(till.tile(/RD\$/)).toHaveText([/Pala/]);
+  await expect(page.getByRole('searchbox')).toHaveValue('5678');
   await page.keyboard.press('Escape');
   await page.keyboard.type('3*cla');
   await page.keyboard.press('ArrowDown');
@@ -224,6 +225,7 @@ test('a sale needs only a keyboard and a scanner, which also reads scale labels 
   // A second F2 must not confirm it as exact cash.
   await page.keyboard.press('F2');
   await till.type('500');
+  await expect(page.getByRole('heading', { name: 'Venta completada' })).toBeVisible();
   await expect(main(page)).toContainText(/Devuelta\s*RD\$143\.00/);
   await page.keyboard.press('Enter');
   await expect(till.tile('Pala')).toBeVisible();
