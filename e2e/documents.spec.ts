@@ -238,7 +238,7 @@ test('an invoice is typed and scanned with no mouse, and its cash goes into an o
   await shop.addProduct({ name: 'Varilla', price: '5.75', barcode: '7460000000017' });
   const shift = await shop.openShift();
   await signIn(shop.seller, '/documents/new?type=invoice');
-  await button(page, /Escribir un comprador/).click();
+  await button(page, 'Comprador ocasional').click();
   await field(page, 'Nombre del comprador').fill('Taller Peña');
   const press = async (...keys) => {
     for (const key of keys) await page.keyboard.press(key);

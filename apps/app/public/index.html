@@ -11,6 +11,7 @@
       body { margin: 0; overflow: hidden; background: #f6f1e8; }
       #root { display: flex; }
       input { text-overflow: ellipsis; }
+      nav * { scrollbar-width: thin; scrollbar-color: #97857a transparent; }
       /* Two tones, so that the ring shows on sand and on mahogany alike. */
       [tabindex="0"]:not(input, textarea):focus-visible {
         outline: 2px solid #261a15;

@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonText, useText } from '@/i18n';
@@ -21,7 +20,6 @@ interface NavigationRailProps {
   items: readonly RailItem[];
   /** Kept at the foot of the rail: the account, signing out. */
   footerItems?: readonly RailItem[];
-  footer?: ReactNode;
 }
 
 function Destination({ label, icon, onPress, active }: RailItem) {
@@ -44,7 +42,7 @@ function Destination({ label, icon, onPress, active }: RailItem) {
   );
 }
 
-export function NavigationRail({ items, footerItems = [], footer }: NavigationRailProps) {
+export function NavigationRail({ items, footerItems = [] }: NavigationRailProps) {
   const t = useText(commonText);
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
@@ -63,26 +61,19 @@ export function NavigationRail({ items, footerItems = [], footer }: NavigationRa
         borderTopColor: colors.surface,
       }}
     >
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-        showsVerticalScrollIndicator={false}
-      >
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         <View style={styles.logo}>
           <Logo />
         </View>
         {items.map(destination)}
-        <View style={styles.spacer} />
-        {footer}
-        {footerItems.map(destination)}
       </ScrollView>
+      <View style={styles.content}>{footerItems.map(destination)}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
+  content: { paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
   logo: { alignItems: 'center', paddingBottom: spacing.sm },
   item: { alignItems: 'center', paddingVertical: spacing.xs, borderRadius: sizes.radius },
-  spacer: { flex: 1 },
 });

@@ -78,4 +78,4 @@ export function HandoverButtons({ fileName, withPages, message, onEmail, more = 
   );
 }
 
-const styles = StyleSheet.create({ action: { flexGrow: 1, flexBasis: '45%' } });
+const styles = StyleSheet.create({ action: { flexGrow: 1, flexBasis: '45%', alignSelf: 'stretch' } });

@@ -21,7 +21,6 @@ import {
   toast,
   useAppTheme,
   useIsRoomy,
-  useIsWide,
 } from '@/ui';
 import { CustomerPicker } from '../customers';
 import { type CartAction, CartContents, CartTotal } from './cart-contents';
@@ -36,7 +35,7 @@ import { useChooseCustomer } from './usual-type';
 export function CartPane({ onResume }: { onResume(): void }) {
   const t = useText(tillText);
   const { colors } = useAppTheme();
-  const [isRoomy, isWide] = [useIsRoomy(), useIsWide()];
+  const isRoomy = useIsRoomy();
   const [shop, store, bill, { abandon }] = [useShop(), useCartStore(), useBill(), useRemovals()];
   const [paid, chooseCustomer] = [useAlreadyPaid(), useChooseCustomer()];
   const [isOpen, setIsOpen] = useState(false);
@@ -103,7 +102,7 @@ export function CartPane({ onResume }: { onResume(): void }) {
         aria-label={t.cart}
         style={[
           styles.pane,
-          isWide && styles.widePane,
+
           { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
         ]}
       >
@@ -150,8 +149,7 @@ export function CartPane({ onResume }: { onResume(): void }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  pane: { width: 360, borderLeftWidth: sizes.rule },
-  widePane: { width: 420 },
+  pane: { width: '34%', minWidth: 360, maxWidth: 420, borderLeftWidth: sizes.rule },
   thumb: { minWidth: 116 },
   charge: { marginHorizontal: spacing.lg, marginBottom: spacing.lg },
   summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm, borderRadius: sizes.radius },

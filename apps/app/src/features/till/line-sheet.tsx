@@ -75,7 +75,8 @@ export function LineSheet({ billed, onClose }: { billed: BillLine; onClose(): vo
       <DiscountInput draft={draft} onSubmit={apply} />
       <SummaryRow
         emphasis="total"
-        label={`${fromHundredths(result.qty)} × ${formatMoney(result.unitPrice)}`}
+        label={`${fromHundredths(result.qty)} ${unit}`}
+        detail={`× ${formatMoney(result.unitPrice)}`}
         value={formatMoney(result.value)}
       />
       {mustStay ? (
