@@ -21,7 +21,7 @@ import { voidingFileName } from './voidings';
 import { type ZipFile, ZipWriter } from './zip';
 
 /** Few enough that a sale never waits long behind one slice. */
-export const ARCHIVE_SLICE = 40;
+export const ARCHIVE_SLICE = 12;
 const NO_ID = '00000000-0000-0000-0000-000000000000';
 
 interface Period {

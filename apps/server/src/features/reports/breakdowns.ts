@@ -16,14 +16,14 @@ import type { QueryHandler, Slice } from '../../requests/handlers';
 import { marginOf, NO_SALES, sumTallies, toFiguresWithMargin, totalOf } from './tallies';
 import { documentsBy, type Grouping, partsIn, walkSales } from './walk';
 
-const NAMES_PER_SLICE = 500;
+const NAMES_PER_SLICE = 250;
 
 /** A key is a record's id or, for what has no record, `=code=name`. */
 const WRITTEN_KEY = /^=(\d*)=(.*)$/s;
 
 const GROUPINGS: Record<Breakdown, Grouping> = {
   product: {
-    size: 100,
+    size: 40,
     groups: sql`
       select key, count(distinct id) filter (where type = 'invoice'), sum(sign * qty) as qty,
         sum(sign * subtotal) as subtotal, sum(sign * tax) as tax, 0 as tip,

@@ -11,7 +11,7 @@ const modified = (part: 'debtLowered' | 'kept') => sql`((modifies ->> ${sql.lit(
  * a debt or is kept as credit in favour. Collecting a debt is no sale.
  */
 const BY_METHOD: Grouping = {
-  size: 300,
+  size: 150,
   groups: sql`
     select key, sum(sign * cents) as subtotal, sum(cents) filter (where sign < 0) as returned from (
       select method as key, sign, tendered_cents - change_cents as cents from sales, ${partsIn('payments')} paid

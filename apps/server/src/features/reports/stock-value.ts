@@ -10,7 +10,7 @@ import {
 import { sql } from 'kysely';
 import type { QueryHandler, Slice } from '../../requests/handlers';
 
-const PRODUCTS_PER_SLICE = 250;
+const PRODUCTS_PER_SLICE = 125;
 
 type Held = Omit<StockValueRow, 'qty' | 'unitCost' | 'value'> & {
   qty: number;

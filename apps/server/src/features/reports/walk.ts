@@ -15,7 +15,7 @@ export const SIGN = sql`case type when 'credit_note' then -1 else 1 end`;
 
 /** How one report sums a slice. */
 export interface Grouping {
-  /** Documents in a slice: about as much work as a sale, which is the longest that a till then waits. */
+  /** Documents in a slice: less work than a sale, which is the longest that a till then waits. */
   size: number;
   /** Reads `sales`, the slice's documents with their `sign`, and gives a `key` with parts of a tally. */
   groups: RawBuilder<unknown>;
@@ -27,7 +27,7 @@ export const partsIn = (table: 'document_lines' | 'payments' | 'sale_costs'): Ra
 
 /** Whole documents, grouped by an expression. */
 export const documentsBy = (key: RawBuilder<unknown>): Grouping => ({
-  size: 400,
+  size: 150,
   groups: sql`
     select ${key} as key, count(*) filter (where type = 'invoice'), sum(sign * subtotal_cents) as subtotal,
       sum(sign * tax_cents) as tax, sum(sign * tip_cents) as tip, sum(total_cents) filter (where sign < 0) as returned,

@@ -5,7 +5,7 @@ import type { Tx } from '../../db/database';
 import type { Slice } from '../../requests/handlers';
 import { COST_COLUMN, toProduct } from '../products';
 
-const PAGE_ROWS = 250;
+const PAGE_ROWS = 100;
 const BEFORE_ALL: Position = { search_key: '', id: '00000000-0000-0000-0000-000000000000' };
 
 interface Position {
