@@ -393,8 +393,9 @@ test("a month's archive has every e-CF, summary and voiding of that month alone,
   expect(Object.keys(files)).toHaveLength(2 * ARCHIVE_SLICE + 4);
   expect(text(`e-CF/2027-03-31/${rnc}E310000000001.xml`)).toBe(await shop.xml(rejected));
   expect(text(`anteriores/e-CF/2027-03-31/${rnc}E310000000001-1.xml`)).toBe(firstXml);
-  const summary = shop.received().find(({ encf }) => encf === 'E320000000040');
-  expect(text(`resumenes/2027-03-31/${rnc}E320000000040.xml`)).toBe(summary.xml);
+  const last = `E${320_000_000_000 + ARCHIVE_SLICE}`;
+  const summary = shop.received().find(({ encf }) => encf === last);
+  expect(text(`resumenes/2027-03-31/${rnc}${last}.xml`)).toBe(summary.xml);
   expect(text(`anulaciones/ANECF-${id}.xml`)).toContain('E310000000050');
   const lines = text('indice.csv').trim().split('\r\n');
   expect(lines).toHaveLength(ARCHIVE_SLICE + 4);
