@@ -1,4 +1,4 @@
-export interface Rounds {
+interface Rounds {
   /** Adds a round after the one in progress. */
   wake(): void;
   /** Waits for the round in progress, and starts no other. */

@@ -10,7 +10,7 @@ export function barcodeCheckDigit(digits: string): number {
 export const SCALE_DECIMALS = [2, 3] as const;
 export type ScaleDecimals = (typeof SCALE_DECIMALS)[number];
 
-export interface ScaleLabel {
+interface ScaleLabel {
   /** The product's number on the scale, without leading zeros. It is the product's barcode or SKU here. */
   item: string;
   thousandths: number;

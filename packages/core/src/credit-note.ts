@@ -114,7 +114,7 @@ export function defaultRefund({ customerId, payments }: Document): CountedMethod
 }
 
 /** Its only payment, if it has one, is the refund. */
-export type CreditNote = Omit<Document, 'payments'> & {
+type CreditNote = Omit<Document, 'payments'> & {
   modifies: Modification;
   payments: (Payment & { method: CountedMethod })[];
 };

@@ -82,7 +82,7 @@ export const sequenceExpires = (type: EcfType): boolean => type !== 'E32' && typ
 
 export const formatEncf = (type: EcfType, number: number): string => `${type}${String(number).padStart(10, '0')}`;
 
-export interface SequenceRange {
+interface SequenceRange {
   next: number;
   end: number;
   expiresOn: Day | null;

@@ -109,7 +109,7 @@ export function expectedInShift({
   };
 }
 
-export interface Reconciliation {
+interface Reconciliation {
   methods: { method: CountedMethod; expected: Cents; counted: Cents; difference: Cents }[];
   /** Negative when money is missing. */
   difference: Cents;

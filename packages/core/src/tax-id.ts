@@ -1,5 +1,5 @@
-export type TaxIdKind = 'rnc' | 'cedula';
-export type TaxIdCheck =
+type TaxIdKind = 'rnc' | 'cedula';
+type TaxIdCheck =
   | { problem: null | 'tax_id_check_digit' | 'tax_id_placeholder'; kind: TaxIdKind; digits: string }
   | { problem: 'tax_id_format'; kind: null; digits: string };
 

@@ -42,7 +42,7 @@ export const MESSAGE_CODES = {
   forced: 9099,
 } as const;
 
-export type Reason = keyof typeof MESSAGE_CODES;
+type Reason = keyof typeof MESSAGE_CODES;
 
 export function message(reason: Reason, valor: string): Message {
   return { codigo: MESSAGE_CODES[reason], valor };

@@ -22,7 +22,7 @@ async function sign(layout: Layout, fields: Fields, signer: Signer): Promise<str
   return envelop(addDgiiEscapes(canonical), await signatureOf(canonical, signer));
 }
 
-export type AcknowledgementFields = Record<'RNCEmisor' | 'RNCComprador' | 'eNCF' | 'FechaHoraAcuseRecibo', string>;
+type AcknowledgementFields = Record<'RNCEmisor' | 'RNCComprador' | 'eNCF' | 'FechaHoraAcuseRecibo', string>;
 
 /** The ARECF, with which a buyer says that an e-CF was received, or why not. */
 export function signAcknowledgement(
@@ -35,7 +35,7 @@ export function signAcknowledgement(
 }
 
 /** As DGII names and writes them, since its certification set must be copied as text. `Estado` is 1, or 2 to refuse. */
-export type ApprovalFields = Record<
+type ApprovalFields = Record<
   'RNCEmisor' | 'eNCF' | 'FechaEmision' | 'MontoTotal' | 'RNCComprador' | 'Estado' | 'FechaHoraAprobacionComercial',
   string
 > & { DetalleMotivoRechazo: string | null };

@@ -9,7 +9,7 @@ export interface Signer {
   sha256(data: Uint8Array): Promise<Uint8Array>;
 }
 
-export interface Signature {
+interface Signature {
   xml: string;
   /** In Base64. */
   value: string;

@@ -23,7 +23,7 @@ import { qrBlock } from './qr';
 
 const ASIDE = inset(BODY, 0, 240);
 const SUMMARY = inset(BODY, 278, 0);
-export const FIGURES = inset(SUMMARY, CELL_PADDING);
+const FIGURES = inset(SUMMARY, CELL_PADDING);
 const LABEL = { ...TEXT, color: QUIET };
 /** Enough for a page's subtotals, which stand to the right of the QR. */
 const LEAST_FOOTER_HEIGHT = 70;

@@ -1,7 +1,7 @@
 import { type Block, heightOf } from './blocks';
 
 /** What one page holds between its header and its footer. */
-export interface Sheet {
+interface Sheet {
   rows: Block[];
   /** The position of the first of `rows` among the document's lines. */
   start: number;

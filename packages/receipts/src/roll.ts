@@ -133,7 +133,7 @@ function lineBlock(line: LineContent, { column, text, strong }: Roll, markWidth:
   ]);
 }
 
-export function quantityBlock({ description, quantity, unit }: LineContent, { column, text, strong }: Roll): Block {
+function quantityBlock({ description, quantity, unit }: LineContent, { column, text, strong }: Roll): Block {
   return padded(pair({ label: description, value: `${quantity} ${unit}` }, column, text, strong), 0, 4);
 }
 

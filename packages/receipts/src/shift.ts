@@ -20,7 +20,7 @@ import type { Page } from './page';
 import { centred, divider, MARGIN, type Roll, rollHeader, rollOf, totalsBlock } from './roll';
 import type { PrintOptions } from './standing';
 
-export interface ShiftPaper {
+interface ShiftPaper {
   shift: Shift;
   issuer: Issuer;
   registerName: string | null;

@@ -21,7 +21,7 @@ import type { Page } from './page';
 import { SIMULATED } from './standing';
 
 /** An e-CF of DGII's certification, known only by the values in its XML. */
-export interface TestEcf {
+interface TestEcf {
   type: EcfType;
   fields: EcfFields;
   securityCode: string;

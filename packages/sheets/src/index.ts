@@ -1,7 +1,7 @@
 export { readLiteralSheets } from './files/read-file';
-export { type TableColumn, type TableRow, writeXlsx } from './files/write-xlsx';
+export { type TableRow, writeXlsx } from './files/write-xlsx';
 export { zipFiles } from './files/zip';
-export type { SheetRecord, Values } from './formats/format';
+export type { SheetRecord } from './formats/format';
 export type { Shop } from './formats/products';
 export * from './lists/accounts';
 export * from './lists/filings';

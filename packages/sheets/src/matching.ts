@@ -2,7 +2,7 @@ import { foldText, type ImportField } from '@pos/core';
 import type { Format, SheetRecord } from './formats/format';
 import type { ReadRow } from './rows';
 
-export type Matches = Map<ReadRow, SheetRecord>;
+type Matches = Map<ReadRow, SheetRecord>;
 
 /** More namesakes than this are not told apart by their other codes, which would take quadratic time. */
 const MAX_NAMESAKES = 50;

@@ -26,7 +26,7 @@ export class Unreachable extends Error {
   }
 }
 
-export interface ApiOptions {
+interface ApiOptions {
   /** The server's origin; empty for the page's own. */
   baseUrl: string;
   fetch: Fetch;

@@ -6,7 +6,7 @@ import { backoffMs } from './scheduler';
 
 const announcement = z.object({ version: z.number() });
 
-export interface FeedOptions {
+interface FeedOptions {
   path: string;
   openSocket: OpenSocket;
   clock: Clock;

@@ -30,7 +30,7 @@ export interface Scene {
 }
 
 /** That of the shift's register; without a shift, the main one. */
-export function sellingWarehouseId(shop: ShopSnapshot, shiftId?: string | null): string | undefined {
+function sellingWarehouseId(shop: ShopSnapshot, shiftId?: string | null): string | undefined {
   const shift = shiftId ? shop.shifts.get(shiftId) : shop.openShift;
   const register = shift && shop.registers.get(shift.registerId);
   return register?.warehouseId ?? shop.warehouses.values().find(({ main }) => main)?.id;

@@ -58,7 +58,7 @@ export async function dropExpired(store: Store, keys: Keys, serverNow: number): 
   if (Object.keys(removals).length > 0) await store.write(removals);
 }
 
-export interface WaitingQueue extends Owner {
+interface WaitingQueue extends Owner {
   count: number;
   /** Known if one of the commands is a sale or opens a shift. */
   authorName: string | undefined;

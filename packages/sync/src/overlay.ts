@@ -58,7 +58,7 @@ export function overlayCustomers(customers: Table<Customer>, effects: readonly E
 
 export const affectsShifts = (effect: Effect): boolean => effect.type !== 'customerAdded';
 
-export function closedShift(shift: Shift, { closedAt, counted, note }: Effect & { type: 'shiftClosed' }): Shift {
+function closedShift(shift: Shift, { closedAt, counted, note }: Effect & { type: 'shiftClosed' }): Shift {
   const difference = fromCents(reconcileShift(shift, counted).difference);
   return { ...shift, status: 'closed', closedAt, counted, note, difference };
 }

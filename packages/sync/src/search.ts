@@ -2,7 +2,7 @@ import { barcodeKey, type Customer, foldText, matchesTerms, type Product, search
 import type { Block } from './block';
 import type { Table } from './table';
 
-export interface SearchOptions<Row> {
+interface SearchOptions<Row> {
   includeInactive?: boolean;
   /** Without one, every row that matches is parsed and merged: seconds, on a phone in a large shop. */
   limit?: number;

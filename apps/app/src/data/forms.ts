@@ -14,7 +14,7 @@ import type { z } from 'zod';
 import { errorText } from '@/i18n';
 import { refreshSession } from './session';
 
-export interface Task {
+interface Task {
   /** Ignored while an earlier run is going on, so that a double tap does nothing twice. */
   run(work: () => Promise<unknown>): Promise<void>;
   isRunning: boolean;

@@ -1,5 +1,5 @@
 export { chooseServer, useServerUrl } from './choose-server';
-export { type ApiForm, completed, fieldError, type Task, useApiForm, useTask } from './forms';
+export { type ApiForm, completed, fieldError, useApiForm, useTask } from './forms';
 export { backOffice, guarded, NotFound, Pending, useSaveNotice } from './guards';
 export { useLogo } from './logo';
 export { deviceStore, openShopOnDevice, readShopAhead } from './open-shop';

@@ -8,11 +8,7 @@ import { newId } from '@/platform/ids';
 import { api } from './session';
 import { useShopState, useWorkplace } from './shop';
 
-export type Call = <E extends BusinessEndpoint>(
-  endpoint: E,
-  input: InputOf<E>,
-  timeoutMs?: number,
-) => Promise<OutputOf<E>>;
+type Call = <E extends BusinessEndpoint>(endpoint: E, input: InputOf<E>, timeoutMs?: number) => Promise<OutputOf<E>>;
 
 /**
  * Calls the active business's API. A write resolves once the cache shows it, and sending the same one again after
@@ -84,7 +80,7 @@ export function useQuery<E extends BusinessEndpoint>(
 
 type PageOf<E extends BusinessEndpoint> = OutputOf<E> & { items: unknown[]; next: string | null };
 
-export interface Paged<Item> {
+interface Paged<Item> {
   items: Item[];
   isLoading: boolean;
   loadingMore: boolean;

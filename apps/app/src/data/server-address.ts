@@ -1,6 +1,6 @@
 export type AddressProblem = 'not_an_address' | 'needs_https';
 
-export interface ServerAddress {
+interface ServerAddress {
   origin: string;
   isEncrypted: boolean;
   /** It means "this device", so no other device can use it. */

@@ -9,7 +9,6 @@ export const phonesText = defineText({
     address: 'Dirección del servidor',
     addressHelp: 'Como tienda.example.com o 192.168.1.20:3000',
     connect: 'Conectar',
-    server: 'Servidor',
     change: 'Cambiar de servidor',
     signsOut: 'Con otra dirección tendrá que iniciar sesión de nuevo. Las ventas sin enviar se quedan en este equipo.',
     unencrypted:
@@ -37,7 +36,6 @@ export const phonesText = defineText({
     address: 'Server address',
     addressHelp: 'Like shop.example.com or 192.168.1.20:3000',
     connect: 'Connect',
-    server: 'Server',
     change: 'Change server',
     signsOut: 'With another address you will have to sign in again. Unsent sales stay on this device.',
     unencrypted:

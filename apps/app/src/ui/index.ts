@@ -24,16 +24,6 @@ export { EmptyState, ErrorState, LoadingState } from './states';
 export { Notice, StatusChip, type Tone } from './status';
 export { Tabs } from './tabs';
 export { Amount, Text } from './text';
-export {
-  type AppTheme,
-  type ColorName,
-  sizes,
-  spacing,
-  typography,
-  useAppTheme,
-  useIsRoomy,
-  useIsShort,
-  useIsWide,
-} from './theme';
+export { type ColorName, sizes, spacing, useAppTheme, useIsRoomy, useIsShort, useIsWide } from './theme';
 export { dismissToast, toast } from './toast';
 export { Touchable } from './touchable';

@@ -1,7 +1,7 @@
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
 import { type ColorName, typography, useAppTheme } from './theme';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
   color?: ColorName;
   align?: 'left' | 'center' | 'right';

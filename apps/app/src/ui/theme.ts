@@ -12,7 +12,7 @@ export const sizes = {
   roomy: 700,
   wide: 900,
 } as const;
-export const fontFamilies = {
+const fontFamilies = {
   regular: 'SourceSans3_400Regular',
   semibold: 'SourceSans3_600SemiBold',
   bold: 'SourceSans3_700Bold',
@@ -76,7 +76,7 @@ const dark: Palette = {
   errorContainer: '#5C1220',
 };
 
-export type AppTheme = MD3Theme & { colors: Palette };
+type AppTheme = MD3Theme & { colors: Palette };
 export type ColorName = keyof Palette;
 
 function buildTheme(base: MD3Theme, palette: Palette, inverse: Palette): AppTheme {

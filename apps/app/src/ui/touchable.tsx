@@ -10,7 +10,7 @@ import {
 } from 'react-native';
 import { type ColorName, useAppTheme } from './theme';
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
+interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   children: ReactNode;
   style?: StyleProp<ViewStyle>;
   /** The colour of the content, which tints the hovered and pressed states. */

@@ -2,7 +2,7 @@ import { readdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 
 /** Only `daily` ones are ever deleted. */
-export type Occasion = 'daily' | 'manual' | 'before-upgrade';
+type Occasion = 'daily' | 'manual' | 'before-upgrade';
 
 export const backupFolder = (dataDir: string): string => join(dataDir, 'backups');
 

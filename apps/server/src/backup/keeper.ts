@@ -19,7 +19,7 @@ export interface BackupSettings {
   kept?: number | undefined;
 }
 
-export interface BackupKeeper {
+interface BackupKeeper {
   /** Makes the day's backup, if it is due. */
   look(): Promise<void>;
   /** Gives up a backup in progress. */

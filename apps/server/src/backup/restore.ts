@@ -14,7 +14,7 @@ import { startNewHistory } from './aftermath';
 import { type Contents, readArchive, verifyArchive } from './archive';
 import { loadTables } from './load';
 
-export interface RestoreOptions extends StoreOptions {
+interface RestoreOptions extends StoreOptions {
   /** Sets aside the embedded database that the folder already holds. */
   replace?: boolean | undefined;
   /** Goes on although the key is not the backup's, which leaves its certificates unreadable. */
@@ -22,7 +22,7 @@ export interface RestoreOptions extends StoreOptions {
   now: Date;
 }
 
-export interface Restored extends Contents {
+interface Restored extends Contents {
   hasKey: boolean;
   /** Where the database that was replaced now is. */
   setAside?: string | undefined;

@@ -11,7 +11,7 @@ export interface Snapshot {
   read(table: TableShape, fromBlock: number, toBlock: number): Promise<string[]>;
 }
 
-export type WithSnapshot = <Result>(engine: Engine, work: (snapshot: Snapshot) => Promise<Result>) => Promise<Result>;
+type WithSnapshot = <Result>(engine: Engine, work: (snapshot: Snapshot) => Promise<Result>) => Promise<Result>;
 
 async function describe(run: Run): Promise<Omit<Snapshot, 'read'>> {
   const [installation] = (await run('select key_fingerprint from installation', [])).rows;

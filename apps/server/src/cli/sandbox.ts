@@ -25,7 +25,7 @@ import {
 } from '../dgii';
 import { OperatorError } from '../store/operator-error';
 
-export interface SandboxFlags {
+interface SandboxFlags {
   to: string;
   certificate: string;
   rnc: string;

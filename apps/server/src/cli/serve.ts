@@ -10,7 +10,7 @@ import { type LOG_LEVELS, log, logError } from './log';
 import { deliveryOptions, storeOptions, trustedProxies } from './settings';
 import { readTlsIdentity, type TlsFlags } from './tls';
 
-export interface ServeOptions extends TlsFlags {
+interface ServeOptions extends TlsFlags {
   demo?: boolean;
   port: number;
   host: string;

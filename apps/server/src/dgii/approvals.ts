@@ -4,7 +4,7 @@ import type { Reply } from './http';
 import { dataOf, failureOf, isSuccess, messagesOf, textOf } from './reply';
 import type { DgiiIssuer } from './sessions';
 
-export interface ApprovalAnswer {
+interface ApprovalAnswer {
   /** Whether DGII took the ACECF, be that an approval or a refusal. */
   taken: boolean;
   messages: DgiiMessage[];

@@ -1,7 +1,7 @@
 import { createHash, verify, X509Certificate } from 'node:crypto';
 import { readSignature, type Signer } from '@pos/dgii';
 
-export interface DeviceSignature {
+interface DeviceSignature {
   certificate: X509Certificate;
   /**
    * Builds the document again around the device's signature. A device runs the same code, so the very same text must

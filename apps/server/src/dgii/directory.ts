@@ -3,7 +3,7 @@ import { dataOf, failureOf, isSuccess, textOf } from './reply';
 import type { DgiiIssuer } from './sessions';
 
 /** The addresses that a taxpayer declared to DGII. Nothing has checked them. */
-export interface Listing {
+interface Listing {
   reception: string | null;
   approval: string | null;
   authentication: string | null;

@@ -1,8 +1,8 @@
 export type { DgiiAnswer } from './answer';
-export { type ApprovalAnswer, sendApproval } from './approvals';
+export { sendApproval } from './approvals';
 export { DgiiClient } from './client';
 export { readDeviceSignature } from './device-signature';
-export { findListing, type Listing } from './directory';
+export { findListing } from './directory';
 export { DgiiFailure } from './failure';
 export { readXml } from './foreign-xml';
 export { isNumberKnown, securityCodeHeld } from './number-holder';

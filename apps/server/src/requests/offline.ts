@@ -38,7 +38,7 @@ export const clockObjections = (claimed: Date, believed: Date): Refusal[] =>
     ? [{ code: 'wrong_clock', claimedAt: claimed.toISOString() }]
     : [];
 
-export interface Flag {
+interface Flag {
   id: string;
   name: string;
   content: Record<string, unknown>;

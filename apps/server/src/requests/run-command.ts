@@ -17,7 +17,7 @@ import { believedTime, clockObjections, flagForReview, isEnrolled, lastSyncOf } 
 import { contentHash, findReceipt, type Outcome, saveReceipt } from './receipts';
 import { slicesFor } from './run-query';
 
-export interface CommandRequest<Name extends CommandName> {
+interface CommandRequest<Name extends CommandName> {
   name: Name;
   handler: CommandHandler<Name, unknown>;
   input: unknown;

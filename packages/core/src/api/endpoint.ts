@@ -50,7 +50,7 @@ export function withoutSecrets(command: Command, input: object): Record<string, 
 export const routeOf = (endpoint: AccountEndpoint | BusinessEndpoint): string =>
   'permission' in endpoint ? `/api/businesses/:businessId/${endpoint.path}` : `/api/${endpoint.path}`;
 
-export interface HttpRequest {
+interface HttpRequest {
   method: Endpoint['method'];
   /** From the server's root, with its query string. */
   url: string;

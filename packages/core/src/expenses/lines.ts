@@ -49,7 +49,7 @@ export function expenseErrors(ecf: ExpenseEcfInput, { figures, lines }: Costed):
 
 type Billed = Omit<CostedLine, 'id' | 'stocked'>;
 
-export interface ExpenseContent extends Costed {
+interface ExpenseContent extends Costed {
   description: string | null;
   costsIncludeTax: boolean;
   /** By product. */

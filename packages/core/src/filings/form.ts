@@ -17,7 +17,7 @@ const box = z.object({
   /** The documents behind it. */
   figure: z.enum(FIGURE_NAMES).nullable(),
 });
-export type Box = z.output<typeof box>;
+type Box = z.output<typeof box>;
 
 export const itbisForm = z.object({
   annexA: z.array(box),
@@ -27,7 +27,7 @@ export const itbisForm = z.object({
   /** Box 34. */
   carriedForward: z.string(),
 });
-export type ItbisForm = z.output<typeof itbisForm>;
+type ItbisForm = z.output<typeof itbisForm>;
 
 export const PRORATION_BOX = 54;
 

@@ -1,7 +1,7 @@
 export * from './checks';
 export * from './figures';
 export * from './files';
-export { type Box, type ItbisForm, PRORATION_BOX } from './form';
+export { PRORATION_BOX } from './form';
 export * from './itbis';
 export * from './months';
 export * from './purchases';

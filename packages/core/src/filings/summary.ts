@@ -31,7 +31,7 @@ export const ITBIS_WORDS = {
   isrWithheldFromSuppliers: ['ISR retenido a suplidores (IR-17)', 'Income tax withheld from suppliers (IR-17)'],
 } as const;
 
-export interface SummaryLine {
+interface SummaryLine {
   name: keyof typeof ITBIS_WORDS;
   /** The documents behind it. */
   figure: FigureName | null;

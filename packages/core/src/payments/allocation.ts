@@ -48,7 +48,7 @@ interface Terms {
   partyKind: PartyKind;
 }
 
-export type AllocationProblem = [field: keyof Allocation, code: FieldErrorCode];
+type AllocationProblem = [field: keyof Allocation, code: FieldErrorCode];
 
 export function allocationProblem(part: Allocation, charge: OpenItem, terms: Terms): AllocationProblem | null {
   const [itbis, isr] = [toCents(part.itbisWithheld), toCents(part.isrWithheld)];

@@ -9,7 +9,7 @@ export type IsrType = (typeof ISR_TYPES)[number];
 export const WITHHOLDING_CASES = ['companyServices', 'allItbis', 'fees', 'rent', 'trades', 'state'] as const;
 export type WithholdingCase = (typeof WITHHOLDING_CASES)[number];
 
-export interface WithholdingRates {
+interface WithholdingRates {
   /** Of the document's ITBIS. */
   itbisPercent: number;
   /** Of its amount before tax. */
@@ -35,7 +35,7 @@ export function withholdingRates(name: WithholdingCase, day: Day): WithholdingRa
 }
 
 /** What a document charged, and what earlier payments have withheld of it. */
-export type DocumentTaxes = Record<'net' | 'itbis' | 'itbisWithheld' | 'isrWithheld', string>;
+type DocumentTaxes = Record<'net' | 'itbis' | 'itbisWithheld' | 'isrWithheld', string>;
 
 /** What is still to withhold from a document at these rates. */
 export function suggestWithholding(taxes: DocumentTaxes, rates: WithholdingRates): { itbis: Cents; isr: Cents } {

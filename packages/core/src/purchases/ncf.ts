@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { FieldErrorCode } from '../api/field-errors';
 
-export interface NcfRule {
+interface NcfRule {
   role: 'invoice' | 'debit_note' | 'credit_note';
   /** What becomes of its ITBIS: claimed, borne as cost, or never charged. */
   itbis: 'credit' | 'cost' | 'none';

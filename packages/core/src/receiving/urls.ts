@@ -10,7 +10,7 @@ export const RECEIVER_PATHS = {
 
 export const RECEIVER_ROOT = '/receptor/';
 
-export type ReceptionUrls = Record<'base' | keyof typeof RECEIVER_PATHS, string>;
+type ReceptionUrls = Record<'base' | keyof typeof RECEIVER_PATHS, string>;
 
 /**
  * Where a business receives. DGII's directory holds `base` for all three services, and callers add the rest.

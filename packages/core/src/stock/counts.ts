@@ -1,7 +1,7 @@
 import { multiplyDivide } from '../decimal';
 import { type Cents, type Hundredths, toCostUnits } from '../money';
 
-export interface CountFacts {
+interface CountFacts {
   counted: Hundredths;
   /** On record now. */
   level: Hundredths;

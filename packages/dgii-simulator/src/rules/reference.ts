@@ -7,7 +7,7 @@ const ITBIS_REFUND_DAYS = 30;
 export const MODIFIED_NUMBER = 'InformacionReferencia/NCFModificado';
 const MODIFIED_DATE = 'InformacionReferencia/FechaNCFModificado';
 
-export interface Original {
+interface Original {
   facts: Facts;
   /** The total of the credit notes accepted against it. */
   credited: Big;

@@ -2,7 +2,7 @@ import type { Call } from '../http/endpoint';
 import type { Submission } from '../ledger';
 import { type PendingState, STATE_CODES } from '../verdict';
 
-export type Outcome = {
+type Outcome = {
   codigo: number;
   estado: string;
   secuenciaUtilizada: boolean | undefined;

@@ -4,7 +4,7 @@ export const INVOICE = 'E310000000001';
 export const SMALL_SALE = 'E320000000001';
 
 /** Writes nested objects as XML, in key order. A list repeats its element and undefined leaves it out. */
-export function toXml(fields) {
+function toXml(fields) {
   return Object.entries(fields)
     .flatMap(([name, value]) => [value ?? []].flat().map((item) => [name, item]))
     .map(([name, item]) => `<${name}>${typeof item === 'object' ? toXml(item) : item}</${name}>`)

@@ -27,7 +27,7 @@ import { invoiceFields } from '../invoice-fields';
 import type { Fields } from '../xml';
 import { encfOf, inSendingOrder, type TestCase } from './test-case';
 
-export interface SampleItem {
+interface SampleItem {
   description: string;
   price: Cents;
   tax: Tax;
@@ -41,7 +41,7 @@ interface SampleParty {
 }
 
 /** What a business lends to its test documents. No list may be empty. */
-export interface SimulationSetting {
+interface SimulationSetting {
   issuer: Issuer;
   pricesIncludeTax: boolean;
   items: SampleItem[];

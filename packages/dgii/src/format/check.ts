@@ -2,7 +2,7 @@ import type { ExpectedValue } from '@pos/core';
 import type { Fields } from '../xml';
 import type { Rule } from './rule';
 
-export interface Fault {
+interface Fault {
   code: 'missing' | 'too_many' | 'bad_value';
   name: string;
   /** The values among which the element's is, or should be. */

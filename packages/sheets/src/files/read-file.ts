@@ -18,7 +18,7 @@ export async function readSheets(bytes: Uint8Array, likeness: Likeness): Promise
   return sheets.filter(({ rows }) => rows.length > 0);
 }
 
-export interface LiteralSheet {
+interface LiteralSheet {
   name: string;
   rows: { number: number; cells: { letter: string; text: string; stored: 'text' | 'number' | 'date' }[] }[];
 }

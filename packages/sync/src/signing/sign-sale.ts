@@ -51,7 +51,7 @@ async function signed(
   };
 }
 
-export interface SigningDesk {
+interface SigningDesk {
   store: Store;
   keys: Keys;
   file: RecordFile;

@@ -39,7 +39,7 @@ export interface Opening {
   resumed?: Unfinished;
 }
 
-export interface OpeningRequest {
+interface OpeningRequest {
   type: ComposedType;
   /** A document to edit, several to carry on, one to duplicate, or a customer to start from. */
   id?: string | undefined;
@@ -50,7 +50,7 @@ export interface OpeningRequest {
   paper?: string | undefined;
 }
 
-export interface Place {
+interface Place {
   call: Call;
   shop: ShopSnapshot;
   business: Business;

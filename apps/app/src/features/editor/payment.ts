@@ -30,7 +30,7 @@ export const paymentForm = z.object({
 });
 export type PaymentForm = z.output<typeof paymentForm>;
 
-export interface ReadPayment {
+interface ReadPayment {
   /** Those that pay something. */
   methods: PaymentMethod[];
   problems: Partial<Record<PaymentMethod | 'dueOn', FieldErrorCode>>;

@@ -6,7 +6,7 @@ import { firstStepsText } from '@/i18n/first-steps';
 import { Icon, Section, sizes, spacing, Text, Touchable, useAppTheme } from '@/ui';
 import { StepNumber } from '../certification';
 
-export interface Step {
+interface Step {
   title: string;
   help: string;
   href: Href;

@@ -16,7 +16,7 @@ import { Amount, DataList, EmptyState, SearchField, Text } from '@/ui';
 
 const SHOWN = 30;
 
-export interface NewPrice {
+interface NewPrice {
   product: Product;
   price: Cents;
 }

@@ -36,7 +36,7 @@ export function useToday(): Day {
 export const periodText = ({ from, to }: Period): string =>
   from === to ? formatDay(from) : `${formatDay(from)} – ${formatDay(to)}`;
 
-export interface PeriodChoice {
+interface PeriodChoice {
   preset: Preset;
   choose(preset: Preset): void;
   custom: Period;

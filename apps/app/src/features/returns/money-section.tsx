@@ -4,7 +4,7 @@ import { returnsText } from '@/i18n/returns';
 import { Column, type Option, Section, SelectInput, SummaryRow } from '@/ui';
 import { DrawerSelect } from '../pickers';
 
-export type Refund = NonNullable<CreditNoteInput['refund']>;
+type Refund = NonNullable<CreditNoteInput['refund']>;
 
 interface MoneySectionProps {
   priced: PricedCreditNote;

@@ -14,8 +14,8 @@ const storedCount = z.object({
   /** The last one touched is first. */
   lines: z.array(z.object({ productId: z.string(), qty: z.int(), countedAt: z.string() })),
 });
-export type Count = z.output<typeof storedCount>;
-export type CountLine = Count['lines'][number];
+type Count = z.output<typeof storedCount>;
+type CountLine = Count['lines'][number];
 
 const EMPTY: Count = { id: '', warehouseId: '', lines: [] };
 
@@ -27,7 +27,7 @@ function heldAt(key: string): { count: Count; isKept: boolean } {
   return held?.isKept === false ? held : { count: readStored(preferences, key, storedCount) ?? EMPTY, isKept: true };
 }
 
-export interface CountStore {
+interface CountStore {
   count: Count;
   /** False while the device cannot store it. */
   isKept: boolean;

@@ -4,7 +4,7 @@ import { useCallback } from 'react';
 import { useShopState } from '@/data';
 
 /** In one warehouse, undefined if it has never held the product; or, given none, in all of them. */
-export type LevelOf = (productId: string, warehouseId?: string) => Hundredths | undefined;
+type LevelOf = (productId: string, warehouseId?: string) => Hundredths | undefined;
 
 export function useLevels(): LevelOf {
   const stock = useShopState((snapshot) => snapshot.stock);

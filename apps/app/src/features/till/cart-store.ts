@@ -7,9 +7,9 @@ import { preferences, windowMemory } from '@/platform/preferences';
 import { type Cart, cart, EMPTY_CART } from './cart';
 
 const parkedTickets = z.array(z.object({ id: z.string(), parkedAt: z.string(), cart }));
-export type ParkedTicket = z.output<typeof parkedTickets>[number];
+type ParkedTicket = z.output<typeof parkedTickets>[number];
 
-export interface CartStore extends StoreApi<Cart> {
+interface CartStore extends StoreApi<Cart> {
   change(edit: (current: Cart) => Cart): void;
   clear(): void;
   saleId(): string;

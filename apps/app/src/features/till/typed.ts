@@ -1,6 +1,6 @@
 import { type FieldErrorCode, field, fieldErrorsOf, normalizeTypedNumber, toCents } from '@pos/core';
 
-export type Typed = { value: number; problem: null } | { value: null; problem: FieldErrorCode };
+type Typed = { value: number; problem: null } | { value: null; problem: FieldErrorCode };
 
 /** A number as the cashier typed it, in hundredths. */
 export function readTyped(text: string, kind: 'amount' | 'positiveAmount' | 'positiveQuantity' | 'percent'): Typed {

@@ -5,7 +5,7 @@ import { useBusiness, useShop } from '@/data';
 import { addProduct, type CartLine } from './cart';
 import { useCartStore } from './cart-store';
 
-export interface CodeReader {
+interface CodeReader {
   /** Adds the product with this barcode, SKU or scale label, and says whether there was one. */
   tryCode(code: string, measure?: CartLine['measure']): boolean;
   /** As `tryCode`, and remembers a miss. */

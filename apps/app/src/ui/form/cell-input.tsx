@@ -4,8 +4,7 @@ import { SELECTS_ON_FOCUS } from '@/platform/page';
 import { sizes, spacing, typography, useAppTheme } from '../theme';
 import { useFieldBox } from './field-frame';
 
-export interface CellInputProps
-  extends Omit<NativeProps, 'onChange' | 'onChangeText' | 'style' | 'onFocus' | 'onBlur'> {
+interface CellInputProps extends Omit<NativeProps, 'onChange' | 'onChangeText' | 'style' | 'onFocus' | 'onBlur'> {
   label: string;
   value: string;
   onChange: (text: string) => void;

@@ -17,7 +17,7 @@ export interface AttemptLimit {
   sliding?: boolean;
 }
 
-export interface Count {
+interface Count {
   uses: number;
   until: Date;
   minutesLeft: number;
@@ -61,8 +61,7 @@ export async function forgetAttempts(tx: Tx, key: string): Promise<void> {
   await tx.deleteFrom('failed_attempts').where('key', '=', key).execute();
 }
 
-export type Attempt =
-  { outcome: 'right' } | { outcome: 'wrong'; triesLeft: number } | { outcome: 'locked'; minutes: number };
+type Attempt = { outcome: 'right' } | { outcome: 'wrong'; triesLeft: number } | { outcome: 'locked'; minutes: number };
 
 /** Checks a secret against its hash; with no hash it is a miss. A try is counted before it is checked. */
 export async function attempt(

@@ -8,7 +8,7 @@ import { PRODUCTION, toSequence } from '../fiscal';
 
 const MAX_SPANS_SHOWN = 50;
 
-export type RangeRow = Row<'sequences'> & Omit<Row<'restored_ranges'>, 'business_id' | 'sequence_id'>;
+type RangeRow = Row<'sequences'> & Omit<Row<'restored_ranges'>, 'business_id' | 'sequence_id'>;
 
 /** Those that had numbers left in the backup and, until numbering resumes, those entered since. */
 export async function restoredRanges(tx: Tx, businessId: string): Promise<RangeRow[]> {

@@ -1,3 +1,3 @@
 export { addCustomer, confirmCustomerTaxId, saveCustomer } from './commands';
-export { confirmationValues, contactValues, refuseSameTaxId, saveParty } from './parties';
+export { confirmationValues, contactValues, saveParty } from './parties';
 export { findCustomer, listCustomers, selectCustomers, selectParties, toCustomer } from './records';

@@ -26,7 +26,7 @@ import { loadDocuments } from './records';
 type SaleInput = Pick<InvoiceInput, 'id' | 'customerId' | 'buyer' | 'pricesIncludeTax' | 'note' | 'lines'>;
 
 /** What the rules need to know to price a sale, quote, order or delivery note. */
-export interface SaleSetting extends SaleContext {
+interface SaleSetting extends SaleContext {
   warehouseId: string;
   sources: Document[];
 }

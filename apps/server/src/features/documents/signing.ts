@@ -5,7 +5,7 @@ import type { CommandContext } from '../../requests/handlers';
 import { numberAndSign, type SigningTerms } from '../fiscal';
 import { withEcf } from './records';
 
-export interface Signed {
+interface Signed {
   document: Document;
   writes: RawBuilder<unknown>[];
 }

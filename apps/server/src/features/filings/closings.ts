@@ -2,7 +2,7 @@ import type { MonthClosing } from '@pos/core';
 import type { Tx } from '../../db/database';
 import type { Row } from '../../db/tables';
 
-export type ClosingRow = Pick<Row<'month_closings'>, 'id' | 'figures' | 'closed_at' | 'closed_by' | 'reopened'>;
+type ClosingRow = Pick<Row<'month_closings'>, 'id' | 'figures' | 'closed_at' | 'closed_by' | 'reopened'>;
 
 /** Newest first, so only the first can be in force. */
 export const closingsOf = (tx: Tx, month: string): Promise<ClosingRow[]> =>

@@ -3,7 +3,7 @@ import { gunzip, gzip } from 'node:zlib';
 import { type FilingRecord, isIn607, type MonthFile } from '@pos/core';
 import { line606, line607 } from '@pos/dgii';
 
-export type RecordFile = Exclude<MonthFile, '608'>;
+type RecordFile = Exclude<MonthFile, '608'>;
 
 /** Gathers a file's lines. A repeated one stands on the day of its withholding. */
 export function linesFor(

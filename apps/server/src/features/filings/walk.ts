@@ -15,9 +15,9 @@ const SOURCES = [
   { side: 'sale', read: withheldOnOpenings('customer') },
 ] as const;
 
-export type Place = readonly [source: number, key: Key];
+type Place = readonly [source: number, key: Key];
 
-export interface Walk {
+interface Walk {
   only?: FilingRecord['side'] | undefined;
   after?: Place | undefined;
 }

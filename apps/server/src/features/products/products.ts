@@ -21,7 +21,7 @@ import type { Row } from '../../db/tables';
 import type { CommandHandler, QueryHandler } from '../../requests/handlers';
 import { countStock } from '../stock';
 
-export type ProductRow = Row<'products'> & { cost_units?: number | null };
+type ProductRow = Row<'products'> & { cost_units?: number | null };
 
 /** Row-level security makes it null for those who never see costs. */
 export const COST_COLUMN = sql<number | null>`(

@@ -20,7 +20,7 @@ import type { Services } from '../../services';
 import { readAcknowledgement } from './reading';
 
 /** One try at a row of `exchanges`. `self` is the business that makes it. */
-export interface Errand {
+interface Errand {
   services: Services;
   peers: Peers;
   self: DgiiIssuer;

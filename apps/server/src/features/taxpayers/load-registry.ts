@@ -7,7 +7,7 @@ const BATCH_ROWS = 10_000;
 /** The registry only grows, so a much shorter one is a download or a copy that was cut. */
 const LEAST_SHARE_OF_EARLIER = 0.9;
 
-export interface RegistryLoad {
+interface RegistryLoad {
   path: string;
   today: Day;
   acceptSmaller?: boolean | undefined;
