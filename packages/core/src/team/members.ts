@@ -11,7 +11,6 @@ export const TEAM_LIMITS = {
 } as const;
 
 export const MEMBER_STATUSES = ['invited', 'active', 'disabled'] as const;
-type MemberStatus = (typeof MEMBER_STATUSES)[number];
 
 export const invitationInput = z.strictObject({ name: field.text(80), email: field.email, role: z.enum(ROLES) });
 
