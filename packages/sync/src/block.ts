@@ -97,14 +97,14 @@ export class Block<Row> {
     return this.byKey;
   }
 
-  /** Parses only the lines that hold the id with which the key starts. */
+  /** Parses only the lines that start with the key's first id. */
   private pickOut(key: string): Row | undefined {
     this.pickedOut ??= new Map();
     const { pickedOut } = this;
     if (pickedOut.has(key) || pickedOut.size >= MOST_PICKED_OUT) return pickedOut.get(key);
-    const [id = key] = key.split('/');
+    const start = `["${key.split('/')[0]}`;
     this.storedLines().forEach((line, index) => {
-      const row = index > 0 && line.includes(id) && this.at(index - 1);
+      const row = index > 0 && line.startsWith(start) && this.at(index - 1);
       if (row) pickedOut.set(this.layout.keyOf(row), row);
     });
     return pickedOut.get(key);
