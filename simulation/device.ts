@@ -14,6 +14,11 @@ export async function createDevice(day, person) {
   let { token } = await person.onPhone(id);
   let kill = () => {};
   let death = never();
+  const clockWhile = (isAlive) => ({
+    now: () => timeline.now() + device.skewMs,
+    // The timeline must not wait for what a timer starts, since that needs time to pass.
+    after: (delayMs, run) => timeline.after(delayMs, () => void (isAlive() && run())),
+  });
 
   const device = {
     ...{ id, store, line, person },
@@ -35,10 +40,7 @@ export async function createDevice(day, person) {
         return alive ? result : never();
       };
       const onDisk = (work) => timeline.sleep(dice.below(20)).then(() => whileAlive(work));
-      const clock = {
-        now: () => timeline.now() + device.skewMs,
-        after: (delayMs, run) => timeline.after(delayMs, () => void (alive && run())),
-      };
+      const clock = clockWhile(() => alive);
       const fetch = (url, request) => whileAlive(() => line.fetch(url, request));
       device.shop = await device.unlessKilled(
         openShop({
@@ -64,7 +66,7 @@ export async function createDevice(day, person) {
     async withAdministrator(work) {
       const { admin, id: businessId } = day.shop;
       const session = await day.act(() => admin.onPhone(id));
-      const clock = { now: () => timeline.now() + device.skewMs, after: timeline.after };
+      const clock = clockWhile(() => true);
       const shop = await openShop({
         ...{ businessId, user: { id: admin.userId, name: admin.name }, clock, newId: dice.id, random: dice.next },
         ...{ store, vault, onError: (error) => day.errors.push(error) },
