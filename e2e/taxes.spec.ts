@@ -39,7 +39,9 @@ test('an accountant checks, exports and closes a month, and a late sale flags it
 
   await signIn(shop.accountant);
   await button(page, /Ferretería Prueba/).click();
-  await button(main(page), /Impuestos/).waitFor();
+  // A business that was set up today opens on this month.
+  await button(main(page), /Impuestos/).click();
+  await expect(page.getByText(/^En curso/)).toBeVisible();
   await page.goto(`/taxes?month=${month}`);
   await button(page, /Pagos sin la retención de ITBIS/).waitFor();
   await shot('taxes-month');
