@@ -1,6 +1,6 @@
+import { DAY_MS } from '@pos/core';
 import type { Run } from '../db/engine';
 
-const DAY_MS = 86_400_000;
 /** What a series is taken to use at most in a day, unless the shop's own history shows more. */
 const NUMBERS_PER_DAY = 100;
 

@@ -1,4 +1,5 @@
 import { join } from 'node:path';
+import { HOUR_MS } from '@pos/core';
 import type { Database } from '../db/database';
 import { answerErrands } from './errand';
 import { backupFolder, backupName, removeFiles } from './folder';
@@ -6,7 +7,6 @@ import { backUpOnRecord } from './on-record';
 import { type Backup, DRAFT_SUFFIX } from './write-backup';
 
 export const DEFAULT_DAILY_KEPT = 14;
-const HOUR_MS = 3_600_000;
 /** Under a day, so that a shop which opens at the same hour gets one each morning. */
 const DUE_AFTER_MS = 23 * HOUR_MS;
 /** Also the wait after starting. */

@@ -1,4 +1,4 @@
-import { commands, dayOf, type PartyPayment, queries, reversalInput, toCents } from '@pos/core';
+import { commands, dayOf, monthOf, type PartyPayment, queries, reversalInput, toCents } from '@pos/core';
 import { useState } from 'react';
 import { useApiForm, useCall, useQuery, useSaveNotice, useShop } from '@/data';
 import { useText } from '@/i18n';
@@ -15,7 +15,7 @@ export function ReverseSheet({ payment, onClose }: { payment: PartyPayment; onCl
   const [picked, setPicked] = useState<string | null>(null);
   const drawers = useQuery(queries.listDrawers, {}).data?.items;
   const movesCash = payment.method === 'cash' && toCents(payment.amount) > 0;
-  const [month, today] = [payment.day.slice(0, 7), dayOf(useShop().now())];
+  const [month, today] = [monthOf(payment.day), dayOf(useShop().now())];
   // A closed month refuses this, but one may have been filed without being closed.
   const changesReturns = toCents(payment.withheld) > 0 && !today.startsWith(month);
   const shiftId = picked ?? drawers?.find((drawer) => drawer.id === payment.shiftId)?.id ?? null;

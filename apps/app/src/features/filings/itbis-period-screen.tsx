@@ -1,4 +1,4 @@
-import { dayOf, periodInput, queries } from '@pos/core';
+import { dayOf, periodInput, queries, startOfMonth } from '@pos/core';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { Pending, useShop } from '@/data';
@@ -13,7 +13,7 @@ import { useReading } from './use-reading';
 export function ItbisPeriodScreen() {
   const t = useText(filingsText);
   const today = dayOf(useShop().now());
-  const { from = `${today.slice(0, 7)}-01`, to = today } = useLocalSearchParams<{ from?: string; to?: string }>();
+  const { from = startOfMonth(today), to = today } = useLocalSearchParams<{ from?: string; to?: string }>();
   const [period, setPeriod] = useState({ from, to });
   const { error: invalid } = periodInput.safeParse(period);
   const { data, error, mutate } = useReading(queries.getItbisReport, invalid ? null : period);

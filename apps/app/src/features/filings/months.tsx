@@ -1,4 +1,14 @@
-import { byMonth, type Day, dayOf, deadlinesOf, type MonthStanding, monthAfter, monthBefore, sumOf } from '@pos/core';
+import {
+  byMonth,
+  type Day,
+  dayOf,
+  deadlinesOf,
+  type MonthStanding,
+  monthAfter,
+  monthBefore,
+  monthOf,
+  sumOf,
+} from '@pos/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { useBusiness, useShop } from '@/data';
@@ -20,14 +30,14 @@ export function useFirstDay(): Day | undefined {
 export function useMonth(): string {
   const today = dayOf(useShop().now());
   const { month } = useLocalSearchParams<{ month?: string }>();
-  const last = monthBefore(today.slice(0, 7));
-  const isLastPending = (useFirstDay() ?? '').slice(0, 7) <= last && today <= deadlinesOf(last).it1;
-  return byMonth.safeParse({ month }).data?.month ?? (isLastPending ? last : today.slice(0, 7));
+  const last = monthBefore(monthOf(today));
+  const isLastPending = monthOf(useFirstDay() ?? '') <= last && today <= deadlinesOf(last).it1;
+  return byMonth.safeParse({ month }).data?.month ?? (isLastPending ? last : monthOf(today));
 }
 
 export function MonthStepper({ month }: { month: string }) {
   const t = useText(calendarText);
-  const current = dayOf(useShop().now()).slice(0, 7);
+  const current = monthOf(dayOf(useShop().now()));
   const name = monthName(month);
   const show = (next: string) => (): void => router.setParams({ month: next });
   return (

@@ -1,4 +1,4 @@
-import { dayOf, formatDay, formatMoney, hasMargin, queries, toCents } from '@pos/core';
+import { dayOf, formatDay, formatMoney, hasMargin, queries, startOfMonth, toCents } from '@pos/core';
 import { type Href, router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { useCan, useIsOnline } from '@/data';
@@ -128,7 +128,7 @@ function LowStock() {
 
 function OwnSales() {
   const [t, today] = [useText(homeText), useToday()];
-  const { data, error } = useReport(queries.getOwnSales, { from: `${today.slice(0, 7)}-01`, to: today });
+  const { data, error } = useReport(queries.getOwnSales, { from: startOfMonth(today), to: today });
   const figures = (sales: { total: string; count: number } | undefined): GlanceProps['shown'] =>
     data && { value: formatMoney(sales?.total ?? 0), details: [t.count(sales?.count ?? 0)] };
   return (

@@ -1,4 +1,14 @@
-import { addDays, dayOf, formatDay, formatMoney, monthRange, type PurchaseSummary, queries, toCents } from '@pos/core';
+import {
+  dayOf,
+  formatDay,
+  formatMoney,
+  monthBefore,
+  monthOf,
+  monthRange,
+  type PurchaseSummary,
+  queries,
+  toCents,
+} from '@pos/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -26,8 +36,8 @@ type Filter = keyof typeof FILTERS;
 const MONTHS_OFFERED = 24;
 
 function recentMonths(): string[] {
-  const months = [dayOf(Date.now()).slice(0, 7)];
-  while (months.length < MONTHS_OFFERED) months.push(addDays(`${months.at(-1)}-01`, -1).slice(0, 7));
+  const months = [monthOf(dayOf(Date.now()))];
+  while (months.length < MONTHS_OFFERED) months.push(monthBefore(months.at(-1) ?? ''));
   return months;
 }
 

@@ -5,10 +5,12 @@ import {
   dayOf,
   fieldErrorsOf,
   formatDay,
+  monthOf,
   monthRange,
   type Period,
   periodInput,
   startOfDay,
+  startOfMonth,
 } from '@pos/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
@@ -52,13 +54,13 @@ export function usePeriod(): PeriodChoice {
   const today = useToday();
   const given = useLocalSearchParams<{ period?: string }>().period;
   const preset = PRESETS.find((name) => name === given) ?? 'month';
-  const month = { from: `${today.slice(0, 7)}-01`, to: today };
+  const month = { from: startOfMonth(today), to: today };
   const [custom, setCustom] = useState(month);
   const periods: Record<Preset, Period> = {
     today: { from: today, to: today },
     week: { from: addDays(today, -6), to: today },
     month,
-    lastMonth: monthRange(addDays(month.from, -1).slice(0, 7)),
+    lastMonth: monthRange(monthOf(addDays(month.from, -1))),
     year: { from: `${today.slice(0, 4)}-01-01`, to: today },
     custom,
   };

@@ -3,6 +3,7 @@ import {
   daysOf,
   formatMoney,
   groupThousands,
+  monthOf,
   type Period,
   type SalesReport,
   sumOf,
@@ -31,7 +32,7 @@ function barsOf(report: SalesReport, unit: 'day' | 'week' | 'month'): Bar[] {
   const totals = new Map(report.days.map(({ day, total }) => [day, toCents(total)]));
   const groups = new Map<string | number, string[]>();
   for (const [index, day] of daysOf(report).entries()) {
-    const key = { day, week: Math.floor(index / 7), month: day.slice(0, 7) }[unit];
+    const key = { day, week: Math.floor(index / 7), month: monthOf(day) }[unit];
     groups.set(key, [...(groups.get(key) ?? []), day]);
   }
   return [...groups.values()].map((days) => ({

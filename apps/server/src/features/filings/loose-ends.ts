@@ -5,6 +5,7 @@ import {
   formatDocumentNumber,
   fromCents,
   type LooseEnd,
+  monthOf,
   type Period,
 } from '@pos/core';
 import { type RawBuilder, sql } from 'kysely';
@@ -36,7 +37,7 @@ const documentsWhere = (condition: RawBuilder<unknown>): RawBuilder<unknown> => 
 /** What arrived after the month was closed, and what DGII has rejected or been given anew since. */
 function changedSinceClosing({ from, to }: Period): RawBuilder<unknown> {
   const closing = (column: string): RawBuilder<unknown> =>
-    sql`(select ${sql.ref(column)} from month_closings where month = ${from.slice(0, 7)} and reopened is null)`;
+    sql`(select ${sql.ref(column)} from month_closings where month = ${monthOf(from)} and reopened is null)`;
   const [version, unreported] = [closing('read_version'), sql`${closing('unreported_ids')}::uuid[]`];
   const reissued = sql`select document_id from ecfs where ending in ('rejected', 'freed') and version > ${version}`;
   return documentsWhere(sql`

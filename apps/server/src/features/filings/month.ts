@@ -11,6 +11,7 @@ import {
   itbisReportOf,
   LOOSE_ENDS,
   type MonthFigures,
+  monthOf,
   monthRange,
   type Period,
   SEVERITIES,
@@ -127,7 +128,7 @@ export const listFlaggedMonths: QueryHandler<'listFlaggedMonths'> = async (_inpu
 
 /** A closed month's is the one that was kept. */
 export async function itbisOf(slice: Slice, period: Period): Promise<ItbisReport> {
-  const month = period.from.slice(0, 7);
+  const month = monthOf(period.from);
   const { from, to } = monthRange(month);
   if (period.from !== from || period.to !== to) {
     const cardWithheld = await slice((tx) => cardWithheldIn(tx, period));

@@ -1,4 +1,12 @@
-import { type Day, formatDocumentNumber, type Period, type SaleRecord, type Settled, type Withheld } from '@pos/core';
+import {
+  type Day,
+  formatDocumentNumber,
+  monthOf,
+  type Period,
+  type SaleRecord,
+  type Settled,
+  type Withheld,
+} from '@pos/core';
 import { sql } from 'kysely';
 import type { Row } from '../../db/tables';
 import { PRODUCTION } from '../fiscal';
@@ -42,7 +50,7 @@ type Receipt = Pick<SaleRecord, 'standing' | 'ncf' | 'issuedOn' | 'taxId' | 'for
  */
 function receiptOf(row: SaleRow, { from, to }: Period): Receipt {
   const { day, encf, reference, ecf_issued_on: issuedOn, is_rejected: isRejected } = row;
-  const isLater = (other: Day | null): boolean => other !== null && other.slice(0, 7) > day.slice(0, 7);
+  const isLater = (other: Day | null): boolean => other !== null && monthOf(other) > monthOf(day);
   const buyer = { taxId: row.buyer_tax_id, foreignId: row.buyer_foreign_id };
   const replaces = reference?.kind === 'paper' || reference?.kind === 'consumer';
   const isWithheldOnE31 = day < from && reference?.kind === 'consumer' && issuedOn !== null && issuedOn <= to;
