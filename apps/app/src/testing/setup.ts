@@ -31,3 +31,7 @@ jest.mock('expo-image-manipulator', () => ({}));
 global.WebSocket = class {
   close() {}
 };
+
+// The preset's window is 750 dp wide, which is a tablet's.
+const phone = { width: 390, height: 844, scale: 3, fontScale: 1 };
+require('react-native').Dimensions.set({ window: phone, screen: phone });
