@@ -51,6 +51,11 @@ const GROUPINGS: Record<Breakdown, Grouping> = {
     else (select seller_id from documents where id = (sales.sources -> 0 ->> 'id')::uuid) end`),
 };
 
+const totalsOnly = ({ size, groups }: Grouping): Grouping => ({
+  size,
+  groups: sql`select key, subtotal, tax, tip from (${groups}) whole`,
+});
+
 type Naming = Pick<BreakdownRow, 'name' | 'code' | 'unit'>;
 
 /** As they are now called. */
@@ -87,7 +92,7 @@ export async function breakDown(
   const { from, to, by, order, against } = input;
   const earlier = earlierPeriod(input, against);
   const now = await walkSales(slice, input, GROUPINGS[by]);
-  const before = await walkSales(slice, earlier, GROUPINGS[by]);
+  const before = await walkSales(slice, earlier, totalsOnly(GROUPINGS[by]));
   const rank = order === 'margin' ? marginOf : totalOf;
   const all = [...new Set([...now.keys(), ...before.keys()])]
     .map((key) => ({ key, tally: now.get(key) ?? NO_SALES, previous: totalOf(before.get(key) ?? NO_SALES) }))
