@@ -110,6 +110,7 @@ test('check 4: 1,062 paid with a transfer of 500 and 600 in cash gives 38 back',
   await expect(page.getByText('RD$38.00')).toBeVisible();
   await shot('payment');
   await button(page, 'Confirmar').dblclick();
+  await expect(page.getByRole('heading', { name: 'Venta completada' })).toBeVisible();
   await expect(main(page)).toContainText(/Devuelta\s*RD\$38\.00/);
   expect(await salesOf(shop)).toMatchObject([
     { total: '1062.00', change: '38.00', payments: [{ amount: '500.00' }, { amount: '562.00' }] },
