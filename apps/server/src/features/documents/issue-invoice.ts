@@ -50,7 +50,7 @@ async function fiscalize(
   document: Document,
   input: InvoiceInput,
   objections: Refusal[],
-  { business, ranges }: { business: Row<'businesses'>; ranges: Row<'sequences'>[] },
+  { business, ranges }: { business: Row<'businesses'>; ranges: Row<'sequences'>[] | undefined },
   context: CommandContext,
 ): Promise<{ document: Document; writes: RawBuilder<unknown>[] }> {
   const { tx, services, actor, object } = context;
@@ -79,7 +79,8 @@ export const issueInvoice: CommandHandler<'issueInvoice'> = {
     const [business, shift, ranges, number] = await Promise.all([
       loadBusiness(tx, actor.businessId),
       inShift ? findSellingShift(tx, given.shiftId) : undefined,
-      loadSequences(tx, actor.businessId),
+      // A register's lease may yet take its block out of a restored range.
+      given.signed ? undefined : loadSequences(tx, actor.businessId),
       nextNumber(tx, 'invoice'),
     ]);
     const [input, context] = onPaperDay(given, business, request);

@@ -479,3 +479,25 @@ test('a restore leases no block twice, whether its register reports, is lost, or
   }
   expect([await known.flags(), await unknown.flags()]).toEqual([[], []]);
 });
+
+test('a sale that tells a restored server of its block, and needs another number, takes none from that block', async () => {
+  let path: string;
+  const beforeEnrolling = async () => {
+    path = await backUp(server);
+  };
+  const { shop, sell, goOffline, queued } = await signingShop({ end: 24, beforeEnrolling });
+  await goOffline();
+  const receipts = [await sell(), await sell(), await sell()];
+  expect(receipts.map(({ encf }) => Number(encf.slice(3)))).toEqual([20, 21, 22]);
+  await wipeAndRestore(server, path, [shop.admin]);
+  const { restore } = await shop.admin.call(queries.getRestore);
+  const ranges = restore.ranges.map(({ id }) => ({ id, next: 21 }));
+  await shop.admin.call(commands.resumeNumbering, { ranges, withoutDgii: true });
+  await shop.admin.call(commands.saveSequence, { id: randomUUID(), ecfType: 'E32', next: 25, end: 100 });
+
+  const { id, name, input, completedOfflineAt } = queued(receipts[0].id);
+  input.lines[0].discount = '50.00';
+  const phone = await shop.cashier.onPhone();
+  const { results } = await phone.call(push, { commands: [{ id, name, input, completedOfflineAt }] });
+  expect(results[0].result.encf).toBe('E320000000025');
+});
