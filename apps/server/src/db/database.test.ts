@@ -37,7 +37,11 @@ test.each([
   'a failed write that was not waited for undoes the transaction with its own error, when %s follows',
   async (_, next) => {
     const failing = store.db.transaction((tx) => {
-      beforeCommit(tx, mark(tx, 1));
+      // Its second statement runs behind the next write, and fails with it.
+      beforeCommit(
+        tx,
+        mark(tx, 1).then(() => mark(tx, 3)),
+      );
       beforeCommit(
         tx,
         mark(tx, 1).catch(({ constraint }) => Promise.reject(new Error(`Broke ${constraint}`))),

@@ -60,7 +60,9 @@ export function createDatabase(engine: Engine): Database {
       await run('commit', null);
       return result;
     } catch (thrown) {
-      const failedWrite = (await Promise.allSettled(writes)).find((write) => write.status === 'rejected');
+      const failedWrites = (await Promise.allSettled(writes)).filter((write) => write.status === 'rejected');
+      // The write at fault may have made a refusal of its error, which the others only repeat.
+      const failedWrite = failedWrites.find(({ reason }) => reason !== failure) ?? failedWrites[0];
       unawaited.delete(tx);
       // On a lost connection this fails too, and the first error says more.
       await run('rollback', null).catch(() => {});
