@@ -113,12 +113,14 @@ export async function checkLeases(day, devices) {
     Number(encf.slice(3)) <= range.end_number;
   for (const encf of leased) assert(!ranges.some(isToBeIssued(encf)), `${encf} is leased, and still in a range`);
 
-  const voided = voidings.flatMap(({ spans }) =>
-    spans.flatMap(({ ecfType, from, to }) => numbersIn(ecfType, from, to)),
-  );
+  const numbersOf = ({ spans }) => spans.flatMap(({ ecfType, from, to }) => numbersIn(ecfType, from, to));
+  const voided = voidings.flatMap(numbersOf);
   for (const encf of voided) assert(!printed.has(encf), `${encf} was voided, and is on a receipt`);
+  // DGII refuses to void again what the server had voided before it was lost.
+  const wasForgotten = (voiding) =>
+    day.beforeRestore && numbersOf(voiding).every((encf) => server.simulator.isVoided(shop.profile.rnc, encf));
   assert(
-    voidings.every(({ status }) => ['voided', 'unconfirmed'].includes(status)),
+    voidings.every((voiding) => ['voided', 'unconfirmed'].includes(voiding.status) || wasForgotten(voiding)),
     'DGII did not void the numbers of a retired register',
   );
 

@@ -31,6 +31,8 @@ export interface Simulator {
   hosts: { ecf: string; fc: string };
   /** One entry for each submission, in order of arrival. */
   received(): ReceivedDocument[];
+  /** Whether an ANECF has voided this production number. */
+  isVoided(rnc: string, encf: string): boolean;
   /** The commercial approvals that it took. */
   approvals(): ReceivedApproval[];
   /** Puts a receiver in the directory, in place of any with its RNC. */
@@ -85,6 +87,7 @@ export async function startSimulator(options: SimulatorOptions = {}): Promise<Si
     url,
     hosts: simulatorHosts(url),
     received: () => state.ledger.received(),
+    isVoided: (rnc, encf) => state.ledger.isVoided('ecf', rnc, encf),
     approvals: () => [...state.approvals.values()].reverse(),
     list: (entry) => void state.directory.set(entry.rnc, entry),
     setFaults(faults) {
