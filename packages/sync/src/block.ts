@@ -5,6 +5,8 @@ export interface Layout<Row> {
   schema: z.ZodType<Row>;
   /** The schema's fields, in the order in which a stored row has their values. */
   fields: readonly string[];
+  /** Those of rows that another version of the app stored, if they differ. */
+  otherFields?: readonly string[] | undefined;
   keyOf(row: Row): string;
   /** What a search looks in, and sorts by. */
   searchKeyOf?(row: Row): string;
@@ -117,12 +119,13 @@ export class Block<Row> {
 
   /** A block is written at once, by one version of the app, so one row of the right shape vouches for the rest. */
   private toRow(values: unknown[]): Row {
-    const { fields, schema } = this.layout;
+    const { fields, otherFields, schema } = this.layout;
     if (!Array.isArray(values)) return schema.parse(values);
     const row: Record<string, unknown> = {};
-    fields.forEach((field, index) => {
+    (otherFields ?? fields).forEach((field, index) => {
       row[field] = values[index];
     });
+    if (otherFields) return schema.parse(row);
     if (!this.hasCheckedRow || values.length !== fields.length) schema.parse(row);
     this.hasCheckedRow = true;
     return row as Row;

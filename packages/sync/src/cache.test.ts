@@ -145,13 +145,30 @@ test('a row that is found damaged later is pulled afresh, and its block is never
   expect([categories.get(food.id), categories.get(tools.id)]).toEqual([renamed, tools]);
 });
 
-test('a cache whose rows have other fields is not read', async () => {
-  const { world, shop } = await openTill();
+/** A device that is offline after an update, whose earlier version did not know this field. */
+async function updatedWithField(field) {
+  const { world, shop, server } = await openTill();
+  // With every optional field, so that the row is stored without their names.
+  server.save('business', { ...BUSINESS, numberingHeld: true, createdAt: '2026-03-01T12:00:00.000Z' });
+  await shop.pull();
   shop.kill();
   const [key, head] = [...world.store.records].find(([name]) => name.endsWith('/head/'));
-  world.store.records.set(key, head.replace('sku,barcode', 'barcode,sku'));
+  world.store.records.set(key, head.replace(`,${field},`, ',dropped,'));
   world.network = down;
-  expect((await world.openTab()).getSnapshot().status.ready).toBe(false);
+  return { world, shop: await world.openTab() };
+}
+
+test('after an update that adds an optional field a till sells offline, and then pulls its rows afresh', async () => {
+  const { world, shop } = await updatedWithField('createdAt');
+  expect(shop.getSnapshot().business).toEqual({ ...BUSINESS, numberingHeld: true });
+  expect(await shop.sell(cart())).toMatchObject({ outcome: 'completed_offline' });
+  world.network = working;
+  await shop.pull();
+  expect(shop.getSnapshot().business.createdAt).toBe('2026-03-01T12:00:00.000Z');
+});
+
+test('a cache whose rows lack a field that is now required is not read', async () => {
+  expect((await updatedWithField('price')).shop.getSnapshot().status.ready).toBe(false);
 });
 
 test('a limited search gives the start of the whole list', async () => {

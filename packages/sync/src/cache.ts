@@ -37,12 +37,12 @@ const EMPTY_TABLES: Tables = {
   shifts: empty('shifts', 16, byId),
 };
 const NAMES = Object.keys(EMPTY_TABLES) as (keyof Changes)[];
-/** Stored rows do not name their fields, so a cache with other fields is in another format too. */
-const FIELDS = NAMES.map(fieldsOf).join(';');
+const FIELDS = Object.fromEntries(NAMES.map((name) => [name, fieldsOf(name).join()]));
 
 export const cacheHead = z.object({
   format: z.literal(CACHE_FORMAT),
-  fields: z.literal(FIELDS),
+  /** Of each table, since stored rows do not name them. */
+  fields: z.record(z.string(), z.string()),
   scope: z.string(),
   version: z.number(),
   role: z.enum(ROLES),
@@ -111,9 +111,12 @@ export function staleBlocks(cache: Cache, head: CacheHead): string[] {
   return Object.keys(head.stamps).filter((name) => held?.[name] !== head.stamps[name]);
 }
 
-/** Some of its rows could not be read, and its cursor would never bring them back. */
-export const isDamaged = ({ tables }: Cache): boolean =>
-  NAMES.some((name) => tables[name].blocks.some((block) => block.isDamaged));
+const otherFieldsOf = ({ fields }: CacheHead, name: keyof Changes): string[] | undefined =>
+  fields[name] === FIELDS[name] ? undefined : (fields[name]?.split(',') ?? []);
+
+/** It lacks rows that could not be read, or fields that an update has added, and its cursor would never bring them. */
+export const isIncomplete = ({ head, tables }: Cache): boolean =>
+  NAMES.some((name) => (head && otherFieldsOf(head, name)) || tables[name].blocks.some((block) => block.isDamaged));
 
 /** Empty if a block is missing or a table's first row is unreadable. Other damage shows when its row is read. */
 export function loadBlocks(cache: Cache, head: CacheHead, textOf: (block: string) => string | undefined): Cache {
@@ -126,7 +129,7 @@ export function loadBlocks(cache: Cache, head: CacheHead, textOf: (block: string
       if (!text) return EMPTY_CACHE;
       stored.set(Number(block.split('/')[1]), text);
     }
-    tables[name] = tables[name].withBlocks(stored);
+    tables[name] = tables[name].withBlocks(stored, otherFieldsOf(head, name));
     const [first] = stored.keys();
     if (first !== undefined && !tables[name].blocks[first]?.at(0)) return EMPTY_CACHE;
   }

@@ -1,5 +1,5 @@
 import { type Pull, queries } from '@pos/core';
-import { type Cache, isDamaged } from './cache';
+import { type Cache, isIncomplete } from './cache';
 import { type Counter, DECISION_MS } from './counter';
 import type { Entry } from './entry';
 import type { Clock } from './ports';
@@ -66,7 +66,7 @@ export class CatchUp {
     if (this.staged?.base !== replica.cache) this.staged = { base: replica.cache, pages: [] };
     const { base, pages } = this.staged;
     for (let hasReplayed = false; ; ) {
-      const cursor = pages[pages.length - 1] ?? (isDamaged(base) ? undefined : base.head);
+      const cursor = pages[pages.length - 1] ?? (isIncomplete(base) ? undefined : base.head);
       const askedAt = this.clock.now();
       const isEmpty = replica.unreadableCount === 0 && !replica.queue.some(mayHaveLanded);
       const asked = { scope: cursor?.scope, since: cursor?.version, queue: isEmpty ? ('empty' as const) : undefined };

@@ -1,5 +1,5 @@
 import type { Pull } from '@pos/core';
-import { applyPages, type Cache, cacheHead, EMPTY_CACHE, isDamaged, loadBlocks, staleBlocks } from './cache';
+import { applyPages, type Cache, cacheHead, EMPTY_CACHE, isIncomplete, loadBlocks, staleBlocks } from './cache';
 import { type Entry, entry, inOrder } from './entry';
 import { findRetired, retire } from './history';
 import { parseJson } from './json';
@@ -60,14 +60,14 @@ export class Replica {
 
   /**
    * Stores pulled rows with their cursor, and retires the commands that they reflect, in one transaction.
-   * False if the cache is no longer `base`, or is damaged and the pages do not replace it.
+   * False if the cache is no longer `base`, or is incomplete and the pages do not replace it.
    */
   applyPull(base: Cache, pages: readonly Pull[], reflects: (entry: Entry) => boolean, now: number): Promise<boolean> {
     return this.inTurn(async () => {
       if (this.cache !== base) return false;
       const { keys } = this;
       const { cache, blocks } = applyPages(base, pages, now);
-      if (isDamaged(base) && !pages.some(({ reset }) => reset)) return false;
+      if (isIncomplete(base) && !pages.some(({ reset }) => reset)) return false;
       const headText = JSON.stringify(cache.head);
       const reflected = this.queue.filter(reflects);
       if (headText === this.headText && reflected.length === 0) return true;

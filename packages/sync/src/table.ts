@@ -34,8 +34,9 @@ export class Table<Row> {
   }
 
   /** Replaces whole blocks, by their index, with their stored text. With none, it is this same table. */
-  withBlocks(stored: ReadonlyMap<number, string>): Table<Row> {
-    return this.replacing(stored, (text) => Block.fromText(this.layout, text));
+  withBlocks(stored: ReadonlyMap<number, string>, otherFields: Layout<Row>['otherFields']): Table<Row> {
+    const layout = { ...this.layout, otherFields };
+    return this.replacing(stored, (text) => Block.fromText(layout, text));
   }
 
   /** Adds or replaces rows. With none, it is this same table. */
