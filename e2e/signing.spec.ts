@@ -5,7 +5,7 @@ import { queries } from '@pos/core';
 import { SIGNER_PASSWORD, signerCertificate } from '../apps/server/src/testing/signing';
 import { pdfQr, pdfText } from '../testing/pdf';
 import { lacks } from '../testing/prerequisites';
-import { button, dialog, expect, field, main, PASSWORD, row, test } from './testing/fixtures';
+import { button, dialog, expect, field, main, row, signInOn, test } from './testing/fixtures';
 import { tillOf } from './testing/till';
 
 test.use({ serviceWorkers: 'allow' });
@@ -128,14 +128,12 @@ test('a signing register restarts with the server stopped, and hands over e-CF t
   }
   expect((await shop.admin.call(queries.listReviewFlags)).items).toEqual([]);
 
-  await restarted.request.post('/api/auth/password', {
-    data: { email: shop.admin.email, password: PASSWORD, device: { id: deviceId, name: 'Navegador', kind: 'browser' } },
-  });
-  await restarted.goto('/settings/signing');
-  await expect(row(restarted, 'Números E32 en el equipo')).toContainText('2');
+  await signInOn(restarted, shop.admin, '/settings/signing', deviceId);
+  await expect(row(restarted, 'Números E32 en el equipo')).toHaveText(/equipo2$/);
+  await expect(row(restarted, 'Números E31 en el equipo')).toHaveText(/equipo1$/);
   await button(restarted, 'Dejar de firmar aquí').click();
   await button(dialog(restarted, 'Dejar de firmar aquí'), 'Dejar de firmar aquí').click();
   await button(restarted, /Retirado/).click();
-  await expect(restarted.getByRole('dialog')).toContainText(/E32Usados2Anulados2E31Usados1Anulados99/);
+  await expect(restarted.getByRole('dialog')).toContainText(/E32Usados2Anulados2E31Usados1Anulados1$/);
   await shot('signing-retired', restarted);
 });

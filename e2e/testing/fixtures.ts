@@ -10,6 +10,25 @@ export const buildDir = resolve(import.meta.dirname, '../..', process.env.BUILD_
 /** The real server on the embedded database, serving the built web app. */
 export const startWebServer = (options = {}) => startTestServer({ webRoot: join(buildDir, 'web'), ...options });
 
+export async function signInOn(page, { email }, path = '/', deviceId = randomUUID()) {
+  const hasRunApp = page.url().startsWith('http');
+  if (hasRunApp) await page.goto('/healthz');
+  const device = { id: deviceId, name: 'Navegador', kind: 'browser' };
+  const reply = await page.request.post(routeOf(accountEndpoints.signIn), {
+    data: { email, password: PASSWORD, device },
+  });
+  expect(reply.ok()).toBe(true);
+  // As the form does. Otherwise the app opens as the last person, and may go to Home when it learns better.
+  if (hasRunApp) {
+    const session = await (await page.request.get(routeOf(accountEndpoints.getSession))).json();
+    await page.evaluate((session) => {
+      const { businessId = null } = JSON.parse(localStorage.getItem('session')) ?? {};
+      localStorage.setItem('session', JSON.stringify({ session: businessId && session, businessId }));
+    }, session);
+  }
+  await page.goto(path);
+}
+
 export const test = base.extend({
   /** Shared by a worker's tests. Has `simulator`, `sql`, `stop` and `start`. */
   server: [
@@ -40,15 +59,7 @@ export const test = base.extend({
     expect(errors).toEqual([]);
   },
   /** `await signIn(shop.cashier, '/till')`: gives the browser a session without the form, and opens the path. */
-  signIn: ({ page }, use) =>
-    use(async ({ email }, path = '/', deviceId = randomUUID()) => {
-      const device = { id: deviceId, name: 'Navegador', kind: 'browser' };
-      const reply = await page.request.post(routeOf(accountEndpoints.signIn), {
-        data: { email, password: PASSWORD, device },
-      });
-      expect(reply.ok()).toBe(true);
-      await page.goto(path);
-    }),
+  signIn: ({ page }, use) => use((...details) => signInOn(page, ...details)),
   isPhone: ({ viewport }, use) => use(viewport.width < 900),
   till: ({ page, isPhone }, use) => use(tillOf(page, isPhone)),
   /** Saves a screenshot in SCREENSHOT_DIR, when that is set. */
